@@ -1,0 +1,79 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
+import tseslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**'];
+
+const DEV = ['@dayring/dev/**', '**/dev/**'];
+const SERVER = ['@dayring/functions/**', 'firebase-admin', 'firebase-admin/**', 'firebase-functions/**'];
+const OUTSIDE_APP = [...DEV, ...SERVER, 'node:*'];
+
+/** Forbids the source in `files` to import the modules that match `patterns`. */
+function forbidImports(files, patterns) {
+  const message = 'This import runs against the dependency direction in docs/architecture.md.';
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ group: patterns, message }] }] },
+  };
+}
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '{mobile,dev}/{android,ios}/',
+    'catalog/output/',
+    'dev/public/generated/',
+    'test-results/',
+  ]),
+  expoConfig,
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    rules: {
+      ...Object.assign({}, ...tseslint.configs.strict.map((config) => config.rules)),
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(webp|png|ttf|db|tflite)$'] }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
+  {
+    rules: {
+      eqeqeq: 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', ['external', 'internal'], ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+      // TypeScript checks these, and ESLint would parse every dependency to repeat the work.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': 'off',
+      '@typescript-eslint/no-non-null-assertion': 'off',
+    },
+  },
+  forbidImports(['core/src/**'], ['@dayring/*', 'react*', 'expo*', 'firebase*', 'node:*']),
+  forbidImports(['functions/src/**', 'catalog/src/**'], [...DEV, '@dayring/mobile/**']),
+  forbidImports(['mobile/index.ts', 'mobile/src/**'], OUTSIDE_APP),
+  forbidImports(['mobile/src/screens/**'], [...OUTSIDE_APP, '**/stores/**']),
+  forbidImports(['mobile/src/components/**'], [...OUTSIDE_APP, '**/stores/**', '**/screens/**']),
+  forbidImports(['mobile/src/hooks/**'], [...OUTSIDE_APP, '**/screens/**', '**/components/**']),
+  forbidImports(
+    ['mobile/src/{stores,services}/**'],
+    [...OUTSIDE_APP, '**/screens/**', '**/components/**', '**/hooks/**', '**/context/**'],
+  ),
+);

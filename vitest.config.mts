@@ -1,0 +1,21 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: [
+            '{core,catalog,functions}/src/**/*.test.ts',
+            '{benchmarks,dev}/**/*.test.ts',
+            'mobile/src/{constants,locales,stores}/**/*.test.ts',
+          ],
+          setupFiles: ['core/testSetup.ts'],
+          testTimeout: 60_000,
+          hookTimeout: 120_000,
+        },
+      },
+    ],
+  },
+});

@@ -1,0 +1,42 @@
+import { type DiaryRecord, getRecordKey, type RecordChange } from './diaryRecord';
+
+/**
+ * Merges two versions of one partition, record by record. The merge is commutative, associative
+ * and idempotent, and its result is sorted by record key.
+ */
+export function mergeRecords(left: readonly DiaryRecord[], right: readonly DiaryRecord[]): DiaryRecord[] {
+  const recordsByKey = new Map<string, DiaryRecord>();
+  for (const record of [...left, ...right]) {
+    const key = getRecordKey(record);
+    const existing = recordsByKey.get(key);
+    if (existing === undefined || isNewerVersion(record, existing)) recordsByKey.set(key, record);
+  }
+  return [...recordsByKey]
+    .sort(([leftKey], [rightKey]) => (leftKey < rightKey ? -1 : 1))
+    .map(([, record]) => record);
+}
+
+/**
+ * Applies local changes to one partition. Each change is stamped later than the version that it
+ * replaces, so a device clock that runs behind cannot undo it.
+ */
+export function applyChanges(
+  records: readonly DiaryRecord[],
+  changes: readonly RecordChange[],
+  now: number,
+): DiaryRecord[] {
+  const updatedAtByKey = new Map(records.map((record) => [getRecordKey(record), record.updatedAt]));
+  const stampedRecords = changes.map((change) => {
+    const key = getRecordKey(change);
+    const updatedAt = Math.max(now, (updatedAtByKey.get(key) ?? 0) + 1);
+    updatedAtByKey.set(key, updatedAt);
+    return { ...change, updatedAt };
+  });
+  return mergeRecords(records, stampedRecords);
+}
+
+function isNewerVersion(candidate: DiaryRecord, existing: DiaryRecord): boolean {
+  if (candidate.updatedAt !== existing.updatedAt) return candidate.updatedAt > existing.updatedAt;
+  // Equal stamps from two devices: any total order makes both keep the same version.
+  return JSON.stringify(candidate.data) > JSON.stringify(existing.data);
+}

@@ -59,7 +59,7 @@ export function deleteRecord(recordType: RecordType, { id, date }: RecordAddress
   return { type: recordType.name, id, date, data: null };
 }
 
-/** Returns the live records of one type. The caller has validated `records` with `hasValidData`. */
+/** Returns the live records of one type. `records` have passed `parseRecordData`. */
 export function selectRecords<Data extends RecordData>(
   records: readonly DiaryRecord[],
   recordType: RecordType<Data>,

@@ -25,6 +25,7 @@ export function applyChanges(
   changes: readonly RecordChange[],
   now: number,
 ): DiaryRecord[] {
+  if (changes.length === 0) return [...records];
   const updatedAtByKey = new Map(records.map((record) => [getRecordKey(record), record.updatedAt]));
   const stampedRecords = changes.map((change) => {
     const key = getRecordKey(change);
@@ -33,6 +34,19 @@ export function applyChanges(
     return { ...change, updatedAt };
   });
   return mergeRecords(records, stampedRecords);
+}
+
+/** Lists the changes that put back what `changes` replace in `records`. */
+export function invertChanges(
+  records: readonly DiaryRecord[],
+  changes: readonly RecordChange[],
+): RecordChange[] {
+  return changes.map((change) => {
+    const replacedRecord = records.find(
+      (record) => record.date === change.date && getRecordKey(record) === getRecordKey(change),
+    );
+    return { ...change, data: replacedRecord?.data ?? null };
+  });
 }
 
 function isNewerVersion(candidate: DiaryRecord, existing: DiaryRecord): boolean {

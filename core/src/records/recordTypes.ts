@@ -1,0 +1,38 @@
+import { attempt, compact } from 'es-toolkit';
+
+import { dayTargetsRecordType } from '../diary/dayTargets';
+import { entryRecordType } from '../diary/entry';
+import { ownFoodRecordType } from '../food/food';
+import { profileFieldRecordType } from '../profile/profile';
+import { weightLogRecordType } from '../profile/weightLog';
+import { settingRecordType } from '../settings/setting';
+import { waterLogRecordType } from '../water/waterLog';
+import type { DiaryRecord, RecordType } from './diaryRecord';
+
+export const RECORD_TYPES: RecordType[] = [
+  settingRecordType,
+  profileFieldRecordType,
+  weightLogRecordType,
+  dayTargetsRecordType,
+  entryRecordType,
+  ownFoodRecordType,
+  waterLogRecordType,
+];
+
+const schemasByTypeName = new Map(RECORD_TYPES.map(({ name, schema }) => [name, schema]));
+
+/**
+ * Parses `record.data` with its type's schema, and throws a `ZodError` when it does not fit. A
+ * tombstone, or a record of a type that this version does not know, is returned as it is.
+ */
+export function parseRecordData(record: DiaryRecord): DiaryRecord {
+  const schema = schemasByTypeName.get(record.type);
+  return record.data === null || schema === undefined
+    ? record
+    : { ...record, data: schema.parse(record.data) };
+}
+
+/** Parses untrusted `records`, leaving out those whose data does not fit their type. */
+export function selectReadableRecords(records: readonly DiaryRecord[]): DiaryRecord[] {
+  return compact(records.map((record) => attempt(() => parseRecordData(record))[1]));
+}

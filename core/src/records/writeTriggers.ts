@@ -1,0 +1,4 @@
+import { storeDayTargets } from '../diary/storeDayTargets';
+import type { WriteTrigger } from './writeTrigger';
+
+export const WRITE_TRIGGERS: WriteTrigger[] = [storeDayTargets];

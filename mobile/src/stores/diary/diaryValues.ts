@@ -1,0 +1,45 @@
+import type { DayIndex, IndexBucket } from '@dayring/core/records/dayIndex';
+import { type DiaryRecord, diaryRecordSchema } from '@dayring/core/records/diaryRecord';
+import type { PartitionId } from '@dayring/core/records/partition';
+import { parseRecordData } from '@dayring/core/records/recordTypes';
+import { z } from 'zod';
+
+import { defineStoredValue, type StoredValue } from '../storage/storedValue';
+
+export const PARTITION_KEY_PREFIX = 'partition/';
+export const INDEX_KEY_PREFIX = 'index/';
+
+const partitionSchema = z.array(diaryRecordSchema.transform(parseRecordData));
+
+export function getPartitionValue(partitionId: PartitionId): StoredValue<DiaryRecord[]> {
+  return defineStoredValue(PARTITION_KEY_PREFIX + partitionId, partitionSchema, []);
+}
+
+// A zod schema is costly to build, and selectors ask for a bucket at every change of the store.
+const bucketSchemas = new Map<DayIndex, z.ZodType>();
+
+export function getBucketValue<Value>(
+  index: DayIndex<Value>,
+  bucketKey: string,
+): StoredValue<IndexBucket<Value>> {
+  if (!bucketSchemas.has(index)) bucketSchemas.set(index, z.record(z.string(), index.schema));
+  const schema = bucketSchemas.get(index) as z.ZodType<IndexBucket<Value>>;
+  return defineStoredValue(`${INDEX_KEY_PREFIX}${index.name}/${bucketKey}`, schema, {});
+}
+
+const stringListSchema = z.array(z.string());
+
+/** The months that have a stored day, in order. */
+export const monthsValue = defineStoredValue(`${INDEX_KEY_PREFIX}months`, stringListSchema, []);
+
+/** The names of the indexes that are complete. */
+export const builtIndexesValue = defineStoredValue(`${INDEX_KEY_PREFIX}built`, stringListSchema, []);
+
+/** The partitions with changes that the server lacks, or null while no backup tracks changes. */
+export const syncQueueValue = defineStoredValue('syncQueue', stringListSchema.nullable(), null);
+
+/**
+ * The partitions of a write that has begun and not finished. On iOS `multiSet` stores large values
+ * one file at a time, so a killed app can leave a day newer than its indexes and the sync queue.
+ */
+export const unfinishedWriteValue = defineStoredValue('unfinishedWrite', stringListSchema, []);

@@ -1,0 +1,40 @@
+import { attempt } from 'es-toolkit';
+import { z } from 'zod';
+
+/** Describes one AsyncStorage value. `key` is relative to its store's namespace. */
+export interface StoredValue<Value> {
+  key: string;
+  schema: z.ZodType<Value>;
+  defaultValue: Value;
+}
+
+export interface ValueWrite {
+  key: string;
+  value: unknown;
+}
+
+const FORMAT_VERSION = 1;
+
+const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), value: z.unknown() });
+
+export function defineStoredValue<Value>(
+  key: string,
+  schema: z.ZodType<Value>,
+  defaultValue: NoInfer<Value>,
+): StoredValue<Value> {
+  return { key, schema, defaultValue };
+}
+
+export function putValue<Value>({ key }: StoredValue<Value>, value: NoInfer<Value>): ValueWrite {
+  return { key, value };
+}
+
+export function serializeValue(value: unknown): string {
+  return JSON.stringify({ version: FORMAT_VERSION, value });
+}
+
+/** Returns undefined when `text` is not JSON of the current format version that fits `schema`. */
+export function parseValue<Value>(text: string, schema: z.ZodType<Value>): Value | undefined {
+  const [error, value] = attempt(() => schema.parse(envelopeSchema.parse(JSON.parse(text)).value));
+  return error === null ? (value as Value) : undefined;
+}

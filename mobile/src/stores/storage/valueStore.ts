@@ -1,0 +1,153 @@
+import { Mutex } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+
+import type { Clock } from '../../services/clock/clock';
+import type { KeyValueStorage } from '../../services/storage/keyValueStorage';
+import { parseValue, putValue, serializeValue, type StoredValue, type ValueWrite } from './storedValue';
+
+export interface StoreDependencies {
+  storage: KeyValueStorage;
+  clock: Pick<Clock, 'getNow'>;
+}
+
+export interface Transaction {
+  read<Value>(storedValue: StoredValue<Value>): Promise<Value>;
+  readAll<Value>(storedValues: readonly StoredValue<Value>[]): Promise<Value[]>;
+  /** Stores `writes` in one `multiSet`. */
+  write(writes: readonly ValueWrite[]): Promise<void>;
+}
+
+interface ValueStoreState {
+  /** The values that have been loaded, by key. */
+  cache: Record<string, unknown>;
+  /** The keys whose values were found unreadable since the app started. */
+  quarantinedKeys: string[];
+}
+
+/** One namespace of AsyncStorage, with validated values, serial transactions and an observable cache. */
+export class ValueStore {
+  readonly state = createStore<ValueStoreState>(() => ({ cache: {}, quarantinedKeys: [] }));
+
+  private readonly mutex = new Mutex();
+  private readonly storage: KeyValueStorage;
+  private readonly clock: StoreDependencies['clock'];
+  private readonly keyPrefix: string;
+
+  constructor({ storage, clock }: StoreDependencies, namespace: string) {
+    this.storage = storage;
+    this.clock = clock;
+    this.keyPrefix = `dayring/${namespace}/`;
+  }
+
+  /** Returns the cached value, or undefined when it has not been loaded. */
+  get<Value>({ key }: StoredValue<Value>): Value | undefined {
+    return this.state.getState().cache[key] as Value | undefined;
+  }
+
+  /** Puts `storedValues` into the cache, where later writes keep them current. */
+  async load(storedValues: readonly StoredValue<unknown>[]): Promise<void> {
+    const missingValues = storedValues.filter((storedValue) => this.get(storedValue) === undefined);
+    if (missingValues.length === 0) return;
+
+    await this.transact(async (transaction) => {
+      const values = await transaction.readAll(missingValues);
+      this.updateCache(missingValues.map(({ key }, index) => ({ key, value: values[index] })));
+    });
+  }
+
+  read<Value>(storedValue: StoredValue<Value>): Promise<Value> {
+    return this.transact((transaction) => transaction.read(storedValue));
+  }
+
+  write<Value>(storedValue: StoredValue<Value>, value: NoInfer<Value>): Promise<void> {
+    return this.update(storedValue, () => value);
+  }
+
+  update<Value>(storedValue: StoredValue<Value>, getNext: (value: Value) => Value): Promise<void> {
+    return this.transact(async (transaction) => {
+      const value = await transaction.read(storedValue);
+      await transaction.write([putValue(storedValue, getNext(value))]);
+    });
+  }
+
+  /** Runs `operation` with exclusive access. It must use `transaction`, not this store's methods. */
+  async transact<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    await this.mutex.acquire();
+    try {
+      return await operation({
+        read: async (storedValue) => this.resolveValue(storedValue, await this.readTexts([storedValue])),
+        readAll: async (storedValues) => {
+          const texts = await this.readTexts(storedValues);
+          return Promise.all(storedValues.map((storedValue) => this.resolveValue(storedValue, texts)));
+        },
+        write: (writes) => this.writeValues(writes),
+      });
+    } finally {
+      this.mutex.release();
+    }
+  }
+
+  /** Lists the namespace's keys. Its cost grows with the diary, so start-up and logging never call it. */
+  async listKeys(): Promise<string[]> {
+    const storageKeys = await this.storage.getAllKeys();
+    return storageKeys
+      .filter((storageKey) => storageKey.startsWith(this.keyPrefix))
+      .map((storageKey) => storageKey.slice(this.keyPrefix.length));
+  }
+
+  /** Removes every value of the namespace, quarantined ones included. */
+  erase(): Promise<void> {
+    return this.transact(async () => {
+      const keys = await this.listKeys();
+      if (keys.length > 0) await this.storage.multiRemove(keys.map((key) => this.keyPrefix + key));
+      this.state.setState({ cache: {}, quarantinedKeys: [] });
+    });
+  }
+
+  private async readTexts(
+    storedValues: readonly StoredValue<unknown>[],
+  ): Promise<Map<string, string | null>> {
+    const storageKeys = storedValues
+      .filter((storedValue) => this.get(storedValue) === undefined)
+      .map(({ key }) => this.keyPrefix + key);
+    return new Map(storageKeys.length > 0 ? await this.storage.multiGet(storageKeys) : []);
+  }
+
+  private async resolveValue<Value>(
+    storedValue: StoredValue<Value>,
+    textsByStorageKey: Map<string, string | null>,
+  ): Promise<Value> {
+    const cachedValue = this.get(storedValue);
+    if (cachedValue !== undefined) return cachedValue;
+
+    const text = textsByStorageKey.get(this.keyPrefix + storedValue.key) ?? null;
+    if (text === null) return storedValue.defaultValue;
+
+    const value = parseValue(text, storedValue.schema);
+    if (value !== undefined) return value;
+
+    await this.quarantineText(storedValue.key, text);
+    return storedValue.defaultValue;
+  }
+
+  private async quarantineText(key: string, text: string): Promise<void> {
+    await this.storage.multiSet([[`${this.keyPrefix}quarantine/${key}/${this.clock.getNow()}`, text]]);
+    await this.storage.multiRemove([this.keyPrefix + key]);
+    this.state.setState(({ quarantinedKeys }) => ({ quarantinedKeys: [...quarantinedKeys, key] }));
+  }
+
+  private async writeValues(writes: readonly ValueWrite[]): Promise<void> {
+    // AsyncStorage rejects an empty `multiSet`.
+    if (writes.length === 0) return;
+    await this.storage.multiSet(
+      writes.map(({ key, value }) => [this.keyPrefix + key, serializeValue(value)]),
+    );
+    this.updateCache(writes.filter(({ key }) => key in this.state.getState().cache));
+  }
+
+  private updateCache(writes: readonly ValueWrite[]): void {
+    if (writes.length === 0) return;
+    const values = Object.fromEntries(writes.map(({ key, value }) => [key, value]));
+    this.state.setState(({ cache }) => ({ cache: { ...cache, ...values } }));
+  }
+}

@@ -1,0 +1,14 @@
+import { createExercise, type Exercise } from '@dayring/core/exercises/exercise';
+
+import { EXERCISE_RECORDS } from '../../data/exercises/exerciseRecords';
+
+const EXERCISES = EXERCISE_RECORDS.map(createExercise);
+const EXERCISES_BY_ID = new Map(EXERCISES.map((exercise) => [exercise.id, exercise]));
+
+export function listExercises(): readonly Exercise[] {
+  return EXERCISES;
+}
+
+export function getExercise(id: string): Exercise | undefined {
+  return EXERCISES_BY_ID.get(id);
+}

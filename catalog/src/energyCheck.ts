@@ -17,6 +17,8 @@ const TOLERANCE_RATIO = 0.1;
 export interface EnergyAllowances {
   /** Per 100 g. */
   alcoholGrams?: number;
+  /** The sugar alcohols among the carbohydrates of 100 g, which may give no energy. */
+  polyolGrams?: number;
   /** Food-specific kcal per gram of each macro. */
   atwaterFactors?: Macros;
 }
@@ -29,11 +31,11 @@ export function calculateExpectedKcalRange(
   per100: Nutrients,
   allowances: EnergyAllowances = {},
 ): NumberRange {
-  const { alcoholGrams = 0, atwaterFactors = KCAL_PER_GRAM } = allowances;
+  const { alcoholGrams = 0, polyolGrams = 0, atwaterFactors = KCAL_PER_GRAM } = allowances;
   const generalKcal = calculateMacroKcal(per100);
   const fiberGrams = per100.fiberGrams ?? 0;
   const estimates = [
-    generalKcal - KCAL_PER_GRAM.carbsGrams * Math.min(fiberGrams, per100.carbsGrams),
+    generalKcal - KCAL_PER_GRAM.carbsGrams * Math.min(fiberGrams + polyolGrams, per100.carbsGrams),
     generalKcal + FIBER_KCAL_PER_GRAM * fiberGrams,
     sumBy(MACRO_NAMES, (name) => per100[name] * atwaterFactors[name]),
   ].map((kcal) => kcal + ALCOHOL_KCAL_PER_GRAM * alcoholGrams);

@@ -50,6 +50,8 @@ export const foodRecordSchema = z
       .regex(/^\d{5}$/, 'must be a five-digit NDB number')
       .optional(),
     per100: nutrientsSchema.strict().optional(),
+    /** The sugar alcohols in 100 g. Only the energy check reads it. */
+    polyolGrams: z.number().min(0).max(100).optional(),
     /** Where the figures of `per100` come from. */
     source: textSchema.optional(),
   })

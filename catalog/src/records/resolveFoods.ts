@@ -7,7 +7,7 @@ import {
   scaleNutrients,
   sumNutrients,
 } from '@dayring/core/food/nutrients';
-import type { Locale } from '@dayring/core/language/locale';
+import { type Locale, LOCALES } from '@dayring/core/language/locale';
 import type { RecipeIngredient } from '@dayring/core/recipes/recipe';
 import { partition, sumBy } from 'es-toolkit';
 
@@ -26,6 +26,11 @@ export interface EverydayFood {
   aliases: Record<Locale, string[]>;
   popularity: number;
   isDish: boolean;
+}
+
+/** Returns the names and aliases of a food in both languages. */
+export function listNames({ food, aliases }: EverydayFood): string[] {
+  return LOCALES.flatMap((locale) => [food.name[locale], ...aliases[locale]]);
 }
 
 type ComputedFields = Pick<EverydayFood['food'], 'per100' | 'diet' | 'publisher'>;
@@ -57,14 +62,14 @@ export function resolveFoods(
 ): Map<string, EverydayFood> {
   const foodsById = new Map<string, EverydayFood>();
   for (const record of records) {
-    const { filePath, id, usda, diet } = record;
+    const { filePath, id, usda, diet, alcoholGrams, polyolGrams } = record;
     const usdaFood = usda === undefined ? undefined : standardReference.get(usda);
     const per100 = usdaFood?.per100 ?? record.per100;
     if (per100 === undefined) {
       problems.push({ filePath, id, message: `usda: SR28 has no NDB number ${usda}` });
       continue;
     }
-    const allowances = { alcoholGrams: record.alcoholGrams, atwaterFactors: usdaFood?.atwaterFactors };
+    const allowances = { alcoholGrams, polyolGrams, atwaterFactors: usdaFood?.atwaterFactors };
     if (!isEnergyConsistent(per100, allowances)) {
       const { min, max } = calculateExpectedKcalRange(per100, allowances);
       const message = `kcal is ${per100.kcal}, but the macros and alcoholGrams give ${Math.round(min)} to ${Math.round(max)}`;

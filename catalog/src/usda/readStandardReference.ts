@@ -7,15 +7,13 @@ import type { Macros, Nutrients } from '@dayring/core/food/nutrients';
 export interface StandardReferenceFood {
   ndbNumber: string;
   name: string;
-  /** The code of the USDA food group, such as "0100" for dairy and egg products. */
-  groupCode: string;
   per100: Nutrients;
   /** The kcal per gram that USDA used for this food, where they differ from 4, 9 and 4. */
   atwaterFactors: Macros | undefined;
   portions: { label: string; amount: number }[];
 }
 
-const DESCRIPTION_COLUMNS = { groupCode: 1, name: 2, proteinFactor: 11, fatFactor: 12, carbsFactor: 13 };
+const DESCRIPTION_COLUMNS = { name: 2, proteinFactor: 11, fatFactor: 12, carbsFactor: 13 };
 const NUTRIENT_COLUMNS = { kcal: 3, protein: 4, fat: 5, carbs: 7, fiber: 8, sugar: 9, sodium: 15 };
 /** Each weight is followed by its label. */
 const PORTION_WEIGHT_COLUMNS = [48, 50];
@@ -63,7 +61,6 @@ export function readStandardReference(): Map<string, StandardReferenceFood> {
     foods.set(ndbNumber, {
       ndbNumber,
       name,
-      groupCode: descriptionRow[DESCRIPTION_COLUMNS.groupCode] ?? '',
       per100: readNutrients(nutrientRow),
       atwaterFactors: readAtwaterFactors(descriptionRow),
       portions: PORTION_WEIGHT_COLUMNS.map((column) => ({

@@ -1,0 +1,60 @@
+import { splitWords } from '@dayring/core/language/normalizeText';
+import { capitalize, unescape, upperFirst } from 'es-toolkit';
+
+/** USDA's notes for its own use. "NFS" and "NS" mean "not further specified" and "not specified". */
+const USDA_NOTE = /\s*\(Includes foods for USDA[^)]*\)|, NFS\b|, NS as to [^,]*/gi;
+const TRADEMARK_SIGN = /[®™©]/g;
+const SURROUNDING_PUNCTUATION = /^[\s,.;:*!|-]+|[\s,;:*&|(-]+$/g;
+/** Shorter upper-case words are usually abbreviations, such as "BBQ". */
+const UPPER_CASE_WORD = /(?<!\p{L})(?!USDA)\p{Lu}[\p{Lu}']{3,}(?!\p{L})/gu;
+
+function tidyText(text: string): string {
+  return unescape(text)
+    .replace(TRADEMARK_SIGN, '')
+    .replace(/\s+/g, ' ')
+    .replace(/ ?,(?!\d)[ ,]*/g, ', ')
+    .replace(SURROUNDING_PUNCTUATION, '');
+}
+
+function tidyCase(text: string): string {
+  if (text !== text.toUpperCase()) return upperFirst(text.replace(UPPER_CASE_WORD, capitalize));
+  if (/[А-Я]/.test(text)) return text.toLowerCase().replace(/\p{L}/u, upperFirst);
+  return text.replace(/\p{L}[\p{L}']*/gu, capitalize);
+}
+
+/** USDA appends a product's flavour to a name that already has it: "Guava Nectar, Guava". */
+function removeRepeatedClauses(name: string): string {
+  const earlierWords: string[] = [];
+  const clauses = name.split(', ').filter((clause, index, allClauses) => {
+    const words = splitWords(clause);
+    // A name that was cut at a length limit ends in part of a word.
+    const cutWord = index === allClauses.length - 1 && words.length > 1 ? words.at(-1) : undefined;
+    const isRepeated = words.every((word) =>
+      word === cutWord
+        ? earlierWords.some((earlier) => earlier.startsWith(word))
+        : earlierWords.includes(word),
+    );
+    earlierWords.push(...words);
+    return !isRepeated;
+  });
+  return clauses.join(', ');
+}
+
+/** Returns undefined when `brand` names no brand. */
+export function tidyBrand(brand: string): string | undefined {
+  const text = tidyText(brand);
+  if (/^(n\/?a|none|not a branded item|нет|)$/i.test(text)) return undefined;
+  return upperFirst(text.replace(UPPER_CASE_WORD, capitalize));
+}
+
+export function tidyGenericName(name: string): string {
+  return tidyCase(tidyText(name.replace(USDA_NOTE, '')));
+}
+
+/** `brand` is shown beside the name, so a leading copy of it is removed. */
+export function tidyProductName(name: string, brand: string | undefined): string {
+  const text = tidyText(name);
+  const brandPrefix = `${brand}, `.toLowerCase();
+  const hasBrandPrefix = brand !== undefined && text.toLowerCase().startsWith(brandPrefix);
+  return tidyCase(removeRepeatedClauses(hasBrandPrefix ? text.slice(brandPrefix.length) : text));
+}

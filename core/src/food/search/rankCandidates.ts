@@ -1,0 +1,86 @@
+import {
+  decodeEverydayFood,
+  decodeImportedFood,
+  type EverydayFoodRow,
+  getImportedFoodId,
+  type ImportedFoodRow,
+} from './catalogRows';
+import { compareWithQuery, type Comparison } from './compareWithQuery';
+import { MATCH_STRENGTHS, type QueryMode, type QueryTerm } from './parseQuery';
+import { filterPersonalFoods, type PersonalFood } from './personalFoods';
+import { createFoodPhrases } from './phrase';
+import type { Food } from '../food';
+
+/** A score is the base of a tier, plus the similarity, plus a bonus. Similarity and bonus stay below 2. */
+export const TIER_SCORES = {
+  personal: 10,
+  everyday: 8,
+  /** A generic food with exactly the name of the query passes everyday foods that only mention its words. */
+  exactGeneric: 7.7,
+  generic: 6,
+  /** Products sold where the user's language is spoken. */
+  localBranded: 4,
+  foreignBranded: 3.9,
+  /** Everyday foods that lack a word of the query. */
+  partial: 0,
+};
+export type ImportedTier = 'generic' | 'localBranded' | 'foreignBranded';
+
+const BONUS_PER_POPULARITY_POINT = 0.0015;
+const MAX_POPULARITY_BONUS = 100 * BONUS_PER_POPULARITY_POINT;
+const MAX_USE_BONUS = { typing: 0.3, finished: 0.05 } satisfies Record<QueryMode, number>;
+const USE_COUNT_FOR_HALF_BONUS = 5;
+
+export interface Candidate {
+  id: string;
+  comparison: Comparison;
+  score: number;
+  /** Only the candidates that are returned get decoded. */
+  getFood(): Food;
+}
+
+export function rankEverydayRow(terms: readonly QueryTerm[], row: EverydayFoodRow): Candidate {
+  const comparison = compareWithQuery(terms, JSON.parse(row.phrases));
+  const tierScore = comparison.isComplete ? TIER_SCORES.everyday : TIER_SCORES.partial;
+  const score = tierScore + comparison.similarity + BONUS_PER_POPULARITY_POINT * row.popularity;
+  return { id: row.id, comparison, score, getFood: () => decodeEverydayFood(row) };
+}
+
+export function rankImportedRow(
+  terms: readonly QueryTerm[],
+  row: ImportedFoodRow,
+  tier: ImportedTier,
+): Candidate {
+  const comparison = compareWithQuery(terms, createFoodPhrases([row.name], row.brand ?? undefined));
+  const isExactGeneric = tier === 'generic' && comparison.similarity >= MATCH_STRENGTHS.inflected;
+  const score = TIER_SCORES[isExactGeneric ? 'exactGeneric' : tier] + comparison.similarity;
+  return { id: getImportedFoodId(row), comparison, score, getFood: () => decodeImportedFood(row) };
+}
+
+/**
+ * Ranks the personal foods that match by their own name, or by an alias among `everydayCandidates`.
+ * While typing they come first. For a finished phrase they only win among equally good matches,
+ * because "an apple" must not become the apple pie that the user logged yesterday.
+ */
+export function rankPersonalFoods(
+  terms: readonly QueryTerm[],
+  mode: QueryMode,
+  personalFoods: readonly PersonalFood[],
+  everydayCandidates: readonly Candidate[],
+): Candidate[] {
+  const comparisonsById = new Map(everydayCandidates.map(({ id, comparison }) => [id, comparison]));
+  for (const { food, phrases } of filterPersonalFoods(personalFoods, terms)) {
+    if (!comparisonsById.has(food.id)) comparisonsById.set(food.id, compareWithQuery(terms, phrases));
+  }
+
+  const tierScore = mode === 'typing' ? TIER_SCORES.personal : TIER_SCORES.everyday + MAX_POPULARITY_BONUS;
+  const candidates: Candidate[] = [];
+  for (const { food, useCount } of personalFoods) {
+    const comparison = comparisonsById.get(food.id);
+    if (!comparison?.isComplete) continue;
+    const useBonus = (MAX_USE_BONUS[mode] * useCount) / (useCount + USE_COUNT_FOR_HALF_BONUS);
+    const score = tierScore + comparison.similarity + useBonus;
+    candidates.push({ id: food.id, comparison, score, getFood: () => food });
+  }
+  return candidates;
+}

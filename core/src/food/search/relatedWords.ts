@@ -1,0 +1,83 @@
+import { isRussianWord } from '../../language/normalizeText';
+import { stemWord } from '../../language/stemWord';
+
+function stemWords(words: string): string[] {
+  return words.split(' ').map(stemWord);
+}
+
+/** Words that replace each other in any name. A synonym for one food belongs in that record's aliases. */
+const SYNONYM_GROUPS = [
+  'cooked boiled steamed',
+  'cooked baked roasted roast grilled broiled',
+  'raw uncooked',
+  'dry dried',
+  'canned tinned',
+  'ground minced mince',
+  'skim skimmed nonfat',
+  'mashed mash',
+  'ice iced',
+  'yogurt yoghurt',
+  'omelet omelette',
+  'donut doughnut',
+  'shrimp prawn',
+  'eggplant aubergine',
+  'zucchini courgette',
+  'beet beetroot',
+  'vegetable veggie veg',
+  'barbecue bbq',
+  'mayonnaise mayo',
+  'fillet filet',
+  'вареный отварной',
+  'запеченный печеный гриль духовке',
+  'жареный жаренный обжаренный',
+  'сушеный сухой вяленый',
+  'консервированный консервы',
+  'картофель картошка картофельный',
+  'помидор томат томатный',
+  'морковь морковка морковный',
+  'гречка греча гречневый',
+  'сельдь селедка',
+  'курица куриный кура курочка цыпленок',
+  'говядина говяжий',
+  'свинина свиной',
+  'баранина бараний',
+  'индейка индюшиный индюшка',
+  'утка утиный',
+  'яйцо яичный',
+  'яблоко яблочный',
+  'клубника клубничный',
+  'черника черничный',
+  'творог творожный',
+  'тыква тыквенный',
+  'клюква клюквенный',
+].map(stemWords);
+
+/** Words that people add to a food without meaning another food. */
+const DESCRIPTOR_STEMS = new Set([
+  ...stemWords('fresh plain regular homemade organic natural ripe large big medium small sliced chopped'),
+  ...stemWords('slice piece cup glass bowl'),
+  ...stemWords('свежий обычный простой домашний натуральный классический спелый большой средний маленький'),
+  ...stemWords('кусок кусочек ломтик чашка стакан тарелка'),
+]);
+
+/** These make an adjective of a noun: "банан" and "банановый", "гриб" and "грибной". */
+const RUSSIAN_ADJECTIVE_SUFFIXES = ['ов', 'ев', 'н'];
+const MIN_ROOT_LENGTH = 3;
+
+function listDerivedStems(stem: string): string[] {
+  if (!isRussianWord(stem) || stem.length < MIN_ROOT_LENGTH) return [];
+  const nounStems = RUSSIAN_ADJECTIVE_SUFFIXES.filter((suffix) => stem.endsWith(suffix))
+    .map((suffix) => stem.slice(0, -suffix.length))
+    .filter((nounStem) => nounStem.length >= MIN_ROOT_LENGTH);
+  return [...nounStems, ...RUSSIAN_ADJECTIVE_SUFFIXES.map((suffix) => stem + suffix)];
+}
+
+/** Returns the stems of the synonyms of `stem`, and of the Russian adjective or noun with its root. */
+export function listRelatedStems(stem: string): string[] {
+  const synonymStems = SYNONYM_GROUPS.filter((group) => group.includes(stem)).flat();
+  return [...synonymStems, ...listDerivedStems(stem)].filter((relatedStem) => relatedStem !== stem);
+}
+
+export function isDescriptor(stem: string): boolean {
+  return DESCRIPTOR_STEMS.has(stem);
+}

@@ -90,7 +90,7 @@
   popularity: 64
 - id: cheese-hard-grated
   name: { en: 'Italian-style hard cheese, grated', ru: Сыр выдержанный тёртый }
-  aliases: { en: [vegetarian hard cheese], ru: [] }
+  aliases: { en: [italian-style hard cheese, vegetarian hard cheese], ru: [] }
   usda: '01032'
   portions: { spoon: 5, cup: 100 }
   art: cheese
@@ -190,14 +190,32 @@
   art: cheese
   diet: vegetarian
   popularity: 32
+- id: paneer
+  name: { en: Paneer, ru: Панир }
+  aliases: { en: [indian cheese], ru: [] }
+  per100:
+    {
+      kcal: 321,
+      proteinGrams: 21.4,
+      fatGrams: 25,
+      carbsGrams: 3.6,
+      fiberGrams: 0,
+      sugarGrams: 3.6,
+      sodiumMilligrams: 18,
+    }
+  source: USDA FoodData Central 2440033
+  portions: { serving: 50 }
+  art: cheese
+  diet: vegetarian
+  popularity: 26
 - id: queso-blanco
   name: { en: Queso blanco, ru: Сыр кесо бланко }
-  aliases: { en: [paneer], ru: [панир] }
+  aliases: { en: [], ru: [] }
   usda: '01229'
   portions: { serving: 50, cup: 118 }
   art: cheese
   diet: vegetarian
-  popularity: 24
+  popularity: 8
 - id: queso-fresco
   name: { en: Queso fresco, ru: Сыр кесо фреско }
   aliases: { en: [fresh cheese], ru: [домашний сыр] }
@@ -273,8 +291,17 @@
 - id: mascarpone
   name: { en: Mascarpone, ru: Маскарпоне }
   aliases: { en: [], ru: [] }
-  per100: { kcal: 360, proteinGrams: 4.5, fatGrams: 35, carbsGrams: 6.7 }
-  source: 'Open Food Facts, mascarpone: product 4607052402361 sold in Russia'
+  per100:
+    {
+      kcal: 400,
+      proteinGrams: 3.3,
+      fatGrams: 40,
+      carbsGrams: 3.3,
+      fiberGrams: 0,
+      sugarGrams: 3.3,
+      sodiumMilligrams: 33,
+    }
+  source: USDA FoodData Central 2604491
   portions: { spoon: 15, serving: 30 }
   art: cheese
   diet: vegetarian

@@ -307,7 +307,7 @@
   popularity: 52
 - id: cream-30
   name: { en: 'Whipping cream, 30%', ru: Сливки 30% }
-  aliases: { en: [], ru: [сливки для взбивания] }
+  aliases: { en: [whipping cream], ru: [сливки для взбивания] }
   usda: '01052'
   portions: { spoon: 15, cup: 239 }
   liquid: true
@@ -386,7 +386,7 @@
   popularity: 34
 - id: milk-powder-whole
   name: { en: 'Milk powder, whole', ru: Молоко сухое цельное }
-  aliases: { en: [dried milk], ru: [сухое молоко] }
+  aliases: { en: [milk powder, dried milk], ru: [сухое молоко] }
   usda: '01090'
   portions: { spoon: 8, cup: 128 }
   art: jar
@@ -400,6 +400,14 @@
   art: jar
   diet: vegetarian
   popularity: 12
+- id: coffee-creamer-powder
+  name: { en: 'Coffee creamer, powdered', ru: Сливки сухие растительные }
+  aliases: { en: [], ru: [сухие сливки] }
+  usda: '01069'
+  portions: { teaspoon: 2, spoon: 6 }
+  art: jar
+  diet: vegetarian
+  popularity: 14
 - id: cream-whipped
   name: { en: Whipped cream, ru: Сливки взбитые }
   aliases: { en: [squirty cream], ru: [] }
@@ -453,7 +461,7 @@
   popularity: 12
 - id: butter
   name: { en: Butter, ru: Масло сливочное }
-  aliases: { en: [unsalted butter], ru: [масло 82%, маслице] }
+  aliases: { en: [unsalted butter], ru: [масло, масло 82%, маслице] }
   usda: '01145'
   portions: { serving: 10, teaspoon: 5, spoon: 14 }
   art: butter
@@ -687,8 +695,9 @@
 - id: skyr
   name: { en: Skyr, ru: Скир }
   aliases: { en: [icelandic yogurt], ru: [исландский йогурт] }
-  per100: { kcal: 35, proteinGrams: 6, fatGrams: 0, carbsGrams: 3 }
-  source: 'Open Food Facts, unsweetened skyr: median of 12 products sold in Russia'
+  per100:
+    { kcal: 59, proteinGrams: 8.2, fatGrams: 1.5, carbsGrams: 3.5, sugarGrams: 3.5, sodiumMilligrams: 32 }
+  source: USDA FoodData Central 2756578
   portions: { serving: 150, cup: 245, spoon: 15 }
   art: bowl
   diet: vegetarian

@@ -16,7 +16,7 @@
   popularity: 32
 - id: back-bacon
   name: { en: 'Back bacon, fried', ru: Бекон постный жареный }
-  aliases: { en: [canadian bacon], ru: [] }
+  aliases: { en: [back bacon, canadian bacon], ru: [бекон постный] }
   usda: '10998'
   portions: { slice: 14 }
   art: bacon
@@ -56,7 +56,7 @@
   popularity: 20
 - id: ham-roasted
   name: { en: 'Ham, roasted', ru: Окорок запечённый }
-  aliases: { en: [gammon], ru: [] }
+  aliases: { en: [gammon], ru: [окорок] }
   usda: '10136'
   portions: { serving: 85, slice: 30 }
   art: bacon
@@ -337,7 +337,7 @@
   popularity: 12
 - id: sosiski
   name: { en: Milk sausages, ru: Сосиски молочные }
-  aliases: { en: [sosiski], ru: [сосиска, сосисочка] }
+  aliases: { en: [sosiski], ru: [сосиски, сосиска, сосисочка] }
   per100: { kcal: 211, proteinGrams: 10, fatGrams: 18, carbsGrams: 3 }
   source: 'Open Food Facts, milk sausage: median of 11 products sold in Russia'
   portions: { piece: 50 }
@@ -387,7 +387,7 @@
   popularity: 26
 - id: sausage-pork
   name: { en: 'Pork sausage, fried', ru: Колбаски свиные жареные }
-  aliases: { en: [sausage, banger, breakfast sausage], ru: [купаты] }
+  aliases: { en: [pork sausage, sausage, banger, breakfast sausage], ru: [колбаски свиные, купаты] }
   usda: '07064'
   portions: { piece: 48 }
   art: hotDog
@@ -403,7 +403,7 @@
   popularity: 16
 - id: sausage-beef
   name: { en: 'Beef sausage, cooked', ru: Колбаски говяжьи жареные }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [beef sausage], ru: [колбаски говяжьи] }
   usda: '07956'
   portions: { piece: 45 }
   art: hotDog
@@ -411,7 +411,7 @@
   popularity: 20
 - id: sausage-turkey
   name: { en: 'Turkey sausage, cooked', ru: Колбаски из индейки жареные }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [turkey sausage], ru: [колбаски из индейки] }
   usda: '07958'
   portions: { piece: 57 }
   art: hotDog
@@ -419,7 +419,7 @@
   popularity: 28
 - id: sausage-chicken
   name: { en: 'Chicken sausage, cooked', ru: Колбаски куриные жареные }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [chicken sausage], ru: [колбаски куриные] }
   usda: '07923'
   portions: { piece: 84 }
   art: hotDog

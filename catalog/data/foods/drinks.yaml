@@ -18,7 +18,7 @@
   popularity: 56
 - id: water-flavored
   name: { en: 'Flavored water, sugar-free', ru: Вода со вкусом без сахара }
-  aliases: { en: [flavoured water], ru: [] }
+  aliases: { en: [flavored water, flavoured water], ru: [] }
   usda: '14604'
   portions: { glass: 250, bottle: 500, cup: 240 }
   liquid: true
@@ -99,7 +99,7 @@
   popularity: 40
 - id: iced-tea-green
   name: { en: 'Iced green tea, sweetened', ru: Чай холодный зелёный }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [iced green tea], ru: [] }
   usda: '14206'
   portions: { bottle: 500, glass: 250 }
   liquid: true

@@ -160,7 +160,7 @@
   popularity: 26
 - id: mozzarella-sticks
   name: { en: Mozzarella sticks, ru: Сырные палочки жареные }
-  aliases: { en: [], ru: [жареный сыр] }
+  aliases: { en: [], ru: [сырные палочки, жареный сыр] }
   usda: '36012'
   portions: { piece: 31 }
   art: cheese
@@ -374,9 +374,17 @@
   art: stuffedFlatbread
   diet: omni
   popularity: 36
+- id: instant-noodles-dry
+  name: { en: 'Instant noodles, dry', ru: Лапша быстрого приготовления сухая }
+  aliases: { en: [dry ramen], ru: [] }
+  usda: '06583'
+  portions: { pack: 85 }
+  art: noodles
+  diet: omni
+  popularity: 30
 - id: empanada
   name: { en: 'Empanada, beef', ru: Эмпанада }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [empanada], ru: [] }
   usda: '36403'
   portions: { piece: 89 }
   art: dumpling
@@ -384,7 +392,7 @@
   popularity: 16
 - id: tamale
   name: { en: 'Tamale, pork', ru: Тамале }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [tamale], ru: [] }
   usda: '36412'
   portions: { piece: 142 }
   art: tamale
@@ -392,7 +400,7 @@
   popularity: 12
 - id: spring-roll
   name: { en: 'Spring roll, fried', ru: Спринг-ролл жареный }
-  aliases: { en: [egg roll], ru: [] }
+  aliases: { en: [spring roll, egg roll], ru: [спринг-ролл] }
   usda: '36601'
   portions: { piece: 89 }
   art: takeout

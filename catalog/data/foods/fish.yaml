@@ -20,7 +20,7 @@
   popularity: 56
 - id: salmon-wild
   name: { en: 'Wild salmon, baked', ru: Лосось дикий запечённый }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [wild salmon], ru: [лосось дикий] }
   usda: '15209'
   portions: { serving: 150 }
   art: fish
@@ -53,7 +53,7 @@
   popularity: 28
 - id: pink-salmon-cooked
   name: { en: 'Pink salmon, baked', ru: Горбуша запечённая }
-  aliases: { en: [], ru: [горбуша] }
+  aliases: { en: [pink salmon], ru: [горбуша] }
   usda: '15212'
   portions: { serving: 150 }
   art: fish
@@ -69,7 +69,7 @@
   popularity: 26
 - id: chum-salmon-cooked
   name: { en: 'Chum salmon, baked', ru: Кета запечённая }
-  aliases: { en: [], ru: [кета] }
+  aliases: { en: [chum salmon], ru: [кета] }
   usda: '15211'
   portions: { serving: 150 }
   art: fish
@@ -85,7 +85,7 @@
   popularity: 14
 - id: sockeye-cooked
   name: { en: 'Sockeye salmon, baked', ru: Нерка запечённая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [sockeye salmon], ru: [нерка] }
   usda: '15086'
   portions: { serving: 150 }
   art: fish
@@ -93,7 +93,7 @@
   popularity: 20
 - id: coho-cooked
   name: { en: 'Coho salmon, baked', ru: Кижуч запечённый }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [coho salmon], ru: [кижуч] }
   usda: '15247'
   portions: { serving: 150 }
   art: fish
@@ -133,7 +133,7 @@
   popularity: 44
 - id: tuna-albacore
   name: { en: 'Albacore tuna, canned', ru: Тунец белый консервированный }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [albacore tuna], ru: [тунец белый] }
   usda: '15126'
   portions: { can: 120, serving: 85 }
   art: cannedFood
@@ -141,7 +141,7 @@
   popularity: 22
 - id: tuna-cooked
   name: { en: 'Tuna steak, grilled', ru: Стейк из тунца }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [tuna steak], ru: [] }
   usda: '15221'
   portions: { piece: 150 }
   art: fish
@@ -181,7 +181,7 @@
   popularity: 18
 - id: cod-liver
   name: { en: 'Cod liver, canned', ru: Печень трески }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [cod liver], ru: [] }
   per100: { kcal: 612, proteinGrams: 4.1, fatGrams: 65.8, carbsGrams: 0.6 }
   source: 'Open Food Facts, canned cod liver: median of 2 products sold in Russia'
   portions: { serving: 30, spoon: 20, can: 120 }
@@ -190,7 +190,11 @@
   popularity: 32
 - id: white-fish-cooked
   name: { en: 'White fish, baked', ru: Рыба белая запечённая }
-  aliases: { en: [fish, fish fillet, hake, whiting], ru: [рыба, рыбка, рыбное филе, хек, отварная рыба] }
+  aliases:
+    {
+      en: [white fish, fish, fish fillet, hake, whiting],
+      ru: [рыба белая, рыба, рыбка, рыбное филе, хек, отварная рыба],
+    }
   usda: '15133'
   portions: { serving: 150 }
   art: fish
@@ -222,7 +226,7 @@
   popularity: 32
 - id: saithe-cooked
   name: { en: 'Saithe, baked', ru: Сайда запечённая }
-  aliases: { en: [coley], ru: [] }
+  aliases: { en: [saithe, coley], ru: [сайда] }
   usda: '15205'
   portions: { serving: 150 }
   art: fish
@@ -230,7 +234,7 @@
   popularity: 8
 - id: haddock-cooked
   name: { en: 'Haddock, baked', ru: Пикша запечённая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [haddock], ru: [пикша] }
   usda: '15034'
   portions: { serving: 150 }
   art: fish
@@ -254,7 +258,7 @@
   popularity: 14
 - id: tilapia-cooked
   name: { en: 'Tilapia, baked', ru: Тилапия запечённая }
-  aliases: { en: [], ru: [телапия] }
+  aliases: { en: [tilapia], ru: [тилапия, телапия] }
   usda: '15262'
   portions: { piece: 87, serving: 150 }
   art: fish
@@ -284,6 +288,24 @@
   art: fish
   diet: omni
   popularity: 22
+- id: mackerel-smoked
+  name: { en: Smoked mackerel in oil, ru: Скумбрия копчёная в масле }
+  aliases: { en: [], ru: [] }
+  per100:
+    {
+      kcal: 367,
+      proteinGrams: 18.3,
+      fatGrams: 33.3,
+      carbsGrams: 0,
+      fiberGrams: 0,
+      sugarGrams: 0,
+      sodiumMilligrams: 517,
+    }
+  source: USDA FoodData Central 2275278
+  portions: { serving: 60 }
+  art: fish
+  diet: omni
+  popularity: 28
 - id: mackerel-salted
   name: { en: 'Mackerel, salted', ru: Скумбрия солёная }
   aliases: { en: [cured mackerel], ru: [] }
@@ -294,7 +316,7 @@
   popularity: 30
 - id: mackerel-canned
   name: { en: 'Jack mackerel, canned', ru: Ставрида консервированная }
-  aliases: { en: [tinned mackerel], ru: [] }
+  aliases: { en: [jack mackerel, tinned mackerel], ru: [ставрида] }
   usda: '15048'
   portions: { serving: 85, can: 190 }
   art: cannedFood
@@ -357,6 +379,24 @@
   art: cannedFood
   diet: omni
   popularity: 20
+- id: saury-canned
+  name: { en: 'Saury, canned', ru: Сайра консервированная }
+  aliases: { en: [saury], ru: [сайра] }
+  per100:
+    {
+      kcal: 240,
+      proteinGrams: 13,
+      fatGrams: 20,
+      carbsGrams: 0,
+      fiberGrams: 0,
+      sugarGrams: 0,
+      sodiumMilligrams: 700,
+    }
+  source: USDA FoodData Central 2182710
+  portions: { serving: 100, can: 250 }
+  art: cannedFood
+  diet: omni
+  popularity: 32
 - id: sprats
   name: { en: Sprats in oil, ru: Шпроты }
   aliases: { en: [], ru: [] }
@@ -377,7 +417,7 @@
   popularity: 26
 - id: anchovies
   name: { en: 'Anchovies, canned', ru: Анчоусы }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [anchovies], ru: [] }
   usda: '15002'
   portions: { piece: 4, can: 45 }
   art: cannedFood
@@ -385,7 +425,7 @@
   popularity: 18
 - id: halibut-cooked
   name: { en: 'Halibut, baked', ru: Палтус запечённый }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [halibut], ru: [палтус] }
   usda: '15037'
   portions: { serving: 150 }
   art: fish
@@ -401,7 +441,7 @@
   popularity: 12
 - id: flounder-cooked
   name: { en: 'Flounder, baked', ru: Камбала запечённая }
-  aliases: { en: [sole, plaice], ru: [] }
+  aliases: { en: [flounder, sole, plaice], ru: [камбала] }
   usda: '15029'
   portions: { serving: 150 }
   art: fish
@@ -417,7 +457,7 @@
   popularity: 12
 - id: sea-bass-cooked
   name: { en: 'Sea bass, baked', ru: Сибас запечённый }
-  aliases: { en: [branzino], ru: [] }
+  aliases: { en: [sea bass, branzino], ru: [сибас] }
   usda: '15092'
   portions: { serving: 150 }
   art: fish
@@ -433,7 +473,7 @@
   popularity: 14
 - id: sea-bream-cooked
   name: { en: 'Sea bream, baked', ru: Морской карась запечённый }
-  aliases: { en: [porgy, dorado], ru: [дорадо, дорада] }
+  aliases: { en: [sea bream, porgy, dorado], ru: [морской карась, дорадо, дорада] }
   usda: '15213'
   portions: { serving: 150 }
   art: fish
@@ -441,7 +481,7 @@
   popularity: 26
 - id: ocean-perch-cooked
   name: { en: 'Ocean perch, baked', ru: Окунь морской запечённый }
-  aliases: { en: [redfish], ru: [] }
+  aliases: { en: [ocean perch, redfish], ru: [окунь морской] }
   usda: '15058'
   portions: { serving: 150 }
   art: fish
@@ -449,7 +489,7 @@
   popularity: 22
 - id: perch-cooked
   name: { en: 'Perch, baked', ru: Окунь речной запечённый }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [perch], ru: [окунь речной] }
   usda: '15061'
   portions: { serving: 150 }
   art: fish
@@ -457,7 +497,7 @@
   popularity: 16
 - id: zander-cooked
   name: { en: 'Zander, baked', ru: Судак запечённый }
-  aliases: { en: [walleye, pike-perch], ru: [] }
+  aliases: { en: [zander, walleye, pike-perch], ru: [судак] }
   usda: '15204'
   portions: { serving: 150 }
   art: fish
@@ -473,7 +513,7 @@
   popularity: 12
 - id: pike-cooked
   name: { en: 'Pike, baked', ru: Щука запечённая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [pike], ru: [щука] }
   usda: '15063'
   portions: { serving: 150 }
   art: fish
@@ -489,7 +529,7 @@
   popularity: 8
 - id: carp-cooked
   name: { en: 'Carp, baked', ru: Карп запечённый }
-  aliases: { en: [], ru: [сазан] }
+  aliases: { en: [carp], ru: [карп, сазан] }
   usda: '15009'
   portions: { serving: 150 }
   art: fish
@@ -505,7 +545,7 @@
   popularity: 10
 - id: catfish-cooked
   name: { en: 'Catfish, baked', ru: Сом запечённый }
-  aliases: { en: [], ru: [пангасиус] }
+  aliases: { en: [catfish], ru: [сом, пангасиус] }
   usda: '15235'
   portions: { serving: 150 }
   art: fish
@@ -529,7 +569,7 @@
   popularity: 12
 - id: wolffish-cooked
   name: { en: 'Wolffish, baked', ru: Зубатка запечённая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [wolffish], ru: [зубатка] }
   usda: '15224'
   portions: { serving: 150 }
   art: fish
@@ -537,7 +577,7 @@
   popularity: 10
 - id: burbot-cooked
   name: { en: 'Burbot, baked', ru: Налим запечённый }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [burbot], ru: [налим] }
   usda: '15190'
   portions: { serving: 150 }
   art: fish
@@ -545,7 +585,7 @@
   popularity: 4
 - id: smelt-cooked
   name: { en: 'Smelt, baked', ru: Корюшка запечённая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [smelt], ru: [корюшка] }
   usda: '15100'
   portions: { serving: 150 }
   art: fish
@@ -553,7 +593,7 @@
   popularity: 12
 - id: mullet-cooked
   name: { en: 'Mullet, baked', ru: Кефаль запечённая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [mullet], ru: [кефаль] }
   usda: '15056'
   portions: { serving: 150 }
   art: fish
@@ -561,7 +601,7 @@
   popularity: 6
 - id: snapper-cooked
   name: { en: 'Snapper, baked', ru: Луциан запечённый }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [snapper], ru: [луциан] }
   usda: '15102'
   portions: { serving: 150 }
   art: fish
@@ -569,7 +609,7 @@
   popularity: 12
 - id: mahi-mahi-cooked
   name: { en: 'Mahi-mahi, baked', ru: Махи-махи запечённая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [mahi-mahi], ru: [махи-махи] }
   usda: '15194'
   portions: { serving: 150 }
   art: fish
@@ -577,7 +617,7 @@
   popularity: 12
 - id: swordfish-cooked
   name: { en: 'Swordfish, grilled', ru: Рыба-меч на гриле }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [swordfish], ru: [рыба-меч] }
   usda: '15111'
   portions: { serving: 150 }
   art: fish
@@ -585,7 +625,7 @@
   popularity: 10
 - id: sturgeon-cooked
   name: { en: 'Sturgeon, baked', ru: Осётр запечённый }
-  aliases: { en: [], ru: [осетрина] }
+  aliases: { en: [sturgeon], ru: [осётр, осетрина] }
   usda: '15105'
   portions: { serving: 150 }
   art: fish
@@ -601,7 +641,7 @@
   popularity: 16
 - id: eel-cooked
   name: { en: 'Eel, grilled', ru: Угорь на гриле }
-  aliases: { en: [unagi], ru: [унаги] }
+  aliases: { en: [eel, unagi], ru: [угорь, унаги] }
   usda: '15026'
   portions: { serving: 85 }
   art: fish

@@ -16,7 +16,7 @@
   popularity: 58
 - id: beef-lean-raw
   name: { en: 'Beef, lean, raw', ru: Говядина постная сырая }
-  aliases: { en: [], ru: [нежирная говядина] }
+  aliases: { en: [], ru: [говядина постная, нежирная говядина] }
   usda: '23485'
   portions: { serving: 150 }
   art: steak
@@ -40,7 +40,7 @@
   popularity: 60
 - id: beef-stewing-raw
   name: { en: 'Stewing beef, raw', ru: Говядина для тушения сырая }
-  aliases: { en: [beef chuck, braising steak], ru: [говяжья лопатка] }
+  aliases: { en: [stewing beef, beef chuck, braising steak], ru: [говядина для тушения, говяжья лопатка] }
   usda: '23093'
   portions: { serving: 150 }
   art: steak
@@ -64,7 +64,7 @@
   popularity: 24
 - id: steak-sirloin
   name: { en: 'Beef steak, sirloin', ru: Стейк из говядины }
-  aliases: { en: [steak, grilled steak, rump steak], ru: [стейк, жареная говядина] }
+  aliases: { en: [beef steak, steak, grilled steak, rump steak], ru: [стейк, жареная говядина] }
   usda: '13451'
   portions: { piece: 200, serving: 100 }
   art: steak
@@ -72,7 +72,7 @@
   popularity: 76
 - id: steak-sirloin-raw
   name: { en: 'Sirloin steak, raw', ru: Стейк из говядины сырой }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [sirloin steak], ru: [] }
   usda: '13929'
   portions: { piece: 250 }
   art: steak
@@ -128,7 +128,11 @@
   popularity: 16
 - id: beef-tenderloin
   name: { en: 'Beef tenderloin, grilled', ru: Говяжья вырезка на гриле }
-  aliases: { en: [filet mignon, fillet steak], ru: [филе-миньон, медальоны из говядины] }
+  aliases:
+    {
+      en: [beef tenderloin, filet mignon, fillet steak],
+      ru: [говяжья вырезка, филе-миньон, медальоны из говядины],
+    }
   usda: '13439'
   portions: { piece: 150 }
   art: steak
@@ -144,7 +148,7 @@
   popularity: 22
 - id: beef-brisket
   name: { en: 'Beef brisket, braised', ru: Говяжья грудинка тушёная }
-  aliases: { en: [brisket], ru: [брискет] }
+  aliases: { en: [beef brisket, brisket], ru: [говяжья грудинка, брискет] }
   usda: '13367'
   portions: { serving: 150 }
   art: steak
@@ -160,7 +164,7 @@
   popularity: 12
 - id: beef-ribs
   name: { en: 'Beef short ribs, braised', ru: Говяжьи рёбра тушёные }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [beef short ribs], ru: [говяжьи рёбра] }
   usda: '23125'
   portions: { serving: 150 }
   art: meatOnBone
@@ -208,7 +212,7 @@
   popularity: 34
 - id: beef-ground-lean-cooked
   name: { en: 'Ground beef, lean, cooked', ru: Фарш говяжий постный жареный }
-  aliases: { en: [lean mince], ru: [] }
+  aliases: { en: [lean mince], ru: [фарш говяжий постный] }
   usda: '23560'
   portions: { serving: 100 }
   art: steak
@@ -216,7 +220,7 @@
   popularity: 44
 - id: beef-patty
   name: { en: 'Beef patty, grilled', ru: Бифштекс рубленый }
-  aliases: { en: [burger patty], ru: [бифштекс, котлета для бургера] }
+  aliases: { en: [beef patty, burger patty], ru: [бифштекс, котлета для бургера] }
   usda: '23568'
   portions: { piece: 85 }
   art: steak
@@ -240,7 +244,7 @@
   popularity: 22
 - id: veal-ground-raw
   name: { en: 'Ground veal, raw', ru: Фарш телячий сырой }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [ground veal], ru: [фарш телячий] }
   usda: '17142'
   portions: { serving: 100 }
   art: steak
@@ -264,7 +268,7 @@
   popularity: 48
 - id: pork-lean-raw
   name: { en: 'Pork, lean, raw', ru: Свинина постная сырая }
-  aliases: { en: [], ru: [нежирная свинина] }
+  aliases: { en: [], ru: [свинина постная, нежирная свинина] }
   usda: '10002'
   portions: { serving: 150 }
   art: steak
@@ -304,7 +308,7 @@
   popularity: 58
 - id: pork-loin-raw
   name: { en: 'Pork loin, raw', ru: Свиная корейка сырая }
-  aliases: { en: [raw pork chop], ru: [] }
+  aliases: { en: [raw pork chop], ru: [свиная корейка] }
   usda: '10062'
   portions: { piece: 180 }
   art: steak
@@ -312,7 +316,7 @@
   popularity: 26
 - id: pork-tenderloin
   name: { en: 'Pork tenderloin, roasted', ru: Свиная вырезка запечённая }
-  aliases: { en: [pork fillet], ru: [] }
+  aliases: { en: [pork tenderloin, pork fillet], ru: [свиная вырезка] }
   usda: '10222'
   portions: { serving: 150 }
   art: steak
@@ -328,7 +332,7 @@
   popularity: 26
 - id: pork-shoulder-raw
   name: { en: 'Pork shoulder, raw', ru: Свиная лопатка сырая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [pork shoulder], ru: [свиная лопатка] }
   usda: '10070'
   portions: { serving: 150 }
   art: steak
@@ -344,7 +348,7 @@
   popularity: 20
 - id: pork-neck-roasted
   name: { en: 'Pork neck, roasted', ru: Свиная шея запечённая }
-  aliases: { en: [], ru: [шейка] }
+  aliases: { en: [pork neck], ru: [свиная шея, шейка] }
   usda: '10083'
   portions: { serving: 150 }
   art: steak
@@ -352,7 +356,7 @@
   popularity: 26
 - id: pork-belly-raw
   name: { en: 'Pork belly, raw', ru: Свиная грудинка сырая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [pork belly], ru: [свиная грудинка] }
   usda: '10005'
   portions: { serving: 100 }
   art: bacon
@@ -360,7 +364,7 @@
   popularity: 24
 - id: pork-ribs
   name: { en: 'Pork ribs, roasted', ru: Свиные рёбра запечённые }
-  aliases: { en: [ribs, spare ribs], ru: [рёбрышки, рёбра] }
+  aliases: { en: [pork ribs, ribs, spare ribs], ru: [свиные рёбра, рёбрышки, рёбра] }
   usda: '10940'
   portions: { serving: 150, piece: 35 }
   art: meatOnBone
@@ -376,7 +380,7 @@
   popularity: 14
 - id: pork-shank
   name: { en: 'Pork knuckle, roasted', ru: Рулька запечённая }
-  aliases: { en: [ham hock], ru: [рулька] }
+  aliases: { en: [pork knuckle, ham hock], ru: [рулька] }
   usda: '10017'
   portions: { serving: 150 }
   art: meatOnBone
@@ -384,7 +388,7 @@
   popularity: 20
 - id: pork-ground-raw
   name: { en: 'Ground pork, raw', ru: Фарш свиной сырой }
-  aliases: { en: [pork mince], ru: [] }
+  aliases: { en: [ground pork, pork mince], ru: [фарш свиной] }
   usda: '10219'
   portions: { serving: 100 }
   art: steak
@@ -424,7 +428,7 @@
   popularity: 24
 - id: lamb-lean-raw
   name: { en: 'Lamb, lean, raw', ru: Баранина постная сырая }
-  aliases: { en: [diced lamb], ru: [] }
+  aliases: { en: [diced lamb], ru: [баранина постная] }
   usda: '17059'
   portions: { serving: 150 }
   art: steak
@@ -432,7 +436,7 @@
   popularity: 16
 - id: lamb-leg
   name: { en: 'Leg of lamb, roasted', ru: Баранья нога запечённая }
-  aliases: { en: [roast lamb], ru: [] }
+  aliases: { en: [leg of lamb, roast lamb], ru: [баранья нога] }
   usda: '17012'
   portions: { serving: 100, slice: 30 }
   art: meatOnBone
@@ -440,7 +444,7 @@
   popularity: 26
 - id: lamb-chop
   name: { en: 'Lamb chop, grilled', ru: Баранья корейка на гриле }
-  aliases: { en: [], ru: [каре ягнёнка] }
+  aliases: { en: [lamb chop], ru: [баранья корейка, каре ягнёнка] }
   usda: '17024'
   portions: { piece: 65 }
   art: meatOnBone
@@ -448,7 +452,7 @@
   popularity: 28
 - id: lamb-shank
   name: { en: 'Lamb shank, braised', ru: Баранья голяшка тушёная }
-  aliases: { en: [], ru: [тушёная баранина] }
+  aliases: { en: [lamb shank], ru: [баранья голяшка, тушёная баранина] }
   usda: '17008'
   portions: { serving: 150 }
   art: meatOnBone
@@ -456,7 +460,7 @@
   popularity: 16
 - id: lamb-ground-raw
   name: { en: 'Ground lamb, raw', ru: Фарш бараний сырой }
-  aliases: { en: [lamb mince], ru: [] }
+  aliases: { en: [ground lamb, lamb mince], ru: [фарш бараний] }
   usda: '17224'
   portions: { serving: 100 }
   art: steak
@@ -480,7 +484,7 @@
   popularity: 14
 - id: venison
   name: { en: 'Venison, roasted', ru: Оленина запечённая }
-  aliases: { en: [deer], ru: [] }
+  aliases: { en: [venison, deer], ru: [оленина] }
   usda: '17165'
   portions: { serving: 150 }
   art: steak
@@ -488,7 +492,7 @@
   popularity: 14
 - id: goat-meat
   name: { en: 'Goat meat, roasted', ru: Козлятина запечённая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [goat meat], ru: [козлятина] }
   usda: '17169'
   portions: { serving: 150 }
   art: steak
@@ -496,7 +500,7 @@
   popularity: 8
 - id: horse-meat
   name: { en: 'Horse meat, roasted', ru: Конина запечённая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [horse meat], ru: [конина] }
   usda: '17171'
   portions: { serving: 150 }
   art: steak
@@ -504,7 +508,7 @@
   popularity: 8
 - id: moose-meat
   name: { en: 'Moose, roasted', ru: Лосятина запечённая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [moose], ru: [лосятина] }
   usda: '17173'
   portions: { serving: 150 }
   art: steak
@@ -512,7 +516,7 @@
   popularity: 5
 - id: wild-boar
   name: { en: 'Wild boar, roasted', ru: Мясо кабана запечённое }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [wild boar], ru: [мясо кабана] }
   usda: '17159'
   portions: { serving: 150 }
   art: steak
@@ -520,7 +524,7 @@
   popularity: 4
 - id: bison-ground
   name: { en: 'Ground bison, cooked', ru: Фарш из бизона жареный }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [ground bison], ru: [фарш из бизона] }
   usda: '17331'
   portions: { serving: 150 }
   art: steak

@@ -1,6 +1,6 @@
 - id: beef-liver-fried
   name: { en: 'Beef liver, fried', ru: Печень говяжья жареная }
-  aliases: { en: [liver], ru: [печень, печёнка, говяжья печень] }
+  aliases: { en: [beef liver, liver], ru: [печень, печёнка, говяжья печень] }
   usda: '13327'
   portions: { serving: 100, slice: 80 }
   art: steak
@@ -48,7 +48,7 @@
   popularity: 26
 - id: pork-liver-braised
   name: { en: 'Pork liver, braised', ru: Печень свиная тушёная }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [pork liver], ru: [печень свиная] }
   usda: '10111'
   portions: { serving: 100 }
   art: steak
@@ -56,7 +56,7 @@
   popularity: 14
 - id: turkey-liver
   name: { en: 'Turkey liver, simmered', ru: Печень индейки отварная }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [turkey liver], ru: [печень индейки] }
   usda: '05178'
   portions: { serving: 100 }
   art: steak
@@ -64,7 +64,7 @@
   popularity: 12
 - id: veal-liver
   name: { en: "Calf's liver, fried", ru: Печень телячья жареная }
-  aliases: { en: [veal liver], ru: [] }
+  aliases: { en: [calf's liver, veal liver], ru: [печень телячья] }
   usda: '17204'
   portions: { serving: 100 }
   art: steak
@@ -72,7 +72,7 @@
   popularity: 8
 - id: lamb-liver
   name: { en: "Lamb's liver, fried", ru: Печень баранья жареная }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [lamb's liver], ru: [печень баранья] }
   usda: '17201'
   portions: { serving: 100 }
   art: steak
@@ -80,7 +80,7 @@
   popularity: 6
 - id: chicken-heart
   name: { en: 'Chicken hearts, simmered', ru: Сердечки куриные отварные }
-  aliases: { en: [], ru: [сердечки, тушёные сердечки] }
+  aliases: { en: [chicken hearts], ru: [сердечки куриные, сердечки, тушёные сердечки] }
   usda: '05026'
   portions: { serving: 100 }
   art: steak
@@ -96,7 +96,7 @@
   popularity: 16
 - id: chicken-gizzard
   name: { en: 'Chicken gizzards, simmered', ru: Желудки куриные отварные }
-  aliases: { en: [], ru: [желудочки, пупки] }
+  aliases: { en: [chicken gizzards], ru: [желудки куриные, желудочки, пупки] }
   usda: '05024'
   portions: { serving: 100 }
   art: steak
@@ -104,7 +104,7 @@
   popularity: 24
 - id: chicken-feet
   name: { en: 'Chicken feet, boiled', ru: Лапки куриные отварные }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [chicken feet], ru: [лапки куриные] }
   usda: '05335'
   portions: { serving: 100 }
   art: steak
@@ -112,7 +112,7 @@
   popularity: 4
 - id: beef-tongue
   name: { en: 'Beef tongue, boiled', ru: Язык говяжий отварной }
-  aliases: { en: [tongue], ru: [язык] }
+  aliases: { en: [beef tongue, tongue], ru: [язык говяжий, язык] }
   usda: '13340'
   portions: { serving: 100, slice: 20 }
   art: steak
@@ -120,7 +120,7 @@
   popularity: 32
 - id: pork-tongue
   name: { en: 'Pork tongue, braised', ru: Язык свиной отварной }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [pork tongue], ru: [язык свиной] }
   usda: '10122'
   portions: { serving: 100, slice: 20 }
   art: steak
@@ -128,7 +128,7 @@
   popularity: 14
 - id: beef-heart
   name: { en: 'Beef heart, boiled', ru: Сердце говяжье отварное }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [beef heart], ru: [сердце говяжье] }
   usda: '13322'
   portions: { serving: 100 }
   art: steak
@@ -136,7 +136,7 @@
   popularity: 16
 - id: pork-heart
   name: { en: 'Pork heart, braised', ru: Сердце свиное тушёное }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [pork heart], ru: [сердце свиное] }
   usda: '10104'
   portions: { serving: 100 }
   art: steak
@@ -144,7 +144,7 @@
   popularity: 8
 - id: beef-kidney
   name: { en: 'Beef kidney, boiled', ru: Почки говяжьи отварные }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [beef kidney], ru: [почки говяжьи] }
   usda: '13324'
   portions: { serving: 100 }
   art: steak
@@ -152,7 +152,7 @@
   popularity: 8
 - id: beef-tripe
   name: { en: 'Tripe, boiled', ru: Рубец отварной }
-  aliases: { en: [], ru: [требуха] }
+  aliases: { en: [tripe], ru: [рубец, требуха] }
   usda: '23640'
   portions: { serving: 100 }
   art: steak
@@ -160,7 +160,7 @@
   popularity: 6
 - id: pork-feet
   name: { en: "Pig's trotters, boiled", ru: Ножки свиные отварные }
-  aliases: { en: [pig's feet], ru: [] }
+  aliases: { en: [pig's trotters, pig's feet], ru: [ножки свиные] }
   usda: '10173'
   portions: { serving: 100 }
   art: steak
@@ -168,7 +168,7 @@
   popularity: 6
 - id: pork-ears
   name: { en: "Pig's ears, boiled", ru: Уши свиные отварные }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [pig's ears], ru: [уши свиные] }
   usda: '10101'
   portions: { serving: 100 }
   art: steak

@@ -188,7 +188,7 @@
   popularity: 28
 - id: sweet-rusk
   name: { en: Sweet rusks, ru: Сухари сдобные }
-  aliases: { en: [], ru: [ванильные сухари, сухари с изюмом] }
+  aliases: { en: [], ru: [сухари, ванильные сухари, сухари с изюмом] }
   per100: { kcal: 410, proteinGrams: 9.1, fatGrams: 9.4, carbsGrams: 74.2 }
   source: 'Open Food Facts, sweet rusk: median of 14 products sold in Russia'
   portions: { piece: 15 }
@@ -257,7 +257,7 @@
   popularity: 38
 - id: danish-fruit
   name: { en: 'Danish pastry, fruit', ru: Слойка с фруктами }
-  aliases: { en: [pastry, danish], ru: [слойка, слойка с яблоком, слойка с вишней] }
+  aliases: { en: [danish pastry, pastry, danish], ru: [слойка, слойка с яблоком, слойка с вишней] }
   usda: '18246'
   portions: { piece: 70 }
   art: croissant
@@ -289,7 +289,7 @@
   popularity: 42
 - id: raisin-bun
   name: { en: Raisin bun, ru: Булочка с изюмом }
-  aliases: { en: [sweet roll, hot cross bun], ru: [сдобная булочка, плюшка, сдоба] }
+  aliases: { en: [sweet roll, hot cross bun], ru: [булочка, сдобная булочка, плюшка, сдоба] }
   usda: '18356'
   portions: { piece: 60 }
   art: croissant

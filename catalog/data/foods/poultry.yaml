@@ -44,7 +44,7 @@
   popularity: 76
 - id: chicken-breast-skin
   name: { en: 'Chicken breast with skin, roasted', ru: Куриная грудка с кожей запечённая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [chicken breast with skin], ru: [куриная грудка с кожей] }
   usda: '05060'
   portions: { serving: 150, piece: 196 }
   art: poultry
@@ -60,7 +60,7 @@
   popularity: 85
 - id: chicken-skinless-roasted
   name: { en: 'Chicken, skinless, roasted', ru: Курица без кожи запечённая }
-  aliases: { en: [shredded chicken], ru: [] }
+  aliases: { en: [shredded chicken], ru: [курица без кожи] }
   usda: '05013'
   portions: { serving: 150, cup: 140 }
   art: poultry
@@ -116,7 +116,7 @@
   popularity: 74
 - id: chicken-thigh-skinless
   name: { en: 'Chicken thigh, skinless, roasted', ru: Филе куриного бедра запечённое }
-  aliases: { en: [], ru: [бедро без кожи] }
+  aliases: { en: [], ru: [филе куриного бедра, бедро без кожи] }
   usda: '05098'
   portions: { piece: 90 }
   art: poultry
@@ -148,7 +148,7 @@
   popularity: 26
 - id: chicken-drumstick
   name: { en: 'Chicken drumstick, roasted', ru: Куриная голень запечённая }
-  aliases: { en: [drumstick], ru: [куриная ножка, голень] }
+  aliases: { en: [chicken drumstick, drumstick], ru: [куриная голень, куриная ножка, голень] }
   usda: '05069'
   portions: { piece: 75 }
   art: poultry
@@ -172,7 +172,7 @@
   popularity: 24
 - id: chicken-leg
   name: { en: 'Chicken leg, roasted', ru: Окорочок запечённый }
-  aliases: { en: [leg quarter], ru: [куриный окорочок] }
+  aliases: { en: [chicken leg, leg quarter], ru: [окорочок, куриный окорочок] }
   usda: '05078'
   portions: { piece: 180 }
   art: poultry
@@ -180,7 +180,7 @@
   popularity: 46
 - id: chicken-wing
   name: { en: 'Chicken wings, roasted', ru: Куриные крылья запечённые }
-  aliases: { en: [wings, chicken wings], ru: [крылышки, куриные крылышки] }
+  aliases: { en: [wings, chicken wings], ru: [куриные крылья, крылышки, куриные крылышки] }
   usda: '05103'
   portions: { piece: 35, serving: 150 }
   art: poultry
@@ -212,7 +212,7 @@
   popularity: 16
 - id: chicken-ground-raw
   name: { en: 'Ground chicken, raw', ru: Фарш куриный сырой }
-  aliases: { en: [chicken mince], ru: [] }
+  aliases: { en: [ground chicken, chicken mince], ru: [фарш куриный] }
   usda: '05332'
   portions: { serving: 100 }
   art: poultry
@@ -260,7 +260,7 @@
   popularity: 73
 - id: turkey-thigh
   name: { en: 'Turkey thigh, roasted', ru: Бедро индейки запечённое }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [turkey thigh], ru: [бедро индейки] }
   usda: '05741'
   portions: { serving: 150 }
   art: poultry
@@ -276,7 +276,7 @@
   popularity: 24
 - id: turkey-leg
   name: { en: 'Turkey leg, roasted', ru: Голень индейки запечённая }
-  aliases: { en: [turkey drumstick], ru: [] }
+  aliases: { en: [turkey leg, turkey drumstick], ru: [голень индейки] }
   usda: '05737'
   portions: { serving: 150 }
   art: poultry
@@ -292,7 +292,7 @@
   popularity: 42
 - id: turkey-ground-cooked
   name: { en: 'Ground turkey, cooked', ru: Фарш из индейки жареный }
-  aliases: { en: [ground turkey, turkey mince], ru: [] }
+  aliases: { en: [ground turkey, turkey mince], ru: [фарш из индейки] }
   usda: '05306'
   portions: { serving: 100 }
   art: poultry
@@ -300,7 +300,7 @@
   popularity: 52
 - id: turkey-ground-lean-raw
   name: { en: 'Ground turkey breast, raw', ru: Фарш из грудки индейки сырой }
-  aliases: { en: [fat-free ground turkey], ru: [] }
+  aliases: { en: [ground turkey breast, fat-free ground turkey], ru: [фарш из грудки индейки] }
   usda: '05662'
   portions: { serving: 100 }
   art: poultry
@@ -332,7 +332,7 @@
   popularity: 10
 - id: duck-breast
   name: { en: 'Duck breast, roasted', ru: Утиная грудка запечённая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [duck breast], ru: [утиная грудка] }
   usda: '05315'
   portions: { piece: 120 }
   art: poultry
@@ -340,7 +340,7 @@
   popularity: 24
 - id: duck-leg
   name: { en: 'Duck leg, roasted', ru: Утиная ножка запечённая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [duck leg], ru: [утиная ножка] }
   usda: '05317'
   portions: { piece: 92 }
   art: poultry
@@ -348,7 +348,7 @@
   popularity: 16
 - id: goose-roasted
   name: { en: 'Goose, roasted', ru: Гусь запечённый }
-  aliases: { en: [], ru: [гусятина] }
+  aliases: { en: [goose], ru: [гусь, гусятина] }
   usda: '05147'
   portions: { serving: 150 }
   art: poultry
@@ -356,7 +356,7 @@
   popularity: 12
 - id: quail-cooked
   name: { en: 'Quail, cooked', ru: Перепёлка готовая }
-  aliases: { en: [], ru: [перепел] }
+  aliases: { en: [quail], ru: [перепёлка, перепел] }
   usda: '43282'
   portions: { piece: 75 }
   art: poultry
@@ -364,7 +364,7 @@
   popularity: 6
 - id: pheasant-cooked
   name: { en: 'Pheasant, cooked', ru: Фазан готовый }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [pheasant], ru: [фазан] }
   usda: '43283'
   portions: { serving: 150 }
   art: poultry

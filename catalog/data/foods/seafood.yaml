@@ -64,7 +64,7 @@
   popularity: 12
 - id: lobster
   name: { en: 'Lobster, cooked', ru: Омар варёный }
-  aliases: { en: [], ru: [лобстер] }
+  aliases: { en: [lobster], ru: [омар, лобстер] }
   usda: '15148'
   portions: { serving: 100 }
   art: lobster
@@ -72,7 +72,7 @@
   popularity: 18
 - id: crayfish
   name: { en: 'Crayfish, boiled', ru: Раки варёные }
-  aliases: { en: [crawfish], ru: [] }
+  aliases: { en: [crayfish, crawfish], ru: [раки] }
   usda: '15146'
   portions: { serving: 100 }
   art: lobster
@@ -80,7 +80,7 @@
   popularity: 14
 - id: spiny-lobster
   name: { en: 'Spiny lobster, cooked', ru: Лангуст варёный }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [spiny lobster], ru: [лангуст] }
   usda: '15228'
   portions: { serving: 100 }
   art: lobster
@@ -96,7 +96,7 @@
   popularity: 44
 - id: squid-fried
   name: { en: 'Calamari, fried', ru: Кальмар жареный }
-  aliases: { en: [fried squid], ru: [кольца кальмара] }
+  aliases: { en: [calamari, fried squid], ru: [кольца кальмара] }
   usda: '15176'
   portions: { serving: 100 }
   art: squid
@@ -104,7 +104,7 @@
   popularity: 28
 - id: octopus
   name: { en: 'Octopus, cooked', ru: Осьминог варёный }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [octopus], ru: [осьминог] }
   usda: '15230'
   portions: { serving: 100 }
   art: squid
@@ -112,7 +112,7 @@
   popularity: 14
 - id: cuttlefish
   name: { en: 'Cuttlefish, cooked', ru: Каракатица варёная }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [cuttlefish], ru: [каракатица] }
   usda: '15229'
   portions: { serving: 100 }
   art: squid
@@ -144,7 +144,7 @@
   popularity: 20
 - id: scallops-cooked
   name: { en: 'Scallops, cooked', ru: Гребешки готовые }
-  aliases: { en: [], ru: [морской гребешок] }
+  aliases: { en: [scallops], ru: [гребешки, морской гребешок] }
   usda: '90240'
   portions: { serving: 100, piece: 15 }
   art: oyster
@@ -160,7 +160,7 @@
   popularity: 10
 - id: clams-cooked
   name: { en: 'Clams, cooked', ru: Моллюски варёные }
-  aliases: { en: [], ru: [вонголе] }
+  aliases: { en: [clams], ru: [моллюски, вонголе] }
   usda: '15159'
   portions: { serving: 100 }
   art: oyster

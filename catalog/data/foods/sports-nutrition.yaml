@@ -30,6 +30,60 @@
   art: jar
   diet: vegan
   popularity: 12
+- id: pea-protein-powder
+  name: { en: Pea protein powder, ru: Протеин гороховый }
+  aliases: { en: [], ru: [] }
+  per100:
+    {
+      kcal: 370,
+      proteinGrams: 77.8,
+      fatGrams: 5.6,
+      carbsGrams: 7.4,
+      fiberGrams: 3.7,
+      sugarGrams: 0,
+      sodiumMilligrams: 963,
+    }
+  source: USDA FoodData Central 2477360
+  portions: { scoop: 30, spoon: 10 }
+  art: jar
+  diet: vegan
+  popularity: 22
+- id: casein-powder
+  name: { en: Casein protein powder, ru: Казеин }
+  aliases: { en: [casein], ru: [казеиновый протеин] }
+  per100:
+    {
+      kcal: 375,
+      proteinGrams: 79.2,
+      fatGrams: 2.1,
+      carbsGrams: 4.2,
+      fiberGrams: 0,
+      sugarGrams: 4.2,
+      sodiumMilligrams: 250,
+    }
+  source: USDA FoodData Central 2339072
+  portions: { scoop: 30, spoon: 10 }
+  art: jar
+  diet: vegetarian
+  popularity: 24
+- id: collagen-powder
+  name: { en: Collagen powder, ru: Коллаген }
+  aliases: { en: [collagen, collagen peptides], ru: [] }
+  per100:
+    {
+      kcal: 357,
+      proteinGrams: 85.7,
+      fatGrams: 0,
+      carbsGrams: 0,
+      fiberGrams: 0,
+      sugarGrams: 0,
+      sodiumMilligrams: 321,
+    }
+  source: USDA FoodData Central 2587229
+  portions: { scoop: 10, spoon: 7 }
+  art: jar
+  diet: omni
+  popularity: 28
 - id: milk-protein-powder
   name: { en: Milk protein powder, ru: Протеин молочный }
   aliases: { en: [muscle milk], ru: [] }
@@ -80,6 +134,16 @@
   art: chocolate
   diet: vegetarian
   popularity: 12
+- id: energy-gel
+  name: { en: Energy gel, ru: Гель энергетический }
+  aliases: { en: [running gel], ru: [спортивный гель] }
+  per100:
+    { kcal: 294, proteinGrams: 0, fatGrams: 0, carbsGrams: 73.5, sugarGrams: 35.3, sodiumMilligrams: 265 }
+  source: USDA FoodData Central 2660074
+  portions: { pack: 34 }
+  art: jar
+  diet: vegan
+  popularity: 14
 - id: fiber-bar
   name: { en: Fiber bar, ru: Батончик с клетчаткой }
   aliases: { en: [fibre bar], ru: [] }
@@ -90,7 +154,7 @@
   popularity: 14
 - id: protein-drink
   name: { en: 'Protein drink, bottled', ru: Напиток протеиновый готовый }
-  aliases: { en: [ready-to-drink protein], ru: [] }
+  aliases: { en: [protein drink, ready-to-drink protein], ru: [напиток протеиновый] }
   per100:
     {
       kcal: 61,

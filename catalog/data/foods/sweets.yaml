@@ -129,7 +129,7 @@
   popularity: 28
 - id: m-and-ms
   name: { en: "M&M's, chocolate", ru: Драже шоколадное }
-  aliases: { en: ['m&ms'], ru: [эмэндэмс] }
+  aliases: { en: ["m&m's", 'm&ms'], ru: [эмэндэмс] }
   usda: '19141'
   portions: { pack: 45, handful: 30 }
   art: candy
@@ -381,7 +381,7 @@
   popularity: 18
 - id: fruit-leather
   name: { en: Fruit leather, ru: Пастила фруктовая листовая }
-  aliases: { en: [fruit roll], ru: [смоква] }
+  aliases: { en: [fruit roll], ru: [] }
   usda: '19014'
   portions: { piece: 21 }
   art: candy
@@ -506,7 +506,7 @@
   popularity: 20
 - id: sherbet
   name: { en: 'Sherbet, orange', ru: Шербет апельсиновый }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [sherbet], ru: [] }
   usda: '19097'
   portions: { scoop: 66, serving: 100, cup: 132 }
   art: shavedIce

@@ -419,8 +419,17 @@
 
 - id: crumpet
   name: { en: Crumpet, ru: Крампет }
-  per100: { kcal: 181, proteinGrams: 6.8, fatGrams: 0, carbsGrams: 40.7 }
-  source: Median of 1 USDA FoodData Central branded products
+  per100:
+    {
+      kcal: 181,
+      proteinGrams: 6.8,
+      fatGrams: 0,
+      carbsGrams: 40.7,
+      fiberGrams: 2.3,
+      sugarGrams: 0,
+      sodiumMilligrams: 430,
+    }
+  source: USDA FoodData Central 1930285
   portions: { piece: 55 }
   art: bread
   diet: vegan

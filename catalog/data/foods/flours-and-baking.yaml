@@ -150,7 +150,16 @@
 
 - id: potato-starch
   name: { en: Potato starch, ru: Крахмал картофельный }
-  per100: { kcal: 333, proteinGrams: 0, fatGrams: 0, carbsGrams: 83.3 }
+  per100:
+    {
+      kcal: 333,
+      proteinGrams: 0,
+      fatGrams: 0,
+      carbsGrams: 83.3,
+      fiberGrams: 0,
+      sugarGrams: 0,
+      sodiumMilligrams: 0,
+    }
   source: Median of 5 USDA FoodData Central branded products
   portions: { spoon: 12, teaspoon: 4 }
   art: potato
@@ -214,7 +223,16 @@
 - id: nutritional-yeast
   name: { en: Nutritional yeast, ru: Дрожжи пищевые }
   aliases: { en: [nooch], ru: [неактивные дрожжи] }
-  per100: { kcal: 375, proteinGrams: 50, fatGrams: 3.1, carbsGrams: 33.3 }
+  per100:
+    {
+      kcal: 375,
+      proteinGrams: 50,
+      fatGrams: 3.1,
+      carbsGrams: 33.3,
+      fiberGrams: 19.4,
+      sugarGrams: 0,
+      sodiumMilligrams: 167,
+    }
   source: Median of 7 USDA FoodData Central branded products
   portions: { spoon: 5 }
   art: jar
@@ -276,6 +294,7 @@
   name: { en: Vanilla extract, ru: Ванильный экстракт }
   aliases: { en: [vanilla], ru: [ваниль] }
   usda: '02050'
+  alcoholGrams: 34.4
   portions: { teaspoon: 4 }
   art: jar
   diet: vegan
@@ -311,7 +330,16 @@
 - id: pizza-dough
   name: { en: Pizza dough, ru: Тесто для пиццы }
   aliases: { en: [yeast dough], ru: [дрожжевое тесто, тесто] }
-  per100: { kcal: 228, proteinGrams: 8.9, fatGrams: 1.8, carbsGrams: 45.8 }
+  per100:
+    {
+      kcal: 228,
+      proteinGrams: 8.9,
+      fatGrams: 1.8,
+      carbsGrams: 45.8,
+      fiberGrams: 2,
+      sugarGrams: 1.8,
+      sodiumMilligrams: 454,
+    }
   source: Median of 12 USDA FoodData Central branded products
   portions: { serving: 60, pack: 450 }
   art: pizza
@@ -321,7 +349,16 @@
 - id: pizza-base
   name: { en: Pizza base, ru: Основа для пиццы }
   aliases: { en: [pizza crust], ru: [] }
-  per100: { kcal: 262, proteinGrams: 6.2, fatGrams: 3.9, carbsGrams: 47.7 }
+  per100:
+    {
+      kcal: 262,
+      proteinGrams: 6.2,
+      fatGrams: 3.9,
+      carbsGrams: 47.7,
+      fiberGrams: 1.5,
+      sugarGrams: 4.8,
+      sodiumMilligrams: 520,
+    }
   source: Median of 21 USDA FoodData Central branded products
   portions: { slice: 40, piece: 200 }
   art: pizza

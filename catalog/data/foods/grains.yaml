@@ -413,3 +413,12 @@
   art: grain
   diet: vegan
   popularity: 9
+
+- id: popcorn-kernels
+  name: { en: Popcorn kernels, ru: Зёрна для попкорна }
+  aliases: { en: [popping corn], ru: [] }
+  usda: '20014'
+  portions: { serving: 30, cup: 166 }
+  art: corn
+  diet: vegan
+  popularity: 12

@@ -369,15 +369,15 @@
   aliases: { en: [dried seaweed], ru: [сушёные водоросли] }
   per100:
     {
-      kcal: 298,
-      proteinGrams: 31.8,
-      fatGrams: 4,
-      carbsGrams: 52.4,
-      fiberGrams: 5.6,
-      sugarGrams: 3,
-      sodiumMilligrams: 575,
+      kcal: 196,
+      proteinGrams: 39.2,
+      fatGrams: 0,
+      carbsGrams: 39.2,
+      fiberGrams: 39.2,
+      sugarGrams: 0,
+      sodiumMilligrams: 60,
     }
-  source: USDA FoodData Central 2709988
+  source: Median of 4 USDA FoodData Central branded products
   portions: { piece: 3 }
   art: leafyGreen
   diet: vegan

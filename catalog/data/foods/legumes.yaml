@@ -368,7 +368,16 @@
 - id: seitan
   name: { en: Seitan, ru: Сейтан }
   aliases: { en: [wheat meat], ru: [пшеничное мясо] }
-  per100: { kcal: 158, proteinGrams: 26.3, fatGrams: 2.1, carbsGrams: 10.6 }
+  per100:
+    {
+      kcal: 158,
+      proteinGrams: 26.3,
+      fatGrams: 2.1,
+      carbsGrams: 10.6,
+      fiberGrams: 1.8,
+      sugarGrams: 1.2,
+      sodiumMilligrams: 632,
+    }
   source: Median of 9 USDA FoodData Central branded products
   portions: { serving: 85 }
   art: steak
@@ -387,7 +396,16 @@
 - id: plant-based-mince
   name: { en: Plant-based mince, ru: Фарш растительный }
   aliases: { en: [veggie mince, meatless crumbles, vegan mince], ru: [соевый фарш] }
-  per100: { kcal: 127, proteinGrams: 18.2, fatGrams: 2.3, carbsGrams: 9.7 }
+  per100:
+    {
+      kcal: 127,
+      proteinGrams: 18.2,
+      fatGrams: 2.3,
+      carbsGrams: 9.7,
+      fiberGrams: 4.6,
+      sugarGrams: 1.8,
+      sodiumMilligrams: 379,
+    }
   source: Median of 9 USDA FoodData Central branded products
   portions: { serving: 85 }
   art: beans

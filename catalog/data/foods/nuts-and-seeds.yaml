@@ -185,7 +185,16 @@
 - id: light-coconut-milk
   name: { en: Light coconut milk, ru: Кокосовое молоко лёгкое }
   aliases: { en: [reduced fat coconut milk], ru: [] }
-  per100: { kcal: 62, proteinGrams: 0, fatGrams: 6.2, carbsGrams: 1.3 }
+  per100:
+    {
+      kcal: 62,
+      proteinGrams: 0,
+      fatGrams: 6.2,
+      carbsGrams: 1.3,
+      fiberGrams: 0,
+      sugarGrams: 0,
+      sodiumMilligrams: 10,
+    }
   source: Median of 25 USDA FoodData Central branded products
   portions: { serving: 100, cup: 240, can: 400 }
   liquid: true

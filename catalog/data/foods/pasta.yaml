@@ -107,7 +107,16 @@
 
 - id: chickpea-pasta-dry
   name: { en: 'Chickpea pasta, dry', ru: Макароны из нута сухие }
-  per100: { kcal: 345, proteinGrams: 21.4, fatGrams: 6.1, carbsGrams: 60.7 }
+  per100:
+    {
+      kcal: 345,
+      proteinGrams: 21.4,
+      fatGrams: 6.1,
+      carbsGrams: 60.7,
+      fiberGrams: 10.7,
+      sugarGrams: 3.6,
+      sodiumMilligrams: 0,
+    }
   source: Median of 30 USDA FoodData Central branded products
   portions: { serving: 56 }
   art: pasta
@@ -116,7 +125,16 @@
 
 - id: lentil-pasta-dry
   name: { en: 'Lentil pasta, dry', ru: Макароны из чечевицы сухие }
-  per100: { kcal: 357, proteinGrams: 24.7, fatGrams: 1.8, carbsGrams: 62.4 }
+  per100:
+    {
+      kcal: 357,
+      proteinGrams: 24.7,
+      fatGrams: 1.8,
+      carbsGrams: 62.4,
+      fiberGrams: 10.7,
+      sugarGrams: 1.8,
+      sodiumMilligrams: 0,
+    }
   source: Median of 41 USDA FoodData Central branded products
   portions: { serving: 56 }
   art: pasta
@@ -219,3 +237,12 @@
   art: noodles
   diet: vegan
   popularity: 8
+
+- id: cheese-tortellini-uncooked
+  name: { en: 'Cheese tortellini, uncooked', ru: Тортеллини с сыром сырые }
+  aliases: { en: [fresh tortellini], ru: [] }
+  usda: '22901'
+  portions: { serving: 125, cup: 108 }
+  art: dumpling
+  diet: vegetarian
+  popularity: 16

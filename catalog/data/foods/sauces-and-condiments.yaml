@@ -38,6 +38,8 @@
   name: { en: Stevia, ru: Стевия }
   aliases: { en: [sweetener], ru: [подсластитель, сахарозаменитель, сахзам] }
   usda: '19918'
+  # USDA lists 100 g of carbohydrates and no energy.
+  polyolGrams: 100
   portions: { pack: 1 }
   art: herb
   diet: vegan
@@ -377,7 +379,16 @@
 - id: sweet-chili-sauce
   name: { en: Sweet chili sauce, ru: Соус чили сладкий }
   aliases: { en: [sweet chilli sauce], ru: [] }
-  per100: { kcal: 216, proteinGrams: 0, fatGrams: 0, carbsGrams: 53 }
+  per100:
+    {
+      kcal: 216,
+      proteinGrams: 0,
+      fatGrams: 0,
+      carbsGrams: 53,
+      fiberGrams: 0,
+      sugarGrams: 48.4,
+      sodiumMilligrams: 881,
+    }
   source: Median of 18 USDA FoodData Central branded products
   portions: { spoon: 18 }
   art: chili
@@ -757,7 +768,16 @@
 
 - id: curry-paste
   name: { en: Curry paste, ru: Паста карри }
-  per100: { kcal: 178, proteinGrams: 3.1, fatGrams: 6.8, carbsGrams: 20.4 }
+  per100:
+    {
+      kcal: 176,
+      proteinGrams: 2,
+      fatGrams: 8.4,
+      carbsGrams: 20,
+      fiberGrams: 6.7,
+      sugarGrams: 6,
+      sodiumMilligrams: 2889,
+    }
   source: Median of 10 USDA FoodData Central branded products
   portions: { spoon: 15, teaspoon: 5 }
   art: curry
@@ -964,7 +984,7 @@
 
 - id: rice-vinegar
   name: { en: Rice vinegar, ru: Уксус рисовый }
-  per100: { kcal: 0, proteinGrams: 0, fatGrams: 0, carbsGrams: 0 }
+  per100: { kcal: 0, proteinGrams: 0, fatGrams: 0, carbsGrams: 0, sugarGrams: 0, sodiumMilligrams: 0 }
   source: Median of 15 USDA FoodData Central branded products
   portions: { spoon: 15, teaspoon: 5 }
   art: pouringLiquid

@@ -289,7 +289,17 @@
 - id: taco-seasoning
   name: { en: Taco seasoning, ru: Приправа для тако }
   aliases: { en: [fajita seasoning], ru: [] }
-  usda: '02075'
+  per100:
+    {
+      kcal: 333,
+      proteinGrams: 16.7,
+      fatGrams: 0,
+      carbsGrams: 66.7,
+      fiberGrams: 14.3,
+      sugarGrams: 16.7,
+      sodiumMilligrams: 7000,
+    }
+  source: Median of 19 USDA FoodData Central branded products
   portions: { teaspoon: 3, pack: 28 }
   art: salt
   diet: vegan

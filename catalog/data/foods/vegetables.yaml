@@ -1095,7 +1095,16 @@
 - id: stir-fry-vegetables-frozen
   name: { en: 'Stir-fry vegetables, frozen', ru: Овощи для вока замороженные }
   aliases: { en: [stir fry mix], ru: [азиатская смесь] }
-  per100: { kcal: 35, proteinGrams: 1.2, fatGrams: 0, carbsGrams: 6.3 }
+  per100:
+    {
+      kcal: 35,
+      proteinGrams: 1.2,
+      fatGrams: 0,
+      carbsGrams: 6.3,
+      fiberGrams: 2.4,
+      sugarGrams: 3,
+      sodiumMilligrams: 26,
+    }
   source: Median of 19 USDA FoodData Central branded products
   portions: { serving: 150, pack: 400 }
   art: broccoli
@@ -1105,9 +1114,27 @@
 - id: baby-corn
   name: { en: Baby corn, ru: Мини-кукуруза }
   aliases: { en: [baby sweetcorn], ru: [] }
-  per100: { kcal: 36, proteinGrams: 1.5, fatGrams: 0, carbsGrams: 5.9 }
+  per100:
+    {
+      kcal: 36,
+      proteinGrams: 1.5,
+      fatGrams: 0,
+      carbsGrams: 5.9,
+      fiberGrams: 2.3,
+      sugarGrams: 3.6,
+      sodiumMilligrams: 226,
+    }
   source: Median of 11 USDA FoodData Central branded products
   portions: { serving: 80, piece: 10 }
   art: corn
   diet: vegan
   popularity: 16
+
+- id: chayote
+  name: { en: Chayote, ru: Чайот }
+  aliases: { en: [cho cho], ru: [мексиканский огурец] }
+  usda: '11149'
+  portions: { piece: 203, cup: 132 }
+  art: pear
+  diet: vegan
+  popularity: 5

@@ -1,0 +1,111 @@
+import { createPhraseReader, createPhraseSkipper } from './phraseReader';
+import type { Reader, Span } from './reader';
+import { readNumber, skipArticle } from './readNumber';
+import type { Token } from './tokenize';
+import { DISPLAY_UNITS } from '../units/units';
+import { ENGLISH } from './vocabulary/english';
+import type { MeasureUnit, Size, Unit } from './vocabulary/grammar';
+import { RUSSIAN } from './vocabulary/russian';
+
+export interface Quantity {
+  value: number;
+  /** It is null for a bare number, whose meaning depends on what is counted. */
+  unit: Unit | null;
+  size: Size | null;
+  /** How `value` was given. It is `implied` in "a glass" and "стакан". */
+  notation: 'digits' | 'words' | 'implied';
+}
+
+/** One millilitre counts as one gram. */
+export const GRAMS_PER_UNIT: Record<MeasureUnit, number> = {
+  g: 1,
+  kg: 1000,
+  oz: DISPLAY_UNITS.imperial.foodWeight.metricFactor,
+  lb: DISPLAY_UNITS.imperial.bodyWeight.metricFactor * 1000,
+  ml: 1,
+  l: 1000,
+  flOz: DISPLAY_UNITS.imperial.volume.metricFactor,
+  // Between the US pint (473 ml) and the imperial one (568 ml).
+  pint: 500,
+  pinch: 1,
+  splash: 10,
+  bite: 20,
+};
+
+/** These are words or abbreviations of their own without a number before them: "can I", "г. Москва". */
+const UNITS_THAT_NEED_A_NUMBER: readonly Unit[] = ['g', 'ml', 'oz', 'flOz'];
+const MAX_LOOKALIKE_LENGTH = 3;
+const RANGE_DASHES = ['-', '–'];
+
+export const readUnit = createPhraseReader([ENGLISH.units, RUSSIAN.units]);
+const readMistypedUnit = createPhraseReader([ENGLISH.units, RUSSIAN.units], { allowsTypos: true });
+const readSize = createPhraseReader([ENGLISH.sizes, RUSSIAN.sizes]);
+const skipLookalike = createPhraseSkipper(ENGLISH.amountLookalikes, RUSSIAN.amountLookalikes);
+const skipApproximation = createPhraseSkipper(ENGLISH.approximations, RUSSIAN.approximations);
+const skipPartitive = createPhraseSkipper('of? a|an?');
+export const skipPercent = createPhraseSkipper(ENGLISH.percent, RUSSIAN.percent);
+
+export function isMeasureUnit(unit: Unit | null): unit is MeasureUnit {
+  return unit !== null && unit in GRAMS_PER_UNIT;
+}
+
+/** Whether the token at `index` belongs to a name such as "7 up", "pound cake" or "на пару". */
+function isInLookalike(tokens: readonly Token[], index: number): boolean {
+  for (let start = Math.max(0, index - MAX_LOOKALIKE_LENGTH + 1); start <= index; start++) {
+    if (skipLookalike(tokens, start) > index) return true;
+  }
+  return false;
+}
+
+function readOutsideNames<Value>(
+  read: Reader<Value>,
+  tokens: readonly Token[],
+  start: number,
+): Span<Value> | null {
+  const span = read(tokens, start);
+  return span === null || isInLookalike(tokens, span.end - 1) ? null : span;
+}
+
+/** Reads a number that is neither a percentage nor part of a code ("V8"). A range ("2-3") gives its middle. */
+const readCount: Reader<number> = (tokens, start) => {
+  const previousToken = tokens[start - 1];
+  const isCode =
+    tokens[start]?.gap === '' && previousToken?.kind === 'word' && previousToken.text.length === 1;
+  const number = isCode ? null : readOutsideNames(readNumber, tokens, start);
+  if (number === null) return null;
+
+  const hasDash = RANGE_DASHES.includes(tokens[number.end]?.gap ?? '');
+  const upperBound = (hasDash ? readNumber(tokens, number.end) : null) ?? number;
+  if (skipPercent(tokens, upperBound.end) > upperBound.end) return null;
+  return { value: (number.value + upperBound.value) / 2, start, end: upperBound.end };
+};
+
+/** Reads an amount: "200g", "about half a cup of", "2 large", "a", "стакан" or "грамм двести". */
+export const readQuantity: Reader<Quantity> = (tokens, start) => {
+  const countIndex = skipApproximation(tokens, start);
+  const afterArticle = skipArticle(tokens, countIndex);
+  let count = readCount(tokens, countIndex) ?? readCount(tokens, afterArticle);
+  let end = count === null ? afterArticle : skipPartitive(tokens, count.end);
+  const isCounted = end > countIndex;
+
+  const size = readUnit(tokens, end) === null ? readOutsideNames(readSize, tokens, end) : null;
+  const unit = readOutsideNames(isCounted ? readMistypedUnit : readUnit, tokens, size?.end ?? end);
+  end = unit?.end ?? size?.end ?? end;
+
+  if (!isCounted && unit !== null && UNITS_THAT_NEED_A_NUMBER.includes(unit.value)) {
+    // Russian puts the unit first to say "about": "грамм двести".
+    count = readCount(tokens, end);
+    if (count === null) return null;
+    end = count.end;
+  }
+  if (end === countIndex) return null;
+
+  const isInDigits = count !== null && tokens[count.start]?.kind === 'number';
+  const quantity: Quantity = {
+    value: count?.value ?? 1,
+    unit: unit?.value ?? null,
+    size: size?.value ?? null,
+    notation: count === null ? 'implied' : isInDigits ? 'digits' : 'words',
+  };
+  return { value: quantity, start, end: tokens[end]?.text === 'of' ? end + 1 : end };
+};

@@ -1,0 +1,29 @@
+import {
+  isReadingCertain,
+  type LabelReading,
+  selectBestReading,
+} from '@dayring/core/photo/label/labelReading';
+import { parseLabelText } from '@dayring/core/photo/label/parseLabelText';
+
+import { loadTextReader } from './textReader';
+import { decodePhoto } from '../imageGuard';
+
+const MAX_SIDE_PIXELS = 1600;
+
+export type LabelReader = (photoBytes: Buffer) => Promise<LabelReading | null>;
+
+export async function loadLabelReader(modelDirectory: string): Promise<LabelReader> {
+  const readText = await loadTextReader(modelDirectory);
+
+  return async (photoBytes) => {
+    let bestReading: LabelReading | null = null;
+    for await (const boxes of readText(await decodePhoto(photoBytes, MAX_SIDE_PIXELS))) {
+      // The pack's language need not be the user's, so both scripts are parsed.
+      const latinReading = parseLabelText(boxes.map((box) => box.latin));
+      const cyrillicReading = parseLabelText(boxes.map((box) => box.cyrillic));
+      bestReading = selectBestReading([latinReading, cyrillicReading, bestReading]);
+      if (bestReading !== null && isReadingCertain(bestReading)) break;
+    }
+    return bestReading;
+  };
+}

@@ -83,7 +83,7 @@ export const ABDUCTORS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'monsterWalk+band',
+    movementId: 'monsterWalk',
   },
   {
     id: 'side-leg-swing',

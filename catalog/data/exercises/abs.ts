@@ -35,7 +35,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'windmill+kettlebells',
+    movementId: 'windmill',
   },
   {
     id: 'arms-overhead-crunch',
@@ -71,7 +71,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'benchRollout+barbell',
+    movementId: 'benchRollout',
   },
   {
     id: 'barbell-side-bend',
@@ -83,7 +83,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'barbellSideBend+barbell',
+    movementId: 'barbellSideBend',
   },
   {
     id: 'bent-knee-hip-raise',
@@ -119,7 +119,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'ballCableCrunch+cable',
+    movementId: 'ballCableCrunch',
   },
   {
     id: 'bottoms-up',
@@ -143,7 +143,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'cableCrunch+cable',
+    movementId: 'cableCrunch',
   },
   {
     id: 'cable-judo-flip',
@@ -155,7 +155,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'woodChop+cable',
+    movementId: 'woodChop',
   },
   {
     id: 'cable-reverse-crunch',
@@ -179,7 +179,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'ballTwist+cable',
+    movementId: 'ballTwist',
   },
   {
     id: 'cable-wood-chop',
@@ -191,7 +191,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'woodChop+cable',
+    movementId: 'woodChop',
   },
   {
     id: 'captains-chair-knee-raise',
@@ -311,7 +311,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'windmill+kettlebells+bothHands',
+    movementId: 'doubleWindmill',
   },
   {
     id: 'dumbbell-side-bend',
@@ -323,7 +323,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'sideBend+dumbbells',
+    movementId: 'sideBend',
   },
   {
     id: 'elbow-to-knee-crunch',
@@ -467,7 +467,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'cableSideBend+cable',
+    movementId: 'cableSideBend',
   },
   {
     id: 'jackknife-sit-up',
@@ -503,7 +503,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'bentPress+kettlebells',
+    movementId: 'bentPress',
   },
   {
     id: 'kettlebell-figure-8',
@@ -515,7 +515,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'figureEight+kettlebells',
+    movementId: 'figureEight',
   },
   {
     id: 'kettlebell-pass-between-the-legs',
@@ -527,7 +527,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'figureEight+kettlebells',
+    movementId: 'figureEight',
   },
   {
     id: 'kettlebell-windmill',
@@ -539,7 +539,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'windmill+kettlebells',
+    movementId: 'windmill',
   },
   {
     id: 'kneeling-barbell-rollout',
@@ -551,7 +551,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'barbellRollout+barbell',
+    movementId: 'barbellRollout',
   },
   {
     id: 'landmine-180',
@@ -563,7 +563,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'landmineTwist+barbell',
+    movementId: 'landmineTwist',
   },
   {
     id: 'leg-pull-in',
@@ -611,7 +611,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'standingTwist+medicineBall',
+    movementId: 'standingTwist',
   },
   {
     id: 'oblique-crunch',
@@ -635,7 +635,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'slam+medicineBall+oneArm',
+    movementId: 'slam+oneArm',
   },
   {
     id: 'otis-up',
@@ -671,7 +671,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'pallofPress+cable',
+    movementId: 'pallofPress',
   },
   {
     id: 'pallof-press-with-rotation',
@@ -683,7 +683,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'pallofRotation+cable',
+    movementId: 'pallofRotation',
   },
   {
     id: 'plank',
@@ -731,7 +731,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'pressSitUp+barbell',
+    movementId: 'pressSitUp',
   },
   {
     id: 'reverse-crunch',
@@ -755,7 +755,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'cableCrunch+cable',
+    movementId: 'cableCrunch',
   },
   {
     id: 'russian-twist',
@@ -791,7 +791,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'barbellTwist+barbell',
+    movementId: 'barbellTwist',
   },
   {
     id: 'seated-cable-crunch',
@@ -803,7 +803,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'seatedCableCrunch+cable',
+    movementId: 'seatedCableCrunch',
   },
   {
     id: 'seated-leg-pull-in',
@@ -911,7 +911,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'smithHipRaise+smithBar',
+    movementId: 'smithHipRaise',
   },
   {
     id: 'spell-caster',
@@ -947,7 +947,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'standingRollout+barbell',
+    movementId: 'standingRollout',
   },
   {
     id: 'standing-cable-lift',
@@ -959,7 +959,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'cableLift+cable',
+    movementId: 'cableLift',
   },
   {
     id: 'standing-lateral-stretch',
@@ -983,7 +983,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'standingCableCrunch+cable',
+    movementId: 'standingCableCrunch',
   },
   {
     id: 'stomach-vacuum',
@@ -1007,7 +1007,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'supineOverheadThrow+medicineBall+oneArm',
+    movementId: 'supineOverheadThrow+oneArm',
   },
   {
     id: 'supine-two-arm-overhead-throw',
@@ -1019,7 +1019,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'supineOverheadThrow+medicineBall',
+    movementId: 'supineOverheadThrow',
   },
   {
     id: 'suspended-fallout',
@@ -1079,7 +1079,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'cableCrunch+cable+twisting',
+    movementId: 'cableCrunch+twisting',
   },
   {
     id: 'weighted-ball-side-bend',
@@ -1091,7 +1091,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'ballSideBend+plate',
+    movementId: 'ballSideBend',
   },
   {
     id: 'weighted-crunch',
@@ -1103,6 +1103,6 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'weightedCrunch+medicineBall',
+    movementId: 'weightedCrunch',
   },
 ];

@@ -35,7 +35,7 @@ export const ADDUCTORS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'hipAdduction+cable',
+    movementId: 'hipAdduction',
   },
   {
     id: 'carioca',

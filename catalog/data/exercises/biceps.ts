@@ -38,7 +38,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'inclineCurl+dumbbells+alternating',
+    movementId: 'inclineCurl+alternating',
   },
   {
     id: 'barbell-concentration-curl',
@@ -50,7 +50,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'barbellConcentrationCurl+barbell',
+    movementId: 'barbellConcentrationCurl',
   },
   {
     id: 'barbell-curl',
@@ -62,7 +62,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'curl+barbell',
+    movementId: 'curl',
   },
   {
     id: 'brachialis-foam-roll',
@@ -74,7 +74,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'stretching',
     mechanic: 'isolation',
     measure: 'time',
-    movementId: 'rollLats',
+    movementId: 'rollUpperArm',
   },
   {
     id: 'cable-curl',
@@ -110,7 +110,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'curl+barbell+closeGrip',
+    movementId: 'curl+closeGrip',
   },
   {
     id: 'close-grip-ez-bar-curl',
@@ -146,7 +146,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'concentrationCurl+dumbbells',
+    movementId: 'concentrationCurl',
   },
   {
     id: 'cross-body-hammer-curl',
@@ -158,7 +158,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'crossBodyCurl+dumbbells+alternating',
+    movementId: 'crossBodyCurl+alternating',
   },
   {
     id: 'drag-curl',
@@ -170,7 +170,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'dragCurl+barbell',
+    movementId: 'dragCurl',
   },
   {
     id: 'dumbbell-curl',
@@ -218,7 +218,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'inclineCurl+dumbbells',
+    movementId: 'inclineCurl',
   },
   {
     id: 'hammer-curl',
@@ -242,7 +242,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'highCableCurl+cable',
+    movementId: 'highCableCurl',
   },
   {
     id: 'incline-dumbbell-curl',
@@ -254,7 +254,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'inclineCurl+dumbbells',
+    movementId: 'inclineCurl',
   },
   {
     id: 'incline-hammer-curl',
@@ -278,7 +278,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'inclineCurl+dumbbells+wideGrip',
+    movementId: 'inclineCurl+wideGrip',
   },
   {
     id: 'lying-cable-curl',
@@ -290,7 +290,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'lyingCableCurl+cable',
+    movementId: 'lyingCableCurl',
   },
   {
     id: 'lying-high-bench-barbell-curl',
@@ -302,7 +302,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'highBenchCurl+barbell',
+    movementId: 'highBenchCurl',
   },
   {
     id: 'lying-high-cable-curl',
@@ -314,7 +314,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'lyingHighCurl+cable',
+    movementId: 'lyingHighCurl',
   },
   {
     id: 'machine-biceps-curl',
@@ -362,7 +362,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'standingPreacherCurl+dumbbells+oneArm',
+    movementId: 'standingPreacherCurl+oneArm',
   },
   {
     id: 'one-arm-dumbbell-preacher-curl',
@@ -386,7 +386,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'highCableCurl+cable',
+    movementId: 'highCableCurl',
   },
   {
     id: 'partner-seated-biceps-stretch',
@@ -398,7 +398,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'stretching',
     mechanic: 'isolation',
     measure: 'time',
-    movementId: 'seatedArmsBack',
+    movementId: 'seatedArmsBack+withPartner',
   },
   {
     id: 'preacher-curl',
@@ -410,7 +410,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'preacherCurl+ezBar',
+    movementId: 'preacherCurl',
   },
   {
     id: 'preacher-hammer-curl',
@@ -434,7 +434,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'spiderCurl+barbell',
+    movementId: 'spiderCurl',
   },
   {
     id: 'prone-incline-dumbbell-curl',
@@ -458,7 +458,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'curl+barbell',
+    movementId: 'curl',
   },
   {
     id: 'reverse-cable-curl',
@@ -506,7 +506,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'preacherCurl+ezBar',
+    movementId: 'preacherCurl',
   },
   {
     id: 'rope-hammer-curl',
@@ -542,7 +542,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'outwardCurl+dumbbells+seated',
+    movementId: 'outwardCurl+seated',
   },
   {
     id: 'spider-curl',
@@ -578,7 +578,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'bentOverCurl+dumbbells+oneArm',
+    movementId: 'bentOverCurl+oneArm',
   },
   {
     id: 'standing-inner-biceps-curl',
@@ -590,7 +590,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'outwardCurl+dumbbells',
+    movementId: 'outwardCurl',
   },
   {
     id: 'supine-dumbbell-curl',
@@ -602,7 +602,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'supineCurl+dumbbells',
+    movementId: 'supineCurl',
   },
   {
     id: 'wide-grip-barbell-curl',
@@ -614,7 +614,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'curl+barbell+wideGrip',
+    movementId: 'curl+wideGrip',
   },
   {
     id: 'zottman-curl',

@@ -59,7 +59,7 @@ export const CALVES_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'bodyweightReps',
-    movementId: 'blockCalfRaise+unloaded',
+    movementId: 'dumbbellTopCalfRaise',
   },
   {
     id: 'donkey-calf-raise',
@@ -179,7 +179,7 @@ export const CALVES_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'rockingCalfRaise+barbell',
+    movementId: 'rockingCalfRaise',
   },
   {
     id: 'seated-barbell-calf-raise',
@@ -191,7 +191,7 @@ export const CALVES_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'seatedCalfRaise+barbell',
+    movementId: 'seatedCalfRaise',
   },
   {
     id: 'seated-calf-raise',
@@ -203,7 +203,7 @@ export const CALVES_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'seatedCalfRaise+lever',
+    movementId: 'machineSeatedCalfRaise',
   },
   {
     id: 'seated-calf-stretch',

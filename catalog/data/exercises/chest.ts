@@ -23,7 +23,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'aroundTheWorld+dumbbells',
+    movementId: 'aroundTheWorld',
   },
   {
     id: 'band-bench-press',
@@ -71,7 +71,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'benchPress+barbell',
+    movementId: 'benchPress',
     dotsLift: 'bench',
   },
   {
@@ -84,7 +84,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'benchPress+barbell+chains',
+    movementId: 'benchPress+chains',
   },
   {
     id: 'bent-arm-dumbbell-pullover',
@@ -120,7 +120,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'crossover+cable',
+    movementId: 'crossover',
   },
   {
     id: 'cable-iron-cross',
@@ -132,7 +132,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'cableIronCross+cable',
+    movementId: 'cableIronCross',
   },
   {
     id: 'chain-press',
@@ -168,7 +168,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'chestPassAndRun+medicineBall',
+    movementId: 'chestPassAndRun',
   },
   {
     id: 'clock-push-up',
@@ -204,7 +204,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'declinePress+barbell',
+    movementId: 'declinePress',
   },
   {
     id: 'decline-dumbbell-bench-press',
@@ -228,7 +228,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'declineFly+dumbbells',
+    movementId: 'declineFly',
   },
   {
     id: 'decline-push-up',
@@ -276,7 +276,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'flatPress+dumbbells',
+    movementId: 'flatPress',
   },
   {
     id: 'dumbbell-floor-press',
@@ -300,7 +300,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'flatFly+dumbbells',
+    movementId: 'flatFly',
   },
   {
     id: 'dumbbell-pullover',
@@ -312,7 +312,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'pullover+dumbbells',
+    movementId: 'pullover',
   },
   {
     id: 'dynamic-chest-stretch',
@@ -360,7 +360,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'legOverFloorPress+kettlebells',
+    movementId: 'legOverFloorPress',
   },
   {
     id: 'feet-elevated-push-up',
@@ -396,7 +396,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'floorPress+barbell',
+    movementId: 'floorPress',
   },
   {
     id: 'floor-press-with-chains',
@@ -408,7 +408,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'floorPress+barbell+chains',
+    movementId: 'floorPress+chains',
   },
   {
     id: 'forward-sled-drag-with-press',
@@ -432,7 +432,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'raiseAndPullover+barbell',
+    movementId: 'raiseAndPullover',
   },
   {
     id: 'guillotine-press',
@@ -444,7 +444,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'neckPress+barbell',
+    movementId: 'neckPress',
   },
   {
     id: 'hammer-grip-incline-dumbbell-press',
@@ -480,7 +480,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'inclinePress+barbell',
+    movementId: 'inclinePress',
   },
   {
     id: 'incline-cable-chest-press',
@@ -516,7 +516,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'inclineFly+dumbbells',
+    movementId: 'inclineFly',
   },
   {
     id: 'incline-dumbbell-fly-with-a-twist',
@@ -528,7 +528,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'inclineFly+dumbbells',
+    movementId: 'inclineFly',
   },
   {
     id: 'incline-dumbbell-press',
@@ -588,7 +588,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'kneelingChestPass+medicineBall',
+    movementId: 'kneelingChestPass',
   },
   {
     id: 'leg-over-floor-press',
@@ -600,7 +600,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'legOverFloorPress+kettlebells',
+    movementId: 'legOverFloorPress',
   },
   {
     id: 'lever-chest-press',
@@ -648,7 +648,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'lowCrossover+cable',
+    movementId: 'lowCrossover',
   },
   {
     id: 'machine-chest-press',
@@ -672,7 +672,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'chestPass+medicineBall',
+    movementId: 'chestPass',
   },
   {
     id: 'medium-grip-incline-push-up',
@@ -696,7 +696,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'neckPress+barbell',
+    movementId: 'neckPress',
   },
   {
     id: 'neutral-grip-dumbbell-bench-press',
@@ -735,7 +735,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'crossover+cable+oneArm',
+    movementId: 'crossover+oneArm',
   },
   {
     id: 'one-arm-dumbbell-bench-press',
@@ -747,7 +747,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'flatPress+dumbbells+oneArm',
+    movementId: 'flatPress+oneArm',
   },
   {
     id: 'one-arm-dumbbell-fly',
@@ -759,7 +759,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'flatFly+dumbbells+oneArm',
+    movementId: 'flatFly+oneArm',
   },
   {
     id: 'one-arm-kettlebell-floor-press',
@@ -831,7 +831,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'benchPress+barbell',
+    movementId: 'benchPress',
     dotsLift: 'bench',
   },
   {
@@ -892,7 +892,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'kneelingChestPass+medicineBall',
+    movementId: 'kneelingChestPass',
   },
   {
     id: 'reverse-band-bench-press',
@@ -904,7 +904,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'benchPress+barbell+reverseBands',
+    movementId: 'benchPress+reverseBands',
   },
   {
     id: 'reverse-grip-incline-push-up',
@@ -916,7 +916,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'inclinePushUp+unloaded',
+    movementId: 'inclinePushUp',
   },
   {
     id: 'seated-cable-chest-press',
@@ -928,7 +928,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'cableChestPress+cable+seatedWithBackrest',
+    movementId: 'cableChestPress+seatedWithBackrest',
   },
   {
     id: 'smith-machine-bench-press',
@@ -976,7 +976,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'cableChestPress+cable',
+    movementId: 'cableChestPress',
   },
   {
     id: 'stick-chest-and-shoulder-stretch',
@@ -1012,7 +1012,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'svendPress+plate',
+    movementId: 'svendPress',
   },
   {
     id: 'three-point-stance-chest-push',
@@ -1024,7 +1024,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'chestPassAndRun+medicineBall',
+    movementId: 'chestPassAndRun',
   },
   {
     id: 'wide-grip-bench-press',
@@ -1036,7 +1036,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'benchPress+barbell+wideGrip',
+    movementId: 'benchPress+wideGrip',
     dotsLift: 'bench',
   },
   {
@@ -1049,7 +1049,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'declinePullover+barbell',
+    movementId: 'declinePullover',
   },
   {
     id: 'wide-grip-decline-bench-press',
@@ -1061,7 +1061,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'declinePress+barbell+wideGrip',
+    movementId: 'declinePress+wideGrip',
   },
   {
     id: 'wide-incline-push-up',

@@ -11,7 +11,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'benchWristCurl+barbell',
+    movementId: 'benchWristCurl',
   },
   {
     id: 'behind-the-back-wrist-curl',
@@ -23,7 +23,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'rearWristCurl+barbell',
+    movementId: 'rearWristCurl',
   },
   {
     id: 'bottoms-up-hang-clean',
@@ -71,7 +71,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strongman',
     mechanic: 'compound',
     measure: 'time',
-    movementId: 'farmerWalk+dumbbells',
+    movementId: 'farmerWalk',
   },
   {
     id: 'finger-curl',
@@ -83,7 +83,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'standingWristCurl+barbell',
+    movementId: 'standingWristCurl',
   },
   {
     id: 'kneeling-forearm-stretch',
@@ -107,7 +107,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'proneRotation+dumbbells',
+    movementId: 'proneRotation',
   },
   {
     id: 'lying-dumbbell-supination',
@@ -119,7 +119,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'sideLyingRotation+dumbbells',
+    movementId: 'sideLyingRotation',
   },
   {
     id: 'plate-hand-squeeze',
@@ -131,7 +131,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'plateHold+plate',
+    movementId: 'plateHold',
   },
   {
     id: 'plate-pinch',
@@ -143,7 +143,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'time',
-    movementId: 'plateHold+plate',
+    movementId: 'plateHold',
   },
   {
     id: 'reverse-barbell-wrist-curl-over-a-bench',
@@ -155,7 +155,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'benchWristCurl+barbell',
+    movementId: 'benchWristCurl',
   },
   {
     id: 'reverse-dumbbell-wrist-curl-over-a-bench',
@@ -179,7 +179,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strongman',
     mechanic: 'compound',
     measure: 'time',
-    movementId: 'farmerWalk+trapBar',
+    movementId: 'frameCarry',
   },
   {
     id: 'seated-barbell-wrist-curl',
@@ -191,7 +191,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'seatedWristCurl+barbell',
+    movementId: 'seatedWristCurl',
   },
   {
     id: 'seated-cable-wrist-curl',
@@ -251,7 +251,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'seatedWristCurl+barbell',
+    movementId: 'seatedWristCurl',
   },
   {
     id: 'seated-reverse-dumbbell-wrist-curl',
@@ -299,6 +299,6 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'wristRoller+plate',
+    movementId: 'wristRoller',
   },
 ];

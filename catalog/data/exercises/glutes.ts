@@ -35,7 +35,7 @@ export const GLUTES_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'weightedBridge+barbell',
+    movementId: 'weightedBridge',
   },
   {
     id: 'barbell-hip-thrust',
@@ -47,7 +47,7 @@ export const GLUTES_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'hipThrust+barbell',
+    movementId: 'hipThrust',
   },
   {
     id: 'cable-glute-kickback',
@@ -71,7 +71,7 @@ export const GLUTES_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'pullThrough+cable',
+    movementId: 'pullThrough',
   },
   {
     id: 'crossover-reverse-lunge',
@@ -83,7 +83,7 @@ export const GLUTES_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'reverseLunge',
+    movementId: 'curtsyLunge',
   },
   {
     id: 'downward-facing-ball-balance',
@@ -179,7 +179,7 @@ export const GLUTES_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'kneelingJump+barbell',
+    movementId: 'kneelingJump',
   },
   {
     id: 'kneeling-squat',
@@ -191,7 +191,7 @@ export const GLUTES_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'kneelingSquat+barbell',
+    movementId: 'kneelingSquat',
   },
   {
     id: 'partner-lying-glute-stretch',
@@ -203,7 +203,7 @@ export const GLUTES_EXERCISES: ExerciseRecord[] = [
     category: 'stretching',
     mechanic: 'isolation',
     measure: 'time',
-    movementId: 'figureFour',
+    movementId: 'figureFour+withPartner',
   },
   {
     id: 'partner-seated-glute-stretch',

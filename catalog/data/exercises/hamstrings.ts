@@ -23,7 +23,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'kettlebellClean+kettlebells+alternating',
+    movementId: 'alternatingClean',
   },
   {
     id: 'band-good-morning',
@@ -95,7 +95,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'clean+barbell',
+    movementId: 'clean',
   },
   {
     id: 'clean-deadlift',
@@ -107,7 +107,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'deadlift+barbell',
+    movementId: 'deadlift',
   },
   {
     id: 'deficit-romanian-deadlift',
@@ -119,7 +119,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'deficitRomanianDeadlift+barbell',
+    movementId: 'deficitRomanianDeadlift',
   },
   {
     id: 'double-kettlebell-alternating-hang-clean',
@@ -131,7 +131,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'kettlebellClean+kettlebells+seesaw',
+    movementId: 'alternatingClean',
   },
   {
     id: 'dumbbell-clean',
@@ -191,7 +191,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'goodMorning+barbell',
+    movementId: 'goodMorning',
   },
   {
     id: 'good-morning-off-pins',
@@ -203,7 +203,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'goodMorning+barbell+pins',
+    movementId: 'goodMorning+pins',
   },
   {
     id: 'hamstring-foam-roll',
@@ -251,7 +251,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'hangSnatch+barbell',
+    movementId: 'hangSnatch',
   },
   {
     id: 'hang-snatch-from-below-the-knees',
@@ -263,7 +263,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'hangSnatch+barbell',
+    movementId: 'hangSnatch',
   },
   {
     id: 'hanging-bar-good-morning',
@@ -275,7 +275,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'goodMorning+barbell+pins',
+    movementId: 'goodMorning+pins',
   },
   {
     id: 'hurdle-hop',
@@ -311,7 +311,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'kettlebellDeadClean+kettlebells+oneArm',
+    movementId: 'kettlebellDeadClean+oneArm',
   },
   {
     id: 'kettlebell-hang-clean',
@@ -323,7 +323,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'kettlebellClean+kettlebells+oneArm',
+    movementId: 'kettlebellClean+oneArm',
   },
   {
     id: 'leg-up-hamstring-stretch',
@@ -347,7 +347,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'lungePassThrough+kettlebells',
+    movementId: 'lungePassThrough',
   },
   {
     id: 'lying-leg-curl',
@@ -383,7 +383,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'muscleSnatch+barbell',
+    movementId: 'muscleSnatch',
   },
   {
     id: 'natural-glute-ham-raise',
@@ -419,7 +419,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'kettlebellClean+kettlebells+oneArm',
+    movementId: 'kettlebellClean+oneArm',
   },
   {
     id: 'one-arm-kettlebell-swing',
@@ -431,7 +431,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'swing+kettlebells+oneArm',
+    movementId: 'swing+oneArm',
   },
   {
     id: 'one-arm-open-palm-kettlebell-clean',
@@ -467,7 +467,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'stretching',
     mechanic: 'isolation',
     measure: 'time',
-    movementId: 'lyingHamstringStretch',
+    movementId: 'lyingHamstringStretch+withPartner',
   },
   {
     id: 'partner-resisted-leg-curl',
@@ -479,7 +479,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'bodyweightReps',
-    movementId: 'proneLegCurl',
+    movementId: 'proneLegCurl+withPartner',
   },
   {
     id: 'partner-seated-hamstring-stretch',
@@ -491,7 +491,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'stretching',
     mechanic: 'isolation',
     measure: 'time',
-    movementId: 'seatedForwardFold',
+    movementId: 'seatedForwardFold+withPartner',
   },
   {
     id: 'power-clean',
@@ -513,7 +513,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'powerClean+barbell',
+    movementId: 'powerClean',
   },
   {
     id: 'power-clean-from-blocks',
@@ -525,7 +525,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'hangPowerClean+barbell+blocks',
+    movementId: 'hangPowerClean+blocks',
   },
   {
     id: 'power-snatch',
@@ -537,7 +537,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'powerSnatch+barbell',
+    movementId: 'powerSnatch',
   },
   {
     id: 'power-stairs',
@@ -594,7 +594,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'sumoDeadlift+barbell+reverseBands',
+    movementId: 'sumoDeadlift+reverseBands',
   },
   {
     id: 'reverse-hyperextension',
@@ -618,7 +618,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'romanianDeadlift+barbell',
+    movementId: 'romanianDeadlift',
   },
   {
     id: 'runners-stretch',
@@ -642,7 +642,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'bodyweightReps',
-    movementId: 'bandLegCurl+band',
+    movementId: 'bandLegCurl',
   },
   {
     id: 'seated-floor-hamstring-stretch',
@@ -690,7 +690,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'singleLegDeadlift+kettlebells',
+    movementId: 'singleLegDeadlift',
   },
   {
     id: 'smith-machine-hang-power-clean',
@@ -726,7 +726,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'snatchDeadlift+barbell',
+    movementId: 'snatchDeadlift',
   },
   {
     id: 'snatch-pull',
@@ -738,7 +738,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'snatchPull+barbell',
+    movementId: 'snatchPull',
   },
   {
     id: 'split-snatch',
@@ -750,7 +750,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'splitSnatch+barbell',
+    movementId: 'splitSnatch',
   },
   {
     id: 'standing-hamstring-and-calf-stretch',
@@ -798,7 +798,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'stiffLegDeadlift+barbell',
+    movementId: 'stiffLegDeadlift',
   },
   {
     id: 'stiff-legged-dumbbell-deadlift',
@@ -834,7 +834,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'sumoDeadlift+barbell',
+    movementId: 'sumoDeadlift',
     dotsLift: 'deadlift',
   },
   {
@@ -847,7 +847,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'sumoDeadlift+barbell+floorBands',
+    movementId: 'sumoDeadlift+floorBands',
   },
   {
     id: 'sumo-deadlift-with-chains',
@@ -868,7 +868,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'sumoDeadlift+barbell+chains',
+    movementId: 'sumoDeadlift+chains',
   },
   {
     id: 'three-part-sprint-start',
@@ -904,7 +904,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'kettlebellClean+kettlebells',
+    movementId: 'kettlebellClean',
   },
   {
     id: 'vertical-dumbbell-swing',
@@ -916,7 +916,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'overheadSwing+dumbbells',
+    movementId: 'overheadSwing',
   },
   {
     id: 'wall-acceleration-drill',
@@ -940,7 +940,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'wideStiffLegDeadlift+barbell',
+    movementId: 'wideStiffLegDeadlift',
   },
   {
     id: 'worlds-greatest-stretch',

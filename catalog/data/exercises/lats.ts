@@ -35,7 +35,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'rearPulldown+cable',
+    movementId: 'rearPulldown',
   },
   {
     id: 'bent-arm-barbell-pullover',
@@ -47,7 +47,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'bentArmPullover+barbell',
+    movementId: 'bentArmPullover',
   },
   {
     id: 'catch-and-overhead-throw',
@@ -59,7 +59,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'overheadThrow+medicineBall',
+    movementId: 'overheadThrow',
   },
   {
     id: 'chair-lower-back-stretch',
@@ -95,7 +95,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'closePulldown+cable',
+    movementId: 'closePulldown',
   },
   {
     id: 'dynamic-back-stretch',
@@ -119,7 +119,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'seatedRow+cable',
+    movementId: 'seatedRow',
   },
   {
     id: 'full-range-lat-pulldown',
@@ -131,7 +131,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'crossoverPulldown+cable',
+    movementId: 'crossoverPulldown',
   },
   {
     id: 'gironda-sternum-chin-up',
@@ -155,7 +155,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'inclinePushdown+cable',
+    movementId: 'inclinePushdown',
   },
   {
     id: 'kipping-muscle-up',
@@ -179,7 +179,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'kneelingHighRow+cable',
+    movementId: 'kneelingHighRow',
   },
   {
     id: 'kneeling-one-arm-high-cable-row',
@@ -191,7 +191,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'kneelingHighRow+cable+oneArm',
+    movementId: 'kneelingHighRow+oneArm',
   },
   {
     id: 'lat-foam-roll',
@@ -215,7 +215,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'latPulldown+cable',
+    movementId: 'latPulldown',
   },
   {
     id: 'lever-row',
@@ -251,7 +251,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'slam+medicineBall',
+    movementId: 'slam',
   },
   {
     id: 'muscle-up',
@@ -287,7 +287,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'closePulldown+cable+oneArm',
+    movementId: 'closePulldown+oneArm',
   },
   {
     id: 'partner-overhead-lat-stretch',
@@ -323,7 +323,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'pullUp+wideGrip',
+    movementId: 'rockyPullUp',
   },
   {
     id: 'rope-climb',
@@ -347,7 +347,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'straightArmPulldown+cable',
+    movementId: 'straightArmPulldown',
   },
   {
     id: 'shotgun-row',
@@ -359,7 +359,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'standingRow+cable+oneArm',
+    movementId: 'standingRow+oneArm',
   },
   {
     id: 'side-lying-floor-stretch',
@@ -395,7 +395,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'straightArmPulldown+cable',
+    movementId: 'straightArmPulldown',
   },
   {
     id: 'underhand-lat-pulldown',
@@ -407,7 +407,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'closePulldown+cable',
+    movementId: 'closePulldown',
   },
   {
     id: 'v-bar-pull-up',
@@ -431,7 +431,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'closePulldown+cable',
+    movementId: 'closePulldown',
   },
   {
     id: 'wall-lat-stretch',

@@ -106,7 +106,7 @@ export const LOWER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'deadlift+barbell',
+    movementId: 'deadlift',
     dotsLift: 'deadlift',
   },
   {
@@ -119,7 +119,7 @@ export const LOWER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'deadlift+barbell+floorBands',
+    movementId: 'deadlift+floorBands',
   },
   {
     id: 'deadlift-with-chains',
@@ -131,7 +131,7 @@ export const LOWER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'deadlift+barbell+chains',
+    movementId: 'deadlift+chains',
   },
   {
     id: 'deficit-deadlift',
@@ -143,7 +143,7 @@ export const LOWER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'deficitDeadlift+barbell',
+    movementId: 'deficitDeadlift',
   },
   {
     id: 'exercise-ball-pyramid',
@@ -167,7 +167,7 @@ export const LOWER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'flatBackExtension',
+    movementId: 'flatBackExtension+withPartner',
   },
   {
     id: 'hug-a-ball-stretch',
@@ -262,7 +262,7 @@ export const LOWER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'rackPull+barbell+pins',
+    movementId: 'rackPull+pins',
   },
   {
     id: 'rack-pull-with-bands',
@@ -274,7 +274,7 @@ export const LOWER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'rackPull+barbell+pins+floorBands',
+    movementId: 'rackPull+pins+floorBands',
   },
   {
     id: 'reverse-band-deadlift',
@@ -286,7 +286,7 @@ export const LOWER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'deadlift+barbell+reverseBands',
+    movementId: 'deadlift+reverseBands',
   },
   {
     id: 'seated-good-morning',
@@ -298,7 +298,7 @@ export const LOWER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'seatedGoodMorning+barbell',
+    movementId: 'seatedGoodMorning',
   },
   {
     id: 'standing-pelvic-tilt',
@@ -322,7 +322,7 @@ export const LOWER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'goodMorning+barbell',
+    movementId: 'goodMorning',
   },
   {
     id: 'superman',
@@ -346,6 +346,6 @@ export const LOWER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'ballBackExtension+plate',
+    movementId: 'ballBackExtension',
   },
 ];

@@ -23,7 +23,7 @@ export const NECK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'harnessNeckExtension+plate',
+    movementId: 'harnessNeckExtension',
   },
   {
     id: 'isometric-neck-hold-front-and-back',
@@ -71,7 +71,7 @@ export const NECK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'proneNeckExtension+plate',
+    movementId: 'proneNeckExtension',
   },
   {
     id: 'side-neck-stretch',
@@ -95,6 +95,6 @@ export const NECK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'supineNeckFlexion+plate',
+    movementId: 'supineNeckFlexion',
   },
 ];

@@ -35,7 +35,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'backSquat+barbell',
+    movementId: 'backSquat',
     dotsLift: 'squat',
   },
   {
@@ -60,7 +60,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'hipFlexion+band',
+    movementId: 'hipFlexion',
   },
   {
     id: 'band-squat',
@@ -96,7 +96,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'deepSquat+barbell',
+    movementId: 'deepSquat',
     dotsLift: 'squat',
   },
   {
@@ -109,7 +109,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'barbellHackSquat+barbell',
+    movementId: 'barbellHackSquat',
   },
   {
     id: 'barbell-lunge',
@@ -133,7 +133,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'sideLunge+barbell',
+    movementId: 'sideLunge',
   },
   {
     id: 'barbell-squat-to-a-bench',
@@ -145,7 +145,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'boxSquat+barbell',
+    movementId: 'boxSquat',
   },
   {
     id: 'barbell-step-up',
@@ -193,7 +193,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'beltSquat+plate',
+    movementId: 'beltSquat',
   },
   {
     id: 'bench-jump',
@@ -205,7 +205,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'hurdleHop',
+    movementId: 'benchJump',
   },
   {
     id: 'bench-sprint',
@@ -241,7 +241,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'boxSquat+barbell',
+    movementId: 'boxSquat',
   },
   {
     id: 'box-squat-with-bands',
@@ -253,7 +253,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'boxSquat+barbell+floorBands',
+    movementId: 'boxSquat+floorBands',
   },
   {
     id: 'box-squat-with-chains',
@@ -265,7 +265,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'boxSquat+barbell+chains',
+    movementId: 'boxSquat+chains',
   },
   {
     id: 'bulgarian-split-squat',
@@ -301,7 +301,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strongman',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'suitcaseDeadlift+lever',
+    movementId: 'leverDeadlift',
   },
   {
     id: 'clean-from-blocks',
@@ -313,7 +313,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'hangClean+barbell+blocks',
+    movementId: 'hangClean+blocks',
   },
   {
     id: 'clean-grip-front-squat',
@@ -325,7 +325,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'frontSquat+barbell',
+    movementId: 'frontSquat',
   },
   {
     id: 'clean-pull',
@@ -337,7 +337,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'cleanPull+barbell',
+    movementId: 'cleanPull',
   },
   {
     id: 'conans-wheel',
@@ -373,7 +373,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'deficitLunge+barbell',
+    movementId: 'deficitLunge',
   },
   {
     id: 'depth-jump-leap',
@@ -445,7 +445,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'plieSquat+dumbbells',
+    movementId: 'plieSquat',
   },
   {
     id: 'dumbbell-reverse-lunge',
@@ -529,7 +529,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'frankensteinSquat+barbell',
+    movementId: 'frankensteinSquat',
   },
   {
     id: 'frog-hop',
@@ -565,7 +565,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'frontSquat+barbell',
+    movementId: 'frontSquat',
   },
   {
     id: 'front-squat-to-a-bench',
@@ -589,7 +589,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'gobletSquat+kettlebells',
+    movementId: 'gobletSquat',
   },
   {
     id: 'hack-squat',
@@ -625,7 +625,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'hangClean+barbell',
+    movementId: 'hangClean',
   },
   {
     id: 'hang-clean-from-below-the-knees',
@@ -637,7 +637,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'hangClean+barbell',
+    movementId: 'hangClean',
   },
   {
     id: 'harness-sled-drag',
@@ -661,7 +661,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'snatchBalance+barbell',
+    movementId: 'snatchBalance',
   },
   {
     id: 'jefferson-squat',
@@ -673,7 +673,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'jeffersonSquat+barbell',
+    movementId: 'jeffersonSquat',
   },
   {
     id: 'jerk-dip-squat',
@@ -685,7 +685,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'jerkDip+barbell',
+    movementId: 'jerkDip',
   },
   {
     id: 'jump-rope',
@@ -793,7 +793,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'suitcaseDeadlift+lever',
+    movementId: 'leverDeadlift',
   },
   {
     id: 'linear-depth-jump',
@@ -865,7 +865,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'backSquat+barbell+narrowStance',
+    movementId: 'backSquat+narrowStance',
   },
   {
     id: 'olympic-squat',
@@ -877,7 +877,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'deepSquat+barbell',
+    movementId: 'deepSquat',
     dotsLift: 'squat',
   },
   {
@@ -914,7 +914,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'overheadSquat+barbell',
+    movementId: 'overheadSquat',
   },
   {
     id: 'power-jerk',
@@ -926,7 +926,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'powerJerk+barbell',
+    movementId: 'powerJerk',
   },
   {
     id: 'power-snatch-from-blocks',
@@ -947,7 +947,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'hangPowerSnatch+barbell+blocks',
+    movementId: 'hangPowerSnatch+blocks',
   },
   {
     id: 'prone-quad-stretch',
@@ -1007,7 +1007,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'boxSquat+barbell+reverseBands',
+    movementId: 'boxSquat+reverseBands',
   },
   {
     id: 'reverse-band-power-squat',
@@ -1019,7 +1019,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'backSquat+barbell+reverseBands',
+    movementId: 'backSquat+reverseBands',
   },
   {
     id: 'rickshaw-deadlift',
@@ -1031,7 +1031,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strongman',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'suitcaseDeadlift+trapBar',
+    movementId: 'suitcaseDeadlift',
   },
   {
     id: 'rocket-jump',
@@ -1102,7 +1102,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'seatedBoxJump+dumbbells',
+    movementId: 'seatedBoxJump',
   },
   {
     id: 'side-hop-to-sprint',
@@ -1294,7 +1294,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'smithLegPress+smithBar',
+    movementId: 'smithLegPress',
   },
   {
     id: 'smith-machine-lunge-sprint',
@@ -1354,7 +1354,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'snatch+barbell',
+    movementId: 'snatch',
   },
   {
     id: 'snatch-balance',
@@ -1366,7 +1366,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'snatchBalance+barbell',
+    movementId: 'snatchBalance',
   },
   {
     id: 'snatch-from-blocks',
@@ -1387,7 +1387,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'hangSnatch+barbell+blocks',
+    movementId: 'hangSnatch+blocks',
   },
   {
     id: 'speed-box-squat',
@@ -1399,7 +1399,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'boxSquat+barbell+floorBands',
+    movementId: 'boxSquat+floorBands',
   },
   {
     id: 'speed-squat',
@@ -1411,7 +1411,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'backSquat+barbell',
+    movementId: 'backSquat',
   },
   {
     id: 'split-clean',
@@ -1423,7 +1423,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'splitClean+barbell',
+    movementId: 'splitClean',
   },
   {
     id: 'split-jerk',
@@ -1435,7 +1435,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'splitJerk+barbell',
+    movementId: 'splitJerk',
   },
   {
     id: 'split-jump',
@@ -1471,7 +1471,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'squatJerk+barbell',
+    movementId: 'squatJerk',
   },
   {
     id: 'squat-with-bands',
@@ -1483,7 +1483,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'backSquat+barbell+floorBands',
+    movementId: 'backSquat+floorBands',
   },
   {
     id: 'squat-with-chains',
@@ -1495,7 +1495,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'backSquat+barbell+chains',
+    movementId: 'backSquat+chains',
   },
   {
     id: 'squat-with-plate-movers',
@@ -1507,7 +1507,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'backSquat+barbell',
+    movementId: 'backSquat',
   },
   {
     id: 'stair-stepper',
@@ -1697,7 +1697,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'suitcaseDeadlift+trapBar',
+    movementId: 'suitcaseDeadlift',
   },
   {
     id: 'treadmill-jog',
@@ -1709,7 +1709,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'cardio',
     mechanic: 'compound',
     measure: 'time',
-    movementId: 'run+treadmill',
+    movementId: 'treadmillRun',
   },
   {
     id: 'treadmill-run',
@@ -1721,7 +1721,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'cardio',
     mechanic: 'compound',
     measure: 'time',
-    movementId: 'run+treadmill',
+    movementId: 'treadmillRun',
   },
   {
     id: 'treadmill-walk',
@@ -1733,7 +1733,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'cardio',
     mechanic: 'compound',
     measure: 'time',
-    movementId: 'walk+treadmill',
+    movementId: 'treadmillWalk',
   },
   {
     id: 'walking-lunge',
@@ -1769,7 +1769,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'sissySquat+plate',
+    movementId: 'sissySquat',
   },
   {
     id: 'wide-stance-squat',
@@ -1781,7 +1781,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'wideSquat+barbell',
+    movementId: 'wideSquat',
     dotsLift: 'squat',
   },
   {
@@ -1806,6 +1806,6 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'zercherSquat+barbell',
+    movementId: 'zercherSquat',
   },
 ];

@@ -23,7 +23,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'frontRaise+dumbbells+alternating',
+    movementId: 'frontRaise+alternating',
   },
   {
     id: 'alternating-front-and-lateral-raise',
@@ -35,7 +35,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'frontAndLateralRaise+dumbbells',
+    movementId: 'frontAndLateralRaise',
   },
   {
     id: 'alternating-kettlebell-press',
@@ -59,7 +59,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'pronePress+barbell',
+    movementId: 'pronePress',
   },
   {
     id: 'arm-circles',
@@ -83,7 +83,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'arnoldPress+dumbbells+seated',
+    movementId: 'arnoldPress+seated',
   },
   {
     id: 'backward-medicine-ball-throw',
@@ -95,7 +95,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'scoopThrow+medicineBall',
+    movementId: 'scoopThrow',
   },
   {
     id: 'band-external-rotation',
@@ -179,7 +179,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'inclineShoulderRaise+barbell',
+    movementId: 'inclineShoulderRaise',
   },
   {
     id: 'barbell-rear-delt-row',
@@ -191,7 +191,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'rearDeltRow+barbell',
+    movementId: 'rearDeltRow',
   },
   {
     id: 'barbell-shoulder-press',
@@ -203,7 +203,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'overheadPress+barbell+seatedWithBackrest',
+    movementId: 'overheadPress+seatedWithBackrest',
   },
   {
     id: 'barbell-upright-row',
@@ -215,7 +215,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'uprightRow+barbell',
+    movementId: 'uprightRow',
   },
   {
     id: 'battle-ropes',
@@ -239,7 +239,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'behindNeckPress+barbell',
+    movementId: 'behindNeckPress',
   },
   {
     id: 'behind-the-neck-push-press',
@@ -251,7 +251,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'rearPushPress+barbell',
+    movementId: 'rearPushPress',
   },
   {
     id: 'bent-over-cable-lateral-raise',
@@ -275,7 +275,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'externalRotation+cable',
+    movementId: 'externalRotation',
   },
   {
     id: 'cable-front-raise',
@@ -299,7 +299,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'internalRotation+cable',
+    movementId: 'internalRotation',
   },
   {
     id: 'cable-lateral-raise',
@@ -323,7 +323,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'standingReverseFly+cable',
+    movementId: 'standingReverseFly',
   },
   {
     id: 'cable-shoulder-press',
@@ -371,7 +371,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'cleanAndJerk+barbell',
+    movementId: 'cleanAndJerk',
   },
   {
     id: 'clean-and-press',
@@ -393,7 +393,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'cleanAndPress+barbell',
+    movementId: 'cleanAndPress',
   },
   {
     id: 'cross-body-shoulder-stretch',
@@ -417,7 +417,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strongman',
     mechanic: 'isolation',
     measure: 'time',
-    movementId: 'crucifix+dumbbells',
+    movementId: 'crucifix',
   },
   {
     id: 'cuban-press',
@@ -429,7 +429,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'cubanPress+dumbbells',
+    movementId: 'cubanPress',
   },
   {
     id: 'double-kettlebell-jerk',
@@ -465,7 +465,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'kettlebellSnatch+kettlebells',
+    movementId: 'kettlebellSnatch',
   },
   {
     id: 'dumbbell-front-raise',
@@ -477,7 +477,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'frontRaise+dumbbells',
+    movementId: 'frontRaise',
   },
   {
     id: 'dumbbell-incline-shoulder-raise',
@@ -501,7 +501,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'ironCross+dumbbells',
+    movementId: 'ironCross',
   },
   {
     id: 'dumbbell-raise',
@@ -513,7 +513,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'armpitRow+dumbbells',
+    movementId: 'armpitRow',
   },
   {
     id: 'dumbbell-scaption',
@@ -525,7 +525,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'scaption+dumbbells',
+    movementId: 'scaption',
   },
   {
     id: 'dumbbell-seesaw-press',
@@ -537,7 +537,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'shoulderPress+dumbbells+seesaw',
+    movementId: 'shoulderPress+seesaw',
   },
   {
     id: 'dumbbell-shoulder-press',
@@ -549,7 +549,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'shoulderPress+dumbbells+seatedWithBackrest',
+    movementId: 'shoulderPress+seatedWithBackrest',
   },
   {
     id: 'elbow-circles',
@@ -573,7 +573,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'facePull+cable',
+    movementId: 'facePull',
   },
   {
     id: 'handstand-push-up',
@@ -597,7 +597,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'bentOverFly+dumbbells',
+    movementId: 'headSupportedFly',
   },
   {
     id: 'incline-dumbbell-front-raise',
@@ -609,7 +609,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'inclineFrontRaise+dumbbells',
+    movementId: 'inclineFrontRaise',
   },
   {
     id: 'incline-rear-delt-raise',
@@ -621,7 +621,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'inclineReverseFly+dumbbells',
+    movementId: 'inclineReverseFly',
   },
   {
     id: 'jerk-balance',
@@ -633,7 +633,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'jerkBalance+barbell',
+    movementId: 'jerkBalance',
   },
   {
     id: 'kettlebell-arnold-press',
@@ -657,7 +657,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'sideSwing+kettlebells',
+    movementId: 'sideSwing',
   },
   {
     id: 'kettlebell-seesaw-press',
@@ -681,7 +681,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'thruster+kettlebells',
+    movementId: 'thruster',
   },
   {
     id: 'kneeling-arm-drill',
@@ -705,7 +705,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'landminePress+barbell',
+    movementId: 'landminePress',
   },
   {
     id: 'lateral-raise',
@@ -717,7 +717,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'lateralRaise+dumbbells',
+    movementId: 'lateralRaise',
   },
   {
     id: 'lateral-to-front-raise',
@@ -729,7 +729,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'lateralToFrontRaise+dumbbells',
+    movementId: 'lateralToFrontRaise',
   },
   {
     id: 'lever-shoulder-press',
@@ -775,7 +775,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'seatedRowToNeck+cable',
+    movementId: 'seatedRowToNeck',
   },
   {
     id: 'lying-one-arm-lateral-raise',
@@ -787,7 +787,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'proneFly+dumbbells+oneArm',
+    movementId: 'proneFly+oneArm',
   },
   {
     id: 'lying-one-arm-rear-delt-raise',
@@ -799,7 +799,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'inclineReverseFly+dumbbells+oneArm',
+    movementId: 'inclineReverseFly+oneArm',
   },
   {
     id: 'lying-rear-delt-raise',
@@ -811,7 +811,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'proneFly+dumbbells',
+    movementId: 'proneFly',
   },
   {
     id: 'machine-shoulder-press',
@@ -835,7 +835,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'scoopThrow+medicineBall',
+    movementId: 'scoopThrow',
   },
   {
     id: 'neutral-grip-dumbbell-press',
@@ -883,7 +883,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'sideLyingLateralRaise+dumbbells',
+    movementId: 'sideLyingLateralRaise',
   },
   {
     id: 'one-arm-kettlebell-clean-and-jerk',
@@ -895,7 +895,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'kettlebellCleanAndJerk+kettlebells+oneArm',
+    movementId: 'kettlebellCleanAndJerk+oneArm',
   },
   {
     id: 'one-arm-kettlebell-jerk',
@@ -955,7 +955,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'kettlebellSnatch+kettlebells+oneArm',
+    movementId: 'kettlebellSnatch+oneArm',
   },
   {
     id: 'one-arm-kettlebell-split-jerk',
@@ -979,7 +979,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'kettlebellSplitSnatch+kettlebells+oneArm',
+    movementId: 'kettlebellSplitSnatch+oneArm',
   },
   {
     id: 'one-arm-landmine-jammer',
@@ -991,7 +991,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'landminePress+barbell+oneArm',
+    movementId: 'landminePress+oneArm',
   },
   {
     id: 'one-arm-lateral-raise',
@@ -1003,7 +1003,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'lateralRaise+dumbbells+oneArm',
+    movementId: 'lateralRaise+oneArm',
   },
   {
     id: 'overhead-barbell-front-raise',
@@ -1015,7 +1015,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'overheadFrontRaise+barbell',
+    movementId: 'overheadFrontRaise',
   },
   {
     id: 'overhead-dumbbell-front-raise',
@@ -1039,7 +1039,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'overheadPress+barbell',
+    movementId: 'overheadPress',
   },
   {
     id: 'partial-lateral-raise',
@@ -1051,7 +1051,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'partialLateralRaise+dumbbells',
+    movementId: 'partialLateralRaise',
   },
   {
     id: 'partner-seated-front-delt-stretch',
@@ -1063,7 +1063,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'stretching',
     mechanic: 'isolation',
     measure: 'time',
-    movementId: 'seatedArmsBack',
+    movementId: 'seatedArmsBack+withPartner',
   },
   {
     id: 'plate-front-raise',
@@ -1087,7 +1087,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'steeringWheel+plate',
+    movementId: 'steeringWheel',
   },
   {
     id: 'prone-incline-barbell-raise',
@@ -1099,7 +1099,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'proneFrontRaise+barbell',
+    movementId: 'proneFrontRaise',
   },
   {
     id: 'push-press',
@@ -1111,7 +1111,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'pushPress+barbell',
+    movementId: 'pushPress',
   },
   {
     id: 'rack-delivery',
@@ -1123,7 +1123,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'rackDelivery+barbell',
+    movementId: 'rackDelivery',
   },
   {
     id: 'return-push-from-stance',
@@ -1135,7 +1135,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'chestPass+medicineBall',
+    movementId: 'chestPass',
   },
   {
     id: 'reverse-fly',
@@ -1147,7 +1147,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'inclineReverseFly+dumbbells',
+    movementId: 'inclineReverseFly',
   },
   {
     id: 'reverse-fly-with-external-rotation',
@@ -1159,7 +1159,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'inclineReverseFly+dumbbells',
+    movementId: 'inclineReverseFly',
   },
   {
     id: 'reverse-pec-deck',
@@ -1183,7 +1183,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'seatedRowToNeck+cable',
+    movementId: 'seatedRowToNeck',
   },
   {
     id: 'round-the-world-shoulder-stretch',
@@ -1207,7 +1207,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'seatedBentOverFly+dumbbells',
+    movementId: 'seatedBentOverFly',
   },
   {
     id: 'seated-bradford-press',
@@ -1219,7 +1219,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'bradfordPress+barbell+seated',
+    movementId: 'bradfordPress+seated',
   },
   {
     id: 'seated-cable-lateral-raise',
@@ -1255,7 +1255,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'shoulderPress+dumbbells+seated',
+    movementId: 'shoulderPress+seated',
   },
   {
     id: 'seated-kettlebell-press',
@@ -1267,7 +1267,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'floorSeatedPress+kettlebells+oneArm',
+    movementId: 'floorSeatedPress+oneArm',
   },
   {
     id: 'seated-lateral-raise',
@@ -1279,7 +1279,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'lateralRaise+dumbbells+seated',
+    movementId: 'lateralRaise+seated',
   },
   {
     id: 'seated-military-press',
@@ -1291,7 +1291,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'overheadPress+barbell+seated',
+    movementId: 'overheadPress+seated',
   },
   {
     id: 'seated-one-arm-dumbbell-press',
@@ -1303,7 +1303,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'shoulderPress+dumbbells+seated+oneArm',
+    movementId: 'shoulderPress+seated+oneArm',
   },
   {
     id: 'shoulder-circles',
@@ -1339,7 +1339,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'sideLyingRotation+dumbbells',
+    movementId: 'sideLyingRotation',
   },
   {
     id: 'side-wrist-pull',
@@ -1423,7 +1423,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'squatGetUp+kettlebells',
+    movementId: 'squatGetUp',
   },
   {
     id: 'standing-alternating-dumbbell-press',
@@ -1435,7 +1435,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'shoulderPress+dumbbells+alternating',
+    movementId: 'shoulderPress+alternating',
   },
   {
     id: 'standing-bradford-press',
@@ -1447,7 +1447,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'bradfordPress+barbell',
+    movementId: 'bradfordPress',
   },
   {
     id: 'standing-dumbbell-press',
@@ -1459,7 +1459,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'shoulderPress+dumbbells',
+    movementId: 'shoulderPress',
   },
   {
     id: 'standing-two-arm-overhead-throw',
@@ -1471,7 +1471,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'overheadThrow+medicineBall',
+    movementId: 'overheadThrow',
   },
   {
     id: 'turkish-get-up',
@@ -1483,7 +1483,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'turkishGetUp+kettlebells',
+    movementId: 'turkishGetUp',
   },
   {
     id: 'two-arm-kettlebell-jerk',

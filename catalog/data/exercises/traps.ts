@@ -23,7 +23,7 @@ export const TRAPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'shrug+barbell',
+    movementId: 'shrug',
   },
   {
     id: 'behind-the-back-barbell-shrug',
@@ -35,7 +35,7 @@ export const TRAPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'rearShrug+barbell',
+    movementId: 'rearShrug',
   },
   {
     id: 'cable-shrug',
@@ -83,7 +83,7 @@ export const TRAPS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'powerShrug+barbell',
+    movementId: 'powerShrug',
   },
   {
     id: 'dumbbell-shrug',
@@ -119,7 +119,7 @@ export const TRAPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'sumoHighPull+kettlebells',
+    movementId: 'sumoHighPull',
   },
   {
     id: 'lever-shrug',
@@ -131,7 +131,7 @@ export const TRAPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'shrug+lever',
+    movementId: 'leverShrug',
   },
   {
     id: 'scapular-pull-up',
@@ -179,6 +179,6 @@ export const TRAPS_EXERCISES: ExerciseRecord[] = [
     category: 'olympic',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'powerShrug+barbell+wideGrip',
+    movementId: 'powerShrug+wideGrip',
   },
 ];

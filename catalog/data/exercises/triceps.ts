@@ -23,7 +23,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'behindHeadExtension+barbell',
+    movementId: 'behindHeadExtension',
   },
   {
     id: 'bench-dip',
@@ -47,7 +47,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'partialBenchPress+barbell',
+    movementId: 'boardPress',
   },
   {
     id: 'body-up',
@@ -95,7 +95,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'benchPress+barbell+closeGrip',
+    movementId: 'benchPress+closeGrip',
   },
   {
     id: 'close-grip-dumbbell-press',
@@ -170,7 +170,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'declinePressToExtension+barbell',
+    movementId: 'declinePressToExtension',
   },
   {
     id: 'decline-dumbbell-triceps-extension',
@@ -194,7 +194,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'declineExtension+ezBar',
+    movementId: 'declineExtension',
   },
   {
     id: 'dumbbell-kickback',
@@ -206,7 +206,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'kickback+dumbbells',
+    movementId: 'kickback',
   },
   {
     id: 'dumbbell-skull-crusher',
@@ -230,7 +230,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'skullCrusher+ezBar',
+    movementId: 'skullCrusher',
   },
   {
     id: 'incline-barbell-triceps-extension',
@@ -242,7 +242,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'inclineTricepsExtension+barbell',
+    movementId: 'inclineTricepsExtension',
   },
   {
     id: 'incline-cable-triceps-extension',
@@ -266,7 +266,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'jmPress+barbell',
+    movementId: 'jmPress',
   },
   {
     id: 'kneeling-cable-triceps-extension',
@@ -278,7 +278,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'kneelingTricepsExtension+cable',
+    movementId: 'kneelingTricepsExtension',
   },
   {
     id: 'leaning-rope-triceps-extension',
@@ -290,7 +290,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'leaningExtension+cable',
+    movementId: 'leaningExtension',
   },
   {
     id: 'low-cable-triceps-extension',
@@ -326,7 +326,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'skullCrusher+ezBar',
+    movementId: 'skullCrusher',
   },
   {
     id: 'lying-triceps-press-to-chin',
@@ -386,7 +386,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'pushdown+cable+oneArm',
+    movementId: 'pushdown+oneArm',
   },
   {
     id: 'one-arm-overhead-cable-extension',
@@ -434,7 +434,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'overheadExtension+barbell',
+    movementId: 'overheadExtension',
   },
   {
     id: 'overhead-dumbbell-extension',
@@ -494,7 +494,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'powerlifting',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'partialBenchPress+barbell+pins',
+    movementId: 'partialBenchPress+pins',
   },
   {
     id: 'pronated-dumbbell-triceps-extension',
@@ -518,7 +518,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'benchPress+barbell+closeGrip',
+    movementId: 'benchPress+closeGrip',
   },
   {
     id: 'reverse-grip-triceps-pushdown',
@@ -530,7 +530,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'pushdown+cable',
+    movementId: 'pushdown',
   },
   {
     id: 'ring-dip',
@@ -554,7 +554,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'pushdown+cable',
+    movementId: 'pushdown',
   },
   {
     id: 'seated-bent-over-one-arm-dumbbell-triceps-extension',
@@ -569,7 +569,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'seatedKickback+dumbbells+oneArm',
+    movementId: 'seatedKickback+oneArm',
   },
   {
     id: 'seated-bent-over-two-arm-dumbbell-triceps-extension',
@@ -584,7 +584,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'seatedKickback+dumbbells',
+    movementId: 'seatedKickback',
   },
   {
     id: 'seated-one-arm-triceps-extension',
@@ -659,7 +659,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'kickback+dumbbells+oneArm',
+    movementId: 'kickback+oneArm',
   },
   {
     id: 'standing-bent-over-two-arm-dumbbell-triceps-extension',
@@ -674,7 +674,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'kickback+dumbbells',
+    movementId: 'kickback',
   },
   {
     id: 'standing-one-arm-dumbbell-triceps-extension',
@@ -701,7 +701,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'plyometrics',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'supineChestThrow+medicineBall',
+    movementId: 'supineChestThrow',
   },
   {
     id: 'tate-press',
@@ -713,7 +713,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'tatePress+dumbbells',
+    movementId: 'tatePress',
   },
   {
     id: 'towel-triceps-extension',
@@ -749,7 +749,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'pushdown+cable',
+    movementId: 'pushdown',
   },
   {
     id: 'triceps-side-stretch',
@@ -785,7 +785,7 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'pushdown+cable',
+    movementId: 'pushdown',
   },
   {
     id: 'weighted-bench-dip',
@@ -797,6 +797,6 @@ export const TRICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'weightedBenchDip+plate',
+    movementId: 'weightedBenchDip',
   },
 ];

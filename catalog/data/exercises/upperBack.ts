@@ -23,7 +23,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'bentOverRow+barbell',
+    movementId: 'bentOverRow',
   },
   {
     id: 'bench-mid-row',
@@ -35,7 +35,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'benchTopRow+barbell',
+    movementId: 'benchTopRow',
   },
   {
     id: 'bent-over-dumbbell-row',
@@ -59,7 +59,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'landmineRow+barbell+oneArm',
+    movementId: 'landmineRow+oneArm',
   },
   {
     id: 'bodyweight-mid-row',
@@ -83,7 +83,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'sealRow+barbell',
+    movementId: 'sealRow',
   },
   {
     id: 'chair-spinal-twist',
@@ -131,7 +131,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'inclineRow+barbell',
+    movementId: 'inclineRow',
   },
   {
     id: 'inverted-row',
@@ -167,7 +167,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'landmineRow+barbell',
+    movementId: 'landmineRow',
   },
   {
     id: 'lever-high-row',
@@ -191,7 +191,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'inclineShrug+dumbbells',
+    movementId: 'inclineShrug',
   },
   {
     id: 'middle-back-stretch',
@@ -251,7 +251,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'oneArmRow+dumbbells',
+    movementId: 'oneArmRow',
   },
   {
     id: 'one-arm-kettlebell-row',
@@ -275,7 +275,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'landmineRow+barbell+oneArm',
+    movementId: 'landmineRow+oneArm',
   },
   {
     id: 'renegade-row',
@@ -287,7 +287,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'renegadeRow+kettlebells',
+    movementId: 'renegadeRow',
   },
   {
     id: 'reverse-grip-barbell-row',
@@ -299,7 +299,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'bentOverRow+barbell',
+    movementId: 'bentOverRow',
   },
   {
     id: 'seated-cable-row',
@@ -311,7 +311,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'seatedRow+cable',
+    movementId: 'seatedRow',
   },
   {
     id: 'seated-leg-hug-stretch',
@@ -335,7 +335,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'seatedRow+cable+oneArm',
+    movementId: 'seatedRow+oneArm',
   },
   {
     id: 'sled-row',
@@ -383,7 +383,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'landmineRow+barbell',
+    movementId: 'landmineRow',
   },
   {
     id: 'two-arm-kettlebell-row',

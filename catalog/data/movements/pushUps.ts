@@ -1,0 +1,247 @@
+import { createDumbbell, createKettlebell } from './equipment/freeWeights';
+import {
+  createBox,
+  createCrossBench,
+  createExerciseBall,
+  createFixedBar,
+  createWall,
+  DIP_BARS,
+} from './equipment/furniture';
+import { MACHINE_SEAT } from './equipment/machines';
+import { BACK_OUT, HIGH_PLANK, MACHINE_SEATED, OUT } from './postures';
+import type { MovementDefinitions } from '../../src/exercises/movementDefinition';
+import { bendLimb, pinFoot, pinHand, pinToChest, type PoseInput } from '../../src/exercises/poseInput';
+
+const PUSH_UP: PoseInput[] = [{ pitch: 70.5 }, { pitch: 88 }];
+const DIP_TOP: PoseInput = {
+  shoulders: [4, 176],
+  pitch: 6,
+  arms: pinHand(2, 115, 27),
+  legs: bendLimb(8, 70, 0, 0, 30),
+};
+const BENCH_DIP: PoseInput[] = [
+  { hips: [16, 58], pitch: -8 },
+  { hips: [18, 28], pitch: -4 },
+];
+
+export const PUSH_UP_MOVEMENTS: MovementDefinitions = {
+  pushUp: {
+    view: 'side',
+    posture: HIGH_PLANK,
+    keyframes: PUSH_UP,
+    restingArm: pinToChest(-13, -40, 4, OUT),
+    stillIndex: 0,
+    cues: ['straightLine', 'chestToFloor', 'brace'],
+  },
+  closeToWidePushUp: {
+    view: 'diagonal',
+    posture: HIGH_PLANK,
+    keyframes: [
+      { arms: pinHand(122, 4, 8, BACK_OUT) },
+      { pitch: 87, arms: pinHand(122, 4, 8, BACK_OUT) },
+      { pitch: 71.5, arms: pinHand(122, 4, 38, BACK_OUT) },
+      { pitch: 88, arms: pinHand(122, 4, 38, BACK_OUT) },
+    ],
+    playback: 'steps',
+    cues: ['straightLine', 'chestToFloor'],
+  },
+  inclinePushUp: {
+    view: 'side',
+    posture: {
+      ...HIGH_PLANK,
+      ankles: [0, 18],
+      legs: pinFoot(0, 18, 9, 55),
+      arms: pinHand(116, 48, 24, BACK_OUT),
+    },
+    keyframes: [{ pitch: 49 }, { pitch: 68 }],
+    props: createCrossBench(122),
+    stillIndex: 0,
+    cues: ['straightLine', 'chestToFloor'],
+  },
+  declinePushUp: {
+    view: 'side',
+    posture: {
+      ...HIGH_PLANK,
+      ankles: [0, 60],
+      legs: pinFoot(0, 60, 9, 85),
+      arms: pinHand(128, 4, 24, BACK_OUT),
+    },
+    keyframes: [{ pitch: 88 }, { pitch: 104, neckFlexion: -20 }],
+    props: [createBox(-26, 16, 42)],
+    stillIndex: 0,
+    cues: ['straightLine', 'noSagging', 'chestToFloor'],
+  },
+  ballPushUp: {
+    view: 'side',
+    posture: {
+      ...HIGH_PLANK,
+      ankles: [0, 63],
+      legs: pinFoot(0, 63, 9, 150),
+      arms: pinHand(128, 4, 24, BACK_OUT),
+    },
+    keyframes: [{ pitch: 89.5 }, { pitch: 105, neckFlexion: -20 }],
+    props: [createExerciseBall([4, 29, 0])],
+    stillIndex: 0,
+    cues: ['straightLine', 'noSagging', 'chestToFloor'],
+  },
+  plyoPushUp: {
+    view: 'side',
+    posture: HIGH_PLANK,
+    keyframes: [{ pitch: 88 }, { pitch: 71 }, { pitch: 62, arms: pinHand(126, 30, 6, BACK_OUT) }],
+    durationMs: 1700,
+    cues: ['pushExplosively', 'landSoftElbows', 'straightLine'],
+  },
+  dropPush: {
+    view: 'diagonal',
+    posture: HIGH_PLANK,
+    keyframes: [
+      { pitch: 67, arms: pinHand(122, 18, 44, BACK_OUT) },
+      { pitch: 63, arms: pinHand(122, 28, 28, BACK_OUT) },
+      { pitch: 85, arms: pinHand(122, 4, 18, BACK_OUT) },
+      { pitch: 63, arms: pinHand(122, 28, 28, BACK_OUT) },
+    ],
+    playback: 'steps',
+    props: [createBox(106, 138, 14, 46, 11), createBox(106, 138, 14, -46, 11)],
+    durationMs: 2200,
+    cues: ['landSoftElbows', 'pushExplosively', 'straightLine'],
+  },
+  dumbbellPushUp: {
+    view: 'side',
+    posture: { ...HIGH_PLANK, arms: pinHand(116, 31, 5) },
+    keyframes: [{ pitch: 59 }, { pitch: 77 }],
+    props: createDumbbell((y) => [116, 15 + y, 0], 'support'),
+    stillIndex: 0,
+    cues: ['elbowsTucked', 'straightLine'],
+  },
+  kettlebellPushUp: {
+    view: 'diagonal',
+    posture: { ...HIGH_PLANK, rightArm: pinHand(122, 28, 22, BACK_OUT) },
+    keyframes: [{ pitch: 84 }, { pitch: 71 }, { pitch: 61, leftArm: pinHand(124, 26, 20, BACK_OUT) }],
+    props: createKettlebell((across, along) => [122 + across, 27 - along, 22], 'middle'),
+    durationMs: 1900,
+    cues: ['pushExplosively', 'landSoftElbows', 'bothSides'],
+  },
+  suspendedPushUp: {
+    view: 'side',
+    implement: 'straps',
+    posture: {
+      ...HIGH_PLANK,
+      ankles: [0, 18],
+      legs: pinFoot(0, 18, 9, 55),
+      arms: pinHand(116, 52, 26, BACK_OUT),
+    },
+    keyframes: [{ pitch: 47 }, { pitch: 67 }],
+    mount: [100, 185, 14],
+    hasTwinMounts: true,
+    stillIndex: 0,
+    cues: ['straightLine', 'brace', 'lowerSlowly'],
+  },
+  pushUpWipers: {
+    view: 'frontDiagonal',
+    posture: { ...HIGH_PLANK, pitch: 83, arms: pinHand(126, 4, 40, BACK_OUT) },
+    keyframes: [{ roll: -9 }, { roll: 9 }],
+    cues: ['straightLine', 'hipsLevel'],
+  },
+  rollingFly: {
+    view: 'frontDiagonal',
+    implement: 'lengthwiseDumbbells',
+    posture: HIGH_PLANK,
+    keyframes: [
+      { pitch: 69, arms: pinHand(126, 8, 20, OUT) },
+      { pitch: 83, arms: pinHand(130, 8, 68, BACK_OUT) },
+    ],
+    cues: ['softElbows', 'straightLine', 'squeezeChest'],
+  },
+  pushUpToSidePlank: {
+    view: 'side',
+    posture: { ...HIGH_PLANK, arms: pinHand(122, 4, 16, BACK_OUT) },
+    keyframes: [
+      { pitch: 88 },
+      { pitch: 70.5 },
+      { pitch: 66, yaw: 45, rightArm: pinToChest(30, 0, 40, BACK_OUT) },
+      { pitch: 63.5, yaw: 88, rightArm: bendLimb(0, 0, 100), legs: bendLimb(0, 0, -3) },
+    ],
+    cues: ['straightLine', 'hipsHigh', 'bothSides'],
+  },
+  spiderCrawl: {
+    view: 'side',
+    posture: HIGH_PLANK,
+    keyframes: [{ pitch: 74 }, { pitch: 83, rightLeg: pinFoot(58, 20, 34, 70, [0.1, 0.6, 1]) }],
+    playback: 'steps',
+    isMirrored: true,
+    stillIndex: 1,
+    cues: ['hipsLevel', 'brace'],
+  },
+  bodyUp: {
+    view: 'side',
+    posture: { ...HIGH_PLANK, arms: pinHand(160, 4, 16) },
+    keyframes: [{ pitch: 83.3 }, { pitch: 73.8 }],
+    cues: ['straightLine', 'elbowsIn', 'fullExtension'],
+  },
+  bodyTricepsPress: {
+    view: 'side',
+    posture: { ankles: [0, 14], legs: pinFoot(0, 14, 9, 30), arms: pinHand(122, 100, 14) },
+    keyframes: [{ pitch: 30 }, { pitch: 47 }],
+    props: createFixedBar(122, 97),
+    cues: ['straightLine', 'elbowsIn', 'fullExtension'],
+  },
+  dip: {
+    view: 'diagonal',
+    posture: DIP_TOP,
+    keyframes: [{ shoulders: [4, 176] }, { shoulders: [18, 142], pitch: 16 }],
+    props: DIP_BARS,
+    cues: ['torsoUpright', 'elbowsTucked', 'dipDepth'],
+  },
+  chestDip: {
+    view: 'diagonal',
+    posture: { ...DIP_TOP, arms: pinHand(2, 115, 27, BACK_OUT) },
+    keyframes: [{ pitch: 16 }, { shoulders: [22, 138], pitch: 40, legs: bendLimb(35, 75, 0, 0, 30) }],
+    props: DIP_BARS,
+    cues: ['leanForward', 'dipDepth', 'shouldersDown'],
+  },
+  ringDip: {
+    view: 'diagonal',
+    implement: 'rings',
+    posture: DIP_TOP,
+    keyframes: [{ shoulders: [4, 176] }, { shoulders: [18, 142], pitch: 22 }],
+    mount: [2, 222, 28],
+    hasTwinMounts: true,
+    cues: ['elbowsTucked', 'dipDepth', 'noSwinging'],
+  },
+  benchDip: {
+    view: 'side',
+    posture: { arms: pinHand(0, 47, 22), legs: pinFoot(85, 7, 10, -45) },
+    keyframes: BENCH_DIP,
+    props: createCrossBench(-12),
+    cues: ['elbowsIn', 'dipDepth', 'shouldersDown'],
+  },
+  weightedBenchDip: {
+    view: 'side',
+    implement: 'lapPlate',
+    posture: { arms: pinHand(0, 47, 22), legs: pinFoot(99, 50, 10, -70) },
+    keyframes: BENCH_DIP,
+    props: [...createCrossBench(-12), ...createCrossBench(102)],
+    cues: ['elbowsIn', 'dipDepth', 'shouldersDown'],
+  },
+  machineDip: {
+    view: 'side',
+    implement: 'lever',
+    posture: MACHINE_SEATED,
+    keyframes: [{ arms: pinToChest(10, -26, 27) }, { arms: pinToChest(8, -60, 27) }],
+    props: MACHINE_SEAT,
+    mount: [-46, 66],
+    stillIndex: 0,
+    cues: ['elbowsTucked', 'shouldersDown', 'returnSlowly'],
+  },
+  handstandPushUp: {
+    view: 'side',
+    posture: { pitch: 184, arms: pinHand(0, 4, 28, [1, 0, 0.5]), legs: bendLimb(0, 0, 0, 0, 50) },
+    keyframes: [
+      { shoulders: [0, 64.5], pitch: 172 },
+      { shoulders: [6, 34], pitch: 175 },
+    ],
+    props: [createWall(-27, 215)],
+    stillIndex: 0,
+    cues: ['brace', 'lowerSlowly', 'ribsDown'],
+  },
+};

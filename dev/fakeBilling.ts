@@ -59,6 +59,7 @@ export function createFakeBilling(dependencies: StoreDependencies): FakeBilling 
   }
 
   return {
+    legalUrls: { termsOfUse: 'https://dayring.test/terms', privacyPolicy: 'https://dayring.test/privacy' },
     state,
     subscribe: state.subscribe,
     setResponse: (response) => state.setState({ response }),

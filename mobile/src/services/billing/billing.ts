@@ -6,6 +6,8 @@ export type PurchaseOutcome = 'completed' | 'pending' | 'cancelled';
 
 /** The app store. What it reports gives no access until the server has verified it. */
 export interface Billing {
+  /** The pages whose terms a subscriber accepts. */
+  legalUrls: { termsOfUse: string; privacyPolicy: string };
   getPlan(): Promise<Plan>;
   /** Shows the store's payment sheet. Rejects when the payment fails. */
   purchase(): Promise<PurchaseOutcome>;

@@ -8,28 +8,32 @@ import { billingModule } from '../../../modules/billing/billingModule';
 
 const TRIAL_START_KEY = 'dayring.trialStart';
 
-export const deviceBilling: Billing = {
-  async getPlan() {
-    const { title, displayPrice, term, freePeriod } = await billingModule.getProductAsync(PRO_PRODUCT_ID);
-    return {
-      title,
-      displayPrice,
-      term: parsePeriod(term),
-      freePeriod: freePeriod === undefined ? null : parseFreePeriod(freePeriod),
-    };
-  },
+export function createDeviceBilling(legalUrls: Billing['legalUrls']): Billing {
+  return {
+    legalUrls,
 
-  purchase: () => billingModule.purchaseAsync(PRO_PRODUCT_ID),
+    async getPlan() {
+      const { title, displayPrice, term, freePeriod } = await billingModule.getProductAsync(PRO_PRODUCT_ID);
+      return {
+        title,
+        displayPrice,
+        term: parsePeriod(term),
+        freePeriod: freePeriod === undefined ? null : parseFreePeriod(freePeriod),
+      };
+    },
 
-  restore: () => billingModule.restoreAsync(),
+    purchase: () => billingModule.purchaseAsync(PRO_PRODUCT_ID),
 
-  getEntitlement: async () => ({ trialStart: await readOrStartTrial(), receipt: await readReceipt() }),
+    restore: () => billingModule.restoreAsync(),
 
-  subscribe(listener) {
-    const subscription = billingModule.addListener('onPurchasesChange', listener);
-    return () => subscription.remove();
-  },
-};
+    getEntitlement: async () => ({ trialStart: await readOrStartTrial(), receipt: await readReceipt() }),
+
+    subscribe(listener) {
+      const subscription = billingModule.addListener('onPurchasesChange', listener);
+      return () => subscription.remove();
+    },
+  };
+}
 
 // The iOS keychain outlives a reinstall, so reinstalling does not restart the trial there.
 async function readOrStartTrial(): Promise<number> {

@@ -1,0 +1,35 @@
+import { hasErrorCode } from '@dayring/core/api/apiError';
+import { useNavigation } from '@react-navigation/native';
+import {
+  type MutationCacheNotifyEvent,
+  type QueryCacheNotifyEvent,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useRefreshBilling, useVerification } from './useBillingStatus';
+import { useServices } from '../../context/ServicesContext';
+
+/** Starts the trial, keeps the entitlement verified, and opens the paywall when any call gets a 403. */
+export function useBillingUpdates(): void {
+  const { billing } = useServices();
+  const queryClient = useQueryClient();
+  const navigation = useNavigation();
+  const refreshBilling = useRefreshBilling();
+  useVerification();
+
+  const handleStoreChange = useEffectEvent(() => void refreshBilling());
+  useEffect(() => billing.subscribe(() => handleStoreChange()), [billing]);
+
+  const handleCacheEvent = useEffectEvent((event: QueryCacheNotifyEvent | MutationCacheNotifyEvent) => {
+    if (event.type !== 'updated' || event.action.type !== 'error') return;
+    if (!hasErrorCode(event.action.error, 'proRequired')) return;
+    void refreshBilling();
+    navigation.navigate('Paywall');
+  });
+  useEffect(() => queryClient.getQueryCache().subscribe((event) => handleCacheEvent(event)), [queryClient]);
+  useEffect(
+    () => queryClient.getMutationCache().subscribe((event) => handleCacheEvent(event)),
+    [queryClient],
+  );
+}

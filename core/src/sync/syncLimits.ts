@@ -6,7 +6,7 @@ export const MAX_PARTITION_BYTES = 900_000;
 /** About a century of days. */
 export const MAX_BACKUP_PARTITION_COUNT = 40_000;
 
-export const MAX_BATCH_PARTITION_COUNT = 100;
+export const MAX_BATCH_PARTITION_COUNT = 50;
 
 // A batch must cross a slow mobile link within the 15 s timeout. It exceeds its size only when it
 // consists of one partition.

@@ -36,9 +36,11 @@ export interface SyncActivity {
   refusedIds: PartitionId[];
 }
 
+export const IDLE_ACTIVITY: SyncActivity = { isSyncing: false, failure: null, refusedIds: [] };
+
 /** Decides when one account's diary syncs, and runs one pass at a time. */
 export class SyncEngine {
-  readonly state = createStore<SyncActivity>(() => ({ isSyncing: false, failure: null, refusedIds: [] }));
+  readonly state = createStore(() => IDLE_ACTIVITY);
   readonly diary: DiaryStore;
 
   private readonly dependencies: SyncDependencies;
@@ -132,9 +134,8 @@ export class SyncEngine {
 
   private handleFailure(error: unknown): void {
     if (this.isStopped) return;
-    const failure = classifyFailure(error);
-    if (failure === 'failed') console.warn('The sync pass failed', error);
-    this.state.setState({ failure });
+    if (!(error instanceof ApiError)) console.warn('The sync pass failed on the device', error);
+    this.state.setState({ failure: classifyFailure(error) });
     if (!this.dependencies.network.isOnline()) return;
 
     this.failureCount += 1;

@@ -1,8 +1,9 @@
 import { getRefusal, hasErrorCode } from '@dayring/core/api/apiError';
 import { getPartitionId, type PartitionId } from '@dayring/core/records/partition';
+import { markProvisional } from '@dayring/core/sync/provisionalRecords';
 import { restoreDaysContract, type SyncCursor, syncDaysContract } from '@dayring/core/sync/syncContracts';
 import { MAX_BATCH_PARTITION_COUNT } from '@dayring/core/sync/syncLimits';
-import { difference, isEqual } from 'es-toolkit';
+import { difference, groupBy, isEqual } from 'es-toolkit';
 
 import type { BackupClient } from './backupClient';
 import { RESTORE_START, type SyncCheckpoint, syncCheckpointValue } from './syncCheckpoint';
@@ -14,7 +15,8 @@ import {
   readUploadBatch,
 } from './syncQueue';
 import type { DiaryStore } from '../diary/diaryStore';
-import { syncQueueValue } from '../diary/diaryValues';
+import { getPartitionValue, syncQueueValue } from '../diary/diaryValues';
+import { putValue } from '../storage/storedValue';
 
 /**
  * One run of requests, sent one at a time until the diary and the server copy agree. Each reply is
@@ -62,6 +64,7 @@ export class SyncPass {
 
   private async restorePage(checkpoint: SyncCheckpoint, options: { shouldQueueAll: boolean }): Promise<void> {
     const page = await this.client.call(restoreDaysContract, { cursor: checkpoint.cursor });
+    if (checkpoint.cursor === null && checkpoint.syncedAt === null) await markLibraryProvisional(this.diary);
     if (options.shouldQueueAll) await queueAllPartitions(this.diary);
     await this.diary.mergeRecords(page.records, { shouldQueue: false });
 
@@ -121,6 +124,14 @@ export class SyncPass {
       isEqual(checkpoint, expected) ? { ...checkpoint, ...changes } : checkpoint,
     );
   }
+}
+
+/** Lets the server's profile win also over onboarding that was completed before the first page arrived. */
+function markLibraryProvisional(diary: DiaryStore): Promise<void> {
+  return diary.values.transact(async (transaction) => {
+    const shards = Object.entries(groupBy(diary.getLibraryRecords().map(markProvisional), getPartitionId));
+    await transaction.write(shards.map(([id, records]) => putValue(getPartitionValue(id), records)));
+  });
 }
 
 /** Drops the cursor and the queue. The next generation that the device joins receives everything. */

@@ -1,22 +1,29 @@
 import { TRIAL_DURATION_MS } from '@dayring/core/billing/entitlement';
 import { MS_PER_DAY } from '@dayring/core/time/localDate';
-import type { Billing, PurchaseOutcome } from '@dayring/mobile/src/services/billing/billing';
+import type { Billing } from '@dayring/mobile/src/services/billing/billing';
 import { defineStoredValue } from '@dayring/mobile/src/stores/storage/storedValue';
 import { type StoreDependencies, ValueStore } from '@dayring/mobile/src/stores/storage/valueStore';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createFakeReceipt, fakePurchaseSchema } from './billing/fakeReceipt';
+import { createFakeReceipt, type FakePurchase } from './billing/fakeReceipt';
 
 /** `trial` is the seven free days that start a subscription. */
 export const FAKE_SUBSCRIPTION_STATES = ['trial', 'active', 'expired'] as const;
 export type FakeSubscriptionState = (typeof FAKE_SUBSCRIPTION_STATES)[number];
 
 /** How the store answers a purchase. `unreachable` also fails `getPlan` and `restore`. */
-export type FakeStoreResponse = PurchaseOutcome | 'failed' | 'unreachable';
+export const FAKE_STORE_RESPONSES = ['completed', 'pending', 'cancelled', 'failed', 'unreachable'] as const;
+export type FakeStoreResponse = (typeof FAKE_STORE_RESPONSES)[number];
+
+interface FakeStoreState {
+  response: FakeStoreResponse;
+  subscriptionState: FakeSubscriptionState | null;
+  purchase: FakePurchase | null;
+}
 
 export interface FakeBilling extends Billing {
-  state: StoreApi<{ response: FakeStoreResponse; subscriptionState: FakeSubscriptionState | null }>;
+  state: StoreApi<FakeStoreState>;
   setResponse(response: FakeStoreResponse): void;
   /** `expired` also ends the three open days, so that Pro is locked. */
   setSubscription(subscriptionState: FakeSubscriptionState): Promise<void>;
@@ -26,36 +33,38 @@ export interface FakeBilling extends Billing {
 
 const REMAINING_DAY_COUNTS: Record<FakeSubscriptionState, number> = { trial: 7, active: 30, expired: -1 };
 
-const trialStartValue = defineStoredValue('trialStart', z.int().nullable(), null);
-const purchaseValue = defineStoredValue('purchase', fakePurchaseSchema.nullable(), null);
+const trialStartValue = defineStoredValue('trialStart', z.number(), Infinity);
 
-/** A store with one fixed plan. Its state is kept in `storage`, so it survives a reload. */
+/** A store with one fixed plan. As on Android, a reinstall keeps the purchase and restarts the trial. */
 export function createFakeBilling(dependencies: StoreDependencies): FakeBilling {
   const { clock } = dependencies;
   const values = new ValueStore(dependencies, 'fakeBilling');
-  const state: FakeBilling['state'] = createStore(() => ({ response: 'completed', subscriptionState: null }));
+  const state = createStore<FakeStoreState>(() => ({
+    response: 'completed',
+    subscriptionState: null,
+    purchase: null,
+  }));
 
   function assertReachable(): void {
     if (state.getState().response === 'unreachable') throw new Error('The fake store is set to unreachable');
   }
 
-  async function backdateTrialStart(): Promise<void> {
-    await values.write(trialStartValue, clock.getNow() - TRIAL_DURATION_MS - MS_PER_DAY);
+  function backdateTrialStart(): Promise<void> {
+    return values.write(trialStartValue, clock.getNow() - TRIAL_DURATION_MS - MS_PER_DAY);
   }
 
   async function setSubscription(subscriptionState: FakeSubscriptionState): Promise<void> {
     if (subscriptionState === 'expired') await backdateTrialStart();
-    await values.update(purchaseValue, (purchase) => ({
-      purchaseId: purchase?.purchaseId ?? `fake-${Math.random()}`,
-      replacedPurchaseId: null,
+    const purchase: FakePurchase = {
+      purchaseId: state.getState().purchase?.purchaseId ?? `fake-${Math.random()}`,
       subscription: {
-        store: 'appStore' as const,
+        store: 'appStore',
         expiresAt: clock.getNow() + REMAINING_DAY_COUNTS[subscriptionState] * MS_PER_DAY,
         isFreePeriod: subscriptionState === 'trial',
         willRenew: subscriptionState !== 'expired',
       },
-    }));
-    state.setState({ subscriptionState });
+    };
+    state.setState({ subscriptionState, purchase });
   }
 
   return {
@@ -73,21 +82,20 @@ export function createFakeBilling(dependencies: StoreDependencies): FakeBilling 
 
     async getPlan() {
       assertReachable();
-      const hasPurchased = (await values.read(purchaseValue)) !== null;
       return {
         title: 'Dayring Pro',
         displayPrice: '$4.99',
         term: { unit: 'month', count: 1 },
-        freePeriod: hasPurchased ? null : { unit: 'day', count: 7 },
+        freePeriod: state.getState().purchase === null ? { unit: 'day', count: 7 } : null,
       };
     },
 
     async purchase() {
-      const { response } = state.getState();
-      if (response === 'failed' || response === 'unreachable')
+      const { response, purchase } = state.getState();
+      if (response === 'failed' || response === 'unreachable') {
         throw new Error(`The fake store is set to ${response}`);
-      if (response === 'completed')
-        await setSubscription((await values.read(purchaseValue)) === null ? 'trial' : 'active');
+      }
+      if (response === 'completed') await setSubscription(purchase === null ? 'trial' : 'active');
       return response;
     },
 
@@ -97,10 +105,10 @@ export function createFakeBilling(dependencies: StoreDependencies): FakeBilling 
     },
 
     async getEntitlement() {
-      await values.update(trialStartValue, (trialStart) => trialStart ?? clock.getNow());
-      const purchase = await values.read(purchaseValue);
+      await values.update(trialStartValue, (trialStart) => Math.min(trialStart, clock.getNow()));
+      const { purchase } = state.getState();
       return {
-        trialStart: (await values.read(trialStartValue)) ?? clock.getNow(),
+        trialStart: await values.read(trialStartValue),
         receipt: purchase && createFakeReceipt(purchase),
       };
     },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '../../constants/tokens';
 import { useServices } from '../../context/ServicesContext';
@@ -11,14 +11,14 @@ import { Touchable } from '../ui/Touchable';
 /** Both stores require these links wherever a subscription is sold. */
 export function LegalLinks(): ReactNode {
   const { t } = useTranslation('billing');
-  const { legalUrls } = useServices().billing;
+  const { billing, browser } = useServices();
   return (
     <Row justify="center" wrap>
       {(['termsOfUse', 'privacyPolicy'] as const).map((name) => (
         <Touchable
           key={name}
           role="link"
-          onPress={() => Linking.openURL(legalUrls[name])}
+          onPress={() => browser.openUrl(billing.legalUrls[name])}
           style={styles.link}
         >
           <Text variant="caption" color="textSecondary" style={styles.label}>

@@ -4,6 +4,7 @@ export const billingRoutes = {
   Paywall: {
     screen: PaywallScreen,
     linking: 'pro',
-    options: { presentation: 'transparentModal', animation: 'fade' },
+    // A contained modal stays inside the app's root view, under its toasts.
+    options: { presentation: 'containedTransparentModal', animation: 'fade' },
   },
 } as const;

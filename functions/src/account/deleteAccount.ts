@@ -5,6 +5,7 @@ import { compact } from 'es-toolkit';
 import type { AccountContext } from './accountContext';
 import { getCodeDocument } from './signInCodes';
 import { deleteArenaData } from '../arena/deleteArenaData';
+import { deleteBillingData } from '../billing/deleteBillingData';
 import { getUserDocument } from '../server/userDocument';
 
 /** The Auth user goes after the documents, so that a deletion that fails halfway can be repeated. */
@@ -17,6 +18,7 @@ export async function deleteAccount(
   const userDocument = getUserDocument(firestore, uid);
 
   await deleteArenaData(context);
+  await deleteBillingData(context);
   for (const address of compact([email, phoneNumber])) await getCodeDocument(firestore, address).delete();
   await firestore.recursiveDelete(userDocument);
   await auth.deleteUser(uid);

@@ -6,15 +6,15 @@ import { Platform } from 'react-native';
 import type { IdentityProviderId, IdentityProviders, IdentityToken } from './identityProviders';
 import { AuthError, getErrorCode } from '../auth/authError';
 
-export interface GoogleClientIds {
-  webClientId: string;
-  iosClientId: string;
+interface GoogleClientIds {
+  webClientId?: string;
+  iosClientId?: string;
 }
 
-/** Offers Apple on iOS, and Google when `googleClientIds` is not null. */
-export function createDeviceIdentityProviders(googleClientIds: GoogleClientIds | null): IdentityProviders {
+/** Offers Apple on iOS, and Google when `webClientId` is set. */
+export function createDeviceIdentityProviders(googleClientIds: GoogleClientIds): IdentityProviders {
   const availableIds: IdentityProviderId[] = Platform.OS === 'ios' ? ['apple.com'] : [];
-  if (googleClientIds !== null) {
+  if (googleClientIds.webClientId) {
     GoogleSignin.configure(googleClientIds);
     availableIds.push('google.com');
   }

@@ -1,0 +1,6 @@
+import { useAccountDiary } from '../../hooks/account/useAccountDiary';
+
+export function AccountTask(): null {
+  useAccountDiary();
+  return null;
+}

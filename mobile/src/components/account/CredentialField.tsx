@@ -1,0 +1,89 @@
+import { type ReactNode, useState } from 'react';
+import { type Control, Controller, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native-paper';
+
+import { useIssueMessage } from '../../hooks/account/useAccountMessages';
+import { Icon } from '../ui/Icon';
+import { TextField, type TextFieldProps } from '../ui/TextField';
+
+interface FieldProps<Values extends FieldValues> extends Partial<TextFieldProps> {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+}
+
+/** A form field whose schema reports a `CredentialIssue`. */
+function CredentialField<Values extends FieldValues>(
+  props: FieldProps<Values> & { label: string },
+): ReactNode {
+  const { control, name, onChangeText, ...fieldProps } = props;
+  const getIssueMessage = useIssueMessage();
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField
+          {...fieldProps}
+          autoCapitalize="none"
+          autoCorrect={false}
+          ref={field.ref}
+          value={field.value}
+          onBlur={field.onBlur}
+          onChangeText={(text) => {
+            field.onChange(text);
+            onChangeText?.(text);
+          }}
+          error={getIssueMessage(fieldState.error?.message)}
+        />
+      )}
+    />
+  );
+}
+
+export function EmailField<Values extends FieldValues>(props: FieldProps<Values>): ReactNode {
+  const { t } = useTranslation('account');
+  return (
+    <CredentialField
+      label={t('email')}
+      placeholder={t('address.emailPlaceholder')}
+      inputMode="email"
+      autoComplete="email"
+      {...props}
+    />
+  );
+}
+
+export function PhoneField<Values extends FieldValues>(props: FieldProps<Values>): ReactNode {
+  const { t } = useTranslation('account');
+  return (
+    <CredentialField
+      label={t('phone')}
+      placeholder={t('address.phonePlaceholder')}
+      inputMode="tel"
+      autoComplete="tel"
+      {...props}
+    />
+  );
+}
+
+export function PasswordField<Values extends FieldValues>(props: FieldProps<Values>): ReactNode {
+  const { t } = useTranslation('account');
+  const [isVisible, setIsVisible] = useState(false);
+  const visibilityToggle = (
+    <TextInput.Icon
+      icon={() => <Icon name={isVisible ? 'eye-off-outline' : 'eye-outline'} color="textSecondary" />}
+      accessibilityLabel={t(isVisible ? 'password.hide' : 'password.show')}
+      forceTextInputFocus={false}
+      onPress={() => setIsVisible(!isVisible)}
+    />
+  );
+  return (
+    <CredentialField
+      label={t('password.label')}
+      secureTextEntry={!isVisible}
+      right={visibilityToggle}
+      {...props}
+    />
+  );
+}

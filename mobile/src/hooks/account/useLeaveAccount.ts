@@ -1,0 +1,38 @@
+import { deleteAccountContract } from '@dayring/core/account/accountContracts';
+import { hasErrorCode } from '@dayring/core/api/apiError';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type AccountAction, useAccountAction } from './useAccountAction';
+import { useDiary, useDiarySession } from '../../context/DiaryContext';
+import { useServices } from '../../context/ServicesContext';
+import { eraseAccount, leaveAccount } from '../../stores/account/accountDiary';
+import { showToast } from '../app/showToast';
+
+export function useSignOut(): AccountAction {
+  const { auth } = useServices();
+  const session = useDiarySession();
+  return useAccountAction(() => leaveAccount(session, auth));
+}
+
+/** Deletes the account on the server, and only then on the phone. */
+export function useAccountDeletion(): AccountAction {
+  const { t } = useTranslation('account');
+  const { api, auth, network } = useServices();
+  const session = useDiarySession();
+  const { ownerId } = useDiary();
+  const hasUnansweredRequest = useRef(false);
+
+  function handleFailure(error: unknown): void {
+    // When only the reply was lost, the retry finds that the user no longer exists.
+    if (hasUnansweredRequest.current && hasErrorCode(error, 'unauthenticated')) return;
+    if (hasErrorCode(error, 'needsConnection') && network.isOnline()) hasUnansweredRequest.current = true;
+    throw error;
+  }
+
+  return useAccountAction(async () => {
+    await api.call(deleteAccountContract, {}, { expectedUid: ownerId }).catch(handleFailure);
+    await eraseAccount(session, auth);
+    showToast({ message: t('deletion.done') });
+  });
+}

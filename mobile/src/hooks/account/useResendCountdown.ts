@@ -1,0 +1,29 @@
+import { CODE_RESEND_DELAY_MS } from '@dayring/core/account/codeLimits';
+import { useEffect, useState } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+
+const MS_PER_SECOND = 1000;
+
+/** Counts by the clock, since timers pause while the user reads the code in another app. */
+export function useResendCountdown(): { remainingSeconds: number; restart(): void } {
+  const { clock } = useServices();
+  const [now, setNow] = useState(clock.getNow);
+  const [sentAt, setSentAt] = useState(now);
+  const remainingSeconds = Math.max(0, Math.ceil((sentAt + CODE_RESEND_DELAY_MS - now) / MS_PER_SECOND));
+  const isRunning = remainingSeconds > 0;
+
+  useEffect(() => {
+    if (!isRunning) return undefined;
+    const timer = setInterval(() => setNow(clock.getNow()), MS_PER_SECOND);
+    return () => clearInterval(timer);
+  }, [clock, isRunning]);
+
+  function restart(): void {
+    const restartedAt = clock.getNow();
+    setNow(restartedAt);
+    setSentAt(restartedAt);
+  }
+
+  return { remainingSeconds, restart };
+}

@@ -32,9 +32,11 @@ export const GRAMS_PER_UNIT: Record<MeasureUnit, number> = {
   bite: 20,
 };
 
-/** These are words or abbreviations of their own without a number before them: "can I", "г. Москва". */
-const UNITS_THAT_NEED_A_NUMBER: readonly Unit[] = ['g', 'ml', 'oz', 'flOz'];
+/** Other units count as one by themselves: "стакан кефира". */
+const UNITS_THAT_NEED_A_NUMBER: readonly Unit[] = ['g', 'ml', 'oz', 'flOz', 'whole'];
 const MAX_LOOKALIKE_LENGTH = 3;
+/** Any one letter but the multiplication sign of "x2". */
+const CODE_LETTER = /^(?![xх])\p{L}$/u;
 const RANGE_DASHES = ['-', '–'];
 
 export const readUnit = createPhraseReader([ENGLISH.units, RUSSIAN.units]);
@@ -42,7 +44,6 @@ const readMistypedUnit = createPhraseReader([ENGLISH.units, RUSSIAN.units], { al
 const readSize = createPhraseReader([ENGLISH.sizes, RUSSIAN.sizes]);
 const skipLookalike = createPhraseSkipper(ENGLISH.amountLookalikes, RUSSIAN.amountLookalikes);
 const skipApproximation = createPhraseSkipper(ENGLISH.approximations, RUSSIAN.approximations);
-const skipPartitive = createPhraseSkipper('of? a|an?');
 export const skipPercent = createPhraseSkipper(ENGLISH.percent, RUSSIAN.percent);
 
 export function isMeasureUnit(unit: Unit | null): unit is MeasureUnit {
@@ -66,12 +67,15 @@ function readOutsideNames<Value>(
   return span === null || isInLookalike(tokens, span.end - 1) ? null : span;
 }
 
-/** Reads a number that is neither a percentage nor part of a code ("V8"). A range ("2-3") gives its middle. */
+/** Whether the token at `index` is the number of a code such as "V8" or "С1". */
+export function isCodeNumber(tokens: readonly Token[], index: number): boolean {
+  const token = tokens[index];
+  return token?.kind === 'number' && token.gap === '' && CODE_LETTER.test(tokens[index - 1]?.text ?? '');
+}
+
+/** Reads a number that is neither a percentage nor part of a code. A range ("2-3") gives its middle. */
 const readCount: Reader<number> = (tokens, start) => {
-  const previousToken = tokens[start - 1];
-  const isCode =
-    tokens[start]?.gap === '' && previousToken?.kind === 'word' && previousToken.text.length === 1;
-  const number = isCode ? null : readOutsideNames(readNumber, tokens, start);
+  const number = isCodeNumber(tokens, start) ? null : readOutsideNames(readNumber, tokens, start);
   if (number === null) return null;
 
   const hasDash = RANGE_DASHES.includes(tokens[number.end]?.gap ?? '');
@@ -85,7 +89,9 @@ export const readQuantity: Reader<Quantity> = (tokens, start) => {
   const countIndex = skipApproximation(tokens, start);
   const afterArticle = skipArticle(tokens, countIndex);
   let count = readCount(tokens, countIndex) ?? readCount(tokens, afterArticle);
-  let end = count === null ? afterArticle : skipPartitive(tokens, count.end);
+  let end = count?.end ?? afterArticle;
+  if (tokens[end]?.text === 'of' && count !== null) end++;
+  if (count !== null && count.value < 1) end = skipArticle(tokens, end);
   const isCounted = end > countIndex;
 
   const size = readUnit(tokens, end) === null ? readOutsideNames(readSize, tokens, end) : null;

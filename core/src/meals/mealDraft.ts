@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { mealSlotSchema } from '../diary/mealSlot';
 import { amountSchema } from '../food/amount';
 import { foodSchema } from '../food/food';
+import { calculateNutrients, type Nutrients, sumNutrients } from '../food/nutrients';
 import { localDateSchema } from '../time/localDate';
 
 export const MAX_MEAL_TEXT_LENGTH = 2000;
@@ -14,6 +15,8 @@ export const draftLineSchema = z.object({
   amount: amountSchema,
   /** Other foods that `foodText` may mean, best first. */
   alternatives: z.array(foodSchema),
+  /** Whether `food` answers only some of the words of `foodText`. */
+  isApproximate: z.boolean(),
   /** Present when one message names several meals and this line is not in the draft's own. */
   occasion: z.object({ date: localDateSchema, slot: mealSlotSchema }).optional(),
 });
@@ -23,7 +26,7 @@ export type DraftLine = z.infer<typeof draftLineSchema>;
 export const unresolvedPartSchema = z.object({
   /** The part as it was typed, with its amount. It is also a query for the search field. */
   text: z.string(),
-  reason: z.enum(['unknownFood', 'amountOutOfRange', 'tooManyFoods']),
+  reason: z.enum(['unknownFood', 'missingAmount', 'amountOutOfRange', 'tooManyFoods']),
 });
 export type UnresolvedPart = z.infer<typeof unresolvedPartSchema>;
 
@@ -34,3 +37,7 @@ export const mealDraftSchema = z.object({
   unresolvedParts: z.array(unresolvedPartSchema),
 });
 export type MealDraft = z.infer<typeof mealDraftSchema>;
+
+export function sumDraftLines(lines: readonly DraftLine[]): Nutrients {
+  return sumNutrients(lines.map(({ food, amount }) => calculateNutrients(food.per100, amount.grams)));
+}

@@ -10,6 +10,7 @@ import {
   type PortionUnit,
 } from '../food/amount';
 import type { Food } from '../food/food';
+import type { FoodArtName } from '../food/foodArt';
 import { GRAMS_PER_UNIT, isMeasureUnit, type Quantity } from '../language/readQuantity';
 import type { HouseholdUnit, Size } from '../language/vocabulary/grammar';
 import { isInRange } from '../units/numberRange';
@@ -21,10 +22,12 @@ interface HouseholdMeasure {
   fallback: { grams: number } | { volumeMl: number };
 }
 
+const SLICE_GRAMS = 25;
+
 const HOUSEHOLD_MEASURES: Record<HouseholdUnit, HouseholdMeasure> = {
   piece: { portionUnits: ['piece', 'slice', 'pack', 'can', 'bottle', 'serving'], fallback: { grams: 100 } },
   chunk: { portionUnits: ['slice', 'piece', 'serving'], fallback: { grams: 50 } },
-  slice: { portionUnits: ['slice'], fallback: { grams: 25 } },
+  slice: { portionUnits: ['slice'], fallback: { grams: SLICE_GRAMS } },
   spoon: { portionUnits: ['spoon'], fallback: { volumeMl: 15 } },
   teaspoon: { portionUnits: ['teaspoon'], fallback: { volumeMl: 5 } },
   cup: { portionUnits: ['cup'], fallback: { volumeMl: 240 } },
@@ -38,9 +41,20 @@ const HOUSEHOLD_MEASURES: Record<HouseholdUnit, HouseholdMeasure> = {
   bottle: { portionUnits: ['bottle'], fallback: { grams: 500 } },
   pack: { portionUnits: ['pack', 'can', 'bottle', 'serving', 'piece'], fallback: { grams: 100 } },
   bar: { portionUnits: ['pack', 'piece', 'serving'], fallback: { grams: 100 } },
+  whole: { portionUnits: ['piece', 'pack', 'bottle', 'serving'], fallback: { grams: 100 } },
   shot: { portionUnits: ['shot'], fallback: { grams: 40 } },
 };
 
+/** How many slices make "a whole pizza", for foods whose portion is a slice. */
+const SLICES_PER_WHOLE: Partial<Record<FoodArtName, number>> = {
+  pizza: 6,
+  cake: 8,
+  pie: 8,
+  melon: 8,
+  pineapple: 10,
+  bread: 16,
+  watermelon: 16,
+};
 const SIZE_FACTORS: Record<Size, number> = { small: 0.75, medium: 1, large: 1.25 };
 const DENSITY_UNITS: readonly PortionUnit[] = ['cup', 'glass', 'spoon', 'teaspoon'];
 /** A bare number below this is always a count. From it on, it counts only pieces of a plausible total weight. */
@@ -60,10 +74,24 @@ function estimateDensity(food: Food): number {
   return 'volumeMl' in fallback ? portion.grams / fallback.volumeMl : 1;
 }
 
+/** Returns `count` whole foods as slices, or null when `food` is not something that is cut up. */
+function sliceWholeFood(food: Food, count: number): Amount | null {
+  const slice = findPortion(food, ['piece', 'slice']);
+  const sliceCount = SLICES_PER_WHOLE[food.art];
+  return slice?.unit === 'slice' && sliceCount !== undefined
+    ? createPortionAmount(slice, count * sliceCount)
+    : null;
+}
+
 function measureAmount(food: Food, unit: HouseholdUnit, count: number): Amount {
   const { portionUnits, fallback } = HOUSEHOLD_MEASURES[unit];
   const portion = findPortion(food, portionUnits);
   if (portion !== undefined) return createPortionAmount(portion, count);
+
+  // A slice of a food that comes in small pieces is one piece: "долька шоколада".
+  const piece = findPortion(food, ['piece']);
+  if (unit === 'slice' && piece !== undefined && piece.grams < SLICE_GRAMS)
+    return createPortionAmount(piece, count);
   return createGramsAmount(
     count * ('grams' in fallback ? fallback.grams : fallback.volumeMl * estimateDensity(food)),
   );
@@ -89,7 +117,11 @@ export function calculateAmount(food: Food, quantity: Quantity): Amount {
   const { value, unit, size } = quantity;
   if (isMeasureUnit(unit)) return createGramsAmount(round(value * GRAMS_PER_UNIT[unit], 2));
 
-  const amount = unit === null ? interpretBareNumber(food, quantity) : measureAmount(food, unit, value);
+  // "Half a pizza" is of the whole, but "half a toast" is of one slice.
+  const isOfWhole = unit === 'whole' || (unit === null && value < 1 && food.art !== 'bread');
+  const amount =
+    (isOfWhole ? sliceWholeFood(food, value) : null) ??
+    (unit === null ? interpretBareNumber(food, quantity) : measureAmount(food, unit, value));
   // "Large" is the standard grade of an egg, which its portion already weighs.
   const isStandardEgg = size === 'large' && (food.art === 'egg' || food.art === 'friedEgg');
   const sizeFactor = size === null || isStandardEgg ? 1 : SIZE_FACTORS[size];

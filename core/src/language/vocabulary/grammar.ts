@@ -4,7 +4,7 @@ import type { Vocabulary } from '../phraseReader';
 
 export type MeasureUnit =
   'g' | 'kg' | 'oz' | 'lb' | 'ml' | 'l' | 'flOz' | 'pint' | 'pinch' | 'splash' | 'bite';
-export type HouseholdUnit = PortionUnit | 'plate' | 'bar' | 'chunk';
+export type HouseholdUnit = PortionUnit | 'plate' | 'bar' | 'chunk' | 'whole';
 export type Unit = MeasureUnit | HouseholdUnit;
 export type Size = 'small' | 'medium' | 'large';
 export type RelativeDay = 'tomorrow' | 'today' | 'yesterday' | 'dayBeforeYesterday';

@@ -1,0 +1,67 @@
+import { groupItems, type MealItem } from './groupItems';
+import { MAX_MEAL_TEXT_LENGTH } from './mealDraft';
+import { scanMeal } from './scanMeal';
+import { ENGLISH_MEALS } from './vocabulary/english';
+import { RUSSIAN_MEALS } from './vocabulary/russian';
+import type { Locale } from '../language/locale';
+import { createPhraseSkipper } from '../language/phraseReader';
+import type { Span } from '../language/reader';
+import { findOccasionSpans, type Occasion } from '../language/readOccasion';
+import { type Token, tokenize } from '../language/tokenize';
+import type { LocalDate } from '../time/localDate';
+
+export interface ParsedMeal {
+  tokens: Token[];
+  items: (MealItem & Occasion)[];
+  /** Whether the text says that something was eaten, by a verb or a slot. */
+  mentionsEating: boolean;
+}
+
+const skipQuestionOpener = createPhraseSkipper(ENGLISH_MEALS.questionOpeners, RUSSIAN_MEALS.questionOpeners);
+const skipNonMealWord = createPhraseSkipper(ENGLISH_MEALS.nonMealWords, RUSSIAN_MEALS.nonMealWords);
+
+/** Throws a RangeError when `text` is longer than `MAX_MEAL_TEXT_LENGTH`. */
+export function tokenizeMessage(text: string, locale: Locale): Token[] {
+  if (text.length > MAX_MEAL_TEXT_LENGTH) {
+    throw new RangeError(
+      `text must have at most ${MAX_MEAL_TEXT_LENGTH} characters, received ${text.length}`,
+    );
+  }
+  return tokenize(text.trim(), locale);
+}
+
+export function isQuestion(tokens: readonly Token[]): boolean {
+  return tokens.at(-1)?.text === '?' || skipQuestionOpener(tokens, 0) > 0;
+}
+
+/** Returns the span that applies to `item`. A message puts all of `spans` before their foods, or all after. */
+function selectValue<Value>(spans: readonly Span<Value>[], item: MealItem, lastItem: MealItem): Value | null {
+  const comesAfterFoods = spans.some((span) => span.start > lastItem.start);
+  const span = comesAfterFoods
+    ? spans.find(({ start }) => start > item.start)
+    : spans.findLast(({ start }) => start < item.start);
+  return (span ?? spans[0])?.value ?? null;
+}
+
+/** Splits `text` into items without a catalogue. Returns null for a question, a wish or a preference. */
+export function parseMeal(text: string, locale: Locale, today: LocalDate): ParsedMeal | null {
+  const tokens = tokenizeMessage(text, locale);
+  if (isQuestion(tokens) || tokens.some((_, index) => skipNonMealWord(tokens, index) > index)) return null;
+
+  const { days, slots, dayParts } = findOccasionSpans(tokens, today);
+  const elements = scanMeal(tokens, [...days, ...slots, ...dayParts]);
+  const items = groupItems(tokens, elements);
+  const slotSpans = slots.length > 0 ? slots : dayParts;
+  return {
+    tokens,
+    items: items.map((item) => {
+      const lastItem = items.at(-1) ?? item;
+      return {
+        ...item,
+        date: selectValue(days, item, lastItem),
+        slot: selectValue(slotSpans, item, lastItem),
+      };
+    }),
+    mentionsEating: slots.length > 0 || elements.some((element) => element.value.kind === 'eatingVerb'),
+  };
+}

@@ -1,0 +1,184 @@
+import { ENGLISH_COMPOUND_ADJECTIVES, ENGLISH_MEALS } from './vocabulary/english';
+import type { FunctionWord } from './vocabulary/mealGrammar';
+import { RUSSIAN_MEALS } from './vocabulary/russian';
+import { isRussianWord } from '../language/normalizeText';
+import { createPhraseReader, createPhraseSkipper } from '../language/phraseReader';
+import type { Reader, Span } from '../language/reader';
+import { readNumber, skipArticle } from '../language/readNumber';
+import {
+  isCodeNumber,
+  isMeasureUnit,
+  type Quantity,
+  readQuantity,
+  skipPercent,
+} from '../language/readQuantity';
+import type { Token } from '../language/tokenize';
+
+export interface MealQuantity extends Quantity {
+  /** Whether it opens an English noun phrase, as in "200 g of rice" and "a 200 g steak". */
+  isPartitive: boolean;
+  /** Whether it multiplies the other quantity of its food: "по 80 г", "30 g each" or "x2". */
+  isFactor: boolean;
+}
+
+/** A `remark` is a number of something other than food: "300 kcal". */
+export type Meaning =
+  | { kind: Exclude<FunctionWord, 'without'> | 'word' | 'remark' }
+  | { kind: 'quantity'; quantity: MealQuantity };
+export type MealElement = Span<Meaning>;
+
+const readFunctionWord = createPhraseReader([ENGLISH_MEALS.functionWords, RUSSIAN_MEALS.functionWords]);
+const skipFactorPrefix = createPhraseSkipper(ENGLISH_MEALS.perItemPrefixes, RUSSIAN_MEALS.perItemPrefixes);
+const skipFactorSuffix = createPhraseSkipper(ENGLISH_MEALS.perItemSuffixes, RUSSIAN_MEALS.perItemSuffixes);
+const skipClockPrefix = createPhraseSkipper(ENGLISH_MEALS.clockPrefixes, RUSSIAN_MEALS.clockPrefixes);
+const skipClockSuffix = createPhraseSkipper(ENGLISH_MEALS.clockSuffixes, RUSSIAN_MEALS.clockSuffixes);
+const skipOtherUnit = createPhraseSkipper(ENGLISH_MEALS.otherUnits, RUSSIAN_MEALS.otherUnits);
+const skipAdditive = createPhraseSkipper(ENGLISH_MEALS.additives, RUSSIAN_MEALS.additives);
+const skipCompoundAdjective = createPhraseSkipper(ENGLISH_COMPOUND_ADJECTIVES);
+const skipEggDish = createPhraseSkipper(ENGLISH_MEALS.eggDishes, RUSSIAN_MEALS.eggDishes);
+const skipEgg = createPhraseSkipper(ENGLISH_MEALS.egg, RUSSIAN_MEALS.egg);
+
+/** What one egg weighs in a dish, with its share of milk or fat. */
+const DISH_GRAMS_PER_EGG = 55;
+/** The syntax of `Vocabulary` cannot express these. */
+const SEPARATOR_SYMBOLS = [',', '\n', '?'];
+
+/** Whether `quantity` is a stated weight or volume. */
+export function isWeight(quantity: Quantity | null): boolean {
+  return quantity !== null && isMeasureUnit(quantity.unit) && quantity.notation !== 'implied';
+}
+
+/** Reads "at 8 pm", "в 9 утра" or "13:30". */
+const readClockTime: Reader<Meaning> = (tokens, start) => {
+  const hour = readNumber(tokens, skipClockPrefix(tokens, start));
+  if (hour === null) return null;
+  const hasMinutes = tokens[hour.end]?.text === ':' && tokens[hour.end + 1]?.gap === '';
+  const end = skipClockSuffix(tokens, hasMinutes ? hour.end + 2 : hour.end);
+  return end > hour.end ? { value: { kind: 'separator' }, start, end } : null;
+};
+
+/** Reads a percentage, which is one word of a name, or a remark. */
+const readOtherNumber: Reader<Meaning> = (tokens, start) => {
+  const number = readNumber(tokens, start);
+  if (number === null) return null;
+  const afterPercent = skipPercent(tokens, number.end);
+  if (afterPercent > number.end) return { value: { kind: 'word' }, start, end: afterPercent };
+  const end = skipOtherUnit(tokens, number.end);
+  return end > number.end ? { value: { kind: 'remark' }, start, end } : null;
+};
+
+/** Returns the index after what "without" applies to: a list of additives, or else one word. */
+function skipExcluded(tokens: readonly Token[], start: number): number {
+  let end = skipAdditive(tokens, start);
+  if (end === start) return tokens[start]?.kind === 'word' ? start + 1 : start;
+  for (;;) {
+    const conjunction = readFunctionWord(tokens, end);
+    const continuesList = conjunction?.value === 'and' || conjunction?.value === 'description';
+    if (!continuesList || skipAdditive(tokens, conjunction.end) === conjunction.end) return end;
+    end = skipAdditive(tokens, conjunction.end);
+  }
+}
+
+/** Whether an amount right after a word belongs to the name: "молоко 3,2", "творог 5 200 г" or "poke bowl". */
+function continuesName(tokens: readonly Token[], { value, start, end }: Span<Quantity>): boolean {
+  if (value.notation === 'implied') {
+    const hasArticle = skipArticle(tokens, start) > start;
+    return !hasArticle && tokens[end - 1]?.text !== 'of' && !isRussianWord(tokens[start]?.text ?? '');
+  }
+  if (value.unit !== null || value.notation !== 'digits') return false;
+  const isDecimal = end === start + 1 && value.value > 1 && !Number.isInteger(value.value);
+  return isDecimal || isWeight(readQuantity(tokens, end)?.value ?? null);
+}
+
+/** Reads the eggs of "3 egg omelette" or "омлет из трёх яиц" as the weight of the dish. */
+const readEggCount: Reader<Meaning> = (tokens, start) => {
+  const link = skipEggDish(tokens, start - 1) === start ? readFunctionWord(tokens, start) : null;
+  const followsDish = link?.value === 'description' || link?.value === 'with';
+  const count = readNumber(tokens, followsDish ? link.end : skipArticle(tokens, start));
+  if (count === null) return null;
+  const end = skipEgg(tokens, count.end);
+  const precedesDish =
+    tokens[count.end]?.text === ENGLISH_MEALS.egg &&
+    [end, end + 1].some((index) => skipEggDish(tokens, index) > index);
+  if (end === count.end || !(followsDish || precedesDish)) return null;
+  const quantity: MealQuantity = {
+    value: count.value * DISH_GRAMS_PER_EGG,
+    unit: 'g',
+    size: null,
+    notation: 'words',
+    isPartitive: false,
+    isFactor: followsDish,
+  };
+  return { value: { kind: 'quantity', quantity }, start, end };
+};
+
+function readMealQuantity(
+  tokens: readonly Token[],
+  start: number,
+  previousElements: readonly MealElement[],
+): MealElement | null {
+  const afterPrefix = skipFactorPrefix(tokens, start);
+  const span = readQuantity(tokens, afterPrefix);
+  if (span === null) return null;
+  if (previousElements.at(-1)?.value.kind === 'word' && continuesName(tokens, span)) return null;
+
+  // The bare number in "20 g of type 500 flour" is part of the name.
+  const opening = previousElements.findLast((element) => element.value.kind !== 'word')?.value;
+  const isInWeighedName =
+    opening?.kind === 'quantity' && opening.quantity.isPartitive && isWeight(opening.quantity);
+  const isBareNumber = span.end === start + 1 && tokens[start]?.kind === 'number';
+  const precedesPlural = tokens[span.end]?.text !== tokens[span.end]?.stem;
+  if (isInWeighedName && isBareNumber && !precedesPlural) return null;
+
+  const end = skipFactorSuffix(tokens, span.end);
+  const hasArticle = tokens[start + 1]?.kind === 'number' && skipArticle(tokens, start) > start;
+  const isPartitive = tokens[end - 1]?.text === 'of' || hasArticle;
+  const quantity = { ...span.value, isPartitive, isFactor: afterPrefix > start || end > span.end };
+  // "2x eggs" has the sign after the count.
+  const afterSign = skipFactorPrefix(tokens, end);
+  return {
+    value: { kind: 'quantity', quantity },
+    start,
+    end: readQuantity(tokens, afterSign) === null ? afterSign : end,
+  };
+}
+
+function readElement(
+  tokens: readonly Token[],
+  start: number,
+  previousElements: readonly MealElement[],
+): MealElement {
+  if (SEPARATOR_SYMBOLS.includes(tokens[start]?.text ?? ''))
+    return { value: { kind: 'separator' }, start, end: start + 1 };
+  if (isCodeNumber(tokens, start + 1)) return { value: { kind: 'word' }, start, end: start + 2 };
+
+  const numeric =
+    readClockTime(tokens, start) ??
+    readOtherNumber(tokens, start) ??
+    readEggCount(tokens, start) ??
+    readMealQuantity(tokens, start, previousElements);
+  const functionWord = readFunctionWord(tokens, start);
+  if (functionWord !== null && functionWord.end > (numeric?.end ?? start)) {
+    if (functionWord.value !== 'without') return { ...functionWord, value: { kind: functionWord.value } };
+    return { value: { kind: 'qualifier' }, start, end: skipExcluded(tokens, functionWord.end) };
+  }
+  const kind = tokens[start]?.kind === 'symbol' ? 'filler' : 'word';
+  return (
+    numeric ?? { value: { kind }, start, end: Math.max(start + 1, skipCompoundAdjective(tokens, start)) }
+  );
+}
+
+/** Gives every token a meaning. Each of `occasions`, which name a day or a slot, becomes a separator. */
+export function scanMeal(tokens: readonly Token[], occasions: readonly Span<unknown>[]): MealElement[] {
+  const maskedTokens = [...tokens];
+  const comma: Token = { kind: 'symbol', text: ',', stem: ',', value: null, source: ',', gap: '' };
+  for (const { start, end } of occasions) maskedTokens.fill(comma, start, end);
+
+  const elements: MealElement[] = [];
+  for (let start = 0; start < tokens.length;) {
+    const element = readElement(maskedTokens, start, elements);
+    elements.push(element);
+    start = element.end;
+  }
+  return elements.filter((element) => element.value.kind !== 'filler');
+}

@@ -1,0 +1,43 @@
+import type { Vocabulary } from '../../language/phraseReader';
+
+/**
+ * How a word is joined to the one before it. A `description` says more about the same food: "in oil".
+ * So does a `qualifier`, which is complete by itself: "on the grill", "without sugar".
+ */
+export type Link = 'and' | 'with' | 'description' | 'qualifier';
+
+/** A `separator` or an `eatingVerb` ends a food. A `filler` means nothing. */
+export type FunctionWord = Link | 'without' | 'separator' | 'eatingVerb' | 'filler';
+
+export type CorrectionWord =
+  'set' | 'add' | 'remove' | 'replace' | 'replacement' | 'insteadOf' | 'not' | 'filler';
+
+/** The words of one language for describing a meal. Strings are in the syntax of `Vocabulary`. */
+export interface MealGrammar {
+  functionWords: Vocabulary<FunctionWord>;
+  /** Words before a weight that make it the weight of each piece. */
+  perItemPrefixes: string;
+  perItemSuffixes: string;
+  clockPrefixes: string;
+  clockSuffixes: string;
+  /** Units that make a number something other than an amount of food. */
+  otherUnits: string;
+  /** Dishes that are measured in eggs, and the word for an egg. */
+  eggDishes: string;
+  egg: string;
+  /** What people leave out. After "without", a list of these is left out as a whole. */
+  additives: string;
+  /** Foods that are served beside another, so that "with" after them starts a new line. */
+  sideDishes: string;
+  /** Foods that are put on top of another, and get a line of their own. */
+  toppings: string;
+  /** Exceptions to `sideDishes` and `toppings`, without their "and" or "with". */
+  fixedDishes: string;
+  /** A message that begins with one of these is a question. */
+  questionOpeners: string;
+  /** Words of a question, a wish or a preference. */
+  nonMealWords: string;
+  /** Rejects the draft before a correction: "no, for lunch". */
+  rejections: string;
+  corrections: Vocabulary<CorrectionWord>;
+}

@@ -30,7 +30,6 @@ const COUNT_FIELDS = { warmUp: 'warmUpCount', working: 'setCount' } as const;
 export interface WorkoutDetails {
   name: string;
   note: string;
-  date: LocalDate;
   durationMinutes: number;
 }
 
@@ -159,21 +158,30 @@ export function deleteWorkout({ sessionId, date, sets }: Workout): RecordChange[
   ];
 }
 
-/** A new date moves the session and its sets to that day, at the same time of day. */
 export function putWorkoutDetails(
   workout: Workout,
-  { durationMinutes, ...details }: WorkoutDetails,
+  { name, note, durationMinutes }: WorkoutDetails,
 ): RecordChange[] {
-  const offsetMs = countDaysBetween(workout.date, details.date) * MS_PER_DAY;
-  const startedAt = workout.startedAt + offsetMs;
-  const updatedWorkout = {
-    ...workout,
-    ...details,
-    startedAt,
-    finishedAt: startedAt + durationMinutes * MS_PER_MINUTE,
-  };
-  if (details.date === workout.date) return [putWorkoutSession(updatedWorkout)];
+  return [
+    putWorkoutSession({
+      ...workout,
+      name,
+      note,
+      finishedAt: workout.startedAt + durationMinutes * MS_PER_MINUTE,
+    }),
+  ];
+}
 
-  const sets = workout.sets.map((set) => ({ ...set, loggedAt: set.loggedAt + offsetMs }));
-  return [...deleteWorkout(workout), ...putWorkout({ ...updatedWorkout, sets })];
+/** Moves the session and its sets to `date`, at the same time of day. */
+export function moveWorkout(workout: Workout, date: LocalDate): RecordChange[] {
+  if (date === workout.date) return [];
+  const offsetMs = countDaysBetween(workout.date, date) * MS_PER_DAY;
+  const movedWorkout = {
+    ...workout,
+    date,
+    startedAt: workout.startedAt + offsetMs,
+    finishedAt: summarizeWorkout(workout).endedAt + offsetMs,
+    sets: workout.sets.map((set) => ({ ...set, loggedAt: set.loggedAt + offsetMs })),
+  };
+  return [...deleteWorkout(workout), ...putWorkout(movedWorkout)];
 }

@@ -1,0 +1,142 @@
+import { putWorkout } from '@dayring/core/workouts/editWorkout';
+import { putPlanDay } from '@dayring/core/workouts/planDay';
+import { createLoggedWorkout, createRoutine } from '@dayring/dev/workouts/workoutFixtures';
+
+import { test } from '../support/test';
+import { fillSet, pressRow, THURSDAY, tickSet, toggleOption } from '../support/workouts';
+
+test('Building and editing a plan', async ({ app, capture }) => {
+  const { t } = app;
+  await app.open();
+  await app.openTab('Workouts');
+  await capture('workouts-plan-none');
+
+  await app.press(t('workouts:plan.create'));
+  for (const step of ['location', 'equipment', 'goal', 'experience', 'weekdays']) {
+    await capture(`workouts-setup-${step}`);
+    await app.press(t('continue'));
+  }
+  await capture('workouts-setup-preview');
+  await app.press(t('workouts:setup.save'));
+  await capture('workouts-plan-rest-day');
+
+  await pressRow(app, t('workouts:focus.fullBody'));
+  await capture('workouts-plan-day');
+  await pressRow(app, t('workouts:routine.options', { name: '' }));
+  await app.press(t('workouts:target.title'));
+  await app.fill(t('workouts:target.maxReps'), '2');
+  await app.press(t('save'));
+  await capture('workouts-plan-target');
+  await app.press(t('close'));
+  await app.press(t('workouts:routine.reorder'));
+  await capture('workouts-plan-reorder');
+  await app.press(t('workouts:plan.dayOptions'));
+  await app.press(t('workouts:plan.move'));
+  await capture('workouts-plan-move');
+});
+
+test('Logging a workout', async ({ app, capture }) => {
+  const { t } = app;
+  const previousWorkout = createLoggedWorkout('2027-01-04T18:00', {
+    'bench-press': [
+      [60, 8],
+      [60, 8],
+      [60, 8],
+    ],
+  });
+  await app.open({
+    records: [
+      putPlanDay(THURSDAY, createRoutine('bench-press', 'pull-up', 'plank')),
+      ...putWorkout(previousWorkout),
+    ],
+  });
+  await app.openTab('Workouts');
+  await app.press(t('workouts:today.start'));
+  await capture('workouts-log-start');
+  await tickSet(app, 1);
+  await capture('workouts-log-record');
+
+  await app.press(t('workouts:plates.open'));
+  await app.fill(t('workouts:plates.weight'), '143');
+  await capture('workouts-log-plates');
+  await app.press(t('close'));
+  await app.press(t('workouts:sets.addWarmUp'));
+  await fillSet(app, 2, 'weightKg', '6250');
+  await tickSet(app, 2);
+  await capture('workouts-log-error');
+
+  await app.press(t('workouts:session.next'));
+  await tickSet(app, 1);
+  await capture('workouts-log-bodyweight');
+  await app.press(t('workouts:session.next'));
+  await capture('workouts-log-timed');
+  await app.press(t('workouts:session.options'));
+  await capture('workouts-log-menu');
+  await app.press(t('workouts:session.allExercises'));
+  await capture('workouts-log-overview');
+  await app.goBack();
+
+  await app.press(t('workouts:session.finish'));
+  await capture('workouts-log-finish');
+  await app.press(t('workouts:session.finish'));
+  await capture('workouts-log-summary');
+});
+
+test('History, records and strength', async ({ app, capture }) => {
+  const { t } = app;
+  await app.open({ diary: 60 });
+  await app.openTab('Workouts');
+  await capture('workouts-history-tab');
+  await pressRow(app, t('workouts:strength.tileCaption'));
+  await capture('workouts-history-strength');
+  await app.goBack();
+
+  await app.press(t('workouts:history.title'));
+  await capture('workouts-history-month');
+  await pressRow(app, t('workouts:focus.upper'));
+  await capture('workouts-history-workout');
+  await app.press(t('workouts:session.options'));
+  await capture('workouts-history-menu');
+  await app.press(t('workouts:summary.editDetails'));
+  await capture('workouts-history-details');
+
+  await app.restart('/exercises');
+  await capture('workouts-history-library');
+  await app.press(/^(Bench press|Жим штанги лёжа) ?(Barbell|Штанга)/);
+  await capture('workouts-history-exercise');
+  await app.choose(t('workouts:history.title'));
+  await capture('workouts-history-exercise-sets');
+  await app.choose(t('workouts:records.title'));
+  await capture('workouts-history-exercise-records');
+});
+
+test('Empty states and own exercises', async ({ app, capture }) => {
+  const { t } = app;
+  await app.open();
+  await app.openTab('Workouts');
+  await pressRow(app, t('workouts:strength.tileCaption'));
+  await capture('workouts-empty-strength');
+  await app.goBack();
+  await app.press(t('workouts:history.title'));
+  await capture('workouts-empty-history');
+  await app.goBack();
+
+  await app.press(t('workouts:today.startEmpty'));
+  await capture('workouts-empty-workout');
+  await app.press(t('workouts:routine.add'));
+  await toggleOption(app, t('workouts:library.muscle'));
+  await capture('workouts-empty-filter');
+  await app.choose(t('workouts:muscles.quads'));
+  await app.search('Pendulum squat');
+  await capture('workouts-empty-search');
+  await app.press(t('workouts:own.create'));
+  await capture('workouts-empty-own-form');
+  await app.press(t('save'));
+  await toggleOption(app, 'Pendulum squat');
+  await app.search('');
+  await capture('workouts-empty-picker');
+  await app.press(
+    t('workouts:library.addSelected', { exercises: t('workouts:exerciseCount', { count: 1 }) }),
+  );
+  await capture('workouts-empty-own-logging');
+});

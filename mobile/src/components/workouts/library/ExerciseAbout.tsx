@@ -1,0 +1,71 @@
+import { getMovement } from '@dayring/catalog/exercises/exerciseLibrary';
+import type { LibraryExercise } from '@dayring/core/workouts/ownExercise';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLocale } from '../../../hooks/app/useLocale';
+import { useWorkoutFormat } from '../../../hooks/workouts/useWorkoutFormat';
+import { MuscleMap } from '../../exercises/MuscleMap';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { ListGroup, ListRow } from '../../ui/List';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { ExercisePicture } from './ExercisePicture';
+
+export function ExerciseAbout({ exercise }: { exercise: LibraryExercise }): ReactNode {
+  const { t } = useTranslation('workouts');
+  const { formatMuscles } = useWorkoutFormat();
+  const locale = useLocale();
+  const { movementId, primaryMuscles, secondaryMuscles, equipment } = exercise;
+  const equipmentText =
+    equipment.map((item) => t(`equipment.${item}`)).join(' · ') || t('equipment.bodyweight');
+
+  return (
+    <>
+      {movementId !== null && (
+        <Card gap="md">
+          <ExercisePicture exercise={exercise} height={220} />
+          <Text role="heading" variant="cardTitle">
+            {t('detail.cues')}
+          </Text>
+          {getMovement(movementId).cues.map((cue) => (
+            <Row key={cue.en} gap="sm" align="flex-start">
+              <Icon name="checkmark-circle" size={20} color="success" />
+              <Column grow>
+                <Text>{cue[locale]}</Text>
+              </Column>
+            </Row>
+          ))}
+        </Card>
+      )}
+      <Card gap="md">
+        <Text role="heading" variant="cardTitle">
+          {t('detail.muscles')}
+        </Text>
+        <MuscleMap primary={primaryMuscles} secondary={secondaryMuscles} />
+        <Column gap="xxs">
+          <Text variant="bodyStrong">{t('detail.primary', { muscles: formatMuscles(primaryMuscles) })}</Text>
+          {secondaryMuscles.length > 0 && (
+            <Text color="textSecondary">
+              {t('detail.secondary', { muscles: formatMuscles(secondaryMuscles) })}
+            </Text>
+          )}
+        </Column>
+      </Card>
+      <ListGroup>
+        <ListRow icon="barbell-outline" title={t('library.equipment')} subtitle={equipmentText} />
+        <ListRow
+          icon="pricetag-outline"
+          title={t('library.category')}
+          subtitle={t(`categories.${exercise.category}`)}
+        />
+        <ListRow
+          icon="location-outline"
+          title={t('detail.location')}
+          subtitle={t(`locations.${exercise.location}`)}
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { getIsoWeekday, getMonth, listWeekDates, type LocalDate } from '@dayring/core/time/localDate';
+import { countTrainingDays } from '@dayring/core/workouts/planDay';
+import { getWorkoutAddress } from '@dayring/core/workouts/workout';
+import { useNavigation } from '@react-navigation/native';
+import { uniq } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../../constants/tokens';
+import { useToday } from '../../../hooks/app/useClock';
+import { useWeekPlan, useWorkoutSummaries } from '../../../hooks/workouts/useWorkouts';
+import { Card } from '../../ui/Card';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { TrainingDay } from '../history/TrainingDay';
+
+/** This week's days. A logged one opens its workout, and any other its day of the plan. */
+export function WeekCard(): ReactNode {
+  const { t } = useTranslation('workouts');
+  const navigation = useNavigation();
+  const plan = useWeekPlan();
+  const dates = listWeekDates(useToday());
+  const summaries = (useWorkoutSummaries(uniq(dates.map(getMonth))) ?? []).filter(({ date }) =>
+    dates.includes(date),
+  );
+  const counts = { done: summaries.length, total: countTrainingDays(plan) };
+
+  function renderDay(date: LocalDate): ReactNode {
+    const weekday = getIsoWeekday(date);
+    const summary = summaries.find((candidate) => candidate.date === date);
+    return summary ? (
+      <TrainingDay
+        hasWeekday
+        date={date}
+        status="logged"
+        onPress={() => navigation.navigate('WorkoutSummary', getWorkoutAddress(summary))}
+      />
+    ) : (
+      <TrainingDay
+        hasWeekday
+        date={date}
+        status={plan[weekday] ? 'planned' : 'rest'}
+        onPress={() => navigation.navigate('PlanDay', { weekday })}
+      />
+    );
+  }
+
+  return (
+    <Card gap="md" style={styles.card}>
+      <Row justify="space-between" wrap>
+        <Text role="heading" variant="cardTitle">
+          {t('week.title')}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {counts.total > 0 && counts.done <= counts.total
+            ? t('week.progress', counts)
+            : t('workoutCount', { count: counts.done })}
+        </Text>
+      </Row>
+      <Row style={styles.days}>
+        {dates.map((date) => (
+          <Column key={date} grow>
+            {renderDay(date)}
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.sm },
+  days: { marginHorizontal: -spacing.sm },
+});

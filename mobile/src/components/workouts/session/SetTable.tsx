@@ -1,0 +1,78 @@
+import type { LibraryExercise } from '@dayring/core/workouts/ownExercise';
+import { SET_COUNT_RANGE } from '@dayring/core/workouts/routine';
+import type { SetRow } from '@dayring/core/workouts/setRows';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../constants/tokens';
+import { useFormat } from '../../../hooks/app/useFormat';
+import type { SetActions } from '../../../hooks/workouts/useExerciseLog';
+import { SET_FIELDS, type SetField } from '../../../hooks/workouts/useSetFields';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { setColumns } from './setColumns';
+import { SetTableRow } from './SetTableRow';
+
+interface SetTableProps {
+  exercise: LibraryExercise;
+  rows: readonly SetRow[];
+  actions: SetActions;
+}
+
+export function SetTable({ exercise, rows, actions }: SetTableProps): ReactNode {
+  const { t } = useTranslation('workouts');
+  const { formatUnit } = useFormat();
+  const nextRow = rows.find(({ isLogged }) => !isLogged);
+  const isFull = rows.filter(({ position }) => position.kind === 'working').length >= SET_COUNT_RANGE.max;
+  const fieldTitles: Record<SetField, string> = {
+    weightKg: (exercise.measure === 'bodyweightReps' ? '+' : '') + formatUnit('bodyWeight'),
+    reps: t('sets.reps'),
+    minutes: t('sets.minutes'),
+    seconds: t('sets.seconds'),
+  };
+
+  return (
+    <Card gap="xs" style={styles.card}>
+      <Row gap="sm" aria-hidden>
+        <View style={setColumns.label}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1} style={setColumns.number}>
+            {t('sets.set')}
+          </Text>
+          <Text variant="caption" color="textSecondary" style={setColumns.previous}>
+            {t('sets.lastTime')}
+          </Text>
+        </View>
+        {SET_FIELDS[exercise.measure].map((field) => (
+          <Text key={field} variant="caption" color="textSecondary" align="center" style={setColumns.field}>
+            {fieldTitles[field]}
+          </Text>
+        ))}
+        <View style={setColumns.check} />
+      </Row>
+      {rows.map((row) => (
+        <SetTableRow
+          key={row.position.kind + row.position.setIndex}
+          row={row}
+          exercise={exercise}
+          actions={actions}
+          isNext={row === nextRow}
+        />
+      ))}
+      <Button
+        isCompact
+        variant="plain"
+        icon="add"
+        label={t('sets.add')}
+        disabled={isFull}
+        onPress={() => actions.addRows('working', 1)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.md, paddingRight: spacing.md, paddingBottom: spacing.xs },
+});

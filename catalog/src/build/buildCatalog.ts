@@ -55,7 +55,7 @@ async function loadContent(
       [...problems.map(formatProblem), `Problems in the records: ${problems.length}`].join('\n'),
     );
   }
-  const importedFoods = await loadImportedFoods(standardReference.values(), foodDataFiles);
+  const importedFoods = await loadImportedFoods(standardReference.values(), foodDataFiles, everydayFoods);
   return { everydayFoods, importedFoods, recipes: recipes.map(({ recipe }) => recipe) };
 }
 

@@ -1,7 +1,7 @@
 import { NEGATION_MARK } from '@dayring/core/food/search/phrase';
 import {
   listSpellingKeys,
-  MIN_CORRECTED_LENGTH,
+  MIN_CORRECTED_LENGTHS,
   TRUSTED_WORD_FREQUENCY,
 } from '@dayring/core/food/search/spelling';
 import { isNumberWord } from '@dayring/core/language/normalizeText';
@@ -15,7 +15,7 @@ const MIN_CORRECTION_FREQUENCY = 10;
 function isCorrection(term: string, frequency: number): boolean {
   return (
     frequency >= MIN_CORRECTION_FREQUENCY &&
-    term.length >= MIN_CORRECTED_LENGTH &&
+    term.length >= MIN_CORRECTED_LENGTHS.typing &&
     !isNumberWord(term) &&
     !term.startsWith(NEGATION_MARK)
   );

@@ -6,6 +6,13 @@ import { orderBy } from 'es-toolkit';
 import { findMostFrequent } from './findMostFrequent';
 import { type EverydayFood, listNames } from '../records/resolveFoods';
 
+/** Words for the form or packaging of a food, which say nothing about how it looks. */
+const VAGUE_STEMS = new Set(
+  createPhrase(
+    'mix blend snack bite stick piece slice product food style original curd meat ролл смесь продукт',
+  ).stems,
+);
+
 /** Returns the art for an imported food's name, or undefined when no word of it is known. */
 export type ArtClassifier = (name: Phrase) => FoodArtName | undefined;
 
@@ -34,7 +41,10 @@ export function createArtClassifier(everydayFoods: readonly EverydayFood[]): Art
     const stem = stems[index];
     if (stem === undefined || isNumberWord(stem)) return undefined;
     const neighbours = [stems[index - 1], stems[index + 1]].filter((neighbour) => neighbour !== undefined);
-    const keys = [...neighbours.map((neighbour) => createUnorderedKey([neighbour, stem])), stem];
+    const keys = [
+      ...neighbours.map((neighbour) => createUnorderedKey([neighbour, stem])),
+      ...(VAGUE_STEMS.has(stem) ? [] : [stem]),
+    ];
     return keys.map((key) => artByKey.get(key)).find((art) => art !== undefined);
   }
 

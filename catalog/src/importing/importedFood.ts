@@ -17,6 +17,9 @@ const MAX_MACRO_GRAMS = { per100Grams: 110, per100Millilitres: 145 };
 /** Pure salt has 39,300 mg. */
 const MAX_SODIUM_MILLIGRAMS = 40_000;
 
+/** Anyone can edit Open Food Facts, and some of its Russian entries are vandalized. */
+const OBSCENITY = /(?<![а-я])(на|по|о)?ху[йеёяи]|пизд|бляд|говн/i;
+
 const DATASETS_BY_NAME = keyBy(DATASETS, ({ name }) => name);
 const DATASETS_BY_SOURCE: Record<SourceFood['source'], Dataset> = {
   sr_legacy: DATASETS_BY_NAME.usdaGeneric,
@@ -86,11 +89,12 @@ export function importSourceFood(food: SourceFood): ImportedFood {
   };
 }
 
-/** Whether `food` has a name that search can find, and figures that a food can have. */
-export function isUsableFood({ namePhrase, per100, isLiquid }: ImportedFood): boolean {
+/** Whether `food` has a name that search can find and show, and figures that a food can have. */
+export function isUsableFood({ name, brand = '', namePhrase, per100, isLiquid }: ImportedFood): boolean {
   const maxMacroGrams = isLiquid ? MAX_MACRO_GRAMS.per100Millilitres : MAX_MACRO_GRAMS.per100Grams;
   return (
     namePhrase.words.length > 0 &&
+    !OBSCENITY.test(`${name} ${brand}`) &&
     per100.kcal <= MAX_KCAL_PER_100 &&
     sumBy(MACRO_NAMES, (name) => per100[name]) <= maxMacroGrams
   );

@@ -4,8 +4,9 @@ import {
   importStandardReferenceFood,
   isUsableFood,
 } from './importedFood';
-import { mergeDuplicates } from './mergeDuplicates';
+import { mergeDuplicates, removeEverydayNamesakes } from './mergeDuplicates';
 import { readSourceFoods } from './readSourceFoods';
+import type { EverydayFood } from '../records/resolveFoods';
 import type { StandardReferenceFood } from '../usda/readStandardReference';
 
 /** Search reads only the first matches of a source, so short names go first, and then the larger brands. */
@@ -31,10 +32,11 @@ function sortBestFirst(foods: readonly ImportedFood[]): ImportedFood[] {
 export async function loadImportedFoods(
   standardReference: Iterable<StandardReferenceFood>,
   foodDataFiles: readonly string[],
+  everydayFoods: readonly EverydayFood[],
 ): Promise<ImportedFood[]> {
   const foods = Array.from(standardReference, importStandardReferenceFood);
   for (const filePath of foodDataFiles) {
     for await (const sourceFood of readSourceFoods(filePath)) foods.push(importSourceFood(sourceFood));
   }
-  return sortBestFirst(mergeDuplicates(foods.filter(isUsableFood)));
+  return sortBestFirst(removeEverydayNamesakes(mergeDuplicates(foods.filter(isUsableFood)), everydayFoods));
 }

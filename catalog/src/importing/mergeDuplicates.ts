@@ -1,10 +1,12 @@
 import { MACRO_NAMES, type Nutrients } from '@dayring/core/food/nutrients';
+import { createPhrase } from '@dayring/core/food/search/phrase';
 import { splitWords } from '@dayring/core/language/normalizeText';
 import { memoize } from 'es-toolkit';
 
 import { findMostFrequent } from './findMostFrequent';
 import type { ImportedFood } from './importedFood';
 import { selectPortions } from './mapPortions';
+import type { EverydayFood } from '../records/resolveFoods';
 
 /** Package sizes of one product differ by about this much, because each label rounds its own serving. */
 const TOLERANCES = { ratio: 0.05, kcal: 3, macroGrams: 1.5 };
@@ -65,4 +67,16 @@ export function mergeDuplicates(foods: readonly ImportedFood[]): ImportedFood[] 
       ({ dataset, namePhrase }) => `${dataset.source} ${namePhrase.stems.join(' ')}`,
     ).flatMap((namesakes) => mergeNamesakes(namesakes, brand));
   });
+}
+
+/** Removes each generic food that has the English name of one of our own records. */
+export function removeEverydayNamesakes(
+  foods: readonly ImportedFood[],
+  everydayFoods: readonly EverydayFood[],
+): ImportedFood[] {
+  const everydayNames = new Set(everydayFoods.map(({ food }) => createPhrase(food.name.en).stems.join(' ')));
+  return foods.filter(
+    ({ dataset, namePhrase }) =>
+      dataset.group !== 'generic' || !everydayNames.has(namePhrase.stems.join(' ')),
+  );
 }

@@ -1,13 +1,12 @@
 import { createReadStream, existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
-import { createGunzip } from 'node:zlib';
 
 import { z } from 'zod';
 
 import { type SourceFood, sourceFoodSchema } from './sourceFood';
 import { CatalogError } from '../catalogError';
 import { DOWNLOAD_DIRECTORY, SHARED_FOOD_DATA_DIRECTORY } from '../paths';
+import { readGzipLines, readLines } from '../readLines';
 
 export function listFoodDataFiles(directory: string): string[] {
   const fileNames = existsSync(directory) ? readdirSync(directory) : [];
@@ -37,10 +36,10 @@ export function findFoodDataDirectory(
 
 export async function* readSourceFoods(filePath: string): AsyncGenerator<SourceFood> {
   const fileStream = createReadStream(filePath);
-  const input = filePath.endsWith('.gz') ? fileStream.compose(createGunzip()) : fileStream;
+  const lines = filePath.endsWith('.gz') ? readGzipLines(fileStream) : readLines(fileStream);
   let lineNumber = 0;
   try {
-    for await (const line of createInterface({ input, crlfDelay: Infinity })) {
+    for await (const line of lines) {
       lineNumber++;
       if (line.trim() !== '') yield sourceFoodSchema.parse(JSON.parse(line));
     }

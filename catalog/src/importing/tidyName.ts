@@ -1,12 +1,16 @@
 import { splitWords } from '@dayring/core/language/normalizeText';
 import { capitalize, unescape, upperFirst } from 'es-toolkit';
+import { truncate } from 'es-toolkit/compat';
 
 /** USDA's notes for its own use. "NFS" and "NS" mean "not further specified" and "not specified". */
 const USDA_NOTE = /\s*\(Includes foods for USDA[^)]*\)|, NFS\b|, NS as to [^,]*/gi;
 const TRADEMARK_SIGN = /[®™©]/g;
 const SURROUNDING_PUNCTUATION = /^[\s,.;:*!|-]+|[\s,;:*&|(-]+$/g;
-/** Shorter upper-case words are usually abbreviations, such as "BBQ". */
-const UPPER_CASE_WORD = /(?<!\p{L})(?!USDA)\p{Lu}[\p{Lu}']{3,}(?!\p{L})/gu;
+/** A word of three or more capitals, other than an abbreviation. */
+const UPPER_CASE_WORD =
+  /(?<=^|\P{L}|Mc)(?!(?:USDA|USA|BBQ|BLT|KFC|UHT|DHA|ARA|GMO|MCT|IPA|ООО|ОАО|ЗАО|ГОСТ)(?!\p{L}))\p{Lu}[\p{Lu}']{2,}(?!\p{L})/gu;
+const CAPITALIZED_RUSSIAN_PREPOSITION = / (С|Со|И|В|Из|На|Без|Для) /;
+const MAX_PRODUCT_NAME_LENGTH = 88;
 
 function tidyText(text: string): string {
   return unescape(text)
@@ -17,9 +21,11 @@ function tidyText(text: string): string {
 }
 
 function tidyCase(text: string): string {
-  if (text !== text.toUpperCase()) return upperFirst(text.replace(UPPER_CASE_WORD, capitalize));
-  if (/[А-Я]/.test(text)) return text.toLowerCase().replace(/\p{L}/u, upperFirst);
-  return text.replace(/\p{L}[\p{L}']*/gu, capitalize);
+  const isUpperCase = text === text.toUpperCase();
+  const needsSentenceCase = isUpperCase ? /[А-Я]/.test(text) : CAPITALIZED_RUSSIAN_PREPOSITION.test(text);
+  if (needsSentenceCase) return text.toLowerCase().replace(/\p{L}/u, upperFirst);
+  const tidiedText = upperFirst(text.replace(UPPER_CASE_WORD, capitalize));
+  return isUpperCase ? tidiedText.replace(/\b[A-Z]{2}\b/g, capitalize) : tidiedText;
 }
 
 /** USDA appends a product's flavour to a name that already has it: "Guava Nectar, Guava". */
@@ -43,7 +49,8 @@ function removeRepeatedClauses(name: string): string {
 /** Returns undefined when `brand` names no brand. */
 export function tidyBrand(brand: string): string | undefined {
   const text = tidyText(brand);
-  if (/^(n\/?a|none|not a branded item|нет|)$/i.test(text)) return undefined;
+  if (/^(n\/?a|none|no brand|no manufacturer|not a branded item|нет|без бренда|)$/i.test(text))
+    return undefined;
   return upperFirst(text.replace(UPPER_CASE_WORD, capitalize));
 }
 
@@ -56,5 +63,6 @@ export function tidyProductName(name: string, brand: string | undefined): string
   const text = tidyText(name);
   const brandPrefix = `${brand}, `.toLowerCase();
   const hasBrandPrefix = brand !== undefined && text.toLowerCase().startsWith(brandPrefix);
-  return tidyCase(removeRepeatedClauses(hasBrandPrefix ? text.slice(brandPrefix.length) : text));
+  const shortText = removeRepeatedClauses(hasBrandPrefix ? text.slice(brandPrefix.length) : text);
+  return truncate(tidyCase(shortText), { length: MAX_PRODUCT_NAME_LENGTH, separator: /,? /, omission: '…' });
 }

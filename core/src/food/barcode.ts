@@ -2,6 +2,15 @@ import { sumBy } from 'es-toolkit';
 
 const EAN_8_LENGTH = 8;
 const EAN_13_LENGTH = 13;
+const UPC_E_PREFIX = /^0(?!00)/;
+
+function normalizePadding(digits: string): string {
+  const significantDigits = digits.replace(/^0+/, '');
+  return significantDigits.padStart(
+    significantDigits.length <= EAN_8_LENGTH ? EAN_8_LENGTH : EAN_13_LENGTH,
+    '0',
+  );
+}
 
 function hasValidCheckDigit(digits: string): boolean {
   const reversedDigits = [...digits].reverse().map(Number);
@@ -31,13 +40,7 @@ export function normalizeBarcode(text: string, format?: string): string | null {
   const digits = text.replace(/[\s-]/g, '');
   if (!/^(\d{8}|\d{12,14})$/.test(digits) || Number(digits) === 0) return null;
 
-  const mayBeUpcE = digits.length === EAN_8_LENGTH && (format === 'upc_e' || digits.startsWith('0'));
-  const validDigits = (mayBeUpcE ? [expandUpcE(digits), digits] : [digits]).find(hasValidCheckDigit);
-  if (validDigits === undefined) return null;
-
-  const significantDigits = validDigits.replace(/^0+/, '');
-  return significantDigits.padStart(
-    significantDigits.length <= EAN_8_LENGTH ? EAN_8_LENGTH : EAN_13_LENGTH,
-    '0',
-  );
+  const code = normalizePadding(digits);
+  const mayBeUpcE = code.length === EAN_8_LENGTH && (format === 'upc_e' || UPC_E_PREFIX.test(code));
+  return (mayBeUpcE ? [normalizePadding(expandUpcE(code)), code] : [code]).find(hasValidCheckDigit) ?? null;
 }

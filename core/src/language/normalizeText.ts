@@ -6,6 +6,7 @@ export function foldCase(text: string): string {
 const ACCENTED_LATIN_LETTER = /[à-ž]/g;
 const APOSTROPHE = /['’`]/g;
 const WORD_OR_NUMBER = /\p{L}+|\d+(?:[.,]\d+)?/gu;
+const TRAILING_ZEROS = /\.0+$|(\.\d*[1-9])0+$/;
 
 /** `word` is a result of `splitWords`. */
 export function isNumberWord(word: string): boolean {
@@ -28,5 +29,7 @@ export function splitWords(text: string): string[] {
     .replace(ACCENTED_LATIN_LETTER, (letter) => letter.normalize('NFD').charAt(0))
     .replace(APOSTROPHE, '');
   const words = foldedText.match(WORD_OR_NUMBER) ?? [];
-  return words.map((word) => (isNumberWord(word) ? String(Number(word.replace(',', '.'))) : word));
+  return words.map((word) =>
+    isNumberWord(word) ? word.replace(',', '.').replace(TRAILING_ZEROS, '$1') : word,
+  );
 }

@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 
 import type { ImportedSource } from './catalogRows';
-import { parseQuery, type QueryMode, type QueryTerm } from './parseQuery';
+import { parseQuery, type QueryMode, type QueryTerm, requireWholeWords } from './parseQuery';
 import type { PersonalFood } from './personalFoods';
 import {
   type Candidate,
@@ -37,6 +37,8 @@ export interface SearchOptions {
   locale: Locale;
   limit: number;
   personalFoods?: readonly PersonalFood[];
+  /** Leaves out generic and branded foods, unless they are personal. */
+  isEverydayOnly?: boolean;
 }
 
 export interface FoodMatch {
@@ -59,7 +61,7 @@ export async function findMatches(
   database: CatalogDatabase,
   query: string,
   mode: QueryMode,
-  { locale, limit, personalFoods = [] }: SearchOptions,
+  { locale, limit, personalFoods = [], isEverydayOnly = false }: SearchOptions,
 ): Promise<FoodMatch[]> {
   const candidateCount = Math.max(limit, MIN_CANDIDATE_COUNT);
 
@@ -74,12 +76,13 @@ export async function findMatches(
     source: ImportedSource,
     tier: ImportedTier,
   ): Promise<Candidate[]> {
+    if (isEverydayOnly) return [];
     const rows = await selectImportedCandidates(database, source, terms, candidateCount);
     return rows.map((row) => rankImportedRow(terms, row, tier)).filter(isComplete);
   }
 
   async function findPartial(terms: QueryTerm[]): Promise<Candidate[]> {
-    const wholeWordTerms = terms.map((term) => ({ ...term, prefix: null }));
+    const wholeWordTerms = requireWholeWords(terms, terms.length);
     const rows = await selectPartialCandidates(database, wholeWordTerms, candidateCount);
     const candidates = rows.map((row) => rankEverydayRow(wholeWordTerms, row));
     const bestSimilarity = Math.max(...candidates.map(({ comparison }) => comparison.similarity));
@@ -94,6 +97,9 @@ export async function findMatches(
   if (candidates.length === 0) {
     terms = await repairQuery(database, { query, mode, personalFoods });
     candidates = await findPersonalAndEveryday(terms);
+  } else {
+    // The query names a food, so "fish and chips" must not go on to find a brand called Fisher.
+    terms = requireWholeWords(terms, terms.length - 1);
   }
   const needsPartialMatches = candidates.length === 0 && terms.length > 1;
 

@@ -62,3 +62,10 @@ export function parseQuery(query: string, mode: QueryMode): QueryTerm[] {
     ? terms.map((term) => ({ ...term, isOptional: false }))
     : terms;
 }
+
+/** Returns `terms`, of which the first `termCount` no longer match the start of a longer word. */
+export function requireWholeWords(terms: readonly QueryTerm[], termCount: number): QueryTerm[] {
+  return terms.map((term, index) =>
+    index < termCount && !isNumberWord(term.word) ? { ...term, prefix: null } : term,
+  );
+}

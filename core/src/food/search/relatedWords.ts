@@ -16,6 +16,7 @@ const SYNONYM_GROUPS = [
   'skim skimmed nonfat',
   'mashed mash',
   'ice iced',
+  'whole wholegrain wholemeal wholewheat',
   'yogurt yoghurt',
   'omelet omelette',
   'donut doughnut',
@@ -45,8 +46,8 @@ const SYNONYM_GROUPS = [
   'утка утиный',
   'яйцо яичный',
   'яблоко яблочный',
-  'клубника клубничный',
-  'черника черничный',
+  'молоко молочный',
+  'чеснок чесночный',
   'творог творожный',
   'тыква тыквенный',
   'клюква клюквенный',
@@ -55,21 +56,36 @@ const SYNONYM_GROUPS = [
 /** Words that people add to a food without meaning another food. */
 const DESCRIPTOR_STEMS = new Set([
   ...stemWords('fresh plain regular homemade organic natural ripe large big medium small sliced chopped'),
+  ...stemWords('skinless boneless seedless peeled diced grated shredded classic original'),
   ...stemWords('slice piece cup glass bowl'),
   ...stemWords('свежий обычный простой домашний натуральный классический спелый большой средний маленький'),
+  ...stemWords('крупный мелкий очищенный нарезанный тертый охлажденный'),
   ...stemWords('кусок кусочек ломтик чашка стакан тарелка'),
 ]);
 
-/** These make an adjective of a noun: "банан" and "банановый", "гриб" and "грибной". */
-const RUSSIAN_ADJECTIVE_SUFFIXES = ['ов', 'ев', 'н'];
+/** The end of a noun's stem and of its adjective's: "банан" and "банановый", "клубника" and "клубничный". */
+const RUSSIAN_DERIVATIONS = [
+  ['', 'ов'],
+  ['', 'ев'],
+  ['', 'н'],
+  ['к', 'чн'],
+  ['ц', 'чн'],
+] as const;
 const MIN_ROOT_LENGTH = 3;
 
+function replaceSuffix(stem: string, suffix: string, replacement: string): string[] {
+  const rootLength = stem.length - suffix.length;
+  return stem.endsWith(suffix) && rootLength >= MIN_ROOT_LENGTH
+    ? [stem.slice(0, rootLength) + replacement]
+    : [];
+}
+
 function listDerivedStems(stem: string): string[] {
-  if (!isRussianWord(stem) || stem.length < MIN_ROOT_LENGTH) return [];
-  const nounStems = RUSSIAN_ADJECTIVE_SUFFIXES.filter((suffix) => stem.endsWith(suffix))
-    .map((suffix) => stem.slice(0, -suffix.length))
-    .filter((nounStem) => nounStem.length >= MIN_ROOT_LENGTH);
-  return [...nounStems, ...RUSSIAN_ADJECTIVE_SUFFIXES.map((suffix) => stem + suffix)];
+  if (!isRussianWord(stem)) return [];
+  return RUSSIAN_DERIVATIONS.flatMap(([nounSuffix, adjectiveSuffix]) => [
+    ...replaceSuffix(stem, nounSuffix, adjectiveSuffix),
+    ...replaceSuffix(stem, adjectiveSuffix, nounSuffix),
+  ]);
 }
 
 /** Returns the stems of the synonyms of `stem`, and of the Russian adjective or noun with its root. */

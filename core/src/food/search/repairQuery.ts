@@ -5,7 +5,7 @@ import {
   createPhoneticKey,
   getSpellingStrength,
   listSpellingKeys,
-  MIN_CORRECTED_LENGTH,
+  MIN_CORRECTED_LENGTHS,
   TRUSTED_WORD_FREQUENCY,
 } from './spelling';
 import { switchKeyboardLayout } from '../../language/keyboardLayout';
@@ -34,8 +34,11 @@ async function selectFrequency(database: CatalogDatabase, { stem, prefix }: Quer
   return row?.frequency ?? 0;
 }
 
-function selectFrequencies(database: CatalogDatabase, terms: readonly QueryTerm[]): Promise<number[]> {
-  return Promise.all(terms.map((term) => selectFrequency(database, term)));
+async function lookUpTerms(
+  database: CatalogDatabase,
+  terms: QueryTerm[],
+): Promise<{ terms: QueryTerm[]; frequencies: number[] }> {
+  return { terms, frequencies: await Promise.all(terms.map((term) => selectFrequency(database, term))) };
 }
 
 /** Selects the everyday name or alias that differs from `terms` only in where its spaces are. */
@@ -63,67 +66,65 @@ async function selectSpellings(
   return rows.map((row) => row.word);
 }
 
-/** Returns `term`, extended to match the words that it may be a misspelling of. */
-async function addCorrections(
+/** Returns the stems that `term` may be a misspelling of, each with its strength. */
+async function findCorrections(
   database: CatalogDatabase,
   term: QueryTerm,
   frequency: number,
   personalFoods: readonly PersonalFood[],
-): Promise<QueryTerm> {
+): Promise<[stem: string, strength: number][]> {
   const { word } = term;
-  const isCorrectable = word.length >= MIN_CORRECTED_LENGTH && !isNumberWord(word) && !term.isOptional;
-  if (!isCorrectable || frequency >= TRUSTED_WORD_FREQUENCY) return term;
-
+  const { closeSpelling, distantSpelling } = MATCH_STRENGTHS;
   const expression = listSpellingKeys(word)
     .map((key) => `"${key}"`)
     .join(' OR ');
-  const candidates = await selectSpellings(database, expression, frequency * MIN_FREQUENCY_RATIO);
-  let corrections = [
-    ...candidates,
+  const candidates = [
+    ...(await selectSpellings(database, expression, frequency * MIN_FREQUENCY_RATIO)),
     ...listPersonalWords(personalFoods, word.slice(0, PERSONAL_PREFIX_LENGTH)),
-  ]
-    .map((candidate) => ({ candidate, strength: getSpellingStrength(word, candidate) }))
-    .filter(({ strength }) => strength > 0);
+  ];
 
-  if (corrections.length === 0 && frequency === 0 && term.prefix !== null) {
-    const completions = await selectSpellings(
-      database,
-      `"${createPhoneticKey(word)}"*`,
-      TRUSTED_WORD_FREQUENCY,
+  const closeWords = candidates.filter((candidate) => getSpellingStrength(word, candidate) === closeSpelling);
+  // A word that some product has is more likely a brand than a word with two typos.
+  if (closeWords.length > 0 || frequency > 0)
+    return closeWords.map((close) => [stemWord(close), closeSpelling]);
+
+  const distantWords = candidates.filter(
+    (candidate) => getSpellingStrength(word, candidate) === distantSpelling,
+  );
+  if (term.prefix !== null) {
+    distantWords.push(
+      ...(await selectSpellings(database, `"${createPhoneticKey(word)}"*`, TRUSTED_WORD_FREQUENCY)),
     );
-    corrections = completions.map((candidate) => ({ candidate, strength: MATCH_STRENGTHS.distantSpelling }));
   }
-
-  const strengthsByStem = new Map(term.strengthsByStem);
-  for (const { candidate, strength } of corrections) {
-    const stem = stemWord(candidate);
-    strengthsByStem.set(stem, Math.max(strength, strengthsByStem.get(stem) ?? 0));
-  }
-  return { ...term, strengthsByStem };
+  return distantWords.map((distant) => [stemWord(distant), distantSpelling]);
 }
 
-/** Returns the terms of a query that found no everyday food, with its spacing, keyboard layout or typos repaired. */
+/** Returns the terms of a query that found no everyday food, with its spacing, keyboard layout and typos repaired. */
 export async function repairQuery(
   database: CatalogDatabase,
   { query, mode, personalFoods }: RepairInput,
 ): Promise<QueryTerm[]> {
-  const terms = parseQuery(query, mode);
-  const switchedTerms = parseQuery(switchKeyboardLayout(query), mode);
-  const [compound, frequencies, switchedFrequencies] = await Promise.all([
-    selectCompound(database, terms),
-    selectFrequencies(database, terms),
-    selectFrequencies(database, switchedTerms),
+  const [typed, switched] = await Promise.all([
+    lookUpTerms(database, parseQuery(query, mode)),
+    lookUpTerms(database, parseQuery(switchKeyboardLayout(query), mode)),
   ]);
+  const rarestTypedFrequency = Math.min(...typed.frequencies);
+  const isWrongLayout =
+    switched.terms.length > 0 &&
+    rarestTypedFrequency < TRUSTED_WORD_FREQUENCY &&
+    Math.min(...switched.frequencies) > rarestTypedFrequency * MIN_FREQUENCY_RATIO;
+  const { terms, frequencies } = isWrongLayout ? switched : typed;
+
+  const compound = await selectCompound(database, terms);
   if (compound !== undefined) return parseQuery(compound, mode);
 
-  const rarestFrequency = Math.min(...frequencies);
-  const isWrongLayout =
-    switchedTerms.length > 0 &&
-    rarestFrequency < TRUSTED_WORD_FREQUENCY &&
-    Math.min(...switchedFrequencies) > rarestFrequency * MIN_FREQUENCY_RATIO;
-  if (isWrongLayout) return switchedTerms;
-
   return Promise.all(
-    terms.map((term, index) => addCorrections(database, term, frequencies[index] ?? 0, personalFoods)),
+    terms.map(async (term, index) => {
+      const frequency = frequencies[index] ?? 0;
+      const isCorrectable = term.word.length >= MIN_CORRECTED_LENGTHS[mode] && !isNumberWord(term.word);
+      if (!isCorrectable || term.isOptional || frequency >= TRUSTED_WORD_FREQUENCY) return term;
+      const corrections = await findCorrections(database, term, frequency, personalFoods);
+      return { ...term, strengthsByStem: new Map([...corrections, ...term.strengthsByStem]) };
+    }),
   );
 }

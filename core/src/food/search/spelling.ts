@@ -1,10 +1,11 @@
 import { distance } from 'fastest-levenshtein';
 
-import { MATCH_STRENGTHS } from './parseQuery';
+import { MATCH_STRENGTHS, type QueryMode } from './parseQuery';
 
 /** A word of our own records or of USDA's generic foods has at least this frequency, and is never corrected. */
 export const TRUSTED_WORD_FREQUENCY = 200;
-export const MIN_CORRECTED_LENGTH = 3;
+/** A finished phrase comes from a sentence, where a short word such as "had" is seldom a misspelled "ham". */
+export const MIN_CORRECTED_LENGTHS: Record<QueryMode, number> = { typing: 3, finished: 5 };
 const MIN_LENGTH_FOR_SOUND_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
@@ -65,6 +66,7 @@ export function getSpellingStrength(typedWord: string, word: string): number {
 
   const soundEditCount = countEdits(createPhoneticKey(typedWord), createPhoneticKey(word));
   if (soundEditCount === 0) return MATCH_STRENGTHS.closeSpelling;
+  if (typedWord[0] !== word[0]) return 0;
   const isDistantSpelling =
     typedWord.length >= MIN_LENGTH_FOR_TWO_EDITS
       ? editCount === 2 || soundEditCount === 1

@@ -3,7 +3,7 @@ import { compact, keyBy, sortBy, zip } from 'es-toolkit';
 import type { PlanOptions } from './planOptions';
 import { prescribeExercise } from './prescription';
 import { type DayTemplate, PULL_A, PULL_B, selectSplit } from './splits';
-import { MIN_EXPERIENCE, STAPLES } from './staples';
+import { isStaple, MIN_EXPERIENCE, STAPLES } from './staples';
 import {
   type Exercise,
   EXERCISE_LEVELS,
@@ -21,7 +21,7 @@ type ExercisesById = Partial<Record<string, Exercise>>;
 /** Builds a week from the staples that the user's equipment and experience allow. It is deterministic. */
 export function generatePlan(options: PlanOptions, exercises: readonly Exercise[]): WeekPlan {
   const usableExercises = keyBy(
-    exercises.filter((exercise) => isUsable(exercise, options)),
+    exercises.filter((exercise) => isStaple(exercise.id) && isUsable(exercise, options)),
     ({ id }) => id,
   );
   const weekdays = orderWeekdays(options.weekdays);

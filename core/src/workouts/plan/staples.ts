@@ -218,6 +218,10 @@ const STAPLE_RANKS = new Map(
   uniq(compact(unzip(STAPLE_LISTS).flat())).map((exerciseId, rank) => [exerciseId, rank]),
 );
 
+export function isStaple(exerciseId: string): boolean {
+  return STAPLE_RANKS.has(exerciseId);
+}
+
 /** Orders exercises from the most to the least common. Any that is not a staple ranks last. */
 export function getStapleRank(exerciseId: string): number {
   return STAPLE_RANKS.get(exerciseId) ?? STAPLE_RANKS.size;

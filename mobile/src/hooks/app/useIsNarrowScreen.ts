@@ -1,0 +1,11 @@
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+
+const NARROW_WIDTH = 350;
+
+/** Returns whether a small phone, or large text on a usual one, leaves little room in a row. */
+export function useIsNarrowScreen(): boolean {
+  const { width } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+  return width / fontScale < NARROW_WIDTH;
+}

@@ -1,0 +1,1 @@
+export const bodyDiary = {} as const;

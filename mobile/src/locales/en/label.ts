@@ -1,0 +1,18 @@
+export const label = {
+  title: 'Label read',
+  checkCount_one: 'Check {{count, number}} value',
+  checkCount_other: 'Check {{count, number}} values',
+  subtitle: 'This food also goes to My foods.',
+  photo: 'Your photo',
+  showPhoto: 'Show the whole photo',
+  basis: 'The label’s values are',
+  bases: { '100g': 'Per 100 g', '100ml': 'Per 100 ml', serving: 'Per serving' },
+  basisDoubtful: 'Check what amount the label’s values are for.',
+  grams: 'grams',
+  millilitres: 'millilitres',
+  warnings: { doubtful: 'Check this', missing: 'Fill this in' },
+  servingMissing: 'How many grams is one serving?',
+  energyMismatch: 'The calories don’t match the protein, carbs and fat. Compare them with the pack.',
+  amount: 'How much did you have?',
+  typeValues: 'Type the values in',
+} as const;

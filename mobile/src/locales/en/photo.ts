@@ -1,0 +1,100 @@
+export const photo = {
+  tile: { title: 'Snap a meal', caption: 'Plate or label' },
+  takePhoto: 'Take a photo',
+  chooseFromLibrary: 'Choose from library',
+  retake: 'Retake the photo',
+  tryAnother: 'Try another photo',
+  searchInstead: 'Search instead',
+  yourPhoto: 'Your photo',
+  privacy: 'Our server reads the photo and never keeps it.',
+  cameraDenied: 'Allow the camera in your phone’s settings, or use a photo that you already have.',
+  pickFailed: 'We couldn’t open that photo. Try another one.',
+  kinds: {
+    plate: {
+      name: 'Plate',
+      title: 'Plate photo',
+      processing: 'Looking at your plate…',
+      tips: {
+        frame: 'Show the whole plate. Its rim is our ruler.',
+        angle: 'Shoot from above, so that no food is hidden.',
+        light: 'Daylight or a bright room works best.',
+      },
+      nothingFound: {
+        title: 'No food in this photo',
+        message: 'Move closer and shoot from above, or find the food by name.',
+      },
+    },
+    label: {
+      name: 'Label',
+      title: 'Label photo',
+      processing: 'Reading the label…',
+      tips: {
+        frame: 'Fill the frame with the nutrition table.',
+        angle: 'Flatten the pack and hold the phone still.',
+        light: 'Tilt it away from any glare.',
+      },
+      nothingFound: {
+        title: 'No nutrition facts in this photo',
+        message: 'Move closer to the table and wait for the camera to focus.',
+      },
+    },
+  },
+  failures: {
+    needsConnection: {
+      title: 'Needs connection',
+      message: 'Your photo is still here. Try again when you’re back online.',
+    },
+    proRequired: {
+      title: 'Your photo is still here',
+      message: 'Once Pro is active, we can read it straight away.',
+    },
+    quotaExceeded: {
+      title: 'That’s all the photos for today',
+      message: 'We read up to {{quota}} a day. Search has no limit.',
+    },
+    photoTooLarge: {
+      title: 'This photo is too large',
+      message: 'We can read up to {{megabytes}} MB and {{megapixels}} megapixels.',
+    },
+    photoUnreadable: {
+      title: 'We can’t open this picture',
+      message: 'It may be damaged or too small. Take a new photo or choose another.',
+    },
+    unexpected: {
+      title: 'We couldn’t read this photo',
+      message: 'Try again in a moment, or find the food by name.',
+    },
+  },
+  plate: {
+    dishCount_one: '{{count, number}} food found',
+    dishCount_other: '{{count, number}} foods found',
+    checkWeights: 'Weights are estimates. Check them.',
+    checkRoughWeights: 'We saw no plate rim, so weights are rough. Check them.',
+    empty: { title: 'The plate is empty', message: 'Add a food or retake the photo.' },
+    remembered: 'As last time',
+    changeDish: 'Change {{name}}, {{caption}}',
+    amountOf: 'Amount of {{name}}, {{unit}}',
+    removeDish: 'Remove {{name}}',
+    removed: 'Removed {{name}}',
+    portion: 'Portion',
+    sizes: { small: 'Small {{amount}}', medium: 'Medium {{amount}}', large: 'Large {{amount}}' },
+    addDish: 'Add something we missed',
+    addDishTitle: 'What did we miss?',
+    chooseDishTitle: 'What is it?',
+    searchLabel: 'Search or name your dish',
+    saveTo: {
+      breakfast: 'Save to breakfast',
+      lunch: 'Save to lunch',
+      dinner: 'Save to dinner',
+      snack: 'Save to snack',
+    },
+  },
+  estimate: {
+    start: 'Not listed? Estimate it',
+    title: 'Our estimate',
+    basedOn: 'Based on the closest dishes: {{names}}. Change anything that you know better.',
+    nothingClose: 'We found no similar dish. Enter the figures that you know.',
+    use: 'Use this dish',
+    edit: 'Edit the estimate',
+  },
+} as const;

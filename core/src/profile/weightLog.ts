@@ -9,7 +9,7 @@ import {
   putRecord,
   type RecordChange,
 } from '../records/diaryRecord';
-import type { LocalDate } from '../time/localDate';
+import { addMonths, getMonth, type LocalDate } from '../time/localDate';
 import { createRangeSchema, type NumberRange } from '../units/numberRange';
 
 export const WEIGHT_KG_RANGE: NumberRange = { min: 25, max: 350 };
@@ -34,17 +34,23 @@ export function readWeightKg(records: readonly DiaryRecord[]): number | null {
   return findRecord(records, weightLogRecordType, WEIGHT_LOG_ID)?.data.kg ?? null;
 }
 
-export const LATEST_WEIGHTS_BUCKET = 'latest';
+const LATEST_BUCKET = 'latest';
 
-export const latestWeightsIndex: DayIndex<number> = {
-  name: 'latestWeights',
+/** Weights by month, and the 31 latest in a bucket of their own, however long ago they were logged. */
+export const weightIndex: DayIndex<number> = {
+  name: 'weights',
   schema: z.number(),
-  maxDateCount: 60,
-  getValues: (records): Record<string, number> => {
+  maxDateCount: 31,
+  getValues: (records, date): Record<string, number> => {
     const weightKg = readWeightKg(records);
-    return weightKg === null ? {} : { [LATEST_WEIGHTS_BUCKET]: weightKg };
+    return weightKg === null ? {} : { [LATEST_BUCKET]: weightKg, [getMonth(date)]: weightKg };
   },
 };
+
+/** Lists the buckets of `weightIndex` in which to look for the latest weight as of `date`. */
+export function listWeightBuckets(date: LocalDate): string[] {
+  return [addMonths(getMonth(date), -1), getMonth(date), LATEST_BUCKET];
+}
 
 /** Returns the last weight logged on or before `date`, or null when `weights` has none. */
 export function findLatestWeightKg(weights: IndexBucket<number>, date: LocalDate): number | null {

@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+import { defineSetting } from './setting';
+
+export const THEME_IDS = ['light', 'dark'] as const;
+export type ThemeId = (typeof THEME_IDS)[number];
+
+/** "system" follows the phone between the light and the dark theme. */
+export const themeSetting = defineSetting('themeId', z.enum(['system', ...THEME_IDS]), 'system');

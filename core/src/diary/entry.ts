@@ -5,8 +5,16 @@ import { type MealSlot, mealSlotSchema } from './mealSlot';
 import { type Amount, amountSchema } from '../food/amount';
 import { type Food, foodSchema } from '../food/food';
 import { calculateNutrients, type Nutrients, nutrientsSchema, sumNutrients } from '../food/nutrients';
-import { defineRecordType, type DiaryRecord, type LiveRecord, selectRecords } from '../records/diaryRecord';
-import { getMinuteOfDay } from '../time/localDate';
+import {
+  defineRecordType,
+  deleteRecord,
+  type DiaryRecord,
+  type LiveRecord,
+  putRecord,
+  type RecordChange,
+  selectRecords,
+} from '../records/diaryRecord';
+import { getMinuteOfDay, type LocalDate } from '../time/localDate';
 
 export const ENTRY_METHODS = [
   'search',
@@ -81,4 +89,21 @@ export function selectEntries(records: readonly DiaryRecord[]): LiveRecord<Entry
 
 export function sumEntries(entries: readonly LiveRecord<Entry>[]): Nutrients {
   return sumNutrients(entries.map((entry) => entry.data.nutrients));
+}
+
+export type QuickEntryInput = Pick<QuickEntry, 'title' | 'nutrients' | 'slot'>;
+
+export function createQuickEntry(input: QuickEntryInput, now: number): QuickEntry {
+  return { ...input, kind: 'quick', createdVia: 'quickAdd', loggedAt: now, minuteOfDay: getMinuteOfDay(now) };
+}
+
+/** The copy keeps the original's time of day, which is when the user tends to eat it. */
+export function copyEntry(entry: Entry, slot: MealSlot, now: number): Entry {
+  return { ...entry, slot, createdVia: 'copy', loggedAt: now };
+}
+
+/** Lists the changes that store `entry` on `date` in place of `record`, which may be on another date. */
+export function replaceEntry(record: LiveRecord<Entry>, entry: Entry, date: LocalDate): RecordChange[] {
+  const removal = record.date === date ? [] : [deleteRecord(entryRecordType, record)];
+  return [putRecord(entryRecordType, { id: record.id, date }, entry), ...removal];
 }

@@ -46,8 +46,13 @@ export function createPortionAmount(portion: Portion, quantity: number): Amount 
   return { grams: round(portion.grams * quantity, 2), count: { unit: portion.unit, quantity } };
 }
 
-/** Returns one of the first portion, or 100 g when `portions` is empty. */
-export function getDefaultAmount(portions: readonly Portion[]): Amount {
+/** Returns `lastAmount` at the portion's current weight, or else one usual portion, or else 100 g. */
+export function getDefaultAmount(portions: readonly Portion[], lastAmount?: Amount): Amount {
+  if (lastAmount !== undefined) {
+    const { grams, count } = lastAmount;
+    const portion = portions.find(({ unit }) => unit === count?.unit);
+    return portion && count ? createPortionAmount(portion, count.quantity) : createGramsAmount(grams);
+  }
   const [usualPortion] = portions;
   return usualPortion === undefined ? createGramsAmount(100) : createPortionAmount(usualPortion, 1);
 }

@@ -1,5 +1,16 @@
+import { workoutIndex } from '../workouts/workoutSummary';
+import { recentSetsIndex } from '../workouts/recentSets';
+import { dailyBestsIndex } from '../workouts/personalRecords';
 import { daySummaryIndex } from '../diary/daySummary';
-import { latestWeightsIndex } from '../profile/weightLog';
+import { foodUsageIndex } from '../food/foodUsage';
+import { weightIndex } from '../profile/weightLog';
 import type { DayIndex } from './dayIndex';
 
-export const DAY_INDEXES: DayIndex[] = [daySummaryIndex, latestWeightsIndex];
+export const DAY_INDEXES: DayIndex[] = [
+  daySummaryIndex,
+  weightIndex,
+  foodUsageIndex,
+  workoutIndex,
+  recentSetsIndex,
+  dailyBestsIndex,
+];

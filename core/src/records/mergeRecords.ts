@@ -51,6 +51,10 @@ export function invertChanges(
 
 function isNewerVersion(candidate: DiaryRecord, existing: DiaryRecord): boolean {
   if (candidate.updatedAt !== existing.updatedAt) return candidate.updatedAt > existing.updatedAt;
-  // Equal stamps from two devices: any total order makes both keep the same version.
-  return JSON.stringify(candidate.data) > JSON.stringify(existing.data);
+  // Equal stamps: any total order makes every device keep the same version. The longer one wins,
+  // so a copy from which an older app version stripped unknown fields never replaces the original.
+  const candidateJson = JSON.stringify(candidate.data);
+  const existingJson = JSON.stringify(existing.data);
+  if (candidateJson.length !== existingJson.length) return candidateJson.length > existingJson.length;
+  return candidateJson > existingJson;
 }

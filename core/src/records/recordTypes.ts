@@ -1,8 +1,15 @@
+import { workoutSessionRecordType } from '../workouts/workout';
+import { setLogRecordType } from '../workouts/setLog';
+import { planDayRecordType } from '../workouts/planDay';
+import { ownExerciseRecordType } from '../workouts/ownExercise';
+import { exerciseNoteRecordType } from '../workouts/exerciseNote';
 import { attempt, compact } from 'es-toolkit';
 
 import { dayTargetsRecordType } from '../diary/dayTargets';
 import { entryRecordType } from '../diary/entry';
+import { favoriteRecordType } from '../food/favorite';
 import { ownFoodRecordType } from '../food/food';
+import { ownDishRecordType } from '../food/ownDish';
 import { profileFieldRecordType } from '../profile/profile';
 import { weightLogRecordType } from '../profile/weightLog';
 import { settingRecordType } from '../settings/setting';
@@ -16,7 +23,14 @@ export const RECORD_TYPES: RecordType[] = [
   dayTargetsRecordType,
   entryRecordType,
   ownFoodRecordType,
+  ownDishRecordType,
+  favoriteRecordType,
   waterLogRecordType,
+  planDayRecordType,
+  workoutSessionRecordType,
+  setLogRecordType,
+  ownExerciseRecordType,
+  exerciseNoteRecordType,
 ];
 
 const schemasByTypeName = new Map(RECORD_TYPES.map(({ name, schema }) => [name, schema]));

@@ -26,6 +26,18 @@ export const ABDUCTORS_EXERCISES: ExerciseRecord[] = [
     movementId: 'machineAbduction',
   },
   {
+    id: 'iron-cross-stretch',
+    name: { en: 'Iron cross stretch', ru: 'Растяжка «железный крест»' },
+    primaryMuscles: ['abductors'],
+    secondaryMuscles: [],
+    equipment: [],
+    level: 'intermediate',
+    category: 'stretching',
+    mechanic: 'compound',
+    measure: 'time',
+    movementId: 'lyingCrossover',
+  },
+  {
     id: 'it-band-and-glute-stretch',
     name: { en: 'IT band and glute stretch', ru: 'Растяжка ягодиц и внешней части бедра с ремнём' },
     primaryMuscles: ['abductors'],

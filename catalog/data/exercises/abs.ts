@@ -726,7 +726,7 @@ export const ABS_EXERCISES: ExerciseRecord[] = [
     name: { en: 'Press sit-up', ru: 'Подъём корпуса с жимом штанги' },
     primaryMuscles: ['abs'],
     secondaryMuscles: ['chest', 'shoulders', 'triceps'],
-    equipment: ['barbell', 'declineBench'],
+    equipment: ['barbell'],
     level: 'advanced',
     category: 'strength',
     mechanic: 'compound',

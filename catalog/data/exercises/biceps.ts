@@ -458,7 +458,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'curl',
+    movementId: 'curl+overhandGrip',
   },
   {
     id: 'reverse-cable-curl',
@@ -470,7 +470,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'curl+cable',
+    movementId: 'curl+cable+overhandGrip',
   },
   {
     id: 'reverse-dumbbell-curl',
@@ -482,7 +482,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'curl+dumbbells',
+    movementId: 'curl+dumbbells+overhandGrip',
   },
   {
     id: 'reverse-plate-curl',
@@ -494,7 +494,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'curl+plate',
+    movementId: 'curl+plate+closeGrip+overhandGrip',
   },
   {
     id: 'reverse-preacher-curl',
@@ -506,7 +506,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'preacherCurl',
+    movementId: 'preacherCurl+overhandGrip',
   },
   {
     id: 'rope-hammer-curl',
@@ -626,7 +626,7 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'curl+dumbbells',
+    movementId: 'curl+dumbbells+zottmanGrip',
   },
   {
     id: 'zottman-preacher-curl',
@@ -638,6 +638,6 @@ export const BICEPS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'preacherCurl+dumbbells',
+    movementId: 'preacherCurl+dumbbells+zottmanGrip',
   },
 ];

@@ -227,7 +227,7 @@ export const CALVES_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'seatedCalfRaise+singleDumbbell+oneLeg',
+    movementId: 'seatedCalfRaise+dumbbells+oneArm+oneLeg',
   },
   {
     id: 'shin-foam-roll',

@@ -232,10 +232,10 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
   },
   {
     id: 'decline-push-up',
-    name: { en: 'Decline push-up', ru: 'Отжимания с ногами на тумбе' },
+    name: { en: 'Decline push-up', ru: 'Отжимания с ногами на возвышении' },
     primaryMuscles: ['chest'],
     secondaryMuscles: ['shoulders', 'triceps'],
-    equipment: ['box'],
+    equipment: [],
     level: 'beginner',
     category: 'strength',
     mechanic: 'compound',
@@ -916,7 +916,7 @@ export const CHEST_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'inclinePushUp',
+    movementId: 'barPushUp+underhandGrip',
   },
   {
     id: 'seated-cable-chest-press',

@@ -155,7 +155,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'benchWristCurl',
+    movementId: 'benchWristCurl+overhandGrip',
   },
   {
     id: 'reverse-dumbbell-wrist-curl-over-a-bench',
@@ -167,7 +167,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'benchWristCurl+dumbbells',
+    movementId: 'benchWristCurl+dumbbells+overhandGrip',
   },
   {
     id: 'rickshaw-carry',
@@ -227,7 +227,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'seatedWristCurl+dumbbells+oneArm',
+    movementId: 'seatedWristCurl+dumbbells+oneArm+overhandGrip',
   },
   {
     id: 'seated-one-arm-wrist-curl',
@@ -251,7 +251,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'seatedWristCurl',
+    movementId: 'seatedWristCurl+overhandGrip',
   },
   {
     id: 'seated-reverse-dumbbell-wrist-curl',
@@ -263,7 +263,7 @@ export const FOREARMS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'seatedWristCurl+dumbbells',
+    movementId: 'seatedWristCurl+dumbbells+overhandGrip',
   },
   {
     id: 'straight-bar-wrist-rotation',

@@ -146,18 +146,6 @@ export const GLUTES_EXERCISES: ExerciseRecord[] = [
     movementId: 'donkeyKick',
   },
   {
-    id: 'iron-cross-stretch',
-    name: { en: 'Iron cross stretch', ru: 'Растяжка «железный крест»' },
-    primaryMuscles: ['glutes'],
-    secondaryMuscles: [],
-    equipment: [],
-    level: 'intermediate',
-    category: 'stretching',
-    mechanic: 'compound',
-    measure: 'time',
-    movementId: 'lyingCrossover',
-  },
-  {
     id: 'knee-across-the-body-stretch',
     name: { en: 'Knee-across-the-body stretch', ru: 'Скрутка лёжа с согнутым коленом' },
     primaryMuscles: ['glutes'],

@@ -100,8 +100,8 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
   {
     id: 'clean-deadlift',
     name: { en: 'Clean deadlift', ru: 'Становая тяга толчковым хватом' },
-    primaryMuscles: ['hamstrings'],
-    secondaryMuscles: ['forearms', 'glutes', 'lowerBack', 'upperBack', 'quads', 'traps'],
+    primaryMuscles: ['hamstrings', 'glutes'],
+    secondaryMuscles: ['forearms', 'lowerBack', 'upperBack', 'quads', 'traps'],
     equipment: ['barbell'],
     level: 'beginner',
     category: 'olympic',
@@ -455,7 +455,7 @@ export const HAMSTRINGS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'kettlebellDeadClean+singleKettlebell',
+    movementId: 'twoHandClean',
   },
   {
     id: 'partner-lying-hamstring-stretch',

@@ -11,7 +11,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'pullUp+bandAssisted',
+    movementId: 'chinUp+bandAssisted',
   },
   {
     id: 'behind-the-neck-pull-up',
@@ -83,7 +83,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'bodyweightReps',
-    movementId: 'chinUp',
+    movementId: 'chinUp+underhandGrip',
   },
   {
     id: 'close-grip-lat-pulldown',
@@ -407,7 +407,7 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'closePulldown',
+    movementId: 'closePulldown+underhandGrip',
   },
   {
     id: 'v-bar-pull-up',
@@ -455,6 +455,6 @@ export const LATS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'pullUp+beltWeight',
+    movementId: 'chinUp+beltWeight+overhandGrip',
   },
 ];

@@ -145,7 +145,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'boxSquat',
+    movementId: 'benchSquat',
   },
   {
     id: 'barbell-step-up',
@@ -481,7 +481,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'boxSquat+dumbbellsAtSides',
+    movementId: 'benchSquat+dumbbellsAtSides',
   },
   {
     id: 'dumbbell-step-up',
@@ -577,7 +577,7 @@ export const QUADS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'boxSquat+frontRack',
+    movementId: 'benchSquat+frontRack',
   },
   {
     id: 'goblet-squat',

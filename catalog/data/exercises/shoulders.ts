@@ -1519,7 +1519,7 @@ export const SHOULDERS_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'isolation',
     measure: 'weightReps',
-    movementId: 'frontRaise+singleDumbbell',
+    movementId: 'frontRaise+singleDumbbell+closeGrip',
   },
   {
     id: 'upward-stretch',

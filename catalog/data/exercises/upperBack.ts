@@ -119,7 +119,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'inclineRow+landmine',
+    movementId: 'inclineRow+tBar+closeGrip',
   },
   {
     id: 'incline-bench-pull',
@@ -299,7 +299,7 @@ export const UPPER_BACK_EXERCISES: ExerciseRecord[] = [
     category: 'strength',
     mechanic: 'compound',
     measure: 'weightReps',
-    movementId: 'bentOverRow',
+    movementId: 'bentOverRow+underhandGrip',
   },
   {
     id: 'seated-cable-row',

@@ -29,11 +29,14 @@ const CRANK_CM = 16;
 const RUN_MS = 860;
 const ROPE_OUTLINE = [
   [0, 40],
-  [52, 36],
-  [86, 20],
-  [97, 0],
-  [86, -20],
-  [52, -36],
+  [40, 39],
+  [68, 33],
+  [86, 22],
+  [96, 8],
+  [96, -8],
+  [86, -22],
+  [68, -33],
+  [40, -39],
   [0, -40],
 ] as const;
 const JUMP_ROPE = ROPE_OUTLINE.flatMap(([up, right], index) => {
@@ -238,7 +241,7 @@ export const CARDIO_MOVEMENTS: MovementDefinitions = {
     cues: ['rowingOrder', 'flatBack', 'steadyRhythm'],
   },
   jumpRope: {
-    view: 'diagonal',
+    view: 'frontDiagonal',
     posture: { arms: pinToChest(12, -44, 40, BACK_OUT), object: [12, 101] },
     keyframes: createCircle((cosine, sine) => ({
       hips: [2, 98 - 8 * cosine],

@@ -177,7 +177,7 @@ export const CHEST_PRESS_MOVEMENTS: MovementDefinitions = {
     cues: ['softElbows', 'wideArc', 'squeezeChest'],
   },
   aroundTheWorld: {
-    view: 'elevated',
+    view: 'overhead',
     implement: 'lengthwiseDumbbells',
     posture: ON_FLAT_BENCH,
     keyframes: [
@@ -203,7 +203,7 @@ export const CHEST_PRESS_MOVEMENTS: MovementDefinitions = {
     view: 'side',
     implement: 'lightBarbell',
     posture: ON_FLAT_BENCH,
-    keyframes: [{ arms: bendLimb(50, 85, -6) }, { arms: bendLimb(160, 70, -6) }],
+    keyframes: [{ arms: bendLimb(50, 85, -10, -13) }, { arms: bendLimb(160, 70, -10, -12) }],
     props: createBench(-72, 18),
     cues: ['elbowsIn', 'ribsDown', 'stretchAtBottom'],
   },
@@ -316,5 +316,14 @@ export const CHEST_PRESS_MOVEMENTS: MovementDefinitions = {
       { arms: pinToChest(30, -8, 3, [0, 0.1, 1]), protraction: 3 },
     ],
     cues: ['buildPressure', 'breatheSteadily'],
+  },
+  crushPress: {
+    view: 'diagonal',
+    implement: 'singleDumbbell',
+    posture: ON_FLAT_BENCH,
+    keyframes: [{ arms: pinToChest(60, -6, 4) }, { arms: pinToChest(30, -12, 4, BACK_OUT) }],
+    props: FLAT_BENCH,
+    stillIndex: 0,
+    cues: ['elbowsTucked', 'fullExtension'],
   },
 };

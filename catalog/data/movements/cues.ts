@@ -133,6 +133,12 @@ export const CUES = {
   pauseOnTender: { en: 'Pause on tender spots', ru: 'Задерживайтесь на напряжённых участках' },
   buildPressure: { en: 'Build the pressure gradually', ru: 'Наращивайте усилие постепенно' },
   drawNavelIn: { en: 'Exhale fully and draw your navel in', ru: 'Полностью выдохните и втяните живот' },
+  underhandGrip: { en: 'Use an underhand grip', ru: 'Возьмитесь хватом снизу' },
+  overhandGrip: { en: 'Use an overhand grip', ru: 'Возьмитесь хватом сверху' },
+  zottmanGrip: {
+    en: 'Lift with palms up, lower with palms down',
+    ru: 'Поднимайте ладонями вверх, опускайте ладонями вниз',
+  },
 } satisfies Record<string, LocalizedText>;
 
 export type CueId = keyof typeof CUES;

@@ -80,16 +80,16 @@ export const FOAM_ROLLING_MOVEMENTS: MovementDefinitions = {
   },
   rollShins: {
     view: 'side',
-    posture: { arms: pinHand(62, 4) },
+    posture: { arms: pinHand(46, 4) },
     keyframes: [
-      { hips: [4, 58], pitch: 82, legs: bendLimb(128, 132, 0, 0, 50) },
-      { hips: [-2, 62], pitch: 88, legs: bendLimb(104, 102, 0, 0, 50) },
+      { hips: [-18, 56], pitch: 80, legs: pinFoot(-32, 21, 9, 150) },
+      { hips: [-8, 48], pitch: 74, legs: pinFoot(-10, 20, 9, 150) },
     ],
     props: ROLLER,
     cues: ['rollSlowly', 'pauseOnTender'],
   },
   rollAdductors: {
-    view: 'elevated',
+    view: 'overhead',
     posture: {
       pitch: 80,
       neckFlexion: -15,

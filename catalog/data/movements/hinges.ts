@@ -156,6 +156,7 @@ export const HINGE_MOVEMENTS: MovementDefinitions = {
       { leftLeg: bendLimb(-6, 20) },
       { hips: [-12, 90], pitch: 80, arms: bendLimb(78, 2, 4), leftLeg: bendLimb(-4, 4) },
     ],
+    restingLimb: 'leftLeg',
     cues: ['hipsLevel', 'flatBack', 'bothSides'],
   },
   goodMorning: {
@@ -283,6 +284,7 @@ export const HINGE_MOVEMENTS: MovementDefinitions = {
     view: 'side',
     posture: ALL_FOURS,
     keyframes: [{ rightLeg: bendLimb(76, 92, 0, 0, 50) }, { rightLeg: bendLimb(-24, 2, 0, 0, 40) }],
+    restingLimb: 'leftLeg',
     cues: ['hipsLevel', 'ribsDown', 'bothSides'],
   },
   standingKickback: {

@@ -32,7 +32,7 @@ export const JUMP_MOVEMENTS: MovementDefinitions = {
     cues: ['swingArms', 'riseHigh', 'landSoftly'],
   },
   starJump: {
-    view: 'front',
+    view: 'frontDiagonal',
     keyframes: [createCrouch(0), { hips: [0, 116], legs: pinFoot(0, 41, 50, 40), arms: bendLimb(0, 2, 135) }],
     durationMs: JUMP_MS,
     cues: ['pushExplosively', 'landSoftly'],
@@ -144,6 +144,7 @@ export const JUMP_MOVEMENTS: MovementDefinitions = {
     ],
     playback: 'restart',
     durationMs: 2600,
+    stillIndex: 3,
     cues: ['swingArms', 'snapHips', 'landSoftly'],
   },
   hurdleHop: {
@@ -183,7 +184,7 @@ export const JUMP_MOVEMENTS: MovementDefinitions = {
     cues: ['quickContacts', 'landSoftly', 'bothSides'],
   },
   lateralHop: {
-    view: 'front',
+    view: 'frontDiagonal',
     keyframes: [createLanding(0, 0, 42), createFlight(0, 50), createLanding(0, 0, -42)],
     props: createCone(0),
     durationMs: 1900,
@@ -191,14 +192,14 @@ export const JUMP_MOVEMENTS: MovementDefinitions = {
     cues: ['quickContacts', 'landSoftly'],
   },
   lateralJump: {
-    view: 'front',
+    view: 'frontDiagonal',
     keyframes: [createCrouch(0, 0, 56), { ...createFlight(0, 40), roll: -10 }, createLanding(0, 0, -56)],
     durationMs: 2400,
     stillIndex: 1,
     cues: ['swingArms', 'landSoftly'],
   },
   lateralBoxJump: {
-    view: 'front',
+    view: 'frontDiagonal',
     keyframes: [createCrouch(0, 0, 62), createFlight(0, 62, 28), createLanding(0, 36), createStand(0, 36)],
     playback: 'restart',
     props: [createBox(-20, 28, 36)],
@@ -206,7 +207,7 @@ export const JUMP_MOVEMENTS: MovementDefinitions = {
     cues: ['swingArms', 'landSoftly', 'stepDown'],
   },
   singleLegLateralHop: {
-    view: 'front',
+    view: 'frontDiagonal',
     posture: ON_ONE_LEG,
     keyframes: [
       { hips: [-8, 80, 34], pitch: 18, rightLeg: pinFoot(0, 7, 38) },
@@ -219,7 +220,7 @@ export const JUMP_MOVEMENTS: MovementDefinitions = {
     cues: ['quickContacts', 'landSoftly', 'bothSides'],
   },
   skaterJump: {
-    view: 'front',
+    view: 'frontDiagonal',
     keyframes: [
       {
         hips: [-14, 72, 46],
@@ -239,7 +240,7 @@ export const JUMP_MOVEMENTS: MovementDefinitions = {
     cues: ['pushExplosively', 'landSoftly', 'swingArms'],
   },
   boxShuffle: {
-    view: 'front',
+    view: 'frontDiagonal',
     posture: { arms: bendLimb(15, 85, 10), pitch: 14 },
     keyframes: [
       { hips: [-6, 84, 24], rightLeg: pinFoot(0, 7, 46), leftLeg: pinFoot(0, 33, -4) },
@@ -253,7 +254,7 @@ export const JUMP_MOVEMENTS: MovementDefinitions = {
     cues: ['quickContacts', 'swingArms', 'steadyRhythm'],
   },
   sidePushOff: {
-    view: 'front',
+    view: 'frontDiagonal',
     keyframes: [
       {
         hips: [-8, 82, 22],

@@ -4,7 +4,14 @@ import { createKettlebell } from './equipment/freeWeights';
 import { claspHands } from './keyframes';
 import { FEET_APART, OUT, UP_OUT, WIDE_STANCE } from './postures';
 import type { MovementDefinitions } from '../../src/exercises/movementDefinition';
-import { bendLimb, pinFoot, pinHand, pinToes, type PoseInput } from '../../src/exercises/poseInput';
+import {
+  bendLimb,
+  pinFoot,
+  pinHand,
+  pinToChest,
+  pinToes,
+  type PoseInput,
+} from '../../src/exercises/poseInput';
 
 const STANCE: PoseInput = { hips: [0, 92], legs: pinFoot(0, 7, 22, 0, [1, 0.5, 0.4]) };
 const BACKSWING: PoseInput = { hips: [-25, 78], pitch: 64, neckFlexion: -20, arms: bendLimb(34, 2, -8) };
@@ -230,11 +237,29 @@ export const KETTLEBELL_MOVEMENTS: MovementDefinitions = {
     implement: 'rightKettlebell',
     keyframes: [
       ...GET_UP_START,
-      { hips: [26, 34], pitch: 28, rightArm: bendLimb(208), leftArm: bendLimb(100, 10), legs: pinFoot(46) },
+      {
+        hips: [26, 34],
+        pitch: 28,
+        rightArm: bendLimb(208),
+        leftArm: bendLimb(60, 10, 30),
+        legs: pinFoot(46),
+      },
       GET_UP_END,
     ],
     durationMs: 7000,
     stillIndex: 2,
     cues: ['eyesOnWeight', 'armLocked', 'bothSides'],
+  },
+  twoHandClean: {
+    view: 'diagonal',
+    implement: 'singleKettlebell',
+    posture: STANCE,
+    keyframes: [
+      { ...FROM_FLOOR, arms: pinHand(12, 29, 5) },
+      { arms: pinHand(16, 84, 5) },
+      { arms: pinToChest(22, -2, 6) },
+    ],
+    durationMs: 2600,
+    cues: ['flatBack', 'snapHips', 'barClose'],
   },
 };

@@ -94,7 +94,7 @@ export const OLYMPIC_LIFT_MOVEMENTS: MovementDefinitions = {
   powerShrug: {
     view: 'diagonal',
     implement: 'barbell',
-    keyframes: [{ hips: [-10, 85], pitch: 18, arms: pinToChest(-4, -61, 25, OUT) }, CLEAN_EXTENSION],
+    keyframes: [{ hips: [-10, 85], pitch: 18, arms: pinToChest(24, -57, 25, OUT) }, CLEAN_EXTENSION],
     durationMs: 1900,
     cues: ['straightArms', 'snapHips', 'shrugStraightUp'],
   },

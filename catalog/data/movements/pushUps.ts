@@ -43,6 +43,7 @@ export const PUSH_UP_MOVEMENTS: MovementDefinitions = {
       { pitch: 88, arms: pinHand(122, 4, 38, BACK_OUT) },
     ],
     playback: 'steps',
+    stillIndex: 3,
     cues: ['straightLine', 'chestToFloor'],
   },
   inclinePushUp: {
@@ -62,12 +63,12 @@ export const PUSH_UP_MOVEMENTS: MovementDefinitions = {
     view: 'side',
     posture: {
       ...HIGH_PLANK,
-      ankles: [0, 60],
-      legs: pinFoot(0, 60, 9, 85),
+      ankles: [0, 62],
+      legs: pinFoot(0, 62, 9, 85),
       arms: pinHand(128, 4, 24, BACK_OUT),
     },
-    keyframes: [{ pitch: 88 }, { pitch: 104, neckFlexion: -20 }],
-    props: [createBox(-26, 16, 42)],
+    keyframes: [{ pitch: 89 }, { pitch: 104, neckFlexion: -20 }],
+    props: createCrossBench(-4),
     stillIndex: 0,
     cues: ['straightLine', 'noSagging', 'chestToFloor'],
   },
@@ -137,13 +138,13 @@ export const PUSH_UP_MOVEMENTS: MovementDefinitions = {
     cues: ['straightLine', 'brace', 'lowerSlowly'],
   },
   pushUpWipers: {
-    view: 'frontDiagonal',
+    view: 'elevated',
     posture: { ...HIGH_PLANK, pitch: 83, arms: pinHand(126, 4, 40, BACK_OUT) },
     keyframes: [{ roll: -9 }, { roll: 9 }],
     cues: ['straightLine', 'hipsLevel'],
   },
   rollingFly: {
-    view: 'frontDiagonal',
+    view: 'elevated',
     implement: 'lengthwiseDumbbells',
     posture: HIGH_PLANK,
     keyframes: [
@@ -164,7 +165,7 @@ export const PUSH_UP_MOVEMENTS: MovementDefinitions = {
     cues: ['straightLine', 'hipsHigh', 'bothSides'],
   },
   spiderCrawl: {
-    view: 'side',
+    view: 'elevated',
     posture: HIGH_PLANK,
     keyframes: [{ pitch: 74 }, { pitch: 83, rightLeg: pinFoot(58, 20, 34, 70, [0.1, 0.6, 1]) }],
     playback: 'steps',
@@ -179,7 +180,7 @@ export const PUSH_UP_MOVEMENTS: MovementDefinitions = {
     cues: ['straightLine', 'elbowsIn', 'fullExtension'],
   },
   bodyTricepsPress: {
-    view: 'side',
+    view: 'diagonal',
     posture: { ankles: [0, 14], legs: pinFoot(0, 14, 9, 30), arms: pinHand(122, 100, 14) },
     keyframes: [{ pitch: 30 }, { pitch: 47 }],
     props: createFixedBar(122, 97),
@@ -188,7 +189,7 @@ export const PUSH_UP_MOVEMENTS: MovementDefinitions = {
   dip: {
     view: 'diagonal',
     posture: DIP_TOP,
-    keyframes: [{ shoulders: [4, 176] }, { shoulders: [18, 142], pitch: 16 }],
+    keyframes: [{ shoulders: [4, 176] }, { shoulders: [20, 147], pitch: 16 }],
     props: DIP_BARS,
     cues: ['torsoUpright', 'elbowsTucked', 'dipDepth'],
   },
@@ -203,7 +204,7 @@ export const PUSH_UP_MOVEMENTS: MovementDefinitions = {
     view: 'diagonal',
     implement: 'rings',
     posture: DIP_TOP,
-    keyframes: [{ shoulders: [4, 176] }, { shoulders: [18, 142], pitch: 22 }],
+    keyframes: [{ shoulders: [4, 176] }, { shoulders: [20, 147], pitch: 22 }],
     mount: [2, 222, 28],
     hasTwinMounts: true,
     cues: ['elbowsTucked', 'dipDepth', 'noSwinging'],
@@ -216,7 +217,7 @@ export const PUSH_UP_MOVEMENTS: MovementDefinitions = {
     cues: ['elbowsIn', 'dipDepth', 'shouldersDown'],
   },
   weightedBenchDip: {
-    view: 'side',
+    view: 'diagonal',
     implement: 'lapPlate',
     posture: { arms: pinHand(0, 47, 22), legs: pinFoot(99, 50, 10, -70) },
     keyframes: BENCH_DIP,
@@ -243,5 +244,13 @@ export const PUSH_UP_MOVEMENTS: MovementDefinitions = {
     props: [createWall(-27, 215)],
     stillIndex: 0,
     cues: ['brace', 'lowerSlowly', 'ribsDown'],
+  },
+  barPushUp: {
+    view: 'diagonal',
+    posture: { ankles: [0, 18], legs: pinFoot(0, 18, 9, 55), arms: pinHand(108, 64, 24) },
+    keyframes: [{ pitch: 40 }, { pitch: 59 }],
+    props: createFixedBar(108, 61),
+    stillIndex: 0,
+    cues: ['straightLine', 'elbowsTucked'],
   },
 };

@@ -145,7 +145,7 @@ export const SQUAT_MOVEMENTS: MovementDefinitions = {
     cues: ['chestUp', 'kneesOverToes', 'squatDepth'],
   },
   plieSquat: {
-    view: 'front',
+    view: 'frontDiagonal',
     implement: 'singleDumbbell',
     posture: { legs: WIDE_STANCE },
     keyframes: [
@@ -155,7 +155,7 @@ export const SQUAT_MOVEMENTS: MovementDefinitions = {
     cues: ['torsoUpright', 'kneesOverToes', 'driveHeels'],
   },
   beltSquat: {
-    view: 'frontDiagonal',
+    view: 'diagonal',
     implement: 'beltWeight',
     posture: { legs: pinFoot(0, 47, 32, 0, FORWARD_OUT), arms: HAND_ON_CHEST },
     keyframes: [{ hips: [0, 129.5] }, { hips: [-16, 90], pitch: 24 }],
@@ -174,7 +174,7 @@ export const SQUAT_MOVEMENTS: MovementDefinitions = {
   },
   barbellHackSquat: {
     view: 'diagonal',
-    implement: 'barbell',
+    implement: 'backBarbell',
     keyframes: [{ arms: bendLimb(-14, 0, 8) }, { hips: [-16, 46], pitch: 30, arms: bendLimb(4, 0, 8) }],
     cues: ['chestUp', 'barClose', 'driveHeels'],
   },
@@ -210,6 +210,7 @@ export const SQUAT_MOVEMENTS: MovementDefinitions = {
         leftLeg: bendLimb(124, 2),
       },
     ],
+    restingLimb: 'leftLeg',
     cues: ['chestUp', 'heelDown', 'bothSides'],
   },
   singleLegBoxSquat: {
@@ -219,6 +220,7 @@ export const SQUAT_MOVEMENTS: MovementDefinitions = {
       { arms: bendLimb(80, 4), leftLeg: bendLimb(24, 6) },
       { hips: [-30, 64], pitch: 36, arms: ARMS_FORWARD, leftLeg: bendLimb(98, 4) },
     ],
+    restingLimb: 'leftLeg',
     props: [createBox(-62, -24, 53)],
     cues: ['sitSoftly', 'kneesOverToes', 'bothSides'],
   },
@@ -297,7 +299,7 @@ export const SQUAT_MOVEMENTS: MovementDefinitions = {
     cues: ['torsoUpright', 'backKneeDown', 'frontFoot'],
   },
   curtsyLunge: {
-    view: 'frontDiagonal',
+    view: 'diagonal',
     posture: { arms: pinToChest(26, -6, 4) },
     keyframes: [{ hips: [0, 93] }, { hips: [-22, 58, 8], pitch: 22, leftLeg: pinToes(-64, 55, 0, -36) }],
     playback: 'steps',
@@ -350,6 +352,7 @@ export const SQUAT_MOVEMENTS: MovementDefinitions = {
     view: 'side',
     posture: { rightLeg: pinFoot(32), leftLeg: pinFoot(-56, 51, 10, 150) },
     keyframes: REAR_FOOT_ELEVATED,
+    restingLimb: 'leftLeg',
     props: createCrossBench(-70),
     cues: ['backKneeDown', 'frontFoot', 'bothSides'],
   },
@@ -395,5 +398,13 @@ export const SQUAT_MOVEMENTS: MovementDefinitions = {
     ],
     props: [STEP_BOX],
     cues: ['wholeFootOnBox', 'frontFoot', 'standTall'],
+  },
+  benchSquat: {
+    view: 'diagonal',
+    implement: 'backBarbell',
+    posture: { arms: BAR_ON_BACK },
+    keyframes: [SQUAT_TOP, { ...BOX_SQUAT_BOTTOM, hips: [-32, 54], pitch: 38 }],
+    props: createCrossBench(-42),
+    cues: ['hipsBack', 'sitSoftly', 'driveHeels'],
   },
 };

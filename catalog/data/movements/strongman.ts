@@ -1,7 +1,7 @@
 import { anchorAt, anchorLocal } from '@dayring/core/exercises/figure/shape';
 import { SIDES } from '@dayring/core/exercises/figure/skeleton';
 
-import { createSled } from './equipment/accessories';
+import { createSled, createTyre } from './equipment/accessories';
 import { createBox, createPost } from './equipment/furniture';
 import { DRIVING_LEGS, WALKING_LEGS } from './keyframes';
 import { BACK_OUT, FORWARD_OUT, STAGGERED } from './postures';
@@ -14,7 +14,7 @@ import {
   pinToes,
   type PoseInput,
 } from '../../src/exercises/poseInput';
-import { createCrossbar, createCylinder, createRod, createSlab } from '../../src/exercises/props';
+import { createCrossbar, createCylinder, createRod } from '../../src/exercises/props';
 
 const BACKWARD_STEPS: PoseInput[] = [
   { hips: [-14, 80], rightLeg: pinFoot(34, 8, 11, -15), leftLeg: pinFoot(-10) },
@@ -80,17 +80,17 @@ export const STRONGMAN_MOVEMENTS: MovementDefinitions = {
     cues: ['brace', 'barClose', 'shortSteps'],
   },
   stoneLoad: {
-    view: 'side',
+    view: 'diagonal',
     implement: 'stone',
     posture: { legs: pinFoot(0, 7, 28, 0, FORWARD_OUT) },
     keyframes: [
       { hips: [-24, 62], pitch: 72, spineFlexion: 14, arms: pinHand(22, 21, 19) },
       { hips: [-26, 50], pitch: 26, spineFlexion: 14, arms: pinHand(24, 72, 19) },
       { hips: [2, 90], pitch: -10, arms: pinHand(26, 124, 19) },
-      { hips: [8, 93], pitch: 10, legs: pinToes(0, 20, 0, 28), arms: pinHand(66, 137, 19) },
+      { hips: [20, 90], pitch: 16, legs: pinToes(0, 20, 0, 28), arms: pinHand(90, 134, 19) },
     ],
     playback: 'restart',
-    props: [createBox(52, 98, 115)],
+    props: [createBox(76, 118, 112)],
     durationMs: 4200,
     cues: ['barClose', 'useLegs', 'snapHips'],
   },
@@ -111,7 +111,7 @@ export const STRONGMAN_MOVEMENTS: MovementDefinitions = {
     cues: ['flatBack', 'snapHips', 'straightArms'],
   },
   tireFlip: {
-    view: 'side',
+    view: 'elevated',
     posture: { object: [160, 0] },
     keyframes: [
       {
@@ -140,22 +140,19 @@ export const STRONGMAN_MOVEMENTS: MovementDefinitions = {
       },
     ],
     playback: 'restart',
-    props: [
-      createSlab(anchorLocal('object', -122, 17), anchorLocal('object', 0, 17), 16, 50, 'pad', 'support'),
-      createSlab(anchorLocal('object', -92, 17), anchorLocal('object', -30, 17), 8, 50, 'frame', 'middle'),
-    ],
+    props: createTyre((height) => anchorLocal('object', -61, height), 61),
     durationMs: 3400,
     cues: ['flatBack', 'useLegs', 'snapHips'],
   },
   sledgehammer: {
-    view: 'side',
+    view: 'diagonal',
     posture: STAGGERED,
     keyframes: [
-      { pitch: -6, arms: bendLimb(165, 62, -12) },
-      { hips: [-12, 80], pitch: 42, arms: bendLimb(88, 6, -12) },
+      { pitch: -6, arms: bendLimb(165, 62, -14, -10) },
+      { hips: [-12, 80], pitch: 42, arms: bendLimb(88, 6, -15) },
     ],
     props: [
-      createBox(84, 160, 34),
+      ...createTyre((height) => [124, height, 0], 46),
       createRod(anchorLocal('hands', 0, -6), anchorLocal('hands', 0, 56), 1.6, 'steel', 'middle'),
       createCylinder(anchorLocal('hands', -9, 56), anchorLocal('hands', 9, 56), 5, 'weight', 'middle'),
     ],

@@ -103,6 +103,7 @@ export const UPPER_BODY_STRETCH_MOVEMENTS: MovementDefinitions = {
       { rightArm: bendLimb(88, 4, -20), leftArm: pinToChest(30, -6, -4, DOWN_OUT) },
       { rightArm: bendLimb(86, 4, -66), leftArm: pinToChest(17, 2, 8, [0.4, -1, 0.2]) },
     ],
+    restingLimb: 'leftArm',
     cues: ['shouldersDown', 'holdStretch', 'bothSides'],
   },
   tricepsStretch: {
@@ -111,6 +112,7 @@ export const UPPER_BODY_STRETCH_MOVEMENTS: MovementDefinitions = {
       { rightArm: bendLimb(0, 120, 152, 90), leftArm: pinToChest(0, 30, -22, UP_OUT) },
       { rightArm: bendLimb(0, 152, 186, 100), leftArm: pinToChest(0, 35, -12, UP_OUT), sideBend: -6 },
     ],
+    restingLimb: 'leftArm',
     cues: ['ribsDown', 'holdStretch', 'bothSides'],
   },
   elbowsOpenStretch: {
@@ -169,9 +171,9 @@ export const UPPER_BODY_STRETCH_MOVEMENTS: MovementDefinitions = {
   },
   ballChestStretch: {
     view: 'frontDiagonal',
-    posture: { ...ALL_FOURS, rightArm: pinHand(48, 62, 72, [-1, 0, 0]) },
+    posture: { ...ALL_FOURS, rightArm: pinHand(48, 62, 70, [-1, 0, 0]) },
     keyframes: [{ pitch: 72 }, { pitch: 86, twist: -14 }],
-    props: [createExerciseBall([48, 29, 66])],
+    props: [{ ...createExerciseBall([48, 29, 62]), layer: 'middle' }],
     cues: ['noBouncing', 'holdStretch', 'bothSides'],
   },
   hugBall: {
@@ -228,7 +230,7 @@ export const UPPER_BODY_STRETCH_MOVEMENTS: MovementDefinitions = {
     cues: ['curlPelvis', 'softKnees', 'breatheSteadily'],
   },
   handsOnHipsTwist: {
-    view: 'front',
+    view: 'back',
     posture: { ...FEET_APART, arms: HAND_ON_HIP },
     keyframes: [{ yaw: 10, twist: 48 }],
     playback: 'steps',
@@ -236,7 +238,7 @@ export const UPPER_BODY_STRETCH_MOVEMENTS: MovementDefinitions = {
     cues: ['lengthenSpine', 'feetPlanted'],
   },
   chairTwist: {
-    view: 'frontDiagonal',
+    view: 'diagonal',
     posture: { ...SEATED, arms: HAND_BEHIND_HEAD },
     keyframes: [{ pitch: 0 }, { pitch: 30, spineFlexion: 22, twist: -55 }],
     props: CHAIR,
@@ -253,11 +255,8 @@ export const UPPER_BODY_STRETCH_MOVEMENTS: MovementDefinitions = {
   },
   chinToChest: {
     view: 'side',
-    posture: FLOOR_SEATED,
-    keyframes: [
-      { arms: pinToChest(-8, 24, 6, [1, 0, 0.4]) },
-      { spineFlexion: 8, neckFlexion: 45, arms: pinToChest(9, 27, 6, [1, -0.5, 0.4]) },
-    ],
+    posture: { ...FLOOR_SEATED, arms: pinHand(30, 21, 14) },
+    keyframes: [{ neckFlexion: 0 }, { spineFlexion: 8, neckFlexion: 48 }],
     cues: ['noBouncing', 'shouldersDown', 'holdStretch'],
   },
   sideNeckStretch: {

@@ -28,7 +28,6 @@ function createDraft({
     props: [],
     ...definition,
     keyframes: isMirrored ? [...poses, ...poses.map(mirrorPose)] : poses,
-    isOneArmed: false,
   };
 }
 
@@ -44,8 +43,9 @@ function createImplementProps({
   implement = 'unloaded',
   mount = [8, 2],
   hasTwinMounts = false,
-  isOneArmed,
+  restingLimb,
 }: MovementDraft): Prop[] {
+  const isOneArmed = restingLimb === 'leftArm';
   return IMPLEMENTS[implement]({
     sides: isOneArmed ? ['right'] : SIDES,
     joint: isOneArmed ? 'rightHand' : 'hands',
@@ -62,12 +62,13 @@ export function buildMovement(movementId: string): Movement {
     throw new RangeError(`Unknown base movement "${baseName}"`);
   }
   const draft = variationNames.reduce(applyVariation, createDraft(definition));
-  const { view, keyframes, playback = 'reverse' } = draft;
+  const { view, keyframes, restingLimb, playback = 'reverse' } = draft;
   const { baseMs, perKeyframeMs } = DEFAULT_DURATIONS[playback];
   return {
     view,
     keyframes,
     playback,
+    restingLimb,
     durationMs: draft.durationMs ?? baseMs + perKeyframeMs * keyframes.length,
     stillIndex:
       draft.stillIndex ?? (playback === 'reverse' ? keyframes.length - 1 : Math.floor(keyframes.length / 2)),

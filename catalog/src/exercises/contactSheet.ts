@@ -21,7 +21,7 @@ const THEMES = {
 
 const COLUMN_COUNT = 5;
 const ROW_COUNT = 6;
-const POSE_SIZE = 140;
+const POSE_SIZE = 150;
 const CELL = { width: 2 * POSE_SIZE + 12, height: POSE_SIZE + 26 };
 
 export const EXERCISES_PER_SHEET = COLUMN_COUNT * ROW_COUNT;

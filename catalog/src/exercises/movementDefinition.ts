@@ -1,6 +1,6 @@
 import type { View } from '@dayring/core/exercises/figure/camera';
 import type { Playback } from '@dayring/core/exercises/figure/playback';
-import type { LimbPose, Pose } from '@dayring/core/exercises/figure/pose';
+import type { LimbName, LimbPose, Pose } from '@dayring/core/exercises/figure/pose';
 import type { Joint } from '@dayring/core/exercises/figure/skeleton';
 import type { Prop } from '@dayring/core/exercises/movement';
 
@@ -19,6 +19,7 @@ export interface MovementDefinition {
   playback?: Playback;
   durationMs?: number;
   stillIndex?: number;
+  restingLimb?: LimbName;
   /** The load, which a variation can replace. */
   implement?: ImplementId;
   /** The far end of the implement: a pulley, a band's fixing or a lever's pivot. */
@@ -40,5 +41,4 @@ export type MovementDefinitions = Record<string, MovementDefinition>;
 export interface MovementDraft extends Omit<MovementDefinition, 'keyframes' | 'posture' | 'isMirrored'> {
   keyframes: readonly Pose[];
   props: readonly Prop[];
-  isOneArmed: boolean;
 }

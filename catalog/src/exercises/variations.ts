@@ -6,6 +6,7 @@ import { mapValues, meanBy } from 'es-toolkit';
 
 import type { MovementDraft } from './movementDefinition';
 import { applyPoseInput, bendLimb, mirrorPose, type PoseInput, STANDING_POSE } from './poseInput';
+import type { CueId } from '../../data/movements/cues';
 import {
   BAR_CHAINS,
   createBarBands,
@@ -43,6 +44,10 @@ function updatePoses(
 
 function addProps(draft: MovementDraft, props: readonly Prop[]): MovementDraft {
   return { ...draft, props: [...draft.props, ...props] };
+}
+
+function prependCue(draft: MovementDraft, cueId: CueId): MovementDraft {
+  return { ...draft, cues: [cueId, draft.cues[0], draft.cues[1]] };
 }
 
 function getKeyframe(draft: MovementDraft, index: number): Pose {
@@ -99,8 +104,9 @@ function addPartner(draft: MovementDraft): MovementDraft {
 export const VARIATIONS: Record<string, Variation> = {
   ...mapValues(IMPLEMENTS, (_, implement): Variation => (draft) => ({ ...draft, implement })),
   oneArm: (draft) =>
-    updatePoses({ ...draft, isOneArmed: true }, () => ({ leftArm: draft.restingArm ?? HAND_ON_HIP })),
-  oneLeg: (draft) => updatePoses(draft, () => ({ leftLeg: getKeyframe(draft, 0).leftLeg })),
+    updatePoses({ ...draft, restingLimb: 'leftArm' }, () => ({ leftArm: draft.restingArm ?? HAND_ON_HIP })),
+  oneLeg: (draft) =>
+    updatePoses({ ...draft, restingLimb: 'leftLeg' }, () => ({ leftLeg: getKeyframe(draft, 0).leftLeg })),
   alternating: (draft) =>
     alternateSides(updatePoses(draft, () => ({ leftArm: getKeyframe(draft, 0).leftArm }))),
   seesaw: (draft) => updatePoses(draft, (_, index) => ({ leftArm: getKeyframe(draft, -1 - index).leftArm })),
@@ -110,6 +116,10 @@ export const VARIATIONS: Record<string, Variation> = {
   seatedWithBackrest: (draft) => addProps(seatFigure(draft), createBackrest([0, 53], 0)),
   wideGrip: (draft) => widenGrip(draft, GRIP_CHANGE_CM),
   closeGrip: (draft) => widenGrip(draft, -GRIP_CHANGE_CM),
+  // The figure has no fingers, so a cue gives the grip.
+  underhandGrip: (draft) => prependCue(draft, 'underhandGrip'),
+  overhandGrip: (draft) => prependCue(draft, 'overhandGrip'),
+  zottmanGrip: (draft) => prependCue(draft, 'zottmanGrip'),
   narrowStance: (draft) =>
     updatePoses(draft, (pose) => ({ legs: widenLimb(pose.rightLeg, -STANCE_CHANGE_CM) })),
   barOnBack: (draft) =>

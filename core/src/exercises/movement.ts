@@ -1,7 +1,7 @@
 import type { LocalizedText } from '../language/locale';
 import type { View } from './figure/camera';
 import type { Playback } from './figure/playback';
-import type { Pose } from './figure/pose';
+import type { LimbName, Pose } from './figure/pose';
 import type { Shape } from './figure/shape';
 
 export type EquipmentMaterial = 'frame' | 'pad' | 'ball' | 'band' | 'steel' | 'weight' | 'plate' | 'hub';
@@ -27,5 +27,7 @@ export interface Movement {
   props: readonly Prop[];
   /** The keyframe that stands for the movement in a still picture. */
   stillIndex: number;
+  /** The limb that does no work, and so gets no muscle highlight. */
+  restingLimb?: LimbName;
   cues: readonly LocalizedText[];
 }

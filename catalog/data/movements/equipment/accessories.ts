@@ -1,4 +1,4 @@
-import { anchorAt, anchorBelow } from '@dayring/core/exercises/figure/shape';
+import { type Anchor, anchorAt, anchorBelow } from '@dayring/core/exercises/figure/shape';
 import { type Joint, SIDE_SIGNS, SIDES } from '@dayring/core/exercises/figure/skeleton';
 import type { Vector } from '@dayring/core/exercises/figure/vector';
 import type { Prop } from '@dayring/core/exercises/movement';
@@ -45,6 +45,14 @@ export function createBlocks([x, y]: Vector): Prop[] {
     ...createBox(x - 20, x + 20, y - PLATE_RADIUS_CM, z, 12),
     material: 'frame',
   }));
+}
+
+/** Creates a tractor tyre. `getPoint` maps a height above its lower face to a point on its axis. */
+export function createTyre(getPoint: (height: number) => Anchor, radius: number): Prop[] {
+  return [
+    createCylinder(getPoint(2), getPoint(32), radius, 'pad', 'back'),
+    createCylinder(getPoint(31), getPoint(32), radius * 0.55, 'frame', 'leftHand'),
+  ];
 }
 
 export function createSled(x: number): Prop[] {

@@ -118,6 +118,11 @@ export const DECLINE_BENCH = [
   createRollerPad([66, 58, 0]),
 ];
 export const PRONE_INCLINE_BENCH = createChestPad([0, 78], 55);
+export const PREACHER_BENCH = [
+  ...createSeat(),
+  createPad([24, 86], [52, 60], 26),
+  ...createSupportedPad([26, 78], [48, 57], 26),
+];
 export const CHAIR = [
   createPad([-14, 40], [24, 40], 18),
   createPad([-16, 66], [-18, 88], 18),

@@ -13,7 +13,7 @@ import {
   createKettlebell,
   createTrapBar,
 } from './freeWeights';
-import { createCableTower } from './machines';
+import { createCableTower, createWeightStack } from './machines';
 import { createCrossbar, createCylinder, createRod, createSphere } from '../../../src/exercises/props';
 
 /** How a movement holds its implement. */
@@ -72,6 +72,20 @@ function createLevers({ sides, mount: [x, y] }: Grip): Prop[] {
   });
 }
 
+/** Creates a bar that pivots on the floor, with a plate `plateOffset` past the hands. */
+function createLandmine({ joint, mount }: Grip, plateOffset: number): Prop[] {
+  const bar = createRod(mount, anchorAt(joint), 1.8, 'steel', 'support');
+  return [
+    createSphere(mount, 4, 'pad', 'back'),
+    bar,
+    { ...bar, span: [0, plateOffset + 17] },
+    {
+      ...createCylinder(mount, anchorAt(joint), 17, 'weight', 'middle'),
+      span: [plateOffset, plateOffset + 7],
+    },
+  ];
+}
+
 /** The loads that a figure can hold or wear. */
 export const IMPLEMENTS = {
   unloaded: () => [],
@@ -93,11 +107,8 @@ export const IMPLEMENTS = {
   ],
   ezBar: createEzBar,
   trapBar: createTrapBar,
-  landmine: ({ joint, mount }) => [
-    createSphere(mount, 4, 'pad', 'back'),
-    createRod(mount, anchorAt(joint), 1.8, 'steel', 'support'),
-    { ...createCylinder(mount, anchorAt(joint), 16, 'weight', 'middle'), span: [-17, -11] },
-  ],
+  landmine: (grip) => createLandmine(grip, -17),
+  tBar: (grip) => createLandmine(grip, 10),
   dumbbells: ({ sides }) =>
     sides.flatMap((side) => createDumbbell((z) => anchorAt(`${side}Hand`, 0, 0, z), `${side}Hand`)),
   neutralDumbbells: ({ sides }) =>
@@ -112,7 +123,7 @@ export const IMPLEMENTS = {
     ),
   rightKettlebell: () =>
     createKettlebell((across, along) => anchorLocal('rightBell', across, along), 'rightHand'),
-  singleKettlebell: () => createKettlebell((across, along) => anchorAt('hands', across, -along), 'middle'),
+  singleKettlebell: () => createKettlebell((across, along) => anchorAt('hands', 0, -along, across), 'middle'),
   invertedKettlebell: () =>
     createKettlebell((across, along) => anchorLocal('rightHand', across, along), 'rightHand'),
   plate: () => [createCylinder(anchorAt('hands', 1), anchorAt('hands', 5), 16, 'weight', 'middle')],
@@ -142,7 +153,6 @@ export const IMPLEMENTS = {
       kind: 'chain',
     })),
   cable: createCable,
-  rightCable: (grip) => createCable({ ...grip, sides: ['right'], joint: 'rightHand' }),
   ankleCable: ({ mount }) => [
     ...createCableTower(mount),
     createLine(mount, anchorAt('rightAnkle'), 'steel'),
@@ -157,7 +167,6 @@ export const IMPLEMENTS = {
     createCrossbar(anchorAt('hands'), 56, 1.7, 'steel', 'middle'),
   ],
   band: (grip) => [...listMounts(grip).map(createBandPost), ...createHandLines(grip, 'band')],
-  rightBand: ({ mount }) => [createBandPost(mount), createLine(mount, anchorAt('rightHand'), 'band')],
   footBand: ({ sides }) =>
     sides.map((side) =>
       createLine(anchorLocal(`${side}Ankle`, 7, -5), anchorAt(`${side}Hand`), 'band', INNER_LAYERS[side]),
@@ -187,7 +196,8 @@ export const IMPLEMENTS = {
     createRod(anchorAt('rightElbow', 0, 0, 8), anchorAt('rightHand', 0, 0, 8), 1.6, 'steel', 'front'),
     createCrossbar(anchorAt('rightElbow', 0, 0, 8), 1, 6, 'steel', 'front'),
     createCrossbar(anchorAt('hands'), 26, 1.8, 'steel', 'middle'),
-    ...createCableTower([78, 74, 0]),
+    ...createWeightStack(92, 120),
+    createRod(anchorAt('rightElbow'), [92, 78, 0]),
   ],
 } satisfies Record<string, (grip: Grip) => Prop[]>;
 

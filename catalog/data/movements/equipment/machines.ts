@@ -13,7 +13,7 @@ const PULLEY_TO_TOWER_CM = 14;
 
 export function createWeightStack(x: number, height = 140, z = 0): Prop[] {
   const plates = range(STACK_PLATE_COUNT).map((index) =>
-    createSlab([x - 6, 12 + index * 8, z], [x + 6, 12 + index * 8, z], 1.2, 6),
+    createSlab([x - 6, 12 + index * 8, z], [x + 6, 12 + index * 8, z], 1.2, 3),
   );
   return [createSlab([x, 0, z], [x, height, z], 10, 10, 'frame'), ...plates];
 }
@@ -56,12 +56,12 @@ function createWheel(x: number, y: number, radius: number): Prop {
 
 export const MACHINE_SEAT = [...createSeat(), ...createBackrest([0, 53], -6), ...createWeightStack(-46, 165)];
 
-export const PULLDOWN_STATION = [
+export const PULLDOWN_STATION: Prop[] = [
   ...createSeat(),
   ...createWeightStack(72, 205),
   createRod([72, 203, 0], [8, 203, 0], 2.5),
   createRod([32, 67, 0], [66, 60, 0]),
-  createRollerPad([32, 67, 0]),
+  { ...createRollerPad([32, 67, 0]), layer: 'support' },
 ];
 
 export const LEG_PRESS = [
@@ -82,6 +82,7 @@ export const LEG_PRESS_SLED = [
     'pad',
     'support',
   ),
+  createRod(anchorAt('rightAnkle', 8, 7, -14), anchorAt('rightAnkle', 27, 20, -14), 2.5, 'steel', 'support'),
   createCrossbar(anchorAt('rightAnkle', 27, 20, -14), 30, 17, 'plate', 'support'),
 ];
 

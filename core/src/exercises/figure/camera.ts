@@ -9,6 +9,7 @@ const VIEW_ANGLES = {
   backDiagonal: { azimuth: -50, elevation: 10 },
   back: { azimuth: -90, elevation: 4 },
   elevated: { azimuth: 36, elevation: 28 },
+  overhead: { azimuth: 0, elevation: 58 },
 } as const;
 
 export type View = keyof typeof VIEW_ANGLES;
@@ -19,8 +20,6 @@ export interface Camera {
   up: Vector;
   /** Points from the scene to the viewer. */
   normal: Vector;
-  /** Horizontal shift per centimetre of depth, which uncovers the far limbs in the side view. */
-  parallax: number;
 }
 
 /** SVG coordinates: y grows downwards. */
@@ -29,21 +28,14 @@ export interface Point {
   y: number;
 }
 
-const SIDE_PARALLAX = 0.25;
-const MAX_PARALLAX_DEPTH_CM = 10;
-
 export function createCamera(view: View): Camera {
   const { azimuth, elevation } = VIEW_ANGLES[view];
   const right = rotateTowards([1, 0, 0], [0, 0, -1], azimuth);
   const normal = rotateTowards(rotateTowards([0, 0, 1], [1, 0, 0], azimuth), [0, 1, 0], elevation);
-  return { right, up: getCrossProduct(normal, right), normal, parallax: view === 'side' ? SIDE_PARALLAX : 0 };
+  return { right, up: getCrossProduct(normal, right), normal };
 }
 
 export function projectPoint(camera: Camera, point: Vector): Point {
   'worklet';
-  const depth = Math.max(-MAX_PARALLAX_DEPTH_CM, Math.min(MAX_PARALLAX_DEPTH_CM, point[2]));
-  return {
-    x: getDotProduct(point, camera.right) - depth * camera.parallax,
-    y: -getDotProduct(point, camera.up),
-  };
+  return { x: getDotProduct(point, camera.right), y: -getDotProduct(point, camera.up) };
 }

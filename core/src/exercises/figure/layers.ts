@@ -20,6 +20,8 @@ export interface Layer {
 interface BodyGroup {
   parts: BodyPart[];
   material: 'body' | 'nearLimb' | 'farLimb';
+  /** Separates the parts from the body behind them with a line in the background colour. */
+  hasOutline?: boolean;
 }
 
 type Orientation = 'profile' | 'front' | 'back';
@@ -30,9 +32,9 @@ const DRAWING_ORDERS: Record<Orientation, (PropLayer | BodyGroup)[]> = {
     'leftHand',
     { parts: ['leftArm', 'leftLeg'], material: 'farLimb' },
     'support',
-    { parts: ['torso', 'rightLeg'], material: 'body' },
+    { parts: ['torso', 'head', 'rightLeg'], material: 'body' },
     'middle',
-    { parts: ['rightArm'], material: 'nearLimb' },
+    { parts: ['rightArm'], material: 'nearLimb', hasOutline: true },
     'rightHand',
     'front',
   ],
@@ -40,8 +42,9 @@ const DRAWING_ORDERS: Record<Orientation, (PropLayer | BodyGroup)[]> = {
     'back',
     'support',
     { parts: ['torso', 'leftLeg', 'rightLeg'], material: 'body' },
+    { parts: ['head'], material: 'body', hasOutline: true },
     'middle',
-    { parts: ['leftArm', 'rightArm'], material: 'nearLimb' },
+    { parts: ['leftArm', 'rightArm'], material: 'nearLimb', hasOutline: true },
     'leftHand',
     'rightHand',
     'front',
@@ -52,7 +55,7 @@ const DRAWING_ORDERS: Record<Orientation, (PropLayer | BodyGroup)[]> = {
     'leftHand',
     'rightHand',
     'support',
-    { parts: ['torso', 'leftLeg', 'rightLeg', 'leftArm', 'rightArm'], material: 'body' },
+    { parts: ['torso', 'head', 'leftLeg', 'rightLeg', 'leftArm', 'rightArm'], material: 'body' },
     'front',
   ],
 };
@@ -68,6 +71,8 @@ const MATERIAL_ORDER: EquipmentMaterial[] = [
   'hub',
 ];
 const MIN_PROFILE_COSINE = 0.55;
+/** Without it, the side view would hide the far limbs exactly behind the near ones. */
+const FAR_LIMB_OFFSET_CM = 4;
 
 function getOrientation({ keyframes }: Movement, camera: Camera): Orientation {
   const chests = keyframes.map((_, index) => solveKeyframes(keyframes, index).chest);
@@ -89,13 +94,25 @@ function createPropLayers({ props }: Movement, layer: PropLayer): Layer[] {
   });
 }
 
-function createBodyLayers({ parts, material }: BodyGroup, muscles: readonly Muscle[]): Layer[] {
-  const shapes = parts.flatMap((part) => BODY_SHAPES[part]);
-  const highlights = parts.flatMap((part) => createMuscleShapes(muscles, part));
+function createBodyLayers(
+  { view, restingLimb }: Movement,
+  { parts, material, hasOutline }: BodyGroup,
+  muscles: readonly Muscle[],
+): Layer[] {
+  const offsetX = view === 'side' && material === 'farLimb' ? FAR_LIMB_OFFSET_CM : 0;
+  const createLayer = (layerMaterial: Material, shapes: Shape[]): Layer => ({
+    material: layerMaterial,
+    shapes: shapes.map((shape) => ({ ...shape, offsetX })),
+    isAnimated: true,
+  });
+  const silhouette = parts.flatMap((part) => BODY_SHAPES[part]);
+  const highlights = parts
+    .filter((part) => part !== restingLimb)
+    .flatMap((part) => createMuscleShapes(muscles, part));
   return [
-    { material: 'outline', shapes: material === 'nearLimb' ? shapes : [], isAnimated: true },
-    { material, shapes, isAnimated: true },
-    { material: material === 'farLimb' ? 'farMuscle' : 'muscle', shapes: highlights, isAnimated: true },
+    createLayer('outline', hasOutline ? silhouette : []),
+    createLayer(material, silhouette),
+    createLayer(material === 'farLimb' ? 'farMuscle' : 'muscle', highlights),
   ];
 }
 
@@ -103,7 +120,9 @@ function createBodyLayers({ parts, material }: BodyGroup, muscles: readonly Musc
 export function createLayers(movement: Movement, muscles: readonly Muscle[], camera: Camera): Layer[] {
   return DRAWING_ORDERS[getOrientation(movement, camera)]
     .flatMap((entry) =>
-      typeof entry === 'string' ? createPropLayers(movement, entry) : createBodyLayers(entry, muscles),
+      typeof entry === 'string'
+        ? createPropLayers(movement, entry)
+        : createBodyLayers(movement, entry, muscles),
     )
     .filter((layer) => layer.shapes.length > 0);
 }

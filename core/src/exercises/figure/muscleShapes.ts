@@ -17,11 +17,11 @@ interface MusclePatch {
 const MUSCLE_PATCHES: Record<Muscle, MusclePatch> = {
   chest: { joint: 'chest', normal: [1, 0, 0.3], sections: [[6.6, -13.5, 5, 4.6], [5.6, -6, 5, 4.6], [4, -6, 12, 3.8], [6, -13, 9.5, 5], [6.6, -13.5, 5, 4.6]] },
   abs: { joint: 'pelvis', normal: [1, 0, 0.3], sections: [[5.8, 7, 2.4, 3.4], [5.2, 19, 3, 4.2], [5.4, 27, 3.2, 4.2]] },
-  lats: { joint: 'chest', normal: [-0.7, 0, 1], sections: [[-4.6, -13, 10, 6], [-4.6, -29, 5.5, 3.2]] },
-  upperBack: { joint: 'chest', normal: [-1, 0, 0.7], sections: [[-4.6, -5, 6, 4.6], [-5.8, -11, 6, 5.2], [-6, -20, 4, 3.6]] },
-  traps: { joint: 'chest', normal: [-0.4, 1, 0.4], sections: [[-2.8, 6.5, 3, 2.6], [-3.6, 2, 9, 3.8], [-5.6, -3, 5, 3.4]] },
-  lowerBack: { joint: 'pelvis', normal: [-1, 0, 0.7], sections: [[-6, 9, 3.6, 4], [-4.8, 24, 3.8, 3.9]] },
-  glutes: { joint: 'pelvis', normal: [-1, 0, 0.8], sections: [[-4, 4, 7.5, 6.8], [-4, 0, 7.5, 7.2]] },
+  lats: { joint: 'chest', normal: [-0.45, 0, 1], sections: [[-4.6, -13, 10.6, 5.8], [-4.4, -28, 7, 3.2]] },
+  upperBack: { joint: 'chest', normal: [-1, 0, 0.3], sections: [[-4.6, -5, 6, 4.6], [-5.8, -11, 6, 5.2], [-6, -20, 4, 3.6]] },
+  traps: { joint: 'chest', sections: [[-2.8, 6.5, 3.6, 2.2], [-3.8, 2.4, 6.5, 4], [-1.6, 1.4, 13, 3]] },
+  lowerBack: { joint: 'pelvis', normal: [-1, 0, 0.3], sections: [[-6, 9, 3.6, 4], [-4.8, 24, 3.8, 3.9]] },
+  glutes: { joint: 'pelvis', normal: [-1, 0, 0.3], sections: [[-4, 4, 7.5, 6.8], [-4, 0, 7.5, 7.2]] },
   neck: { joint: 'chest', sections: [[-0.5, 4, 1, 4], [-0.5, 8.5, 0.6, 3.6]] },
   shoulders: { joint: 'Shoulder', sections: [[0, 1, 0, 6.1], [0, 10, 0, 4]] },
   biceps: { joint: 'Shoulder', sections: [[2.4, 9, 0, 2.8], [1.8, 17, 0, 3.8], [1.4, 25, 0, 2.6]] },
@@ -48,20 +48,20 @@ function locatePatch({ joint }: MusclePatch, side: Side): { part: BodyPart; join
   }
 }
 
+function createPatchShapes({ sections, normal }: MusclePatch, joint: Joint, sign: number): Shape[] {
+  const circles = sections.map(
+    ([forward, up, right, radius]) => [anchorLocal(joint, forward, up, right * sign), radius] as const,
+  );
+  const mirroredNormal: Vector | undefined = normal && [normal[0], normal[1], normal[2] * sign];
+  return joinSections(...circles).map((shape) => ({ ...shape, normal: mirroredNormal }));
+}
+
 /** Returns the highlights of those `muscles` that lie on the body part `part`. */
 export function createMuscleShapes(muscles: readonly Muscle[], part: BodyPart): Shape[] {
   return muscles.flatMap((muscle) => {
     const patch = MUSCLE_PATCHES[muscle];
     return SIDES.map((side) => locatePatch(patch, side))
       .filter((location) => location.part === part)
-      .flatMap(({ joint, sign }) =>
-        joinSections(
-          ...patch.sections.map(
-            ([forward, up, right, radius]) =>
-              [anchorLocal(joint, forward, up, right * sign), radius] as const,
-          ),
-        ),
-      )
-      .map((shape) => ({ ...shape, normal: patch.normal }));
+      .flatMap(({ joint, sign }) => createPatchShapes(patch, joint, sign));
   });
 }

@@ -64,7 +64,7 @@ export function createPalette(
     frame: createRoundedPaint(getTint(isDark ? 0.19 : 0.15), 1),
     pad: createRoundedPaint(getTint(isDark ? 0.31 : 0.29), 3),
     steel: { fill: getTint(isDark ? 0.5 : 0.42) },
-    weight: createRoundedPaint(getTint(isDark ? 0.42 : 0.38), 1),
+    weight: createRoundedPaint(mixColors(getTint(isDark ? 0.4 : 0.42), accessory, 0.28), 1),
     plate: { fill: getTint(0.14), fillOpacity: 0.66, stroke: getTint(0.48), strokeWidth: 1.8 },
     hub: { fill: getTint(0.72) },
     band: { fill: accessory },

@@ -26,7 +26,7 @@ export interface Scene {
 
 const MARGIN_CM = 5;
 const SAMPLES_PER_SEGMENT = 3;
-const SHADOW = { minRadiusX: 36, minRadiusY: 4, widthRatio: 0.48, depthRatio: 0.5 };
+const SHADOW = { minWidth: 72, minHalfDepth: 3.5, depthRatio: 0.24 };
 
 function projectExtremes(shape: Shape, skeleton: Skeleton, camera: Camera): Point[] {
   const segment = resolveSegment(shape, skeleton);
@@ -55,6 +55,14 @@ function getCorners({ x, y, width, height }: Bounds, margin: number): Point[] {
   ];
 }
 
+/** Returns the bounds of an ellipse on the floor that reaches under the lowest point of `content`. */
+function measureShadow(content: Bounds, camera: Camera): Bounds {
+  const width = Math.max(SHADOW.minWidth, content.width + MARGIN_CM);
+  const halfDepth = Math.max(SHADOW.minHalfDepth, width * camera.normal[1] * SHADOW.depthRatio);
+  const bottom = Math.max(halfDepth, content.y + content.height + SHADOW.minHalfDepth);
+  return { x: content.x + (content.width - width) / 2, y: -halfDepth, width, height: halfDepth + bottom };
+}
+
 function createScene(movement: Movement, muscles: readonly Muscle[], positions: number[]): Scene {
   const camera = createCamera(movement.view);
   const layers = createLayers(movement, muscles, camera);
@@ -68,12 +76,11 @@ function createScene(movement: Movement, muscles: readonly Muscle[], positions: 
       );
     }),
   );
-  const cx = content.x + content.width / 2;
-  const rx = Math.max(SHADOW.minRadiusX, content.width * SHADOW.widthRatio);
-  const ry = Math.max(SHADOW.minRadiusY, rx * camera.normal[1] * SHADOW.depthRatio);
-  const shadowBounds = { x: cx - rx, y: -ry, width: 2 * rx, height: 2 * ry };
-  const bounds = measureBounds([...getCorners(content, MARGIN_CM), ...getCorners(shadowBounds, 1)]);
-  return { camera, layers, bounds, shadow: { cx, cy: 0, rx, ry } };
+  const shadow = measureShadow(content, camera);
+  const rx = shadow.width / 2;
+  const ry = shadow.height / 2;
+  const bounds = measureBounds([...getCorners(content, MARGIN_CM), ...getCorners(shadow, 1)]);
+  return { camera, layers, bounds, shadow: { cx: shadow.x + rx, cy: shadow.y + ry, rx, ry } };
 }
 
 /** Creates a scene whose bounds contain the whole loop. */

@@ -26,6 +26,8 @@ export interface Shape {
   span?: readonly [start: number, end: number];
   /** Outward direction of a surface patch, in the axes of the joint of `from`. It hides when facing away. */
   normal?: Vector;
+  /** Shifts the shape along x. */
+  offsetX?: number;
 }
 
 export function anchorLocal(joint: Joint, forward = 0, up = 0, right = 0): JointAnchor {

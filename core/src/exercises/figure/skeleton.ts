@@ -48,6 +48,12 @@ const MIN_TOE_OUT_DEGREES = 8;
 const MAX_TOE_OUT_DEGREES = 45;
 const WIDE_STANCE_CM = 40;
 
+/** Takes the shorter way round, so that a full turn can loop. */
+function interpolateAngle(from: number, to: number, ratio: number): number {
+  'worklet';
+  return from + (((to - from + 540) % 360) - 180) * ratio;
+}
+
 function createBoneFrame(origin: Vector, end: Vector, hinge: Vector): Frame {
   'worklet';
   const up = getDirection(origin, end);
@@ -174,7 +180,7 @@ export function solveSkeleton(from: Pose, to: Pose, ratio: number): Skeleton {
     chest,
     head: translateFrame(neck, [0, BODY.neck, 0]),
     hands,
-    object: rotateFrame(object, getValue('objectPitch'), 0, 0),
+    object: rotateFrame(object, interpolateAngle(from.objectPitch, to.objectPitch, ratio), 0, 0),
     leftShoulder: leftArm.shoulder,
     leftElbow: leftArm.elbow,
     leftHand: leftArm.hand,

@@ -21,17 +21,18 @@ interface Segment {
 }
 
 const EMPTY_PATH = 'M0 0';
+const X_AXIS: Vector = [1, 0, 0];
 const Z_AXIS: Vector = [0, 0, 1];
 const CHAIN_LINK_CM = 5;
 const MIN_END_FACE_RADIUS_CM = 0.8;
 const WAVE = { segmentCount: 20, amplitudeCm: 16, totalRadians: 13, radiansPerCm: 0.08 };
 /** A patch shrinks to nothing over `fadeRange` as its normal's cosine to the viewer nears `hiddenCosine`. */
-const PATCH = { hiddenCosine: -0.62, fadeRange: 0.2 };
+const PATCH = { hiddenCosine: -0.6, fadeRange: 0.12 };
 
 export function resolveSegment(shape: Shape, skeleton: Skeleton): Segment {
   'worklet';
-  const from = resolveAnchor(skeleton, shape.from);
-  const to = resolveAnchor(skeleton, shape.to);
+  const from = addScaled(resolveAnchor(skeleton, shape.from), X_AXIS, shape.offsetX ?? 0);
+  const to = addScaled(resolveAnchor(skeleton, shape.to), X_AXIS, shape.offsetX ?? 0);
   if (!shape.span) {
     return { from, to };
   }
@@ -46,7 +47,7 @@ export function projectBoxCorners(shape: Shape, segment: Segment, camera: Camera
   return [segment.from, segment.to]
     .flatMap((end) => [addScaled(end, normal, shape.radius), addScaled(end, normal, -shape.radius)])
     .flatMap((edge) => [addScaled(edge, Z_AXIS, halfWidth), addScaled(edge, Z_AXIS, -halfWidth)])
-    .map((corner) => ({ x: getDotProduct(corner, camera.right), y: -getDotProduct(corner, camera.up) }));
+    .map((corner) => projectPoint(camera, corner));
 }
 
 function traceChain(segment: Segment, radius: number, camera: Camera): string {

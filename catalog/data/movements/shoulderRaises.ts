@@ -3,24 +3,17 @@ import { SIDES } from '@dayring/core/exercises/figure/skeleton';
 
 import {
   createBench,
-  createPost,
   createSeat,
   createSupportedPad,
   PRONE_INCLINE_BENCH,
   STEEP_BENCH,
 } from './equipment/furniture';
-import { createWeightStack, MACHINE_SEAT, SHOULDER_PAD_MACHINE } from './equipment/machines';
+import { createWeightStack } from './equipment/machines';
 import {
-  BACK_OUT,
+  ARM_DOWN,
   BENT_OVER,
-  DOWN_OUT,
-  FLOOR_SEATED,
-  FORWARD_OUT,
-  HAND_BEHIND_HEAD,
   HAND_ON_CHEST,
   HAND_ON_HIP,
-  MACHINE_SEATED,
-  ON_FLAT_BENCH,
   ON_STEEP_BENCH,
   OUT,
   PRONE_ON_INCLINE_BENCH,
@@ -33,132 +26,30 @@ import {
   UP_OUT,
 } from './postures';
 import type { MovementDefinitions } from '../../src/exercises/movementDefinition';
-import { bendLimb, pinFoot, pinHand, pinToChest, type PoseInput } from '../../src/exercises/poseInput';
-import { createCrossbar, createRod } from '../../src/exercises/props';
+import { bendLimb, pinFoot, pinToChest, type PoseInput } from '../../src/exercises/poseInput';
+import { createRod } from '../../src/exercises/props';
 
-const PRESS_BOTTOM = bendLimb(10, 128, 62, 88);
-const PRESS_TOP = bendLimb(0, 8, 174, 90);
-const BAR_AT_CHIN = pinToChest(13, 3, 28, [0.6, -1, 0.4]);
-const BAR_OVERHEAD = pinToChest(0, 61.5, 28, [0.6, -0.4, 1]);
-const BAR_BEHIND_NECK = pinToChest(-11, 6, 36, DOWN_OUT);
-const ARM_DOWN = bendLimb(6, 10, 9);
 const ARM_OUT = bendLimb(10, 14, 88);
 const CROSSED_PULLEYS = { mount: [14, 10, -72], hasTwinMounts: true } as const;
 const ON_HIGH_BENCH: PoseInput = { hips: [0, 83], pitch: 90, legs: bendLimb(2, 0, 0, 0, 60) };
 
-export const SHOULDER_MOVEMENTS: MovementDefinitions = {
-  shoulderPress: {
-    view: 'frontDiagonal',
-    implement: 'dumbbells',
-    keyframes: [{ arms: PRESS_BOTTOM }, { arms: PRESS_TOP }],
-    mount: [0, 12, 76],
-    hasTwinMounts: true,
-    cues: ['wristsOverElbows', 'ribsDown', 'lockOverhead'],
-  },
-  overheadPress: {
-    view: 'diagonal',
-    implement: 'barbell',
-    keyframes: [
-      { arms: BAR_AT_CHIN, neckFlexion: -10 },
-      { arms: pinToChest(13, 30, 28, [0.8, -1, 0.6]), neckFlexion: -14 },
-      { arms: BAR_OVERHEAD },
-    ],
-    cues: ['brace', 'barClose', 'lockOverhead'],
-  },
-  behindNeckPress: {
-    view: 'backDiagonal',
-    implement: 'backBarbell',
-    posture: { neckFlexion: 12 },
-    keyframes: [{ arms: BAR_BEHIND_NECK }, { arms: pinToChest(-3, 59, 36, DOWN_OUT) }],
-    cues: ['lightWeight', 'wristsOverElbows', 'painFreeRange'],
-  },
-  bradfordPress: {
-    view: 'diagonal',
-    implement: 'barbell',
-    keyframes: [
-      { arms: pinToChest(13, 3, 33, DOWN_OUT) },
-      { arms: pinToChest(12, 32, 33, DOWN_OUT) },
-      { arms: pinToChest(-8, 36, 33, DOWN_OUT), neckFlexion: 12 },
-      { arms: pinToChest(-12, 8, 33, DOWN_OUT), neckFlexion: 14 },
-    ],
-    stillIndex: 2,
-    cues: ['lightWeight', 'noLockout', 'ribsDown'],
-  },
-  arnoldPress: {
-    view: 'frontDiagonal',
-    implement: 'dumbbells',
-    keyframes: [
-      { arms: pinToChest(22, 6, 14, [0.6, -1, 0]) },
-      { arms: pinToChest(8, 20, 44, DOWN_OUT) },
-      { arms: pinToChest(2, 61.5, 22, OUT) },
-    ],
-    stillIndex: 1,
-    cues: ['wristsOverElbows', 'ribsDown', 'lockOverhead'],
-  },
-  machineShoulderPress: {
-    view: 'diagonal',
-    implement: 'lever',
-    posture: MACHINE_SEATED,
-    keyframes: [{ arms: pinToChest(12, 10, 36, DOWN_OUT) }, { arms: pinToChest(10, 59, 30, DOWN_OUT) }],
-    props: MACHINE_SEAT,
-    mount: [-50, 136],
-    cues: ['backOnPad', 'wristsOverElbows', 'noLockout'],
-  },
-  floorSeatedPress: {
-    view: 'frontDiagonal',
-    implement: 'kettlebells',
-    posture: { ...FLOOR_SEATED, legs: pinFoot(78, 5, 44, -70) },
-    keyframes: [{ arms: PRESS_BOTTOM }, { arms: PRESS_TOP }],
-    cues: ['torsoUpright', 'lockOverhead'],
-  },
-  cubanPress: {
-    view: 'frontDiagonal',
-    implement: 'dumbbells',
-    keyframes: [
-      { arms: ARM_DOWN },
-      { arms: bendLimb(0, 90, 88, -80) },
-      { arms: bendLimb(0, 90, 88, 90) },
-      { arms: PRESS_TOP },
-    ],
-    stillIndex: 2,
-    durationMs: 5200,
-    cues: ['lightWeight', 'elbowsHigh', 'lockOverhead'],
-  },
-  pronePress: {
-    view: 'side',
-    implement: 'lightBarbell',
-    posture: PRONE_ON_INCLINE_BENCH,
-    keyframes: [{ arms: pinToChest(16, 6, 30, DOWN_OUT) }, { arms: pinToChest(24, 56, 28, DOWN_OUT) }],
-    props: PRONE_INCLINE_BENCH,
-    cues: ['lightWeight', 'fullExtension'],
-  },
-  landminePress: {
-    view: 'side',
-    implement: 'landmine',
-    posture: STAGGERED,
-    keyframes: [
-      { hips: [-8, 78], arms: pinToChest(20, -2, 6) },
-      { hips: [4, 88], pitch: 18, arms: pinToChest(38, 48, 6) },
-    ],
-    mount: [170, 4],
-    cues: ['useLegs', 'pushExplosively', 'brace'],
-  },
+export const SHOULDER_RAISE_MOVEMENTS: MovementDefinitions = {
   lateralRaise: {
-    view: 'front',
+    view: 'frontDiagonal',
     implement: 'lengthwiseDumbbells',
     keyframes: [{ arms: ARM_DOWN }, { arms: ARM_OUT }],
     ...CROSSED_PULLEYS,
     cues: ['leadWithElbows', 'shoulderHeight', 'noSwinging'],
   },
   partialLateralRaise: {
-    view: 'front',
+    view: 'frontDiagonal',
     implement: 'lengthwiseDumbbells',
     keyframes: [{ arms: ARM_DOWN }, { arms: bendLimb(8, 10, 52) }],
     durationMs: 1800,
     cues: ['softElbows', 'shouldersDown', 'noSwinging'],
   },
   crucifix: {
-    view: 'front',
+    view: 'frontDiagonal',
     implement: 'lengthwiseDumbbells',
     keyframes: [{ arms: bendLimb(5, 2, 86) }, { arms: bendLimb(5, 2, 90) }],
     cues: ['straightArms', 'shouldersDown', 'breatheSteadily'],
@@ -241,7 +132,7 @@ export const SHOULDER_MOVEMENTS: MovementDefinitions = {
     cues: ['leadWithElbows', 'barClose', 'painFreeRange'],
   },
   armpitRow: {
-    view: 'front',
+    view: 'frontDiagonal',
     implement: 'lengthwiseDumbbells',
     keyframes: [{ arms: pinToChest(2, -61, 26, OUT) }, { arms: pinToChest(5, -18, 30, UP_OUT), shrug: 3 }],
     cues: ['leadWithElbows', 'barClose'],
@@ -280,7 +171,7 @@ export const SHOULDER_MOVEMENTS: MovementDefinitions = {
     cues: ['softElbows', 'wideArc', 'squeezeBlades'],
   },
   proneFly: {
-    view: 'elevated',
+    view: 'backDiagonal',
     implement: 'lengthwiseDumbbells',
     posture: ON_HIGH_BENCH,
     keyframes: [{ arms: bendLimb(90, 14, 8, -90) }, { arms: bendLimb(90, 16, 92, -90) }],
@@ -319,17 +210,19 @@ export const SHOULDER_MOVEMENTS: MovementDefinitions = {
   },
   externalRotation: {
     view: 'frontDiagonal',
-    implement: 'rightCable',
+    implement: 'cable',
     posture: { leftArm: HAND_ON_HIP },
     keyframes: [{ rightArm: bendLimb(4, 90, 6, -55) }, { rightArm: bendLimb(4, 90, 6, 65) }],
+    restingLimb: 'leftArm',
     mount: [22, 112, -76],
     cues: ['elbowAtSide', 'lightWeight', 'returnSlowly'],
   },
   internalRotation: {
     view: 'frontDiagonal',
-    implement: 'rightCable',
+    implement: 'cable',
     posture: { leftArm: HAND_ON_HIP },
     keyframes: [{ rightArm: bendLimb(4, 90, 6, 60) }, { rightArm: bendLimb(4, 90, 6, -55) }],
+    restingLimb: 'leftArm',
     mount: [10, 112, 96],
     stillIndex: 0,
     cues: ['elbowAtSide', 'lightWeight', 'returnSlowly'],
@@ -339,37 +232,17 @@ export const SHOULDER_MOVEMENTS: MovementDefinitions = {
     implement: 'rightDumbbell',
     posture: { ...SIDE_LYING, hips: [0, 61] },
     keyframes: [{ rightArm: bendLimb(4, 90, 4, -50) }, { rightArm: bendLimb(4, 90, 4, 75) }],
+    restingLimb: 'leftArm',
     props: createBench(-70, 84),
     cues: ['elbowAtSide', 'lightWeight', 'lowerSlowly'],
   },
   proneRotation: {
-    view: 'diagonal',
+    view: 'elevated',
     implement: 'dumbbells',
     posture: ON_HIGH_BENCH,
     keyframes: [{ arms: bendLimb(0, 90, 88, 0) }, { arms: bendLimb(0, 90, 88, 88) }],
     props: createBench(-70, 58, 72),
     cues: ['elbowsStill', 'lightWeight'],
-  },
-  shrug: {
-    view: 'frontDiagonal',
-    implement: 'barbell',
-    posture: { arms: bendLimb(10, 2, 7) },
-    keyframes: [{ shrug: -2 }, { shrug: 8 }],
-    mount: [56, 12, -24],
-    cues: ['shrugStraightUp', 'straightArms', 'pauseAtTop'],
-  },
-  rearShrug: {
-    view: 'backDiagonal',
-    implement: 'barbell',
-    posture: { arms: bendLimb(-15, 2, 7) },
-    keyframes: [{ shrug: -2 }, { shrug: 8 }],
-    cues: ['shrugStraightUp', 'straightArms', 'pauseAtTop'],
-  },
-  machineShrug: {
-    view: 'diagonal',
-    keyframes: [{ shrug: -2 }, { shrug: 8 }],
-    props: SHOULDER_PAD_MACHINE,
-    cues: ['shrugStraightUp', 'pauseAtTop'],
   },
   battleRopes: {
     view: 'side',
@@ -390,54 +263,6 @@ export const SHOULDER_MOVEMENTS: MovementDefinitions = {
     })),
     cues: ['softKnees', 'brace', 'steadyRhythm'],
   },
-  neckPressFront: {
-    view: 'side',
-    keyframes: [
-      { arms: pinToChest(14, 24, 4, [1, -0.5, 0.4]) },
-      { arms: pinToChest(15, 23, 4, [1, -0.5, 0.4]), neckFlexion: 6 },
-      { arms: HAND_BEHIND_HEAD },
-      { arms: HAND_BEHIND_HEAD, neckFlexion: -6 },
-    ],
-    playback: 'steps',
-    durationMs: 6000,
-    cues: ['buildPressure', 'breatheSteadily'],
-  },
-  neckPressSide: {
-    view: 'front',
-    posture: { leftArm: HAND_ON_HIP, rightArm: pinToChest(2, 23, 13, OUT) },
-    keyframes: [{ neckTilt: 0 }, { neckTilt: 6 }],
-    cues: ['buildPressure', 'breatheSteadily', 'bothSides'],
-  },
-  proneNeckExtension: {
-    view: 'side',
-    implement: 'backOfHeadPlate',
-    posture: { hips: [0, 55], pitch: 90, legs: bendLimb(2, 0, 0, 0, 60) },
-    keyframes: [
-      { neckFlexion: 40, arms: pinToChest(5, 25, 13, FORWARD_OUT) },
-      { neckFlexion: -25, arms: pinToChest(-18, 15, 13, FORWARD_OUT) },
-    ],
-    props: createBench(-76, 48),
-    cues: ['lightWeight', 'painFreeRange'],
-  },
-  supineNeckFlexion: {
-    view: 'side',
-    implement: 'foreheadPlate',
-    posture: ON_FLAT_BENCH,
-    keyframes: [
-      { neckFlexion: -30, arms: pinToChest(2, 26, 13, FORWARD_OUT) },
-      { neckFlexion: 35, arms: pinToChest(23, 11, 13, DOWN_OUT) },
-    ],
-    props: createBench(-50, 24),
-    cues: ['lightWeight', 'painFreeRange'],
-  },
-  harnessNeckExtension: {
-    view: 'side',
-    implement: 'harnessPlate',
-    posture: { ...SEATED, pitch: 48, arms: pinHand(40, 60, 24, BACK_OUT) },
-    keyframes: [{ neckFlexion: 40 }, { neckFlexion: -28 }],
-    props: createSeat(),
-    cues: ['lightWeight', 'painFreeRange', 'torsoStill'],
-  },
   sideLyingLateralRaise: {
     view: 'side',
     implement: 'rightDumbbell',
@@ -450,16 +275,8 @@ export const SHOULDER_MOVEMENTS: MovementDefinitions = {
       rightLeg: bendLimb(0, 4, -10),
     },
     keyframes: [{ rightArm: bendLimb(8, 6, 6) }, { rightArm: bendLimb(8, 6, 92) }],
+    restingLimb: 'leftArm',
     props: createSupportedPad([6, 42], [66, 86]),
     cues: ['softElbows', 'lowerSlowly', 'bothSides'],
-  },
-  leverShrug: {
-    view: 'side',
-    implement: 'lever',
-    posture: { arms: bendLimb(2, 2, 9) },
-    keyframes: [{ shrug: -2 }, { shrug: 8 }],
-    mount: [-84, 56],
-    props: [...createPost([-84, 56]), createCrossbar(anchorAt('hands', 26, 4), 34, 17, 'plate', 'back')],
-    cues: ['shrugStraightUp', 'straightArms', 'pauseAtTop'],
   },
 };

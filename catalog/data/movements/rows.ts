@@ -1,0 +1,238 @@
+import {
+  createBench,
+  createFixedBar,
+  createRollerPad,
+  createSeat,
+  createSupportedPad,
+  PRONE_INCLINE_BENCH,
+  PULL_UP_BAR,
+} from './equipment/furniture';
+import { createWeightStack } from './equipment/machines';
+import {
+  BACK_OUT,
+  BENT_OVER,
+  HANGING,
+  HIGH_PLANK,
+  KNEELING,
+  OUT,
+  PRONE_ON_INCLINE_BENCH,
+  PULLDOWN_SEATED,
+  SEATED,
+  UP_OUT,
+} from './postures';
+import type { MovementDefinitions } from '../../src/exercises/movementDefinition';
+import { bendLimb, pinFoot, pinHand, pinToChest, type PoseInput } from '../../src/exercises/poseInput';
+import { createRod } from '../../src/exercises/props';
+
+const ROW: PoseInput[] = [
+  { arms: bendLimb(62, 2, 6), protraction: 3 },
+  { arms: bendLimb(-24, 92, 18), protraction: -2 },
+];
+const ROW_SEATED: PoseInput = { hips: [0, 41], legs: pinFoot(78, 28, 12, -60) };
+const ROW_STATION = [...createBench(-24, 50, 32), ...createSupportedPad([82, 16], [96, 42], 20)];
+const INVERTED_ROW: PoseInput = {
+  ankles: [0, 7],
+  legs: pinFoot(0, 7, 9, -70),
+  arms: pinHand(-118, 98, 28, BACK_OUT),
+};
+
+export const ROW_MOVEMENTS: MovementDefinitions = {
+  bentOverRow: {
+    view: 'diagonal',
+    implement: 'barbell',
+    posture: BENT_OVER,
+    keyframes: ROW,
+    restingArm: pinHand(10, 58, 12),
+    cues: ['flatBack', 'pullToWaist', 'squeezeBlades'],
+  },
+  rearDeltRow: {
+    view: 'diagonal',
+    implement: 'barbell',
+    posture: { ...BENT_OVER, pitch: 74 },
+    keyframes: [{ arms: pinToChest(57, -14, 38, OUT) }, { arms: pinToChest(16, -6, 40, [-1, 0, 0.8]) }],
+    cues: ['flatBack', 'elbowsHigh', 'pullToChest'],
+  },
+  benchTopRow: {
+    view: 'diagonal',
+    implement: 'barbell',
+    posture: { hips: [-24, 112], pitch: 78, neckFlexion: -15, legs: pinFoot(0, 51, 8) },
+    keyframes: [{ arms: bendLimb(74, 2, 8) }, { arms: bendLimb(-18, 95, 20) }],
+    props: createBench(-40, 66),
+    cues: ['flatBack', 'squeezeBlades'],
+  },
+  landmineRow: {
+    view: 'side',
+    implement: 'tBar',
+    posture: { ...BENT_OVER, hips: [-22, 80], pitch: 58 },
+    keyframes: [{ arms: pinHand(24, 47, 5) }, { arms: pinHand(14, 80, 5), pitch: 52 }],
+    mount: [-125, 4],
+    restingArm: pinHand(10, 58, 12),
+    cues: ['flatBack', 'elbowsBack', 'squeezeBlades'],
+  },
+  oneArmRow: {
+    view: 'side',
+    implement: 'rightDumbbell',
+    posture: {
+      hips: [0, 91],
+      pitch: 72,
+      leftLeg: pinFoot(-42, 50, 4, 150),
+      rightLeg: pinFoot(-8, 7, 24),
+      leftArm: pinHand(52, 47, 6),
+    },
+    keyframes: [
+      { rightArm: bendLimb(72, 2, 4), twist: -8 },
+      { rightArm: bendLimb(-22, 95, 8), twist: 8 },
+    ],
+    props: createBench(-52, 68).map((prop) => ({ ...prop, layer: 'back' })),
+    cues: ['flatBack', 'pullToWaist', 'bothSides'],
+  },
+  inclineRow: {
+    view: 'side',
+    implement: 'barbell',
+    posture: PRONE_ON_INCLINE_BENCH,
+    keyframes: [{ arms: bendLimb(56, 2, 6) }, { arms: bendLimb(-18, 92, 22) }],
+    props: PRONE_INCLINE_BENCH,
+    mount: [-84, 4],
+    cues: ['elbowsBack', 'squeezeBlades', 'lowerSlowly'],
+  },
+  inclineShrug: {
+    view: 'side',
+    implement: 'neutralDumbbells',
+    posture: { ...PRONE_ON_INCLINE_BENCH, arms: bendLimb(55, 2, 6) },
+    keyframes: [
+      { protraction: 5, shrug: -2 },
+      { protraction: -5, shrug: 3 },
+    ],
+    props: PRONE_INCLINE_BENCH,
+    cues: ['straightArms', 'squeezeBlades'],
+  },
+  sealRow: {
+    view: 'side',
+    implement: 'barbell',
+    posture: { hips: [0, 88], pitch: 90, legs: bendLimb(2, 0, 0, 0, 60) },
+    keyframes: [{ arms: bendLimb(88, 2, 8) }, { arms: bendLimb(8, 92, 25) }],
+    props: createBench(-76, 58, 77),
+    cues: ['elbowsBack', 'squeezeBlades', 'hipsDown'],
+  },
+  renegadeRow: {
+    view: 'diagonal',
+    implement: 'kettlebells',
+    posture: { ...HIGH_PLANK, pitch: 59.5, legs: pinFoot(0, 19, 20, 70), arms: pinHand(116, 27, 19) },
+    keyframes: [{ twist: 0 }, { rightArm: pinHand(100, 62, 22), twist: 12 }],
+    playback: 'steps',
+    isMirrored: true,
+    stillIndex: 1,
+    cues: ['hipsLevel', 'straightLine', 'elbowsBack'],
+  },
+  seatedRow: {
+    view: 'side',
+    implement: 'cable',
+    posture: ROW_SEATED,
+    keyframes: [
+      { pitch: 16, arms: pinHand(70, 68, 7), protraction: 3 },
+      { pitch: -6, arms: pinHand(15, 62, 9), protraction: -2 },
+    ],
+    props: ROW_STATION,
+    mount: [116, 52],
+    cues: ['chestUp', 'pullToWaist', 'squeezeBlades'],
+  },
+  seatedRowToNeck: {
+    view: 'diagonal',
+    implement: 'cable',
+    posture: ROW_SEATED,
+    keyframes: [
+      { pitch: 6, arms: pinToChest(59, -10, 7, OUT) },
+      { pitch: -4, arms: pinToChest(14, 6, 20, UP_OUT) },
+    ],
+    props: ROW_STATION,
+    mount: [116, 52],
+    hasTwinMounts: true,
+    cues: ['elbowsHigh', 'torsoStill', 'squeezeBlades'],
+  },
+  standingRow: {
+    view: 'side',
+    implement: 'cable',
+    posture: { hips: [-8, 78], pitch: 26, leftLeg: pinFoot(24), rightLeg: pinFoot(-30) },
+    keyframes: [{ arms: bendLimb(88, 2) }, { pitch: 14, arms: bendLimb(-28, 100, 6) }],
+    mount: [112, 30],
+    cues: ['flatBack', 'elbowsBack', 'squeezeBlades'],
+  },
+  machineRow: {
+    view: 'side',
+    implement: 'lever',
+    posture: { ...SEATED, pitch: 8 },
+    keyframes: [{ arms: pinToChest(60, -4, 22) }, { arms: pinToChest(16, -20, 24) }],
+    props: [
+      ...createSeat(),
+      ...createSupportedPad([19, 72], [22, 98]),
+      ...createWeightStack(96),
+      createRod([0, 2, 0], [96, 2, 0]),
+    ],
+    mount: [66, 8],
+    cues: ['chestUp', 'elbowsBack', 'squeezeBlades'],
+  },
+  machineHighRow: {
+    view: 'side',
+    implement: 'lever',
+    posture: PULLDOWN_SEATED,
+    keyframes: [
+      { pitch: 4, arms: pinToChest(42, 44, 24) },
+      { pitch: -10, arms: pinToChest(16, -12, 26) },
+    ],
+    props: [
+      ...createSeat(),
+      createRollerPad([32, 67, 0]),
+      ...createWeightStack(-52, 180),
+      createRod([-52, 177, 0], [-26, 177, 0]),
+    ],
+    mount: [-26, 177],
+    stillIndex: 0,
+    cues: ['chestUp', 'elbowsDown', 'returnSlowly'],
+  },
+  kneelingHighRow: {
+    view: 'side',
+    implement: 'cable',
+    posture: KNEELING,
+    keyframes: [
+      { pitch: 6, arms: pinToChest(48, 38, 10) },
+      { pitch: -4, arms: pinToChest(13, -8, 22, BACK_OUT) },
+    ],
+    mount: [108, 180],
+    cues: ['pullToChest', 'squeezeBlades', 'torsoStill'],
+  },
+  tuckRow: {
+    view: 'diagonal',
+    posture: { ...HANGING, pitch: -82, legs: bendLimb(115, 125, 0, 0, 30) },
+    keyframes: [{ shoulders: [-12, 155] }, { shoulders: [-20, 190] }],
+    props: PULL_UP_BAR,
+    cues: ['elbowsBack', 'squeezeBlades', 'brace'],
+  },
+  invertedRow: {
+    view: 'diagonal',
+    posture: INVERTED_ROW,
+    keyframes: [{ pitch: -76.5 }, { pitch: -57 }],
+    props: createFixedBar(-118, 98),
+    stillIndex: 0,
+    cues: ['straightLine', 'pullToChest', 'squeezeBlades'],
+  },
+  strapInvertedRow: {
+    view: 'side',
+    implement: 'straps',
+    posture: INVERTED_ROW,
+    keyframes: [{ pitch: -76.5 }, { pitch: -57 }],
+    mount: [-112, 180, 20],
+    hasTwinMounts: true,
+    stillIndex: 0,
+    cues: ['straightLine', 'elbowsBack', 'squeezeBlades'],
+  },
+  suspendedRow: {
+    view: 'side',
+    implement: 'straps',
+    posture: { ankles: [0, 7], legs: pinFoot(0, 7, 10, -25), arms: pinHand(-48, 128, 22) },
+    keyframes: [{ pitch: -47 }, { pitch: -28 }],
+    mount: [36, 205, 6],
+    hasTwinMounts: true,
+    stillIndex: 0,
+    cues: ['straightLine', 'elbowsBack', 'squeezeBlades'],
+  },
+};

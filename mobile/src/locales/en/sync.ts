@@ -35,7 +35,6 @@ export const sync = {
     failedTitle: 'Restoring is paused',
     failed: 'Your backup is safe. Check that this phone has free storage, then try again.',
     needsSignIn: 'Your backup is safe. Sign in again to finish restoring it.',
-    missing: 'This account has no backup. Let’s set up your diary.',
   },
   export: {
     title: 'Export diary',

@@ -2,12 +2,7 @@ import type { DayIndex, IndexBucket } from '@dayring/core/records/dayIndex';
 import { DAY_INDEXES } from '@dayring/core/records/dayIndexes';
 import type { DiaryRecord, RecordChange } from '@dayring/core/records/diaryRecord';
 import { applyChanges, invertChanges, mergeRecords } from '@dayring/core/records/mergeRecords';
-import {
-  getPartitionId,
-  isDayPartition,
-  LIBRARY_PARTITION_IDS,
-  type PartitionId,
-} from '@dayring/core/records/partition';
+import { getPartitionId, isDayPartition, type PartitionId } from '@dayring/core/records/partition';
 import { selectReadableRecords } from '@dayring/core/records/recordTypes';
 import { WRITE_TRIGGERS } from '@dayring/core/records/writeTriggers';
 import { getLocalDate, type LocalDate, type LocalMonth } from '@dayring/core/time/localDate';
@@ -18,6 +13,7 @@ import {
   builtIndexesValue,
   getBucketValue,
   getPartitionValue,
+  LIBRARY_VALUES,
   monthsValue,
   syncQueueValue,
   unfinishedWriteValue,
@@ -29,8 +25,6 @@ import {
   selectPartitionIds,
   writePartitions,
 } from './partitionWrites';
-
-const LIBRARY_VALUES = LIBRARY_PARTITION_IDS.map(getPartitionValue);
 
 /** One owner's diary on this phone: the source of truth for every record. */
 export class DiaryStore {

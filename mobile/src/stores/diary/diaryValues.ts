@@ -1,6 +1,6 @@
 import type { DayIndex, IndexBucket } from '@dayring/core/records/dayIndex';
 import { type DiaryRecord, diaryRecordSchema } from '@dayring/core/records/diaryRecord';
-import type { PartitionId } from '@dayring/core/records/partition';
+import { LIBRARY_PARTITION_IDS, type PartitionId } from '@dayring/core/records/partition';
 import { parseRecordData } from '@dayring/core/records/recordTypes';
 import { z } from 'zod';
 
@@ -15,7 +15,9 @@ export function getPartitionValue(partitionId: PartitionId): StoredValue<DiaryRe
   return defineStoredValue(PARTITION_KEY_PREFIX + partitionId, partitionSchema, []);
 }
 
-// A zod schema is costly to build, and selectors ask for a bucket at every change of the store.
+export const LIBRARY_VALUES = LIBRARY_PARTITION_IDS.map(getPartitionValue);
+
+// A zod schema is costly to build, and hooks ask for their buckets at every render.
 const bucketSchemas = new Map<DayIndex, z.ZodType>();
 
 export function getBucketValue<Value>(

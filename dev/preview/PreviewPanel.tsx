@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import type { PreviewControls } from './previewWindow';
+import { BarcodeSection } from '../panel/BarcodeSection';
+import { DevPanel } from '../panel/DevPanel';
+
+/** The dev panel, with the controls of the stand-ins that only the preview has. */
+export function PreviewPanel({ controls }: { controls: PreviewControls }): ReactNode {
+  const { services } = controls;
+  return (
+    <DevPanel controls={controls}>
+      <BarcodeSection scanner={services.barcodeScanner} />
+    </DevPanel>
+  );
+}

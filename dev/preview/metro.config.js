@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@dayring/mobile/config/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);

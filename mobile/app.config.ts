@@ -1,0 +1,62 @@
+// Lets this file import the TypeScript plugins beside it.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'app.dayring';
+const LIGHT_BACKGROUND = '#F9F7F5';
+
+const config: ExpoConfig = {
+  name: 'Dayring',
+  slug: 'dayring',
+  description: 'Calorie Counter Coach',
+  version: '1.0.0',
+  scheme: 'dayring',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { ru: './config/nativeStrings.ru.json' },
+  experiments: { reactCompiler: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_ID,
+    // The diary leaves the phone only through the app's own backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: LIGHT_BACKGROUND,
+    },
+  },
+  plugins: [
+    './plugins/withAsyncStorageSize.ts',
+    './plugins/withSignIn.ts',
+    'expo-font',
+    'expo-sqlite',
+    ['expo-localization', { supportedLocales: ['en', 'ru'] }],
+    ['expo-navigation-bar', { enforceContrast: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 112,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: './assets/splash.png', backgroundColor: '#000000' },
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission:
+          'Dayring uses the camera for barcodes, photos of meals, labels and your progress, and to count reps.',
+      },
+    ],
+  ],
+};
+
+export default config;

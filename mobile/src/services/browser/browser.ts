@@ -1,0 +1,4 @@
+export interface Browser {
+  /** Opens a web page over the app. */
+  openUrl(url: string): Promise<unknown>;
+}

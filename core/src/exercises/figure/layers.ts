@@ -1,4 +1,4 @@
-import { meanBy, partition } from 'es-toolkit';
+import { groupBy, meanBy, partition } from 'es-toolkit';
 
 import type { Muscle } from '../exercise';
 import type { EquipmentMaterial, Movement, PropLayer } from '../movement';
@@ -6,8 +6,8 @@ import { BODY_SHAPES, type BodyPart } from './bodyShapes';
 import type { Camera } from './camera';
 import { createMuscleShapes } from './muscleShapes';
 import type { Material } from './palette';
-import { solveKeyframes } from './playback';
 import { isShapeAnimated, type Shape } from './shape';
+import { solveTorso } from './skeleton';
 import { getDotProduct } from './vector';
 
 /** Shapes that are drawn as one SVG path. */
@@ -75,7 +75,7 @@ const MIN_PROFILE_COSINE = 0.55;
 const FAR_LIMB_OFFSET_CM = 4;
 
 function getOrientation({ keyframes }: Movement, camera: Camera): Orientation {
-  const chests = keyframes.map((_, index) => solveKeyframes(keyframes, index).chest);
+  const chests = keyframes.map((pose) => solveTorso(pose, pose, 0).chest);
   if (meanBy(chests, (chest) => getDotProduct(chest.right, camera.normal)) > MIN_PROFILE_COSINE) {
     return 'profile';
   }
@@ -84,9 +84,12 @@ function getOrientation({ keyframes }: Movement, camera: Camera): Orientation {
 }
 
 function createPropLayers({ props }: Movement, layer: PropLayer): Layer[] {
-  return MATERIAL_ORDER.flatMap((material) => {
-    const shapes = props.filter((prop) => prop.layer === layer && prop.material === material);
-    const [animatedShapes, staticShapes] = partition(shapes, isShapeAnimated);
+  const propsByMaterial = groupBy(
+    props.filter((prop) => prop.layer === layer),
+    (prop) => prop.material,
+  );
+  return MATERIAL_ORDER.filter((material) => material in propsByMaterial).flatMap((material) => {
+    const [animatedShapes, staticShapes] = partition(propsByMaterial[material], isShapeAnimated);
     return [
       { material, shapes: staticShapes, isAnimated: false },
       { material, shapes: animatedShapes, isAnimated: true },
@@ -99,10 +102,10 @@ function createBodyLayers(
   { parts, material, hasOutline }: BodyGroup,
   muscles: readonly Muscle[],
 ): Layer[] {
-  const offsetX = view === 'side' && material === 'farLimb' ? FAR_LIMB_OFFSET_CM : 0;
+  const isShifted = view === 'side' && material === 'farLimb';
   const createLayer = (layerMaterial: Material, shapes: Shape[]): Layer => ({
     material: layerMaterial,
-    shapes: shapes.map((shape) => ({ ...shape, offsetX })),
+    shapes: isShifted ? shapes.map((shape) => ({ ...shape, offsetX: FAR_LIMB_OFFSET_CM })) : shapes,
     isAnimated: true,
   });
   const silhouette = parts.flatMap((part) => BODY_SHAPES[part]);

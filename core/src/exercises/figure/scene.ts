@@ -10,10 +10,10 @@ import type { Skeleton } from './skeleton';
 import { projectBoxCorners, resolveSegment } from './traceShapes';
 
 export interface Bounds {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
 }
 
 /** Everything about a picture that stays the same from frame to frame. */
@@ -28,59 +28,56 @@ const MARGIN_CM = 5;
 const SAMPLES_PER_SEGMENT = 3;
 const SHADOW = { minWidth: 72, minHalfDepth: 3.5, depthRatio: 0.24 };
 
-function projectExtremes(shape: Shape, skeleton: Skeleton, camera: Camera): Point[] {
-  const segment = resolveSegment(shape, skeleton);
-  if (shape.kind === 'box') {
-    return projectBoxCorners(shape, segment, camera);
+function expandBounds(bounds: Bounds, { x, y }: Point, radius: number): void {
+  bounds.left = Math.min(bounds.left, x - radius);
+  bounds.top = Math.min(bounds.top, y - radius);
+  bounds.right = Math.max(bounds.right, x + radius);
+  bounds.bottom = Math.max(bounds.bottom, y + radius);
+}
+
+function measureContent(layers: Layer[], skeletons: Skeleton[], camera: Camera): Bounds {
+  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  const shapes = layers.flatMap((layer) => (layer.material === 'outline' ? [] : layer.shapes));
+  for (const skeleton of skeletons) {
+    for (const shape of shapes) {
+      const segment = resolveSegment(shape, skeleton);
+      if (shape.kind === 'box') {
+        projectBoxCorners(shape, segment, camera).forEach((corner) => expandBounds(bounds, corner, 0));
+      } else {
+        expandBounds(bounds, projectPoint(camera, segment.from), shape.radius);
+        expandBounds(bounds, projectPoint(camera, segment.to), shape.endRadius ?? shape.radius);
+      }
+    }
   }
-  const radius = Math.max(shape.radius, shape.endRadius ?? 0);
-  return [projectPoint(camera, segment.from), projectPoint(camera, segment.to)].flatMap(({ x, y }) => [
-    { x: x - radius, y: y - radius },
-    { x: x + radius, y: y + radius },
-  ]);
+  return bounds;
 }
 
-function measureBounds(points: Point[]): Bounds {
-  const xValues = points.map((point) => point.x);
-  const yValues = points.map((point) => point.y);
-  const x = Math.floor(Math.min(...xValues));
-  const y = Math.floor(Math.min(...yValues));
-  return { x, y, width: Math.ceil(Math.max(...xValues)) - x, height: Math.ceil(Math.max(...yValues)) - y };
+/** Returns an ellipse on the floor that reaches under the lowest point of `content`. */
+function createShadow(content: Bounds, camera: Camera): Scene['shadow'] {
+  const width = Math.max(SHADOW.minWidth, content.right - content.left + MARGIN_CM);
+  const top = -Math.max(SHADOW.minHalfDepth, width * camera.normal[1] * SHADOW.depthRatio);
+  const bottom = Math.max(-top, content.bottom + SHADOW.minHalfDepth);
+  return {
+    cx: (content.left + content.right) / 2,
+    cy: (top + bottom) / 2,
+    rx: width / 2,
+    ry: (bottom - top) / 2,
+  };
 }
 
-function getCorners({ x, y, width, height }: Bounds, margin: number): Point[] {
-  return [
-    { x: x - margin, y: y - margin },
-    { x: x + width + margin, y: y + height + margin },
-  ];
-}
-
-/** Returns the bounds of an ellipse on the floor that reaches under the lowest point of `content`. */
-function measureShadow(content: Bounds, camera: Camera): Bounds {
-  const width = Math.max(SHADOW.minWidth, content.width + MARGIN_CM);
-  const halfDepth = Math.max(SHADOW.minHalfDepth, width * camera.normal[1] * SHADOW.depthRatio);
-  const bottom = Math.max(halfDepth, content.y + content.height + SHADOW.minHalfDepth);
-  return { x: content.x + (content.width - width) / 2, y: -halfDepth, width, height: halfDepth + bottom };
-}
-
-function createScene(movement: Movement, muscles: readonly Muscle[], positions: number[]): Scene {
+function createScene(movement: Movement, muscles: readonly Muscle[], skeletons: Skeleton[]): Scene {
   const camera = createCamera(movement.view);
   const layers = createLayers(movement, muscles, camera);
-  const shapes = layers.flatMap((layer) => layer.shapes);
-  const content = measureBounds(
-    positions.flatMap((position) => {
-      const skeleton = solveKeyframes(movement.keyframes, position);
-      return getCorners(
-        measureBounds(shapes.flatMap((shape) => projectExtremes(shape, skeleton, camera))),
-        0,
-      );
-    }),
-  );
-  const shadow = measureShadow(content, camera);
-  const rx = shadow.width / 2;
-  const ry = shadow.height / 2;
-  const bounds = measureBounds([...getCorners(content, MARGIN_CM), ...getCorners(shadow, 1)]);
-  return { camera, layers, bounds, shadow: { cx: shadow.x + rx, cy: shadow.y + ry, rx, ry } };
+  const content = measureContent(layers, skeletons, camera);
+  const shadow = createShadow(content, camera);
+  const halfWidth = shadow.rx + MARGIN_CM / 2;
+  const bounds = {
+    left: shadow.cx - halfWidth,
+    top: Math.min(content.top - MARGIN_CM, shadow.cy - shadow.ry),
+    right: shadow.cx + halfWidth,
+    bottom: shadow.cy + shadow.ry,
+  };
+  return { camera, layers, bounds, shadow };
 }
 
 /** Creates a scene whose bounds contain the whole loop. */
@@ -88,14 +85,18 @@ export function createAnimatedScene(movement: Movement, muscles: readonly Muscle
   const isClosedLoop = movement.playback === 'cycle' || movement.playback === 'steps';
   const segmentCount = movement.keyframes.length - (isClosedLoop ? 0 : 1);
   const positions = range(segmentCount * SAMPLES_PER_SEGMENT + 1).map((index) => index / SAMPLES_PER_SEGMENT);
-  return createScene(movement, muscles, positions);
+  return createScene(
+    movement,
+    muscles,
+    positions.map((position) => solveKeyframes(movement.keyframes, position)),
+  );
 }
 
 /** Creates a scene whose bounds fit the keyframe at `movement.stillIndex`. */
 export function createStillScene(movement: Movement, muscles: readonly Muscle[]): Scene {
-  return createScene(movement, muscles, [movement.stillIndex]);
+  return createScene(movement, muscles, [solveKeyframes(movement.keyframes, movement.stillIndex)]);
 }
 
-export function formatViewBox({ x, y, width, height }: Bounds): string {
-  return `${x} ${y} ${width} ${height}`;
+export function formatViewBox({ left, top, right, bottom }: Bounds): string {
+  return [left, top, right - left, bottom - top].map((value) => value.toFixed(1)).join(' ');
 }

@@ -26,7 +26,7 @@ export interface Shape {
   span?: readonly [start: number, end: number];
   /** Outward direction of a surface patch, in the axes of the joint of `from`. It hides when facing away. */
   normal?: Vector;
-  /** Shifts the shape along x. */
+  /** Shifts the shape along x. It cannot be combined with `span`. */
   offsetX?: number;
 }
 

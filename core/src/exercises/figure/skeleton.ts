@@ -146,8 +146,7 @@ function solveLeg(
   };
 }
 
-/** Returns every joint's frame at `ratio` (0 to 1) between the poses `from` and `to`. */
-export function solveSkeleton(from: Pose, to: Pose, ratio: number): Skeleton {
+export function solveTorso(from: Pose, to: Pose, ratio: number): Record<'pelvis' | 'chest' | 'head', Frame> {
   'worklet';
   const getValue = (key: keyof PoseScalars): number => interpolateNumber(from[key], to[key], ratio);
   const pivot = rotateFrame(
@@ -165,6 +164,13 @@ export function solveSkeleton(from: Pose, to: Pose, ratio: number): Skeleton {
   );
   const chest = translateFrame(waist, [0, BODY.upperSpine, 0]);
   const neck = rotateFrame(chest, getValue('neckFlexion'), getValue('neckTilt'), 0);
+  return { pelvis, chest, head: translateFrame(neck, [0, BODY.neck, 0]) };
+}
+
+/** Returns every joint's frame at `ratio` (0 to 1) between the poses `from` and `to`. */
+export function solveSkeleton(from: Pose, to: Pose, ratio: number): Skeleton {
+  'worklet';
+  const { pelvis, chest, head } = solveTorso(from, to, ratio);
   const leftArm = solveArm(chest, -1, from, to, ratio);
   const rightArm = solveArm(chest, 1, from, to, ratio);
   const leftLeg = solveLeg(pelvis, -1, from, to, ratio);
@@ -178,7 +184,7 @@ export function solveSkeleton(from: Pose, to: Pose, ratio: number): Skeleton {
   return {
     pelvis,
     chest,
-    head: translateFrame(neck, [0, BODY.neck, 0]),
+    head,
     hands,
     object: rotateFrame(object, interpolateAngle(from.objectPitch, to.objectPitch, ratio), 0, 0),
     leftShoulder: leftArm.shoulder,

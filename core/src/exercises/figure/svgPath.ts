@@ -1,9 +1,10 @@
 // Every outline here winds the same way, so outlines in one path fill as a union under the nonzero rule.
 import type { Point } from './camera';
 
+/** Writes hundredths with an exponent, because an integer converts to text faster than a fraction. */
 function formatPair(x: number, y: number): string {
   'worklet';
-  return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
+  return `${Math.round(x * 100)}e-2 ${Math.round(y * 100)}e-2`;
 }
 
 function formatPolar(center: Point, radius: number, angle: number): string {
@@ -11,18 +12,11 @@ function formatPolar(center: Point, radius: number, angle: number): string {
   return formatPair(center.x + radius * Math.cos(angle), center.y + radius * Math.sin(angle));
 }
 
-/** Uses two SVG arcs, because the centre of one arc near 180° is unstable under rounding. */
-function traceArc(center: Point, radius: number, startAngle: number, endAngle: number): string {
+export function traceCircle({ x, y }: Point, radius: number): string {
   'worklet';
-  const command = `A${formatPair(radius, radius)} 0 0 1 `;
-  const midpoint = formatPolar(center, radius, (startAngle + endAngle) / 2);
-  return command + midpoint + command + formatPolar(center, radius, endAngle);
-}
-
-export function traceCircle(center: Point, radius: number): string {
-  'worklet';
-  const arcs = traceArc(center, radius, 0, Math.PI) + traceArc(center, radius, Math.PI, 2 * Math.PI);
-  return `M${formatPolar(center, radius, 0)}${arcs}Z`;
+  const arc = `A${formatPair(radius, radius)} 0 0 1 `;
+  const start = formatPair(x + radius, y);
+  return `M${start}${arc}${formatPair(x - radius, y)}${arc}${start}Z`;
 }
 
 /** Traces the convex hull of two circles. */
@@ -32,13 +26,25 @@ export function traceCapsule(from: Point, fromRadius: number, to: Point, toRadiu
   if (length <= Math.abs(fromRadius - toRadius) + 0.1) {
     return fromRadius > toRadius ? traceCircle(from, fromRadius) : traceCircle(to, toRadius);
   }
-  const heading = Math.atan2(to.y - from.y, to.x - from.x);
-  const spread = Math.acos((fromRadius - toRadius) / length);
+  const axisX = (to.x - from.x) / length;
+  const axisY = (to.y - from.y) / length;
+  // Both circles touch a tangent where the axis, rotated by this angle to either side, meets them.
+  const cosine = (fromRadius - toRadius) / length;
+  const sine = Math.sqrt(1 - cosine * cosine);
+  const rightX = axisX * cosine - axisY * sine;
+  const rightY = axisY * cosine + axisX * sine;
+  const leftX = axisX * cosine + axisY * sine;
+  const leftY = axisY * cosine - axisX * sine;
+  // Each cap is two arcs, because the centre of one arc near 180° is unstable under rounding.
+  const fromArc = `A${formatPair(fromRadius, fromRadius)} 0 0 1 `;
+  const toArc = `A${formatPair(toRadius, toRadius)} 0 0 1 `;
   return (
-    `M${formatPolar(from, fromRadius, heading + spread)}` +
-    traceArc(from, fromRadius, heading + spread, heading - spread + 2 * Math.PI) +
-    `L${formatPolar(to, toRadius, heading - spread)}` +
-    `${traceArc(to, toRadius, heading - spread, heading + spread)}Z`
+    `M${formatPair(from.x + rightX * fromRadius, from.y + rightY * fromRadius)}` +
+    `${fromArc}${formatPair(from.x - axisX * fromRadius, from.y - axisY * fromRadius)}` +
+    `${fromArc}${formatPair(from.x + leftX * fromRadius, from.y + leftY * fromRadius)}` +
+    `L${formatPair(to.x + leftX * toRadius, to.y + leftY * toRadius)}` +
+    `${toArc}${formatPair(to.x + axisX * toRadius, to.y + axisY * toRadius)}` +
+    `${toArc}${formatPair(to.x + rightX * toRadius, to.y + rightY * toRadius)}Z`
   );
 }
 

@@ -31,8 +31,11 @@ const PATCH = { hiddenCosine: -0.6, fadeRange: 0.12 };
 
 export function resolveSegment(shape: Shape, skeleton: Skeleton): Segment {
   'worklet';
-  const from = addScaled(resolveAnchor(skeleton, shape.from), X_AXIS, shape.offsetX ?? 0);
-  const to = addScaled(resolveAnchor(skeleton, shape.to), X_AXIS, shape.offsetX ?? 0);
+  const from = resolveAnchor(skeleton, shape.from);
+  const to = resolveAnchor(skeleton, shape.to);
+  if (shape.offsetX) {
+    return { from: addScaled(from, X_AXIS, shape.offsetX), to: addScaled(to, X_AXIS, shape.offsetX) };
+  }
   if (!shape.span) {
     return { from, to };
   }

@@ -87,9 +87,14 @@ export function toWorldDirection(frame: Frame, local: Vector): Vector {
   );
 }
 
-export function toWorldPoint(frame: Frame, local: Vector): Vector {
+// Written out by component, because a frame calls it for both ends of every shape.
+export function toWorldPoint({ origin, forward, up, right }: Frame, local: Vector): Vector {
   'worklet';
-  return addScaled(frame.origin, toWorldDirection(frame, local), 1);
+  return [
+    origin[0] + forward[0] * local[0] + up[0] * local[1] + right[0] * local[2],
+    origin[1] + forward[1] * local[0] + up[1] * local[1] + right[1] * local[2],
+    origin[2] + forward[2] * local[0] + up[2] * local[1] + right[2] * local[2],
+  ];
 }
 
 export function translateFrame(frame: Frame, local: Vector): Frame {

@@ -6,7 +6,7 @@ import { createAnimatedScene, formatViewBox } from '@dayring/core/exercises/figu
 import type { Shape } from '@dayring/core/exercises/figure/shape';
 import type { Skeleton } from '@dayring/core/exercises/figure/skeleton';
 import { traceShapes } from '@dayring/core/exercises/figure/traceShapes';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   cancelAnimation,
@@ -33,10 +33,7 @@ interface AnimatedFigureProps {
 /** The looping figure, filling its parent. Each frame is solved and traced on the UI thread. */
 export function AnimatedFigure({ exercise, palette }: AnimatedFigureProps): ReactNode {
   const movement = getMovement(exercise.movementId);
-  const { camera, layers, bounds, shadow } = useMemo(
-    () => createAnimatedScene(movement, exercise.primaryMuscles),
-    [movement, exercise.primaryMuscles],
-  );
+  const { camera, layers, bounds, shadow } = createAnimatedScene(movement, exercise.primaryMuscles);
   const { keyframes, playback, durationMs } = movement;
   const initialSkeleton = solveKeyframes(keyframes, 0);
 

@@ -1,10 +1,10 @@
-import type { Exercise } from '@dayring/core/exercises/exercise';
 import { getMovement } from '@dayring/catalog/exercises/exerciseLibrary';
+import type { Exercise } from '@dayring/core/exercises/exercise';
 import type { Palette } from '@dayring/core/exercises/figure/palette';
 import { solveKeyframes } from '@dayring/core/exercises/figure/playback';
 import { createStillScene, formatViewBox } from '@dayring/core/exercises/figure/scene';
 import { traceShapes } from '@dayring/core/exercises/figure/traceShapes';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import Svg, { Ellipse, Path } from 'react-native-svg';
 
 export type FigureExercise = Pick<Exercise, 'movementId' | 'primaryMuscles'>;
@@ -15,7 +15,7 @@ interface StillFigureProps {
 }
 
 /** The exercise's most recognisable pose, filling its parent. */
-export const StillFigure = memo(function StillFigure({ exercise, palette }: StillFigureProps): ReactNode {
+export function StillFigure({ exercise, palette }: StillFigureProps): ReactNode {
   const movement = getMovement(exercise.movementId);
   const { camera, layers, bounds, shadow } = createStillScene(movement, exercise.primaryMuscles);
   const skeleton = solveKeyframes(movement.keyframes, movement.stillIndex);
@@ -28,4 +28,4 @@ export const StillFigure = memo(function StillFigure({ exercise, palette }: Stil
       ))}
     </Svg>
   );
-});
+}

@@ -1,22 +1,12 @@
 import { createPalette, type Palette } from '@dayring/core/exercises/figure/palette';
-import { useMemo } from 'react';
 
 import { useTheme } from '../../context/ThemeContext';
 
 /** Returns the figure's paints for drawing on the theme's `surface` colour. */
 export function useFigurePalette(surface: 'card' | 'fill'): Palette {
   const { colors, isDark } = useTheme();
-  return useMemo(
-    () =>
-      createPalette(
-        {
-          background: colors[surface],
-          foreground: colors.text,
-          muscle: colors.protein,
-          accessory: colors.fat,
-        },
-        isDark,
-      ),
-    [colors, isDark, surface],
+  return createPalette(
+    { background: colors[surface], foreground: colors.text, muscle: colors.protein, accessory: colors.fat },
+    isDark,
   );
 }

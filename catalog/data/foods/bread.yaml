@@ -1,6 +1,7 @@
 - id: white-bread
   name: { en: White bread, ru: Хлеб белый }
-  aliases: { en: [bread, sandwich bread], ru: [хлеб, пшеничный хлеб, тостовый хлеб, хлебушек] }
+  aliases:
+    { en: [bread, sandwich bread, white wheat bread], ru: [хлеб, пшеничный хлеб, тостовый хлеб, хлебушек] }
   usda: '18069'
   portions: { slice: 29 }
   art: bread

@@ -49,7 +49,7 @@
   popularity: 52
 - id: swiss-cheese
   name: { en: Swiss cheese, ru: Сыр швейцарский }
-  aliases: { en: [emmental], ru: [эмменталь] }
+  aliases: { en: [emmental, swiss], ru: [эмменталь] }
   usda: '01040'
   portions: { slice: 20, serving: 30 }
   art: cheese

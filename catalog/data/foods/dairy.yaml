@@ -94,7 +94,7 @@
   popularity: 6
 - id: milk-chocolate-drink
   name: { en: Chocolate milk, ru: Молоко шоколадное }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [flavored milk, cocoa milk], ru: [] }
   usda: '01103'
   portions: { glass: 250, cup: 244, spoon: 15 }
   liquid: true
@@ -606,7 +606,7 @@
   popularity: 20
 - id: yogurt-plain
   name: { en: 'Yogurt, plain', ru: Йогурт натуральный }
-  aliases: { en: [yogurt, yoghurt, natural yogurt], ru: [йогурт, йогурт без добавок] }
+  aliases: { en: [yogurt, yoghurt, natural yogurt, dahi], ru: [йогурт, йогурт без добавок] }
   usda: '01116'
   portions: { serving: 150, cup: 245, spoon: 15 }
   art: bowl
@@ -638,7 +638,12 @@
   popularity: 44
 - id: yogurt-fruit
   name: { en: 'Yogurt, fruit', ru: Йогурт фруктовый }
-  aliases: { en: [strawberry yogurt, peach yogurt, fruit yoghurt], ru: [клубничный йогурт, сладкий йогурт] }
+  aliases:
+    {
+      en:
+        [strawberry yogurt, peach yogurt, fruit yoghurt, flavored yogurt, flavoured yogurt, sweetened yogurt],
+      ru: [клубничный йогурт, сладкий йогурт],
+    }
   usda: '01121'
   portions: { serving: 125, cup: 245, spoon: 15 }
   art: bowl

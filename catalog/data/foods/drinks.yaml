@@ -54,7 +54,7 @@
   popularity: 82
 - id: tea-herbal
   name: { en: 'Tea, herbal', ru: Чай травяной }
-  aliases: { en: [mint tea, rooibos], ru: [мятный чай, иван-чай, ройбуш] }
+  aliases: { en: [mint tea, rooibos, herbal infusion], ru: [мятный чай, иван-чай, ройбуш] }
   usda: '14381'
   portions: { cup: 250, glass: 200 }
   liquid: true
@@ -135,7 +135,7 @@
   popularity: 56
 - id: coffee-instant-powder
   name: { en: Instant coffee granules, ru: Кофе растворимый в гранулах }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [coffee powder], ru: [] }
   usda: '14214'
   portions: { teaspoon: 2 }
   art: coffee
@@ -197,7 +197,7 @@
   popularity: 20
 - id: cocoa-mix
   name: { en: Drinking chocolate powder, ru: Какао-напиток сухой }
-  aliases: { en: [cocoa mix], ru: [несквик] }
+  aliases: { en: [cocoa mix, chocolate drink powder, chocolate powder, nesquik], ru: [несквик] }
   usda: '14192'
   portions: { spoon: 10, pack: 28 }
   art: coffee
@@ -376,7 +376,7 @@
   popularity: 10
 - id: fruit-punch
   name: { en: Fruit punch, ru: Напиток сокосодержащий }
-  aliases: { en: [juice drink], ru: [] }
+  aliases: { en: [juice drink, fruit drink], ru: [] }
   usda: '14267'
   portions: { glass: 250, cup: 248, pack: 200 }
   liquid: true
@@ -475,7 +475,7 @@
   popularity: 22
 - id: tonic-water
   name: { en: Tonic water, ru: Тоник }
-  aliases: { en: [], ru: [швепс] }
+  aliases: { en: [tonic], ru: [швепс] }
   usda: '14155'
   portions: { can: 330, glass: 250, bottle: 500 }
   liquid: true
@@ -484,7 +484,7 @@
   popularity: 22
 - id: soda-sugar-free
   name: { en: 'Fruit soda, sugar-free', ru: Газировка без сахара }
-  aliases: { en: [sprite zero], ru: [] }
+  aliases: { en: [sprite zero, light soft drink, diet soft drink], ru: [] }
   usda: '14143'
   portions: { can: 330, glass: 250, bottle: 500 }
   liquid: true

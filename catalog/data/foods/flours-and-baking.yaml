@@ -311,7 +311,7 @@
 
 - id: shortcrust-dough
   name: { en: Shortcrust dough, ru: Тесто песочное }
-  aliases: { en: [shortcrust pastry, pie crust], ru: [] }
+  aliases: { en: [shortcrust pastry, pie crust, short pastry, pastry dough], ru: [] }
   usda: '18402'
   portions: { serving: 50 }
   art: pie

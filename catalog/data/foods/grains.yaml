@@ -349,7 +349,7 @@
 
 - id: polenta-cooked
   name: { en: 'Polenta, cooked', ru: Кукурузная каша на воде }
-  aliases: { en: [polenta, grits], ru: [полента, мамалыга] }
+  aliases: { en: [polenta, grits, mamaliga], ru: [полента, мамалыга] }
   usda: '08164'
   portions: { bowl: 250, cup: 233 }
   art: bowl

@@ -53,7 +53,7 @@
 
 - id: kidney-beans-cooked
   name: { en: 'Kidney beans, cooked', ru: Фасоль красная варёная }
-  aliases: { en: [beans, kidney beans, red beans], ru: [фасоль, красная фасоль] }
+  aliases: { en: [beans, kidney beans, red beans, mixed beans, legumes], ru: [фасоль, красная фасоль] }
   usda: '16033'
   portions: { serving: 150, cup: 177, spoon: 20 }
   art: beans
@@ -216,7 +216,7 @@
 
 - id: mung-beans-cooked
   name: { en: 'Mung beans, cooked', ru: Маш варёный }
-  aliases: { en: [mung beans], ru: [маш] }
+  aliases: { en: [mung beans, green gram, moong], ru: [маш] }
   usda: '16081'
   portions: { serving: 150, cup: 202 }
   art: beans

@@ -64,7 +64,7 @@
   popularity: 24
 - id: steak-sirloin
   name: { en: 'Beef steak, sirloin', ru: Стейк из говядины }
-  aliases: { en: [beef steak, steak, grilled steak, rump steak], ru: [стейк, жареная говядина] }
+  aliases: { en: [beef steak, steak, grilled steak, rump steak, sirloin], ru: [стейк, жареная говядина] }
   usda: '13451'
   portions: { piece: 200, serving: 100 }
   art: steak
@@ -80,7 +80,7 @@
   popularity: 28
 - id: steak-ribeye
   name: { en: Ribeye steak, ru: Стейк рибай }
-  aliases: { en: [rib eye], ru: [рибай, антрекот] }
+  aliases: { en: [rib eye, ribeye], ru: [рибай, антрекот] }
   usda: '23227'
   portions: { piece: 250, serving: 100 }
   art: steak

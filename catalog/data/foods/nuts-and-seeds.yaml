@@ -105,6 +105,7 @@
 
 - id: macadamia-nuts
   name: { en: Macadamia nuts, ru: Макадамия }
+  aliases: { en: [macadamias], ru: [] }
   usda: '12131'
   portions: { handful: 28, piece: 2.5, cup: 134 }
   art: nut

@@ -152,7 +152,7 @@
   popularity: 8
 - id: beef-tripe
   name: { en: 'Tripe, boiled', ru: Рубец отварной }
-  aliases: { en: [tripe], ru: [рубец, требуха] }
+  aliases: { en: [tripe, beef stomach], ru: [рубец, требуха] }
   usda: '23640'
   portions: { serving: 100 }
   art: steak

@@ -188,7 +188,7 @@
   popularity: 28
 - id: sweet-rusk
   name: { en: Sweet rusks, ru: Сухари сдобные }
-  aliases: { en: [], ru: [сухари, ванильные сухари, сухари с изюмом] }
+  aliases: { en: [rusk], ru: [сухари, ванильные сухари, сухари с изюмом] }
   per100: { kcal: 410, proteinGrams: 9.1, fatGrams: 9.4, carbsGrams: 74.2 }
   source: 'Open Food Facts, sweet rusk: median of 14 products sold in Russia'
   portions: { piece: 15 }

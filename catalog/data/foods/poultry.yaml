@@ -68,7 +68,7 @@
   popularity: 48
 - id: chicken-boiled
   name: { en: 'Chicken, boiled', ru: Курица отварная }
-  aliases: { en: [], ru: [варёная курица] }
+  aliases: { en: [hen], ru: [варёная курица] }
   usda: '05014'
   portions: { serving: 150, cup: 140 }
   art: poultry

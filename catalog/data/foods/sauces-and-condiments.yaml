@@ -10,7 +10,7 @@
 
 - id: brown-sugar
   name: { en: Brown sugar, ru: Сахар коричневый }
-  aliases: { en: [demerara, muscovado], ru: [тростниковый сахар] }
+  aliases: { en: [demerara, muscovado, jaggery, panela], ru: [тростниковый сахар] }
   usda: '19334'
   portions: { teaspoon: 4.6, spoon: 14, cup: 220 }
   art: salt
@@ -561,7 +561,7 @@
 
 - id: marinara-sauce
   name: { en: Marinara sauce, ru: Соус для пасты томатный }
-  aliases: { en: [pasta sauce, spaghetti sauce], ru: [маринара] }
+  aliases: { en: [pasta sauce, spaghetti sauce, marinara], ru: [маринара] }
   usda: '06931'
   portions: { serving: 130, spoon: 16, cup: 260 }
   art: tomato

@@ -178,7 +178,7 @@
   popularity: 52
 - id: crackers-saltine
   name: { en: Saltine crackers, ru: Крекеры солёные }
-  aliases: { en: [soda crackers, cream crackers], ru: [] }
+  aliases: { en: [soda crackers, cream crackers, saltines], ru: [] }
   usda: '18228'
   portions: { serving: 15, piece: 3 }
   art: cracker

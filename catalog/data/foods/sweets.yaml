@@ -56,7 +56,7 @@
   popularity: 30
 - id: chocolate-candy
   name: { en: Chocolate candy, ru: Конфета шоколадная }
-  aliases: { en: [chocolates, candy, sweets], ru: [конфета, конфетка] }
+  aliases: { en: [chocolates, candy, sweets, bonbon, praline], ru: [конфета, конфетка] }
   per100: { kcal: 512, proteinGrams: 6, fatGrams: 30, carbsGrams: 54 }
   source: 'Open Food Facts, chocolate candy: median of 46 products sold in Russia'
   portions: { piece: 13 }
@@ -73,7 +73,7 @@
   popularity: 26
 - id: snickers
   name: { en: Snickers bar, ru: Сникерс }
-  aliases: { en: [candy bar], ru: [шоколадный батончик] }
+  aliases: { en: [candy bar, snickers], ru: [шоколадный батончик] }
   usda: '19155'
   portions: { piece: 50 }
   art: chocolate
@@ -81,7 +81,7 @@
   popularity: 52
 - id: twix
   name: { en: Twix bar, ru: Твикс }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [twix], ru: [] }
   usda: '19160'
   portions: { pack: 55, piece: 27.5 }
   art: chocolate
@@ -89,7 +89,7 @@
   popularity: 38
 - id: kit-kat
   name: { en: Kit Kat bar, ru: Кит-кат }
-  aliases: { en: [kitkat], ru: [киткат] }
+  aliases: { en: [kitkat, kit kat], ru: [киткат] }
   usda: '19109'
   portions: { piece: 42 }
   art: chocolate

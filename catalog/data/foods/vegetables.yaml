@@ -595,7 +595,7 @@
 
 - id: eggplant
   name: { en: Eggplant, ru: Баклажан }
-  aliases: { en: [aubergine], ru: [синенькие] }
+  aliases: { en: [aubergine, brinjal], ru: [синенькие] }
   usda: '11209'
   portions: { piece: 300, cup: 82 }
   art: eggplant
@@ -849,7 +849,7 @@
 
 - id: corn-on-the-cob
   name: { en: Corn on the cob, ru: Кукуруза варёная }
-  aliases: { en: [boiled corn], ru: [початок кукурузы] }
+  aliases: { en: [boiled corn, maize, boiled maize], ru: [початок кукурузы] }
   usda: '11168'
   portions: { piece: 103, cup: 149 }
   art: corn

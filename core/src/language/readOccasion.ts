@@ -34,6 +34,7 @@ const readLookalike = createPhraseReader([
   { en: ENGLISH.occasionLookalikes, ru: RUSSIAN.occasionLookalikes },
 ]);
 const skipDayPrefix = createPhraseSkipper(ENGLISH.dayPrefixes, RUSSIAN.dayPrefixes);
+const skipPrevious = createPhraseSkipper(ENGLISH.previous, RUSSIAN.previous);
 const skipDaysAgo = createPhraseSkipper(ENGLISH.daysAgo, RUSSIAN.daysAgo);
 const skipOrdinalSuffix = createPhraseSkipper('st|nd|rd|th|го? of?');
 
@@ -61,7 +62,8 @@ function readDay(tokens: readonly Token[], start: number, today: LocalDate): Spa
   const weekday = readWeekday(tokens, start);
   if (weekday !== null) {
     const daysAgo = (getIsoWeekday(today) - Number(weekday.value) + 7) % 7;
-    return { ...weekday, value: addDays(today, -daysAgo) };
+    const isWeekAgo = daysAgo === 0 && skipPrevious(tokens, start - 1) === start;
+    return { ...weekday, value: addDays(today, isWeekAgo ? -7 : -daysAgo) };
   }
 
   const dayCount = readNumber(tokens, start);

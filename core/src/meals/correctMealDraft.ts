@@ -1,10 +1,10 @@
 import { intersection, maxBy } from 'es-toolkit';
 
 import { createMealDraft } from './createMealDraft';
-import { joinWords } from './foodMatcher';
 import type { MealItem } from './groupItems';
 import type { MealContext } from './mealContext';
 import type { DraftLine, MealDraft } from './mealDraft';
+import { joinWords } from './nameWord';
 import { type Correction, parseCorrections, readConjunction } from './parseCorrections';
 import { interpretTrailingQuantity } from './parseFoodQuery';
 import { isQuestion, parseMeal, tokenizeMessage } from './parseMeal';

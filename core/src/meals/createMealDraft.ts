@@ -1,9 +1,9 @@
-import { isEqual } from 'es-toolkit';
+import { intersection, isEqual } from 'es-toolkit';
 
 import { createFoodMatcher } from './foodMatcher';
 import type { MealItem } from './groupItems';
 import type { MealContext } from './mealContext';
-import type { MealDraft } from './mealDraft';
+import { type DraftLine, MAX_DRAFT_LINE_COUNT, type MealDraft } from './mealDraft';
 import { type ParsedMeal, parseMeal } from './parseMeal';
 import { resolveItem } from './resolveItem';
 import { isWeight } from './scanMeal';
@@ -12,7 +12,7 @@ import { splitWords } from '../language/normalizeText';
 import type { Occasion } from '../language/readOccasion';
 
 const MIN_WEIGHT_COUNT_OF_WEIGHED_MEAL = 3;
-const MAX_PLAIN_NAME_WORD_COUNT = 4;
+const MAX_PLAIN_NAME_WORD_COUNT = 6;
 
 function isWeighedInProse({ leadingQuantity }: MealItem): boolean {
   return leadingQuantity !== null && leadingQuantity.value.isPartitive && isWeight(leadingQuantity.value);
@@ -33,26 +33,35 @@ function canAssumePortions(items: readonly MealItem[], index: number): boolean {
   );
 }
 
-/** Without a verb, a slot or a unit, a text is a meal only when it begins with a food and mostly names foods. */
+/** Whether `line` is an exact match, or a short text that resembles its food's name: "bananna", but not "hello" for jello. */
+function isConvincing({ foodText, food, isApproximate }: DraftLine): boolean {
+  const listInitials = (text: string): string[] => splitWords(text).map((word) => word.charAt(0));
+  const initials = listInitials(foodText);
+  const resemblesName = intersection(initials, listInitials(`${food.name.en} ${food.name.ru}`)).length > 0;
+  return (
+    !isApproximate ||
+    (food.group === 'everyday' && resemblesName && initials.length <= MAX_PLAIN_NAME_WORD_COUNT)
+  );
+}
+
+/** Without a verb or a slot, a text is a meal when it has a food with an amount, or begins with a food and mostly names foods. */
 function isMeal({ items, mentionsEating }: ParsedMeal, { lines, unresolvedParts }: MealDraft): boolean {
   const firstWord = items.flatMap((item) => item.words)[0];
   if (firstWord === undefined) return false;
-  if (mentionsEating) return true;
-
-  const unknownCount = unresolvedParts.filter((part) => part.reason === 'unknownFood').length;
-  const foodCount = lines.length + unresolvedParts.length - unknownCount;
   const quantities = items
     .flatMap((item) => [item.leadingQuantity, item.trailingQuantity])
     .filter((span) => span !== null);
-  if (quantities.some(({ value }) => value.unit !== null || value.notation !== 'implied'))
-    return foodCount > 0;
+  if (mentionsEating || quantities.some(({ value }) => value.unit === 'g' && value.isPartitive)) return true;
 
-  const plainLines = lines.filter(
-    (line) => !line.isApproximate || splitWords(line.foodText).length <= MAX_PLAIN_NAME_WORD_COUNT,
-  );
-  const beginsWithFood = plainLines[0]?.foodText.startsWith(firstWord.text) === true;
+  const convincingLines = lines.filter(isConvincing);
+  const unknownCount = unresolvedParts.filter((part) => part.reason === 'unknownFood').length;
+  if (quantities.some(({ value }) => value.unit !== null))
+    return convincingLines.length > 0 || unknownCount === 0;
+
+  const beginsWithFood = convincingLines[0]?.foodText.startsWith(firstWord.text) === true;
   const hasCountedFood = quantities.length > 0 && lines.some((line) => !line.isApproximate);
-  return (beginsWithFood || hasCountedFood) && plainLines.length >= unknownCount;
+  const hasOnlyBadAmounts = lines.length === 0 && unknownCount === 0;
+  return hasOnlyBadAmounts || ((beginsWithFood || hasCountedFood) && convincingLines.length >= unknownCount);
 }
 
 /**
@@ -75,7 +84,14 @@ export async function createMealDraft(text: string, context: MealContext): Promi
   for (const [index, item] of meal.items.entries()) {
     const occasion = completeOccasion(item);
     const assumesPortions = canAssumePortions(meal.items, index);
-    for (const result of await resolveItem(item, { tokens: meal.tokens, matcher, assumesPortions })) {
+    const remainingLineCount = MAX_DRAFT_LINE_COUNT - draft.lines.length;
+    const results = await resolveItem(item, {
+      tokens: meal.tokens,
+      matcher,
+      assumesPortions,
+      remainingLineCount,
+    });
+    for (const result of results) {
       if ('reason' in result) draft.unresolvedParts.push(result);
       else draft.lines.push(isEqual(occasion, draftOccasion) ? result : { ...result, occasion });
     }

@@ -1,15 +1,17 @@
 import { memoize } from 'es-toolkit';
 
-import type { NameWord } from './groupItems';
 import type { MealContext } from './mealContext';
+import { joinWords, listTokens, type NameWord } from './nameWord';
 import { RUSSIAN_DIMINUTIVE_SUFFIXES } from './vocabulary/russian';
-import type { Food } from '../food/food';
 import { type FoodMatch, MIN_COMPLETE_MATCH_QUALITY } from '../food/search/findMatches';
-import { foldCase } from '../language/normalizeText';
+import { foldCase, splitWords } from '../language/normalizeText';
 import { stemWord } from '../language/stemWord';
 
 /** The quality of a whole name or alias in another inflection or word order, or with a typo. */
-export const MIN_NAME_QUALITY = 0.865;
+const MIN_NAME_QUALITY = 0.865;
+/** Below this quality, a food has the words only in passing: "hello" in "Hello Kitty candies". */
+const MIN_DESCRIPTION_QUALITY = 0.79;
+const MIN_CORRECT_SPELLING_QUALITY = 0.88;
 export const MAX_LOOKUP_COUNT = 400;
 const MATCH_COUNT = 6;
 const MIN_ROOT_LENGTH = 3;
@@ -23,11 +25,21 @@ export interface FoodMatcher {
   isExhausted(): boolean;
 }
 
-export function joinWords(words: readonly NameWord[]): string {
-  return words
-    .flatMap(({ text, linkText }, index) => (index === 0 && text !== '' ? [text] : [linkText, text]))
-    .filter((text) => text !== '')
-    .join(' ');
+export function isName(match: FoodMatch): boolean {
+  return match.quality >= MIN_NAME_QUALITY;
+}
+
+/** `match` is of one word. */
+export function isSpelledCorrectly(match: FoodMatch): boolean {
+  return match.quality >= MIN_CORRECT_SPELLING_QUALITY;
+}
+
+/** Whether `words` are a large part of the food's name. A distant misspelling of a name is not enough. */
+export function isDescribed(words: readonly NameWord[], { food, quality }: FoodMatch): boolean {
+  const nameStems = splitWords(`${food.name.en} ${food.name.ru}`).map(stemWord);
+  return (
+    quality >= MIN_DESCRIPTION_QUALITY && listTokens(words).some((token) => nameStems.includes(token.stem))
+  );
 }
 
 /** The search negates only the word after "without", so the rest of such a list is left out. */
@@ -44,32 +56,29 @@ function listPlainForms(word: string): string[] {
 }
 
 export function createFoodMatcher({ catalog, locale, personalFoods }: MealContext): FoodMatcher {
-  const personalIds = new Set(personalFoods.map(({ food }) => food.id));
-  const isFamiliar = (food: Food): boolean => food.group === 'everyday' || personalIds.has(food.id);
   let lookupCount = 0;
 
   async function lookUp(text: string, isEverydayOnly: boolean): Promise<FoodMatch[]> {
     if (++lookupCount > MAX_LOOKUP_COUNT) return [];
-    const matches = await catalog.matchFoods(text, { locale, limit: MATCH_COUNT, personalFoods });
-    return matches.filter(
-      (match) => match.quality >= MIN_COMPLETE_MATCH_QUALITY && (!isEverydayOnly || isFamiliar(match.food)),
-    );
+    const matches = await catalog.matchFoods(text, {
+      locale,
+      limit: MATCH_COUNT,
+      personalFoods,
+      isEverydayOnly,
+    });
+    return matches.filter((match) => match.quality >= MIN_COMPLETE_MATCH_QUALITY);
   }
   const lookUpEveryday = memoize((text: string) => lookUp(text, true));
   const lookUpAll = memoize((text: string) => lookUp(text, false));
-
-  async function findNamedFoodId(text: string): Promise<string | undefined> {
-    const matches = await lookUpEveryday(text);
-    return matches.find((match) => match.quality >= MIN_NAME_QUALITY)?.food.id;
-  }
 
   /** Returns the plain form of a diminutive, unless that is another food, as "сыр" is to "сырок". */
   async function replaceDiminutive(word: NameWord): Promise<NameWord> {
     const text = foldCase(word.text);
     for (const plainForm of listPlainForms(text)) {
-      const plainFoodId = await findNamedFoodId(plainForm);
-      if (plainFoodId !== undefined && plainFoodId === ((await findNamedFoodId(text)) ?? plainFoodId))
-        return { ...word, text: plainForm };
+      const plainMatch = (await lookUpEveryday(plainForm)).find(isSpelledCorrectly);
+      if (plainMatch === undefined) continue;
+      const [ownMatch = plainMatch] = await lookUpEveryday(text);
+      if (ownMatch.food.id === plainMatch.food.id) return { ...word, text: plainForm };
     }
     return word;
   }

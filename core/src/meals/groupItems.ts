@@ -1,17 +1,10 @@
+import type { NameWord } from './nameWord';
 import { interpretTrailingQuantity } from './parseFoodQuery';
 import { isWeight, type MealElement, type MealQuantity } from './scanMeal';
 import type { Link } from './vocabulary/mealGrammar';
 import type { Span } from '../language/reader';
 import { readNumber } from '../language/readNumber';
 import { joinTokens, type Token } from '../language/tokenize';
-
-export interface NameWord {
-  /** The word as it was typed. It is empty for a qualifier, which is all in `linkText`. */
-  text: string;
-  tokens: Token[];
-  link: Link | null;
-  linkText: string;
-}
 
 /** Words with the amounts around them. Only the catalogue can tell whether they name one food or several. */
 export interface MealItem {
@@ -22,8 +15,13 @@ export interface MealItem {
   start: number;
 }
 
+interface QuantityPart {
+  quantity: Span<MealQuantity>;
+  link: Link | null;
+}
+
 /** The words and amounts between two separators. */
-type Phrase = ({ word: NameWord; start: number } | { quantity: Span<MealQuantity>; link: Link | null })[];
+type Phrase = ({ word: NameWord; start: number } | QuantityPart)[];
 
 /** Returns the one amount in "a slice of 30 g", "100 g serving" or "two 330 ml", or null for two amounts. */
 function mergeQuantities(
@@ -65,7 +63,12 @@ function splitPhrases(tokens: readonly Token[], elements: readonly MealElement[]
   for (const { value, start, end } of elements) {
     const elementTokens = tokens.slice(start, end);
     const text = joinTokens(elementTokens);
-    if (value.kind === 'and' || value.kind === 'with' || value.kind === 'description') {
+    if (
+      value.kind === 'and' ||
+      value.kind === 'with' ||
+      value.kind === 'description' ||
+      value.kind === 'comma'
+    ) {
       pendingLink = { link: value.kind, linkText: text };
       continue;
     }
@@ -105,53 +108,48 @@ function isTrailing(phrase: Phrase, index: number, quantity: MealQuantity, item:
   return endsWithQuantity && item.leadingQuantity === null && quantity.notation === 'digits';
 }
 
+function addWord(items: MealItem[], word: NameWord, start: number, beginsPhrase: boolean): void {
+  const item = items.at(-1);
+  const continuesItem = item?.trailingQuantity === null && (!beginsPhrase || item.words.length === 0);
+  const describesItem = word.link === 'qualifier' || (word.link === 'description' && !beginsPhrase);
+  if (item !== undefined && (continuesItem || describesItem)) item.words.push(word);
+  else items.push({ words: [word], leadingQuantity: null, trailingQuantity: null, start });
+}
+
+/** Removes the dish of "салат из 2 помидоров и огурца", which is logged as its ingredients. */
+function removeTitle(items: MealItem[], item: MealItem): void {
+  if (isWeight(item.leadingQuantity?.value ?? null)) return;
+  if (item.words.length === 1) items.pop();
+  else if (item.words.at(-1)?.link === 'and') item.words.pop();
+}
+
+function addQuantity(
+  items: MealItem[],
+  { quantity, link }: QuantityPart,
+  phrase: Phrase,
+  index: number,
+): void {
+  const item = items.at(-1);
+  if (item?.trailingQuantity === null && item.words.length > 0) {
+    const nextPart = phrase[index + 1];
+    const precedesName = nextPart !== undefined && 'word' in nextPart && nextPart.word.link === null;
+    if (!precedesName || (index > 0 && link === null && isTrailing(phrase, index, quantity.value, item))) {
+      item.trailingQuantity = quantity;
+      return;
+    }
+    if (index > 0 && link === 'description') removeTitle(items, item);
+  }
+  items.push({ words: [], leadingQuantity: quantity, trailingQuantity: null, start: quantity.start });
+}
+
 /** Gives each amount to the words before or after it. An amount that has no words is an item without any. */
 export function groupItems(tokens: readonly Token[], elements: readonly MealElement[]): MealItem[] {
   const items: MealItem[] = [];
-
   for (const phrase of splitPhrases(tokens, elements)) {
-    phrase.forEach((part, index) => {
-      const item = items.at(-1);
-      const isOpen = item !== undefined && item.trailingQuantity === null;
-      if ('word' in part) {
-        const continuesItem = isOpen && (index > 0 || item.words.length === 0);
-        const describesItem =
-          part.word.link === 'qualifier' || (part.word.link === 'description' && index > 0);
-        if (item !== undefined && (continuesItem || describesItem)) item.words.push(part.word);
-        else
-          items.push({
-            words: [part.word],
-            leadingQuantity: null,
-            trailingQuantity: null,
-            start: part.start,
-          });
-        return;
-      }
-
-      const { quantity, link } = part;
-      const nextPart = phrase[index + 1];
-      const precedesName = nextPart !== undefined && 'word' in nextPart && nextPart.word.link === null;
-      // "A smoothie made with 2 bananas" is logged as its ingredients.
-      if (
-        link === 'description' &&
-        precedesName &&
-        index > 0 &&
-        isOpen &&
-        !isWeight(item.leadingQuantity?.value ?? null)
-      ) {
-        if (item.words.length === 1) items.pop();
-        else if (item.words.at(-1)?.link === 'and') item.words.pop();
-      }
-      const followsName = isOpen && item.words.length > 0;
-      if (
-        followsName &&
-        (!precedesName || (index > 0 && link === null && isTrailing(phrase, index, quantity.value, item)))
-      ) {
-        item.trailingQuantity = quantity;
-      } else {
-        items.push({ words: [], leadingQuantity: quantity, trailingQuantity: null, start: quantity.start });
-      }
-    });
+    for (const [index, part] of phrase.entries()) {
+      if ('word' in part) addWord(items, part.word, part.start, index === 0);
+      else addQuantity(items, part, phrase, index);
+    }
   }
   return items;
 }

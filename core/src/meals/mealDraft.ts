@@ -7,6 +7,7 @@ import { calculateNutrients, type Nutrients, sumNutrients } from '../food/nutrie
 import { localDateSchema } from '../time/localDate';
 
 export const MAX_MEAL_TEXT_LENGTH = 2000;
+export const MAX_DRAFT_LINE_COUNT = 40;
 
 export const draftLineSchema = z.object({
   /** The user's words for the food, without the amount. */
@@ -15,7 +16,7 @@ export const draftLineSchema = z.object({
   amount: amountSchema,
   /** Other foods that `foodText` may mean, best first. */
   alternatives: z.array(foodSchema),
-  /** Whether `food` answers only some of the words of `foodText`. */
+  /** Whether `food` is only the closest match: it lacks a word of `foodText`, or a typo was corrected. */
   isApproximate: z.boolean(),
   /** Present when one message names several meals and this line is not in the draft's own. */
   occasion: z.object({ date: localDateSchema, slot: mealSlotSchema }).optional(),

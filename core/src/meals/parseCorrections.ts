@@ -92,7 +92,9 @@ export function parseCorrections(messageTokens: readonly Token[]): Correction[] 
   const replacement = parseReplacement(tokens);
   if (replacement !== null) return [replacement];
 
-  const isExplicit = tokens.length < messageTokens.length || readCorrectionWord(tokens, 0) !== null;
+  const isExplicit =
+    tokens.length < messageTokens.length ||
+    findSpans(tokens, readCorrectionWord).some(({ value }) => value === 'set');
   const clauses = splitClauses(tokens).filter((clause) => trimTokens(clause).length > 0);
   const corrections: Correction[] = [];
   let verb: CorrectionWord | undefined;

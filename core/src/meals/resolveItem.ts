@@ -1,8 +1,10 @@
-import { type FoodMatcher, joinWords } from './foodMatcher';
-import type { MealItem, NameWord } from './groupItems';
+import type { FoodMatcher } from './foodMatcher';
+import type { MealItem } from './groupItems';
 import { identifyFood } from './identifyFood';
 import type { DraftLine, UnresolvedPart } from './mealDraft';
+import { joinWords, type NameWord } from './nameWord';
 import { interpretTrailingQuantity } from './parseFoodQuery';
+import { preferDryFood } from './preferDryFood';
 import { resolveAmount } from './resolveAmount';
 import { isWeight, type MealQuantity } from './scanMeal';
 import { type Segment, splitNames } from './splitNames';
@@ -17,6 +19,8 @@ export interface ItemContext {
   matcher: FoodMatcher;
   /** Whether a food without an amount gets its usual portion. */
   assumesPortions: boolean;
+  /** How many more lines the draft has room for. */
+  remainingLineCount: number;
 }
 
 /** How much milk "americano with milk" has. */
@@ -53,7 +57,7 @@ function joinNounPhrase(segments: readonly Segment[]): NameWord[][] {
 /** Returns a line or an unresolved part for each food of `item`. */
 export async function resolveItem(
   { words, leadingQuantity, trailingQuantity }: MealItem,
-  { tokens, matcher, assumesPortions }: ItemContext,
+  { tokens, matcher, assumesPortions, remainingLineCount }: ItemContext,
 ): Promise<(DraftLine | UnresolvedPart)[]> {
   const isWeighed = [leadingQuantity, trailingQuantity].some((span) => isWeight(span?.value ?? null));
   const segments = await splitNames(words, matcher, isWeighed);
@@ -73,17 +77,21 @@ export async function resolveItem(
     const text = [getText(leading), foodText, getText(trailing)].join(' ').trim();
     const identification = await identifyFood(nameWords, matcher);
 
-    if (matcher.isExhausted()) results.push({ text, reason: 'tooManyFoods' });
-    else if (identification === null) results.push({ text, reason: 'unknownFood' });
-    else if (quantity === null && (!assumesPortions || (isNounPhrase && identification.isApproximate)))
-      results.push({ text, reason: 'missingAmount' });
-    else {
-      const { food } = identification;
-      const amount =
-        quantity === null ? getUsualAmount(food, nameWords, previousFood) : resolveAmount(food, quantity);
-      results.push(
-        amount === null ? { text, reason: 'amountOutOfRange' } : { foodText, ...identification, amount },
-      );
+    if (index >= remainingLineCount || matcher.isExhausted()) {
+      results.push({ text, reason: 'tooManyFoods' });
+    } else if (identification === null) {
+      results.push({ text, reason: 'unknownFood' });
+    } else if (quantity === null) {
+      const amount = getUsualAmount(identification.food, nameWords, previousFood);
+      const isGuess = !assumesPortions || (isNounPhrase && identification.isApproximate);
+      results.push(isGuess ? { text, reason: 'missingAmount' } : { foodText, ...identification, amount });
+    } else {
+      const amount = resolveAmount(identification.food, quantity);
+      const choice =
+        amount !== null && isWeight(quantity)
+          ? await preferDryFood(identification, nameWords, amount.grams, matcher)
+          : identification;
+      results.push(amount === null ? { text, reason: 'amountOutOfRange' } : { foodText, ...choice, amount });
     }
     previousFood = identification?.food;
   }

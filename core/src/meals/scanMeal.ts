@@ -27,7 +27,10 @@ export type Meaning =
   | { kind: 'quantity'; quantity: MealQuantity };
 export type MealElement = Span<Meaning>;
 
-const readFunctionWord = createPhraseReader([ENGLISH_MEALS.functionWords, RUSSIAN_MEALS.functionWords]);
+export const readFunctionWord = createPhraseReader([
+  ENGLISH_MEALS.functionWords,
+  RUSSIAN_MEALS.functionWords,
+]);
 const skipFactorPrefix = createPhraseSkipper(ENGLISH_MEALS.perItemPrefixes, RUSSIAN_MEALS.perItemPrefixes);
 const skipFactorSuffix = createPhraseSkipper(ENGLISH_MEALS.perItemSuffixes, RUSSIAN_MEALS.perItemSuffixes);
 const skipClockPrefix = createPhraseSkipper(ENGLISH_MEALS.clockPrefixes, RUSSIAN_MEALS.clockPrefixes);
@@ -42,6 +45,7 @@ const skipEgg = createPhraseSkipper(ENGLISH_MEALS.egg, RUSSIAN_MEALS.egg);
 const DISH_GRAMS_PER_EGG = 55;
 /** The syntax of `Vocabulary` cannot express these. */
 const SEPARATOR_SYMBOLS = [',', '\n', '?'];
+const NAME_KINDS: readonly Meaning['kind'][] = ['word', 'comma'];
 
 /** Whether `quantity` is a stated weight or volume. */
 export function isWeight(quantity: Quantity | null): boolean {
@@ -112,6 +116,14 @@ const readEggCount: Reader<Meaning> = (tokens, start) => {
   return { value: { kind: 'quantity', quantity }, start, end };
 };
 
+/** Whether only words have followed a weight such as "200 g of". */
+function isInWeighedName(previousElements: readonly MealElement[]): boolean {
+  const opening = previousElements.findLast(({ value }) =>
+    value.kind === 'quantity' ? value.quantity.notation !== 'implied' : !NAME_KINDS.includes(value.kind),
+  )?.value;
+  return opening?.kind === 'quantity' && opening.quantity.isPartitive && isWeight(opening.quantity);
+}
+
 function readMealQuantity(
   tokens: readonly Token[],
   start: number,
@@ -120,15 +132,13 @@ function readMealQuantity(
   const afterPrefix = skipFactorPrefix(tokens, start);
   const span = readQuantity(tokens, afterPrefix);
   if (span === null) return null;
-  if (previousElements.at(-1)?.value.kind === 'word' && continuesName(tokens, span)) return null;
+  const followsWord = previousElements.at(-1)?.value.kind === 'word';
+  if (followsWord && continuesName(tokens, span)) return null;
 
   // The bare number in "20 g of type 500 flour" is part of the name.
-  const opening = previousElements.findLast((element) => element.value.kind !== 'word')?.value;
-  const isInWeighedName =
-    opening?.kind === 'quantity' && opening.quantity.isPartitive && isWeight(opening.quantity);
   const isBareNumber = span.end === start + 1 && tokens[start]?.kind === 'number';
   const precedesPlural = tokens[span.end]?.text !== tokens[span.end]?.stem;
-  if (isInWeighedName && isBareNumber && !precedesPlural) return null;
+  if (followsWord && isInWeighedName(previousElements) && isBareNumber && !precedesPlural) return null;
 
   const end = skipFactorSuffix(tokens, span.end);
   const hasArticle = tokens[start + 1]?.kind === 'number' && skipArticle(tokens, start) > start;
@@ -148,8 +158,10 @@ function readElement(
   start: number,
   previousElements: readonly MealElement[],
 ): MealElement {
-  if (SEPARATOR_SYMBOLS.includes(tokens[start]?.text ?? ''))
-    return { value: { kind: 'separator' }, start, end: start + 1 };
+  if (SEPARATOR_SYMBOLS.includes(tokens[start]?.text ?? '')) {
+    const isLink = tokens[start]?.text === ',' && isInWeighedName(previousElements);
+    return { value: { kind: isLink ? 'comma' : 'separator' }, start, end: start + 1 };
+  }
   if (isCodeNumber(tokens, start + 1)) return { value: { kind: 'word' }, start, end: start + 2 };
 
   const numeric =
@@ -171,8 +183,8 @@ function readElement(
 /** Gives every token a meaning. Each of `occasions`, which name a day or a slot, becomes a separator. */
 export function scanMeal(tokens: readonly Token[], occasions: readonly Span<unknown>[]): MealElement[] {
   const maskedTokens = [...tokens];
-  const comma: Token = { kind: 'symbol', text: ',', stem: ',', value: null, source: ',', gap: '' };
-  for (const { start, end } of occasions) maskedTokens.fill(comma, start, end);
+  const separator: Token = { kind: 'symbol', text: ';', stem: ';', value: null, source: ';', gap: '' };
+  for (const { start, end } of occasions) maskedTokens.fill(separator, start, end);
 
   const elements: MealElement[] = [];
   for (let start = 0; start < tokens.length;) {

@@ -1,19 +1,8 @@
-import { type FoodMatcher, MIN_NAME_QUALITY } from './foodMatcher';
-import type { NameWord } from './groupItems';
-import {
-  ENGLISH_COMPOUND_HEADS,
-  ENGLISH_FILLED_DISHES,
-  ENGLISH_FILLINGS,
-  ENGLISH_MEALS,
-} from './vocabulary/english';
-import { RUSSIAN_MEALS } from './vocabulary/russian';
-import type { Food } from '../food/food';
-import type { FoodMatch } from '../food/search/findMatches';
-import { isRussianWord } from '../language/normalizeText';
-import { createPhraseReader, createPhraseSkipper } from '../language/phraseReader';
-import { findSpans } from '../language/reader';
-import { hasRussianAdjectiveEnding } from '../language/stemWord';
-import { type Token, tokenize } from '../language/tokenize';
+import type { FoodMatcher } from './foodMatcher';
+import { isNameOf, skipFilledDish } from './isNameOf';
+import { isRussian, isRussianAdjective, listTokens, type NameWord } from './nameWord';
+import { ENGLISH_COMPOUND_HEADS, ENGLISH_FILLINGS } from './vocabulary/english';
+import { createPhraseSkipper } from '../language/phraseReader';
 
 export interface Segment {
   words: NameWord[];
@@ -25,55 +14,8 @@ const MAX_NAME_WORD_COUNT = 6;
 /** Subtracted for each name, so that one long name beats two short ones of slightly better quality. */
 const SEGMENT_PENALTY = 0.3;
 
-const readFunctionWord = createPhraseReader([ENGLISH_MEALS.functionWords, RUSSIAN_MEALS.functionWords]);
-const skipSideDish = createPhraseSkipper(ENGLISH_MEALS.sideDishes, RUSSIAN_MEALS.sideDishes);
-const skipTopping = createPhraseSkipper(ENGLISH_MEALS.toppings, RUSSIAN_MEALS.toppings);
 const skipCompoundHead = createPhraseSkipper(ENGLISH_COMPOUND_HEADS);
-const skipFilledDish = createPhraseSkipper(ENGLISH_FILLED_DISHES);
-const skipFixedDish = createPhraseSkipper(ENGLISH_MEALS.fixedDishes, RUSSIAN_MEALS.fixedDishes);
 const skipFilling = createPhraseSkipper(ENGLISH_FILLINGS);
-
-function listTokens(words: readonly NameWord[]): Token[] {
-  return words.flatMap((word) => word.tokens);
-}
-
-function hasLink(name: string): boolean {
-  return findSpans(tokenize(name, 'en'), readFunctionWord).some(
-    ({ value }) => value === 'and' || value === 'with',
-  );
-}
-
-function isCombination(food: Food): boolean {
-  return hasLink(food.name.en) || hasLink(food.name.ru);
-}
-
-/** Whether `words` list foods that lie side by side, and so are easier to correct as separate lines than as `dish`. */
-function isServedSeparately(words: readonly NameWord[], dish: Food): boolean {
-  const tokens = listTokens(words);
-  const linkIndex = words.findIndex(({ link }, index) => index > 0 && (link === 'and' || link === 'with'));
-  const nounCount = words.filter(
-    (word) => word.tokens[0]?.kind === 'word' && !isRussianAdjective(word),
-  ).length;
-  const isDictatedList =
-    nounCount > 1 && hasLink(dish.name[isRussianWord(tokens[0]?.text ?? '') ? 'ru' : 'en']);
-  if (linkIndex < 0 && !isDictatedList) return false;
-  if (skipFixedDish(tokens, 0) > 0 || skipFilledDish(tokens, tokens.length - 1) === tokens.length)
-    return false;
-
-  const startsWithSideDish =
-    linkIndex <= 1 && skipSideDish(tokens, 0) > 0 && (linkIndex === 1 || nounCount === 2);
-  return (
-    startsWithSideDish ||
-    tokens.some((_, index) => index >= Math.max(linkIndex, 1) && skipTopping(tokens, index) > index)
-  );
-}
-
-/** The search ignores "and" and "with", so "apple and juice" would otherwise name apple juice. */
-function isNameOf(words: readonly NameWord[], { food, quality }: FoodMatch, isWeighed: boolean): boolean {
-  if (quality < MIN_NAME_QUALITY) return false;
-  if (isCombination(food)) return isWeighed || !isServedSeparately(words, food);
-  return !words.slice(1).some(({ link }) => link === 'and' || link === 'with');
-}
 
 /** Covers as many of `words` as possible with names, by dynamic programming over the end index. */
 async function findSegments(
@@ -111,10 +53,6 @@ async function findSegments(
   return bestByEnd[words.length]?.segments ?? [];
 }
 
-export function isRussianAdjective(word: NameWord | undefined): boolean {
-  return hasRussianAdjectiveEnding(word?.tokens[0]?.text ?? '');
-}
-
 /** Whether `next` says more about the food that `previous` began, by the word order of its language. */
 function continuesFood(previous: Segment, next: Segment, following: Segment | undefined): boolean {
   const link = next.words[0]?.link ?? null;
@@ -132,31 +70,28 @@ function continuesFood(previous: Segment, next: Segment, following: Segment | un
   const precedesName = following?.isName === true && following.words[0]?.link === null;
   if (nextTokens[0]?.kind === 'number' && !next.isName) return true;
 
-  if (listTokens(previous.words).some((token) => isRussianWord(token.text))) {
+  if (isRussian(previous.words)) {
     if (!previous.isName) return !next.isName || isRussianAdjective(previous.words.at(-1));
     return !next.isName && isRussianAdjective(next.words[0]) && !precedesName;
   }
   if (!previous.isName) return true;
   if (!next.isName) return !precedesName;
   const isModifier = lastToken.text === lastToken.stem && skipCompoundHead([lastToken], 0) === 0;
-  return isModifier && skipCompoundHead(nextTokens, 0) > 0;
+  const listsFillings =
+    following?.words[0]?.link === 'and' &&
+    [lastToken, ...nextTokens].every((token) => skipFilling([token], 0) > 0) &&
+    skipFilledDish(listTokens(following.words), 1) > 1;
+  return listsFillings || (isModifier && skipCompoundHead(nextTokens, 0) > 0);
 }
 
 /** Russian puts a brand after the food, where an unknown food could also stand: "йогурт активиа". */
 async function isBrandOf(previous: Segment, next: Segment, matcher: FoodMatcher): Promise<boolean> {
   const [word] = next.words;
-  const isUnknownNoun =
-    !next.isName &&
-    word?.link === null &&
-    isRussianWord(word.tokens[0]?.text ?? '') &&
-    !isRussianAdjective(word);
+  const isUnknownNoun = !next.isName && word?.link === null && isRussian([word]) && !isRussianAdjective(word);
   return previous.isName && isUnknownNoun && (await matcher.matchAll([...previous.words, word])).length > 0;
 }
 
-/**
- * Splits `words` into the words of each food: "mac and cheese and coke" into two, "борщ хлеб чай" into three.
- * When `isWeighed`, a side dish and what comes with it stay one dish, since the weight is of both.
- */
+/** Splits `words` into the words of each food: "mac and cheese and coke" into two, "борщ хлеб чай" into three. */
 export async function splitNames(
   words: readonly NameWord[],
   matcher: FoodMatcher,

@@ -68,6 +68,7 @@ export const ENGLISH: Grammar = {
     'january|jan', 'february|feb', 'march', 'april|apr', 'may', 'june', 'july', 'august|aug',
     'september|sept|sep', 'october|oct', 'november|nov', 'december|dec',
   ],
+  previous: 'last',
   daysAgo: 'day ago',
   dayPrefixes: 'on|for? last|this|the?',
   slots: {

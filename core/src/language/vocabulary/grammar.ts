@@ -34,6 +34,7 @@ export interface Grammar {
   weekdays: string[];
   /** January to December. */
   months: string[];
+  previous: string;
   daysAgo: string;
   dayPrefixes: string;
   slots: Vocabulary<MealSlot>;

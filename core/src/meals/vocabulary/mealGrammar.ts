@@ -2,9 +2,10 @@ import type { Vocabulary } from '../../language/phraseReader';
 
 /**
  * How a word is joined to the one before it. A `description` says more about the same food: "in oil".
- * So does a `qualifier`, which is complete by itself: "on the grill", "without sugar".
+ * So does a `qualifier`, which is complete by itself: "on the grill", "without sugar". A `comma` is a link
+ * only inside a weighed name, where it may separate adjectives: "100 g of ripe, peeled mango".
  */
-export type Link = 'and' | 'with' | 'description' | 'qualifier';
+export type Link = 'and' | 'with' | 'description' | 'qualifier' | 'comma';
 
 /** A `separator` or an `eatingVerb` ends a food. A `filler` means nothing. */
 export type FunctionWord = Link | 'without' | 'separator' | 'eatingVerb' | 'filler';
@@ -25,6 +26,7 @@ export interface MealGrammar {
   /** Dishes that are measured in eggs, and the word for an egg. */
   eggDishes: string;
   egg: string;
+  states: Vocabulary<'cooked' | 'uncooked'>;
   /** What people leave out. After "without", a list of these is left out as a whole. */
   additives: string;
   /** Foods that are served beside another, so that "with" after them starts a new line. */
@@ -33,7 +35,7 @@ export interface MealGrammar {
   toppings: string;
   /** Exceptions to `sideDishes` and `toppings`, without their "and" or "with". */
   fixedDishes: string;
-  /** A message that begins with one of these is a question. */
+  /** A message that begins with one of these is a question or a remark to the coach. */
   questionOpeners: string;
   /** Words of a question, a wish or a preference. */
   nonMealWords: string;

@@ -1,0 +1,38 @@
+import { describe, expect, it } from 'vitest';
+
+import { findFirstValue } from './reader';
+import { readQuantity } from './readQuantity';
+import { tokenize } from './tokenize';
+
+function findQuantity(text: string) {
+  return findFirstValue(tokenize(text, 'en'), readQuantity);
+}
+
+describe('readQuantity', () => {
+  it.each([
+    ['200g', 200, 'g'],
+    ['about 8 fl. oz', 8, 'flOz'],
+    ['a third of a cup', 1 / 3, 'cup'],
+    ['a glass of', 1, 'glass'],
+    ['2 tablespons', 2, 'spoon'],
+    ['2-3 slices', 2.5, 'slice'],
+    ['2 ст. л.', 2, 'spoon'],
+    ['чайную ложку', 1, 'teaspoon'],
+    ['пол-литра', 0.5, 'l'],
+    ['грамм двести', 200, 'g'],
+    ['три', 3, null],
+  ])('reads "%s"', (text, value, unit) => {
+    expect(findQuantity(text)).toMatchObject({ value, unit });
+  });
+
+  it('reads a size', () => {
+    expect(findQuantity('two large bowls')).toMatchObject({ value: 2, size: 'large', unit: 'bowl' });
+  });
+
+  it.each(['5%', 'пять процентов', '7up', 'V8', 'pound cake', 'half and half', 'на пару'])(
+    'finds no amount in "%s"',
+    (text) => {
+      expect(findQuantity(text)).toBeNull();
+    },
+  );
+});

@@ -1,0 +1,181 @@
+import { describe, expect, it } from 'vitest';
+
+import { createMealDraft } from './createMealDraft';
+import { CONTEXT, describeLines } from './test/plainCloneContext';
+import type { Food } from '../food/food';
+
+function draftText(text: string) {
+  return createMealDraft(text, CONTEXT);
+}
+
+async function listFoodIds(text: string, context = CONTEXT) {
+  const draft = await createMealDraft(text, context);
+  return draft?.lines.map((line) => line.food.id).join(', ');
+}
+
+function createOwnFood(name: string): Food {
+  const per100 = { kcal: 100, proteinGrams: 0, fatGrams: 0, carbsGrams: 25 };
+  return {
+    id: 'own',
+    name: { en: name, ru: name },
+    source: 'user',
+    art: 'plate',
+    isLiquid: false,
+    per100,
+    portions: [],
+  };
+}
+
+describe('amounts', () => {
+  it.each([
+    ['chicken breast 200 grams for lunch', 'chicken-breast-cooked 200'],
+    ['two eggs and 30g of cheddar', 'egg-boiled 100, cheddar 30'],
+    ['rice 150g cheddar 30g', 'white-rice-cooked 150, cheddar 30'],
+    ['150g rice 30g cheddar', 'white-rice-cooked 150, cheddar 30'],
+    ['a slice of cheddar (40 g)', 'cheddar 40'],
+    ['two 330ml cans of beer', 'beer 660'],
+    ['eggs x3', 'egg-boiled 150'],
+    ['два яйца гречка двести грамм', 'egg-boiled 100, buckwheat-cooked 200'],
+    ['2 котлеты по 90 г', 'cutlet 180'],
+    ['творог девять процентов 150 г', 'tvorog-9 150'],
+    ['в 9 утра съел пять яиц', 'egg-boiled 250'],
+  ])('gives each amount of "%s" to its food', async (text, expectedLines) => {
+    expect(describeLines(await draftText(text))).toBe(expectedLines);
+  });
+
+  it.each(['3 egg omelette', 'омлет из трёх яиц'])('weighs "%s" by its eggs', async (text) => {
+    expect(describeLines(await draftText(text))).toBe('omelette 165');
+  });
+
+  it('takes a small weight of a staple as dry', async () => {
+    expect(await listFoodIds('40 г гречки')).toBe('buckwheat-dry');
+  });
+
+  it('keeps a small weight of a staple that is called cooked', async () => {
+    expect(await listFoodIds('40 г варёной гречки')).toBe('buckwheat-cooked');
+  });
+});
+
+describe('foods', () => {
+  it.each([
+    ['mac and cheese and a coke', 'mac-and-cheese, cola'],
+    ['fish and chips', 'fish-and-chips'],
+    ['бутерброд с колбасой и сыром и чай', 'buterbrod-sausage-cheese, tea-black'],
+  ])('keeps the dish in "%s" whole', async (text, expectedIds) => {
+    expect(await listFoodIds(text)).toBe(expectedIds);
+  });
+
+  it.each([
+    ['banana and bread', 'banana, white-bread'],
+    ['200g of chicken and salad', 'chicken-breast-cooked, garden-salad'],
+  ])('makes no dish of the two foods in "%s"', async (text, expectedIds) => {
+    expect(await listFoodIds(text)).toBe(expectedIds);
+  });
+
+  it('keeps a weighed combination as one dish', async () => {
+    expect(describeLines(await draftText('гречка с курицей 300 г'))).toBe('buckwheat-chicken 300');
+  });
+
+  it.each([
+    ['two eggs toast orange juice', 'egg-boiled, white-toast, orange-juice'],
+    ['борщ хлеб чай', 'borscht, white-bread, tea-black'],
+  ])('splits the dictation "%s"', async (text, expectedIds) => {
+    expect(await listFoodIds(text)).toBe(expectedIds);
+  });
+
+  it.each([
+    ['coffee, no sugar', 'coffee-black'],
+    ['кофе без сахара и молока', 'coffee-black'],
+    ['чай без сахара и банан', 'tea-black, banana'],
+  ])('leaves out what "%s" is without', async (text, expectedIds) => {
+    expect(await listFoodIds(text)).toBe(expectedIds);
+  });
+
+  it('reads a Russian diminutive', async () => {
+    expect(await listFoodIds('две сосисочки')).toBe('sosiski');
+  });
+
+  it('reads typos', async () => {
+    expect(await listFoodIds('chiken brest and a bananna')).toBe('chicken-breast-cooked, banana');
+  });
+
+  it('finds the food in a long description, and marks it as approximate', async () => {
+    const draft = await draftText('120 g of locally grown, peeled autumn potatoes');
+
+    expect(draft?.lines).toMatchObject([
+      { food: { art: 'potato' }, amount: { grams: 120 }, isApproximate: true },
+    ]);
+  });
+
+  it('offers alternatives', async () => {
+    const draft = await draftText('an egg');
+
+    expect(draft?.lines[0]?.alternatives.map((food) => food.id)).toContain('egg-fried');
+  });
+
+  it('prefers an own food of the same name', async () => {
+    const personalFoods = [{ food: createOwnFood('Borscht'), useCount: 1 }];
+
+    expect(await listFoodIds('borscht', { ...CONTEXT, personalFoods })).toBe('own');
+  });
+
+  it('does not prefer an own food that only contains the name', async () => {
+    const personalFoods = [{ food: createOwnFood('Apple strudel'), useCount: 50 }];
+
+    expect(await listFoodIds('an apple', { ...CONTEXT, personalFoods })).toBe('apple');
+  });
+});
+
+describe('day and slot', () => {
+  it('takes them from the text', async () => {
+    expect(await draftText('yesterday for dinner I had soup')).toMatchObject({
+      date: '2026-03-10',
+      slot: 'dinner',
+    });
+  });
+
+  it('defaults to today and the slot of the hour', async () => {
+    expect(await draftText('a banana')).toMatchObject({ date: '2026-03-11', slot: 'breakfast' });
+  });
+
+  it.each(['eggs for breakfast and soup for lunch', 'на завтрак яйца, на обед суп'])(
+    'puts the second food of "%s" in its own slot',
+    async (text) => {
+      const draft = await draftText(text);
+
+      expect(draft?.lines.map((line) => (line.occasion ?? draft).slot)).toEqual(['breakfast', 'lunch']);
+    },
+  );
+});
+
+describe('unresolved parts', () => {
+  it.each([
+    ['a banana and 50g of zorblax', '50g of zorblax', 'unknownFood'],
+    ['гречка флюмбрик', 'флюмбрик', 'unknownFood'],
+    ['6 kg of rice', '6 kg of rice', 'amountOutOfRange'],
+    ['50g of bread with walnuts and 200g of milk', 'walnuts', 'missingAmount'],
+  ])('shows the part of "%s" that became no line', async (text, expectedText, reason) => {
+    expect((await draftText(text))?.unresolvedParts).toEqual([{ text: expectedText, reason }]);
+  });
+});
+
+describe('other messages', () => {
+  it.each([
+    '',
+    'hello',
+    'thanks mate',
+    'how many calories in a banana',
+    'pizza?',
+    "I don't eat fish",
+    'I had a bad day',
+    'bench press 80 kg 5 reps',
+    'я не ем рыбу',
+    'хочу пиццу',
+  ])('finds no meal in "%s"', async (text) => {
+    expect(await draftText(text)).toBeNull();
+  });
+
+  it('refuses more than 2,000 characters', async () => {
+    await expect(draftText('a'.repeat(2001))).rejects.toThrow('at most 2000 characters, received 2001');
+  });
+});

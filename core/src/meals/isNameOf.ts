@@ -1,0 +1,65 @@
+import { isEqual } from 'es-toolkit';
+
+import { isName } from './foodMatcher';
+import { isRussian, isRussianAdjective, listTokens, type NameWord } from './nameWord';
+import { readFunctionWord } from './scanMeal';
+import { ENGLISH_FILLED_DISHES, ENGLISH_MEALS } from './vocabulary/english';
+import { RUSSIAN_MEALS } from './vocabulary/russian';
+import type { FoodMatch } from '../food/search/findMatches';
+import { createPhraseSkipper } from '../language/phraseReader';
+import { findSpans } from '../language/reader';
+import { type Token, tokenize } from '../language/tokenize';
+
+/** A match of this quality or more has its words in the order of the name. */
+const MIN_ORDERED_NAME_QUALITY = 0.93;
+
+export const skipFilledDish = createPhraseSkipper(ENGLISH_FILLED_DISHES);
+const skipSideDish = createPhraseSkipper(ENGLISH_MEALS.sideDishes, RUSSIAN_MEALS.sideDishes);
+const skipTopping = createPhraseSkipper(ENGLISH_MEALS.toppings, RUSSIAN_MEALS.toppings);
+const skipFixedDish = createPhraseSkipper(ENGLISH_MEALS.fixedDishes, RUSSIAN_MEALS.fixedDishes);
+
+function hasLink(name: string): boolean {
+  return findSpans(tokenize(name, 'en'), readFunctionWord).some(
+    ({ value }) => value === 'and' || value === 'with',
+  );
+}
+
+function listStems(tokens: readonly Token[]): string[] {
+  return tokens.map((token) => token.stem);
+}
+
+function countNouns(words: readonly NameWord[]): number {
+  return words.filter((word) => word.tokens[0]?.kind === 'word' && !isRussianAdjective(word)).length;
+}
+
+/** Whether the foods before and from `secondIndex` lie side by side, and so are easier to correct as two lines. */
+function isServedSeparately(words: readonly NameWord[], secondIndex: number): boolean {
+  if (skipFixedDish(listTokens(words), 0) > 0) return false;
+  if (secondIndex === 1 && skipSideDish(listTokens(words), 0) > 0) return true;
+  return listTokens(words.slice(secondIndex)).some((_, index, tokens) => skipTopping(tokens, index) > index);
+}
+
+/**
+ * Whether `words` mean the one food of `match`. The search ignores links and word order, so it also offers
+ * chicken salad for "chicken and salad". When `isWeighed`, "rice with chicken" is one dish, since the weight is of both.
+ */
+export function isNameOf(words: readonly NameWord[], match: FoodMatch, isWeighed: boolean): boolean {
+  const links = words.slice(1).map((word) => word.link);
+  if (!isName(match) || links.includes('comma')) return false;
+  const tokens = listTokens(words);
+  const name = match.food.name[isRussian(words) ? 'ru' : 'en'];
+  const endsWithFilledDish = skipFilledDish(tokens, tokens.length - 1) === tokens.length;
+
+  const secondIndex = links.findIndex((link) => link === 'and' || link === 'with') + 1;
+  if (secondIndex === 0) {
+    const isDictatedList = countNouns(words) > 1 && hasLink(name) && !endsWithFilledDish;
+    return !isDictatedList || !isServedSeparately(words, 1);
+  }
+
+  const isCombination = Object.values(match.food.name).some(hasLink);
+  if (!isCombination || isEqual(listStems(tokens), listStems(tokenize(name, 'en')))) return false;
+  if (links.includes('with')) return isWeighed || !isServedSeparately(words, secondIndex);
+  if (endsWithFilledDish || words.length > 2)
+    return endsWithFilledDish || !isServedSeparately(words, secondIndex);
+  return match.quality >= MIN_ORDERED_NAME_QUALITY && !isServedSeparately(words, secondIndex);
+}

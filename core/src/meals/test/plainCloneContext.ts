@@ -1,0 +1,30 @@
+import path from 'node:path';
+
+import { buildCatalog } from '@dayring/catalog/build/buildCatalog';
+import { openNodeCatalog } from '@dayring/catalog/openNodeCatalog';
+import { OUTPUT_DIRECTORY } from '@dayring/catalog/paths';
+import { afterAll } from 'vitest';
+
+import type { MealContext } from '../mealContext';
+import type { MealDraft } from '../mealDraft';
+
+// The directory is kept, so that only the first test file builds the catalogue.
+const { databasePath } = await buildCatalog({
+  foodDataDirectory: null,
+  outputDirectory: path.join(OUTPUT_DIRECTORY, 'plain-clone'),
+});
+const catalog = openNodeCatalog(databasePath);
+afterAll(() => catalog.close());
+
+export const CONTEXT: MealContext = {
+  catalog,
+  locale: 'en',
+  personalFoods: [],
+  today: '2026-03-11',
+  minuteOfDay: 8 * 60,
+};
+
+/** Returns each line as its food's id and its grams. */
+export function describeLines(draft: MealDraft | null) {
+  return draft?.lines.map(({ food, amount }) => `${food.id} ${amount.grams}`).join(', ');
+}

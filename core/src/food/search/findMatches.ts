@@ -1,14 +1,15 @@
 import { uniqBy } from 'es-toolkit';
 
 import type { ImportedSource } from './catalogRows';
-import { parseQuery, type QueryMode, type QueryTerm, requireWholeWords } from './parseQuery';
-import type { PersonalFood } from './personalFoods';
+import { compareWithQuery } from './compareWithQuery';
+import { parseQuery, type QueryMode, type QueryTerm, requireWholeWord } from './parseQuery';
+import { getPersonalIndex, type PersonalFood } from './personalFoods';
 import {
   type Candidate,
   type ImportedTier,
   rankEverydayRow,
   rankImportedRow,
-  rankPersonalFoods,
+  rankPersonalFood,
   TIER_SCORES,
 } from './rankCandidates';
 import { repairQuery } from './repairQuery';
@@ -21,8 +22,11 @@ import type { Locale } from '../../language/locale';
 import type { CatalogDatabase } from '../catalogDatabase';
 import type { Food } from '../food';
 
-/** The fewest rows that are read from a source and ranked, however small the limit. */
+/** The fewest foods that are ranked, however small the limit. */
 const MIN_CANDIDATE_COUNT = 30;
+/** A source offers this many foods even when better sources have filled the list. An exact name is among them. */
+const MIN_SOURCE_CANDIDATE_COUNT = 4;
+const PARTIAL_CANDIDATE_COUNT = 20;
 /** A partial match is dropped when its similarity is below this share of the best one's. */
 const MIN_PARTIAL_SIMILARITY_RATIO = 0.5;
 export const MIN_COMPLETE_MATCH_QUALITY = 0.5;
@@ -36,6 +40,7 @@ export interface SearchOptions {
   /** Decides whose products come first. Names in both languages are always searched. */
   locale: Locale;
   limit: number;
+  /** Pass the same array for each keystroke: its index is built once. */
   personalFoods?: readonly PersonalFood[];
   /** Leaves out generic and branded foods, unless they are personal. */
   isEverydayOnly?: boolean;
@@ -64,11 +69,25 @@ export async function findMatches(
   { locale, limit, personalFoods = [], isEverydayOnly = false }: SearchOptions,
 ): Promise<FoodMatch[]> {
   const candidateCount = Math.max(limit, MIN_CANDIDATE_COUNT);
+  const personalIndex = getPersonalIndex(personalFoods);
 
   async function findPersonalAndEveryday(terms: QueryTerm[]): Promise<Candidate[]> {
     const rows = await selectEverydayCandidates(database, terms, candidateCount);
     const everydayCandidates = rows.map((row) => rankEverydayRow(terms, row)).filter(isComplete);
-    return [...rankPersonalFoods(terms, mode, personalFoods, everydayCandidates), ...everydayCandidates];
+    // A logged everyday food also matches by the aliases that only the catalogue has.
+    const loggedCandidates = everydayCandidates.flatMap(({ id, comparison }) => {
+      const personalFood = personalIndex.foodsById.get(id);
+      return personalFood === undefined ? [] : [rankPersonalFood(personalFood, comparison, mode)];
+    });
+    const rankedIds = new Set(loggedCandidates.map(({ id }) => id));
+    const personalCandidates = personalIndex
+      .findFoods(terms)
+      .slice(0, candidateCount)
+      .filter(({ food }) => !rankedIds.has(food.id))
+      .map((personalFood) =>
+        rankPersonalFood(personalFood, compareWithQuery(terms, personalFood.phrases), mode),
+      );
+    return [...personalCandidates.filter(isComplete), ...loggedCandidates, ...everydayCandidates];
   }
 
   async function findImported(
@@ -77,13 +96,17 @@ export async function findMatches(
     tier: ImportedTier,
   ): Promise<Candidate[]> {
     if (isEverydayOnly) return [];
-    const rows = await selectImportedCandidates(database, source, terms, candidateCount);
+    const rowCount = Math.max(
+      candidateCount - new Set(candidates.map(({ id }) => id)).size,
+      MIN_SOURCE_CANDIDATE_COUNT,
+    );
+    const rows = await selectImportedCandidates(database, source, terms, rowCount);
     return rows.map((row) => rankImportedRow(terms, row, tier)).filter(isComplete);
   }
 
   async function findPartial(terms: QueryTerm[]): Promise<Candidate[]> {
-    const wholeWordTerms = requireWholeWords(terms, terms.length);
-    const rows = await selectPartialCandidates(database, wholeWordTerms, candidateCount);
+    const wholeWordTerms = terms.map(requireWholeWord);
+    const rows = await selectPartialCandidates(database, wholeWordTerms, PARTIAL_CANDIDATE_COUNT);
     const candidates = rows.map((row) => rankEverydayRow(wholeWordTerms, row));
     const bestSimilarity = Math.max(...candidates.map(({ comparison }) => comparison.similarity));
     return candidates.filter(
@@ -91,15 +114,14 @@ export async function findMatches(
     );
   }
 
-  let terms = parseQuery(query, mode);
-  if (terms.length === 0) return [];
+  const typedTerms = parseQuery(query, mode);
+  if (typedTerms.length === 0) return [];
+  // Only a repaired query may abbreviate its earlier words, or "fish and chips" would find a brand called Fisher.
+  let terms = typedTerms.map((term) => (term === typedTerms.at(-1) ? term : requireWholeWord(term)));
   let candidates = await findPersonalAndEveryday(terms);
   if (candidates.length === 0) {
-    terms = await repairQuery(database, { query, mode, personalFoods });
+    terms = await repairQuery(database, { query, mode, personalIndex });
     candidates = await findPersonalAndEveryday(terms);
-  } else {
-    // The query names a food, so "fish and chips" must not go on to find a brand called Fisher.
-    terms = requireWholeWords(terms, terms.length - 1);
   }
   const needsPartialMatches = candidates.length === 0 && terms.length > 1;
 

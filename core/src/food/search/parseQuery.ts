@@ -63,9 +63,7 @@ export function parseQuery(query: string, mode: QueryMode): QueryTerm[] {
     : terms;
 }
 
-/** Returns `terms`, of which the first `termCount` no longer match the start of a longer word. */
-export function requireWholeWords(terms: readonly QueryTerm[], termCount: number): QueryTerm[] {
-  return terms.map((term, index) =>
-    index < termCount && !isNumberWord(term.word) ? { ...term, prefix: null } : term,
-  );
+/** Returns a term that no longer matches the start of a longer word. */
+export function requireWholeWord(term: QueryTerm): QueryTerm {
+  return isNumberWord(term.word) ? term : { ...term, prefix: null };
 }

@@ -7,7 +7,7 @@ import {
 } from './catalogRows';
 import { compareWithQuery, type Comparison } from './compareWithQuery';
 import { MATCH_STRENGTHS, type QueryMode, type QueryTerm } from './parseQuery';
-import { filterPersonalFoods, type PersonalFood } from './personalFoods';
+import type { PersonalFood } from './personalFoods';
 import { createFoodPhrases } from './phrase';
 import type { Food } from '../food';
 
@@ -58,29 +58,20 @@ export function rankImportedRow(
 }
 
 /**
- * Ranks the personal foods that match by their own name, or by an alias among `everydayCandidates`.
- * While typing they come first. For a finished phrase they only win among equally good matches,
+ * While typing, personal foods come first. For a finished phrase they only win among equally good matches,
  * because "an apple" must not become the apple pie that the user logged yesterday.
  */
-export function rankPersonalFoods(
-  terms: readonly QueryTerm[],
+export function rankPersonalFood(
+  { food, useCount }: PersonalFood,
+  comparison: Comparison,
   mode: QueryMode,
-  personalFoods: readonly PersonalFood[],
-  everydayCandidates: readonly Candidate[],
-): Candidate[] {
-  const comparisonsById = new Map(everydayCandidates.map(({ id, comparison }) => [id, comparison]));
-  for (const { food, phrases } of filterPersonalFoods(personalFoods, terms)) {
-    if (!comparisonsById.has(food.id)) comparisonsById.set(food.id, compareWithQuery(terms, phrases));
-  }
-
+): Candidate {
   const tierScore = mode === 'typing' ? TIER_SCORES.personal : TIER_SCORES.everyday + MAX_POPULARITY_BONUS;
-  const candidates: Candidate[] = [];
-  for (const { food, useCount } of personalFoods) {
-    const comparison = comparisonsById.get(food.id);
-    if (!comparison?.isComplete) continue;
-    const useBonus = (MAX_USE_BONUS[mode] * useCount) / (useCount + USE_COUNT_FOR_HALF_BONUS);
-    const score = tierScore + comparison.similarity + useBonus;
-    candidates.push({ id: food.id, comparison, score, getFood: () => food });
-  }
-  return candidates;
+  const useBonus = (MAX_USE_BONUS[mode] * useCount) / (useCount + USE_COUNT_FOR_HALF_BONUS);
+  return {
+    id: food.id,
+    comparison,
+    score: tierScore + comparison.similarity + useBonus,
+    getFood: () => food,
+  };
 }

@@ -1,5 +1,7 @@
-import { MATCH_STRENGTHS, parseQuery, type QueryMode, type QueryTerm } from './parseQuery';
-import { listPersonalWords, type PersonalFood } from './personalFoods';
+import { minBy } from 'es-toolkit';
+
+import { MATCH_STRENGTHS, parseQuery, type QueryMode, type QueryTerm, requireWholeWord } from './parseQuery';
+import type { PersonalIndex } from './personalFoods';
 import { createCompoundKey } from './phrase';
 import {
   createPhoneticKey,
@@ -15,6 +17,8 @@ import type { CatalogDatabase } from '../catalogDatabase';
 
 /** Product names have typos too, so a known word is still corrected to one that is this many times as frequent. */
 const MIN_FREQUENCY_RATIO = 50;
+/** "chick" is read as the start of "chicken", because that word is more than this many times as frequent. */
+const MIN_ABBREVIATION_RATIO = 3;
 const MAX_SPELLING_CANDIDATE_COUNT = 20;
 /** A personal word is tried as a correction when it shares this many first letters with the typed one. */
 const PERSONAL_PREFIX_LENGTH = 2;
@@ -23,32 +27,59 @@ const LAST_CODE_POINT = '\u{10FFFF}';
 export interface RepairInput {
   query: string;
   mode: QueryMode;
-  personalFoods: readonly PersonalFood[];
+  personalIndex: PersonalIndex;
 }
 
-async function selectFrequency(database: CatalogDatabase, { stem, prefix }: QueryTerm): Promise<number> {
-  const [row] = await database.selectRows<{ frequency: number | null }>(
-    'SELECT max(frequency) AS frequency FROM vocabulary WHERE term = ? OR term BETWEEN ? AND ?',
+interface CountedTerm {
+  term: QueryTerm;
+  /** Of the most frequent word of the catalogue that the term matches. */
+  frequency: number;
+}
+
+async function countTerm(database: CatalogDatabase, term: QueryTerm, isLast: boolean): Promise<CountedTerm> {
+  const { stem, prefix } = term;
+  const [row] = await database.selectRows<{ asWord: number | null; asPrefix: number | null }>(
+    `SELECT (SELECT frequency FROM vocabulary WHERE term = ?) AS asWord,
+      (SELECT max(frequency) FROM vocabulary WHERE term BETWEEN ? AND ?) AS asPrefix`,
     [stem, prefix, prefix === null ? null : prefix + LAST_CODE_POINT],
   );
-  return row?.frequency ?? 0;
+  const wordFrequency = row?.asWord ?? 0;
+  const frequency = Math.max(wordFrequency, row?.asPrefix ?? 0);
+  const isAbbreviation = frequency > wordFrequency * MIN_ABBREVIATION_RATIO;
+  return { term: isLast || isAbbreviation ? term : requireWholeWord(term), frequency };
 }
 
-async function lookUpTerms(
+function countTerms(database: CatalogDatabase, terms: readonly QueryTerm[]): Promise<CountedTerm[]> {
+  return Promise.all(terms.map((term, index) => countTerm(database, term, index === terms.length - 1)));
+}
+
+function getLowestFrequency(countedTerms: readonly CountedTerm[]): number {
+  return minBy(countedTerms, ({ frequency }) => frequency)?.frequency ?? 0;
+}
+
+/** Returns the terms of `query` in the keyboard layout in which the catalogue knows its words. */
+async function chooseLayout(
   database: CatalogDatabase,
-  terms: QueryTerm[],
-): Promise<{ terms: QueryTerm[]; frequencies: number[] }> {
-  return { terms, frequencies: await Promise.all(terms.map((term) => selectFrequency(database, term))) };
+  query: string,
+  mode: QueryMode,
+): Promise<CountedTerm[]> {
+  const typedTerms = await countTerms(database, parseQuery(query, mode));
+  const typedFrequency = getLowestFrequency(typedTerms);
+  if (typedFrequency >= TRUSTED_WORD_FREQUENCY) return typedTerms;
+  const switchedTerms = await countTerms(database, parseQuery(switchKeyboardLayout(query), mode));
+  return getLowestFrequency(switchedTerms) > typedFrequency * MIN_FREQUENCY_RATIO
+    ? switchedTerms
+    : typedTerms;
 }
 
 /** Selects the everyday name or alias that differs from `terms` only in where its spaces are. */
 async function selectCompound(
   database: CatalogDatabase,
-  terms: readonly QueryTerm[],
+  terms: readonly CountedTerm[],
 ): Promise<string | undefined> {
   const [row] = await database.selectRows<{ phrase: string }>(
     'SELECT phrase FROM everyday_compounds WHERE compound_key = ?',
-    [createCompoundKey(terms.map((term) => term.word))],
+    [createCompoundKey(terms.map(({ term }) => term.word))],
   );
   return row?.phrase;
 }
@@ -71,7 +102,7 @@ async function findCorrections(
   database: CatalogDatabase,
   term: QueryTerm,
   frequency: number,
-  personalFoods: readonly PersonalFood[],
+  personalIndex: PersonalIndex,
 ): Promise<[stem: string, strength: number][]> {
   const { word } = term;
   const { closeSpelling, distantSpelling } = MATCH_STRENGTHS;
@@ -80,7 +111,7 @@ async function findCorrections(
     .join(' OR ');
   const candidates = [
     ...(await selectSpellings(database, expression, frequency * MIN_FREQUENCY_RATIO)),
-    ...listPersonalWords(personalFoods, word.slice(0, PERSONAL_PREFIX_LENGTH)),
+    ...personalIndex.listWords(word.slice(0, PERSONAL_PREFIX_LENGTH)),
   ];
 
   const closeWords = candidates.filter((candidate) => getSpellingStrength(word, candidate) === closeSpelling);
@@ -102,28 +133,17 @@ async function findCorrections(
 /** Returns the terms of a query that found no everyday food, with its spacing, keyboard layout and typos repaired. */
 export async function repairQuery(
   database: CatalogDatabase,
-  { query, mode, personalFoods }: RepairInput,
+  { query, mode, personalIndex }: RepairInput,
 ): Promise<QueryTerm[]> {
-  const [typed, switched] = await Promise.all([
-    lookUpTerms(database, parseQuery(query, mode)),
-    lookUpTerms(database, parseQuery(switchKeyboardLayout(query), mode)),
-  ]);
-  const rarestTypedFrequency = Math.min(...typed.frequencies);
-  const isWrongLayout =
-    switched.terms.length > 0 &&
-    rarestTypedFrequency < TRUSTED_WORD_FREQUENCY &&
-    Math.min(...switched.frequencies) > rarestTypedFrequency * MIN_FREQUENCY_RATIO;
-  const { terms, frequencies } = isWrongLayout ? switched : typed;
-
-  const compound = await selectCompound(database, terms);
+  const countedTerms = await chooseLayout(database, query, mode);
+  const compound = await selectCompound(database, countedTerms);
   if (compound !== undefined) return parseQuery(compound, mode);
 
   return Promise.all(
-    terms.map(async (term, index) => {
-      const frequency = frequencies[index] ?? 0;
+    countedTerms.map(async ({ term, frequency }) => {
       const isCorrectable = term.word.length >= MIN_CORRECTED_LENGTHS[mode] && !isNumberWord(term.word);
       if (!isCorrectable || term.isOptional || frequency >= TRUSTED_WORD_FREQUENCY) return term;
-      const corrections = await findCorrections(database, term, frequency, personalFoods);
+      const corrections = await findCorrections(database, term, frequency, personalIndex);
       return { ...term, strengthsByStem: new Map([...corrections, ...term.strengthsByStem]) };
     }),
   );

@@ -1,0 +1,1 @@
+"""Trains the Cyrillic head of the label text recognizer."""

@@ -19,30 +19,6 @@
     lettuce: 50
     tomato: 140
 
-- id: beef-and-bean-burgers
-  title: { en: Beef and bean burgers, ru: Бургеры с говядиной и фасолью }
-  description:
-    en: Kidney beans and mild chili stretch a little mince.
-    ru: Фасоль и мягкий чили дополняют говяжий фарш.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/chilli-beef-and-bean-burgers/
-  servings: 4
-  minutes: 30
-  slots: [lunch, dinner]
-  art: burger
-  sourceKcal: 294
-  ingredients:
-    onion: 70
-    kidney-beans-canned: 125
-    beef-ground-10-raw: 250
-    whole-wheat-bread: 36
-    chili-powder: 5
-    egg-raw: 50
-    tomato-paste: 16
-    tomato: 180
-    red-onion: 110
-    lettuce: 40
-    whole-wheat-roll: 240
-
 - id: beetroot-and-walnut-patties
   title: { en: Beetroot and walnut patties, ru: Свекольные котлеты с грецким орехом }
   description:
@@ -84,31 +60,6 @@
     onion-powder: 2
     garlic-powder: 2
     soy-sauce: 5
-
-- id: lemon-tuna-patties
-  title: { en: Lemon tuna patties, ru: Котлеты из тунца с лимоном }
-  description:
-    en: Crisp pan-fried cakes with mustard and dill.
-    ru: Румяные котлеты с горчицей и укропом.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/MainDishes/ZestyTunaBurgersMay2021.pdf
-  servings: 4
-  minutes: 25
-  slots: [lunch, dinner]
-  art: burger
-  sourceKcal: 400
-  ingredients:
-    olive-oil: 27
-    bell-pepper: 35
-    onion: 40
-    celery: 35
-    tuna-canned: 226
-    breadcrumbs: 60
-    egg-raw: 100
-    dijon-mustard: 10
-    lemon-juice: 15
-    dried-dill: 2
-    onion-powder: 2
-    garlic-powder: 2
 
 - id: baked-chicken-burritos
   title: { en: Baked chicken burritos, ru: Запечённые буррито с курицей }
@@ -243,46 +194,3 @@
     bell-pepper: 280
     onion: 145
     whole-wheat-tortilla: 840
-
-- id: buffalo-chicken-quesadilla
-  title: { en: Buffalo chicken quesadilla, ru: Кесадилья с острой курицей }
-  description:
-    en: Two large tortillas baked with cheese, broccoli and hot sauce.
-    ru: Две большие тортильи с сыром, брокколи и острым соусом.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/MainDishes/Oven-Baked-Buffalo-Chicken-Quesadilla.pdf
-  servings: 1
-  minutes: 35
-  slots: [lunch, dinner]
-  art: taco
-  sourceKcal: 475
-  ingredients:
-    whole-wheat-tortilla: 130
-    cheddar-reduced-fat: 75
-    bell-pepper: 19
-    broccoli-raw: 30
-    chicken-breast-cooked: 45
-    tomato: 11
-    red-onion: 10
-    white-beans-canned: 45
-    hot-sauce: 10
-
-- id: tempeh-lettuce-cups
-  title: { en: Tempeh lettuce cups, ru: Темпе в листьях салата }
-  description:
-    en: Crumbled tempeh in peanut sauce, eaten by hand.
-    ru: Темпе в арахисовом соусе, который едят руками.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/MainDishes/AsianTempehLettuceCupsSEP2022.pdf
-  servings: 4
-  minutes: 35
-  slots: [lunch, dinner]
-  art: leafyGreen
-  sourceKcal: 160
-  ingredients:
-    reduced-salt-soy-sauce: 28
-    rice-vinegar: 30
-    maple-syrup: 27
-    canola-oil: 14
-    tempeh: 227
-    peanut-butter: 64
-    water: 60
-    romaine-lettuce: 60

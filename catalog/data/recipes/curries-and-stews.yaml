@@ -21,27 +21,6 @@
     turmeric: 4
     cumin: 2
 
-- id: nigerian-beans-with-plantain
-  title: { en: Nigerian beans with plantain, ru: Фасоль по-нигерийски с плантаном }
-  description:
-    en: Slow-cooked beans in red pepper sauce with sweet plantain.
-    ru: Томлёная фасоль в перечном соусе со сладким плантаном.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/ewa-oloyin-with-plantain/
-  servings: 4
-  minutes: 60
-  slots: [lunch, dinner]
-  art: beans
-  sourceKcal: 265
-  ingredients:
-    black-eyed-peas-dry: 300
-    onion: 150
-    canola-oil: 9
-    cayenne-pepper: 2
-    salt: 6
-    bell-pepper: 150
-    water: 1000
-    plantain-raw: 358
-
 - id: beef-stew-with-parsley-dumplings
   title: { en: Beef stew with parsley dumplings, ru: Говяжье рагу с клёцками }
   description:
@@ -348,38 +327,6 @@
     stock-cube: 5
     kale: 80
     egg-raw: 200
-
-- id: coconut-vegetable-rundown
-  title: { en: Coconut vegetable rundown, ru: Овощи в кокосовом молоке по-ямайски }
-  description:
-    en: Beans and vegetables simmered with thyme and allspice, with rice.
-    ru: Фасоль и овощи с тимьяном и душистым перцем, с рисом.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/vegetarian-jamaican-rundown/
-  servings: 4
-  minutes: 45
-  slots: [lunch, dinner]
-  art: curry
-  sourceKcal: 248
-  ingredients:
-    onion: 70
-    green-onion: 45
-    garlic: 9
-    thyme: 2
-    allspice: 2
-    curry-powder: 2
-    eggplant: 100
-    butternut-squash-raw: 100
-    bell-pepper: 100
-    broccoli-raw: 90
-    kidney-beans-canned: 480
-    carrot: 80
-    baby-corn: 50
-    chayote: 80
-    green-beans-raw: 80
-    light-coconut-milk: 400
-    black-pepper: 1
-    salt: 6
-    brown-rice-dry: 130
 
 - id: rajma-with-basmati
   title: { en: Rajma with basmati, ru: Раджма с рисом басмати }

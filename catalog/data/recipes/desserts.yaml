@@ -108,22 +108,6 @@
     milk-1: 45
     vanilla-extract: 4
 
-- id: banana-and-berry-sorbet
-  title: { en: Banana and berry sorbet, ru: Бананово-ягодный сорбет }
-  description:
-    en: Frozen fruit blended with lime and ready at once.
-    ru: 'Замороженные фрукты, взбитые с лаймом: готово сразу.'
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/Breakfast/BerryLimeBananaSorbetOCT2022.pdf
-  servings: 4
-  minutes: 5
-  slots: [snack]
-  art: shavedIce
-  sourceKcal: 140
-  ingredients:
-    banana: 236
-    mixed-berries-frozen: 150
-    pomegranate-juice: 62
-
 - id: little-yogurt-cheesecakes
   title: { en: Little yogurt cheesecakes, ru: Йогуртовые мини-чизкейки }
   description:
@@ -217,22 +201,3 @@
   sourceKcal: 83
   ingredients:
     grapes: 470
-
-- id: spiced-apple-and-pear-puree
-  title: { en: Spiced apple and pear puree, ru: Пряное яблочно-грушевое пюре }
-  description:
-    en: Stewed fruit with cinnamon and ginger, good warm or cold.
-    ru: Томлёные фрукты с корицей и имбирём, вкусные и тёплыми, и холодными.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/Breakfast/ApplePearSauceOCT2022.pdf
-  servings: 8
-  minutes: 40
-  slots: [breakfast, snack]
-  art: pear
-  sourceKcal: 125
-  ingredients:
-    apple-peeled: 530
-    pear: 560
-    water: 120
-    lemon-juice: 10
-    cinnamon: 3
-    ground-ginger: 1

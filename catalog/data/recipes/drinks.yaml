@@ -15,23 +15,6 @@
     milk-2: 412
     vanilla-extract: 2
 
-- id: raspberry-and-orange-cooler
-  title: { en: Raspberry and orange cooler, ru: Малиново-апельсиновый напиток }
-  description:
-    en: Frozen berries chill two juices without ice.
-    ru: Замороженные ягоды охлаждают два сока без льда.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/mixed-fruit-drink/
-  servings: 4
-  minutes: 5
-  slots: [breakfast, snack]
-  art: juice
-  sourceKcal: 52
-  ingredients:
-    raspberries-frozen: 200
-    apple-juice: 208
-    water: 200
-    orange-juice: 208
-
 - id: forest-berry-milkshake
   title: { en: Forest berry milkshake, ru: Молочный коктейль с лесными ягодами }
   description:

@@ -17,27 +17,6 @@
     egg-raw: 400
     milk-1: 60
 
-- id: scrambled-egg-burritos
-  title: { en: Scrambled egg burritos, ru: Буррито с омлетом }
-  description:
-    en: Eggs, tomato and cheese rolled in a warm tortilla.
-    ru: Яйца, помидоры и сыр в тёплой тортилье.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/breakfast-burritos/
-  servings: 4
-  minutes: 20
-  slots: [breakfast, lunch]
-  art: burrito
-  sourceKcal: 229
-  ingredients:
-    whole-wheat-tortilla: 200
-    egg-raw: 300
-    milk-1: 60
-    tomato: 180
-    green-onion: 25
-    bell-pepper: 140
-    canola-oil: 9
-    cheddar-reduced-fat: 40
-
 - id: potato-and-bacon-hash-with-egg
   title: { en: Potato and bacon hash with egg, ru: Картофель с беконом и яйцом пашот }
   description:
@@ -507,23 +486,3 @@
     paprika: 1
     salt: 1.5
     feta: 38
-
-- id: scramble-with-spinach-and-mozzarella
-  title: { en: Scramble with spinach and mozzarella, ru: Скрэмбл со шпинатом и моцареллой }
-  description:
-    en: Soft eggs with tomato and strands of melted cheese.
-    ru: Нежные яйца с помидором и тянущимся сыром.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/Breakfast/VegetableEggScrambleMAY2022.pdf
-  servings: 2
-  minutes: 25
-  slots: [breakfast]
-  art: friedEgg
-  sourceKcal: 225
-  ingredients:
-    egg-raw: 200
-    water: 45
-    olive-oil: 14
-    tomato: 60
-    onion: 40
-    spinach: 30
-    mozzarella: 57

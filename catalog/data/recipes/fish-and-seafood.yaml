@@ -48,28 +48,6 @@
     tomato: 360
     cheddar-reduced-fat: 40
 
-- id: bengali-fish-curry
-  title: { en: Bengali fish curry, ru: Бенгальское рыбное карри }
-  description:
-    en: Fish steaks in a thin tomato and mustard gravy.
-    ru: Стейки рыбы в лёгкой томатно-горчичной подливе.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/macher-jhol-bengali-fish-curry/
-  servings: 4
-  minutes: 40
-  slots: [lunch, dinner]
-  art: curry
-  sourceKcal: 213
-  ingredients:
-    carp-raw: 520
-    turmeric: 2
-    salt: 3
-    tomato: 400
-    garlic: 9
-    green-chili-pepper: 24
-    mustard-powder: 6
-    water: 470
-    mustard-oil: 56
-
 - id: oven-fish-and-chips
   title: { en: Oven fish and chips, ru: Фиш-энд-чипс из духовки }
   description:
@@ -232,27 +210,6 @@
     canola-oil: 14
     lemon: 58
 
-- id: salmon-in-mustard-and-dill-sauce
-  title: { en: Salmon in mustard and dill sauce, ru: Лосось в горчично-укропном соусе }
-  description:
-    en: Baked under a layer of light sour cream.
-    ru: Запекается под слоем лёгкой сметаны.
-  sourceUrl: https://www.nhlbi.nih.gov/health/heart-healthy-living/healthy-foods/healthy-eating-recipes/baked-salmon-dijon
-  servings: 6
-  minutes: 30
-  slots: [lunch, dinner]
-  art: fish
-  sourceKcal: 196
-  ingredients:
-    sour-cream-fat-free: 240
-    dried-dill: 2
-    green-onion: 18
-    dijon-mustard: 30
-    lemon-juice: 30
-    salmon-raw: 680
-    garlic-powder: 2
-    black-pepper: 1
-
 - id: tilapia-with-tomatoes-and-olives
   title: { en: Tilapia with tomatoes and olives, ru: Тилапия с помидорами и маслинами }
   description:
@@ -273,27 +230,6 @@
     garlic: 6
     red-onion: 80
     lime-juice: 15
-
-- id: cod-braised-with-leeks-and-potatoes
-  title: { en: Cod braised with leeks and potatoes, ru: Треска с пореем и картофелем }
-  description:
-    en: A gentle one-pan supper in broth.
-    ru: Нежный ужин, тушённый в бульоне в одной посуде.
-  sourceUrl: https://www.nhlbi.nih.gov/health/heart-healthy-living/healthy-foods/healthy-eating-recipes/braised-cod-leeks
-  servings: 4
-  minutes: 40
-  slots: [lunch, dinner]
-  art: fish
-  sourceKcal: 158
-  ingredients:
-    butter: 14
-    leek: 178
-    carrot: 183
-    potato-raw: 340
-    chicken-broth-packaged: 480
-    parsley: 8
-    cod-raw: 340
-    salt: 3
 
 - id: cod-and-green-beans-with-pesto
   title: { en: Cod and green beans with pesto, ru: Треска со стручковой фасолью и песто }

@@ -1,27 +1,3 @@
-- id: sausages-with-root-mash-and-onion-gravy
-  title: { en: Sausages with root mash and onion gravy, ru: Колбаски с пюре и луковой подливой }
-  description:
-    en: Carrot and swede are mashed in with the potatoes.
-    ru: В картофельное пюре добавлены морковь и брюква.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/sausage-and-mash/
-  servings: 4
-  minutes: 45
-  slots: [lunch, dinner]
-  art: hotDog
-  sourceKcal: 320
-  ingredients:
-    carrot: 300
-    rutabaga: 300
-    potato-raw: 700
-    reduced-fat-pork-sausage-raw: 456
-    canola-oil: 5
-    red-onion: 170
-    vegetable-stock: 100
-    water: 200
-    parsley: 4
-    oregano: 1
-    cornstarch: 16
-
 - id: cottage-pie
   title: { en: Cottage pie, ru: Картофельная запеканка с говядиной }
   description:
@@ -64,25 +40,6 @@
     milk-2: 309
     cheddar-reduced-fat: 75
     dijon-mustard: 5
-
-- id: sausage-and-butter-bean-bake
-  title: { en: Sausage and butter bean bake, ru: 'Колбаски, запечённые с фасолью' }
-  description:
-    en: One dish, with tomatoes and sage.
-    ru: В одной форме с томатами и шалфеем.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/sausage-tomato-butter-bean-bake/
-  servings: 4
-  minutes: 45
-  slots: [lunch, dinner]
-  art: panDish
-  sourceKcal: 296
-  ingredients:
-    reduced-fat-pork-sausage-raw: 456
-    olive-oil: 9
-    onion: 180
-    sage: 2
-    tomatoes-canned: 400
-    butter-beans-cooked: 480
 
 - id: baked-potatoes-with-beef
   title: { en: Baked potatoes with beef, ru: Печёный картофель с фаршем }
@@ -299,26 +256,3 @@
     reduced-salt-soy-sauce: 28
     stir-fry-vegetables-frozen: 907
     brown-rice-cooked: 227
-
-- id: lazy-cabbage-rolls-with-brown-rice
-  title: { en: Lazy cabbage rolls with brown rice, ru: Ленивые голубцы с бурым рисом }
-  description:
-    en: Beef, cabbage and rice simmered in tomato, with no rolling.
-    ru: 'Говядина, капуста и рис в томате: заворачивать не нужно.'
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/MainDishes/Unstuffed-Cabbage-Rolls.pdf
-  servings: 4
-  minutes: 55
-  slots: [lunch, dinner]
-  art: panDish
-  sourceKcal: 360
-  ingredients:
-    canola-oil: 14
-    beef-ground-10-raw: 454
-    onion: 150
-    garlic: 9
-    cabbage: 454
-    brown-rice-dry: 185
-    tomatoes-canned: 822
-    tomato-sauce: 454
-    water: 120
-    black-pepper: 1

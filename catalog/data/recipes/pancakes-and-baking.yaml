@@ -61,45 +61,6 @@
     sugar: 4
     lemon-juice: 40
 
-- id: lemon-pancakes
-  title: { en: Lemon pancakes, ru: Блины с лимоном }
-  description:
-    en: Plain thin pancakes with a squeeze of lemon and a pinch of sugar.
-    ru: Простые тонкие блины с лимонным соком и щепоткой сахара.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/easy-sugar-and-lemon-pancakes/
-  servings: 8
-  minutes: 20
-  slots: [breakfast, snack]
-  art: pancakes
-  sourceKcal: 195
-  ingredients:
-    wheat-flour: 125
-    egg-raw: 56
-    milk-1: 309
-    canola-oil: 9
-    lemon-juice: 40
-    sugar: 8
-
-- id: raisin-french-toast-with-fruit
-  title: { en: Raisin French toast with fruit, ru: Гренки из хлеба с изюмом }
-  description:
-    en: Served under sliced banana and berries.
-    ru: Подаются с кружками банана и ягодами.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/fruity-french-toast/
-  servings: 4
-  minutes: 15
-  slots: [breakfast]
-  art: bread
-  sourceKcal: 115
-  ingredients:
-    raisin-bread: 130
-    egg-raw: 50
-    milk-1: 155
-    vanilla-extract: 4
-    canola-oil: 2
-    banana: 420
-    mixed-berries-frozen: 200
-
 - id: oven-french-toast
   title: { en: Oven French toast, ru: Французские тосты в духовке }
   description:
@@ -160,25 +121,6 @@
     baking-soda: 2
     egg-raw: 50
     butter: 28
-    blueberries: 74
-
-- id: banana-and-egg-pancakes
-  title: { en: Banana and egg pancakes, ru: Бананово-яичные панкейки }
-  description:
-    en: A flourless stack with oats, flax and blueberries.
-    ru: Панкейки без муки с хлопьями, льном и голубикой.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/Breakfast/BlueberryProteinPancakesOCT2022.pdf
-  servings: 2
-  minutes: 30
-  slots: [breakfast]
-  art: pancakes
-  sourceKcal: 300
-  ingredients:
-    banana: 118
-    egg-raw: 200
-    flaxseed: 7
-    baking-powder: 14
-    oats-dry: 81
     blueberries: 74
 
 - id: flax-and-blueberry-mug-muffin

@@ -180,25 +180,6 @@
     oregano: 2
     tuna-canned: 224
 
-- id: pasta-with-sweet-potato-and-peas
-  title: { en: Pasta with sweet potato and peas, ru: Паста с бататом и горошком }
-  description:
-    en: Yogurt and cheese make a mild, creamy coating.
-    ru: В мягком соусе из йогурта и сыра.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/sweet-potato-pea-pasta/
-  servings: 4
-  minutes: 25
-  slots: [lunch, dinner]
-  art: pasta
-  sourceKcal: 198
-  ingredients:
-    sweet-potato-raw: 216
-    pasta-dry: 300
-    green-peas-frozen: 100
-    milk-1: 30
-    yogurt-low-fat: 150
-    cheddar-reduced-fat: 40
-
 - id: chicken-and-pea-pasta-with-horseradish
   title: { en: Chicken and pea pasta with horseradish, ru: 'Паста с курицей, горошком и хреном' }
   description:
@@ -358,28 +339,6 @@
     pasta-dry: 227
     tomato-paste: 64
     parmesan: 40
-
-- id: sesame-noodles-with-broccoli
-  title: { en: Sesame noodles with broccoli, ru: Лапша с брокколи и кунжутным маслом }
-  description:
-    en: A cold noodle salad with hoisin and ginger.
-    ru: Холодная лапша с соусом хойсин и имбирём.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/SideDishes/Broccoli-Sesame-Noodle-SaladOCT2021.pdf
-  servings: 4
-  minutes: 30
-  slots: [lunch, dinner]
-  art: noodles
-  sourceKcal: 275
-  ingredients:
-    whole-wheat-pasta-dry: 113
-    broccoli-raw: 182
-    rice-vinegar: 45
-    hoisin-sauce: 16
-    reduced-salt-soy-sauce: 14
-    sesame-oil: 5
-    ginger: 2
-    garlic: 3
-    carrot: 61
 
 - id: one-pot-spring-linguine
   title: { en: One-pot spring linguine, ru: Весенние лингвини в одной кастрюле }

@@ -150,24 +150,6 @@
     basil: 3
     whole-wheat-pita: 256
 
-- id: vegetable-naan-pizza
-  title: { en: Vegetable naan pizza, ru: Овощная пицца на наане }
-  description:
-    en: Four ingredients and a few minutes in a hot oven.
-    ru: Четыре ингредиента и несколько минут в горячей духовке.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/MainDishes/Naan-Vegetable-PizzaDEC2021.pdf
-  servings: 2
-  minutes: 15
-  slots: [lunch, dinner, snack]
-  art: pizza
-  sourceKcal: 175
-  ingredients:
-    whole-wheat-naan: 128
-    marinara-sauce: 48
-    mozzarella: 56
-    bell-pepper: 35
-    mushrooms: 20
-
 - id: pesto-and-chickpea-pizzas
   title: { en: Pesto and chickpea pizzas, ru: Пицца с песто и нутом }
   description:

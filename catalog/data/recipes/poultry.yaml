@@ -369,29 +369,6 @@
     chicken-drumstick-raw: 305
     olive-oil: 14
 
-- id: ginger-and-sesame-chicken-skewers
-  title: { en: Ginger and sesame chicken skewers, ru: Куриные шашлычки с имбирём }
-  description:
-    en: Marinated in soy sauce, honey and lemon zest.
-    ru: В маринаде из соевого соуса, мёда и лимонной цедры.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/MainDishes/AsianInspiredChickenKebabsSEP2022.pdf
-  servings: 4
-  minutes: 90
-  slots: [lunch, dinner]
-  art: skewer
-  sourceKcal: 270
-  ingredients:
-    reduced-salt-soy-sauce: 14
-    rice-vinegar: 15
-    sesame-oil: 5
-    honey: 7
-    green-onion: 10
-    garlic: 6
-    ginger: 2
-    lemon-zest: 2
-    chicken-breast-raw: 454
-    canola-oil: 14
-
 - id: layered-chicken-enchiladas
   title: { en: Layered chicken enchiladas, ru: Слоёная энчилада с курицей }
   description:

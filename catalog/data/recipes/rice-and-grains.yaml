@@ -113,27 +113,6 @@
     lime-juice: 12
     yogurt-low-fat: 80
 
-- id: tomato-jollof
-  title: { en: Tomato jollof, ru: Рис джолоф }
-  description:
-    en: West African rice simmered in a tomato and pepper sauce.
-    ru: Западноафриканский рис в соусе из томатов и перца.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/jollof-rice/
-  servings: 4
-  minutes: 45
-  slots: [lunch, dinner]
-  art: rice
-  sourceKcal: 260
-  ingredients:
-    tomatoes-canned: 400
-    onion: 130
-    bell-pepper: 140
-    tomato-paste: 100
-    garlic: 6
-    curry-powder: 1
-    vegetable-stock: 700
-    white-rice-dry: 500
-
 - id: couscous-with-roast-vegetables
   title: { en: Couscous with roast vegetables, ru: Кускус с печёными овощами }
   description:
@@ -242,50 +221,6 @@
     vegetable-stock: 411
     brown-rice-dry: 48
     kidney-beans-canned: 520
-
-- id: quick-vegetable-fried-rice
-  title: { en: Quick vegetable fried rice, ru: Быстрый жареный рис с овощами }
-  description:
-    en: Leftover rice with ginger and crunchy water chestnuts.
-    ru: Вчерашний рис с имбирём и хрустящим водяным орехом.
-  sourceUrl: https://www.nhlbi.nih.gov/health/heart-healthy-living/healthy-foods/healthy-eating-recipes/wiki-fast-rice
-  servings: 4
-  minutes: 25
-  slots: [lunch, dinner]
-  art: rice
-  sourceKcal: 179
-  ingredients:
-    garlic: 9
-    ginger: 2
-    green-onion: 6
-    canola-oil: 14
-    water-chestnuts: 70
-    mixed-vegetables-cooked: 364
-    brown-rice-cooked: 400
-    reduced-salt-soy-sauce: 14
-    sesame-oil: 5
-
-- id: green-risotto-with-asparagus
-  title: { en: Green risotto with asparagus, ru: Зелёное ризотто со спаржей }
-  description:
-    en: Spinach, lemon and parmesan finish the rice.
-    ru: Рис со шпинатом, лимоном и пармезаном.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/SideDishes/Asparagus-and-Spinach-Risotto-APR2021.pdf
-  servings: 4
-  minutes: 40
-  slots: [lunch, dinner]
-  art: rice
-  sourceKcal: 145
-  ingredients:
-    vegetable-stock: 960
-    olive-oil: 14
-    onion: 150
-    short-grain-rice-dry: 200
-    salt: 1.5
-    spinach: 90
-    asparagus-raw: 340
-    parmesan: 22
-    lemon-juice: 22
 
 - id: couscous-paella-with-chicken
   title: { en: Couscous paella with chicken, ru: Паэлья из кускуса с курицей }

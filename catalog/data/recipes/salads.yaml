@@ -1,25 +1,3 @@
-- id: pasta-salad-with-cheese-and-sultanas
-  title: { en: Pasta salad with cheese and sultanas, ru: 'Салат с макаронами, сыром и изюмом' }
-  description:
-    en: A cool yogurt-dressed salad on lettuce leaves.
-    ru: Прохладный салат с йогуртовой заправкой на листьях латука.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/pasta-salad-on-lettuce/
-  servings: 4
-  minutes: 22
-  slots: [lunch, dinner]
-  art: salad
-  sourceKcal: 165
-  ingredients:
-    pasta-dry: 200
-    yogurt-low-fat: 60
-    light-mayonnaise: 30
-    tomato: 180
-    cucumber: 90
-    sultanas: 15
-    lettuce: 50
-    cheddar-reduced-fat: 75
-    green-onion: 36
-
 - id: new-potato-and-tuna-salad
   title: { en: New potato and tuna salad, ru: Салат с молодым картофелем и тунцом }
   description:
@@ -208,25 +186,6 @@
     mustard: 5
     salt: 3
 
-- id: chickpea-and-cherry-tomato-salad
-  title: { en: Chickpea and cherry tomato salad, ru: Салат из нута и черри }
-  description:
-    en: Oregano and balsamic vinegar, served in romaine leaves.
-    ru: С орегано и бальзамиком, в листьях романо.
-  sourceUrl: https://www.nhlbi.nih.gov/health/heart-healthy-living/healthy-foods/healthy-eating-recipes/tuscan-beans-tomatoes-and-oregano
-  servings: 4
-  minutes: 15
-  slots: [lunch, dinner]
-  art: salad
-  sourceKcal: 265
-  ingredients:
-    chickpeas-canned: 260
-    cherry-tomatoes: 298
-    olive-oil: 14
-    balsamic-vinegar: 5
-    oregano: 1
-    romaine-lettuce: 30
-
 - id: apple-and-sweet-onion-salad
   title: { en: Apple and sweet onion salad, ru: Салат из яблок и сладкого лука }
   description:
@@ -310,26 +269,6 @@
     orange: 184
     arugula: 60
     mozzarella: 57
-
-- id: broccoli-and-grape-salad
-  title: { en: Broccoli and grape salad, ru: Салат из брокколи с виноградом }
-  description:
-    en: Raw florets and almonds in a creamy dressing.
-    ru: Сырые соцветия и миндаль под нежной заправкой.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/SideDishes/Bright-Broccoli-SaladOCT2021.pdf
-  servings: 6
-  minutes: 15
-  slots: [lunch, dinner]
-  art: broccoli
-  sourceKcal: 120
-  ingredients:
-    olive-oil-mayonnaise: 155
-    wine-vinegar: 60
-    broccoli-raw: 380
-    onion: 150
-    grapes: 155
-    carrot: 100
-    almonds: 33
 
 - id: carrot-and-raisin-salad
   title: { en: Carrot and raisin salad, ru: Морковный салат с изюмом }
@@ -559,26 +498,6 @@
     mint: 15
     avocado: 150
 
-- id: sesame-cucumber-salad
-  title: { en: Sesame cucumber salad, ru: Огурцы с кунжутом }
-  description:
-    en: Thin slices in rice vinegar and soy sauce.
-    ru: Тонкие ломтики в рисовом уксусе и соевом соусе.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/SideDishes/Japanese-Cucumber-Salad-APR2021.pdf
-  servings: 4
-  minutes: 30
-  slots: [lunch, dinner, snack]
-  art: cucumber
-  sourceKcal: 30
-  ingredients:
-    cucumber: 550
-    salt: 1.5
-    rice-vinegar: 10
-    reduced-salt-soy-sauce: 7
-    sesame-oil: 2
-    sugar: 2
-    sesame-seeds: 9
-
 - id: kale-salad-with-pear-and-blue-cheese
   title: { en: Kale salad with pear and blue cheese, ru: 'Салат с кейлом, грушей и голубым сыром' }
   description:
@@ -744,27 +663,6 @@
     black-beans-cooked: 255
     avocado: 150
     onion: 85
-
-- id: tuna-steak-with-chickpeas-and-spinach
-  title: { en: Tuna steak with chickpeas and spinach, ru: Стейк тунца с нутом и шпинатом }
-  description:
-    en: Lemon and garlic fish over a simple salad.
-    ru: Рыба с лимоном и чесноком на простом салате.
-  sourceUrl: https://www.nhlbi.nih.gov/health/heart-healthy-living/healthy-foods/healthy-eating-recipes/grilled-tuna-chickpea-and-spinach
-  servings: 4
-  minutes: 45
-  slots: [lunch, dinner]
-  art: fish
-  sourceKcal: 282
-  ingredients:
-    olive-oil: 14
-    garlic: 9
-    lemon-juice: 45
-    oregano: 1
-    tuna-raw: 340
-    chickpeas-canned: 130
-    spinach: 142
-    tomato: 123
 
 - id: herb-marinated-vegetables
   title: { en: Herb-marinated vegetables, ru: Овощи в маринаде с травами }

@@ -78,41 +78,6 @@
     cheddar-reduced-fat: 10
     whole-wheat-bread: 144
 
-- id: bagels-with-banana-and-apricot
-  title: { en: Bagels with banana and apricot, ru: Бейглы с бананом и курагой }
-  description:
-    en: Soft cheese and fruit on a toasted bagel.
-    ru: Творожный сыр и фрукты на поджаренном бейгле.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/banana-and-apricot-bagels/
-  servings: 4
-  minutes: 12
-  slots: [breakfast, lunch]
-  art: bagel
-  sourceKcal: 244
-  ingredients:
-    whole-wheat-bagel: 340
-    cream-cheese-light: 80
-    dried-apricots: 40
-    banana: 210
-
-- id: sausage-and-mushroom-toast
-  title: { en: Sausage and mushroom toast, ru: Тост с колбаской и грибами }
-  description:
-    en: A grilled sausage with juicy vegetables on wholemeal bread.
-    ru: Колбаска с гриля и сочные овощи на цельнозерновом хлебе.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/sausages-tomato-and-mushrooms-on-toast/
-  servings: 4
-  minutes: 22
-  slots: [breakfast, lunch]
-  art: hotDog
-  sourceKcal: 180
-  ingredients:
-    reduced-fat-pork-sausage-raw: 228
-    cherry-tomatoes: 160
-    mushrooms: 200
-    water: 100
-    whole-wheat-bread: 144
-
 - id: beans-and-vegetables-on-toast
   title: { en: Beans and vegetables on toast, ru: Тост с фасолью и овощами }
   description:
@@ -266,26 +231,6 @@
     carrot: 50
     celery: 40
     banana: 100
-
-- id: egg-roll-lunch-box
-  title: { en: Egg roll lunch box, ru: Ланч-бокс с яичным сэндвичем }
-  description:
-    en: An egg salad roll with tomatoes, fruit and milk.
-    ru: Булочка с яичным салатом, помидоры, фрукты и молоко.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/egg-mayonnaise-and-lettuce-bap/
-  servings: 1
-  minutes: 22
-  slots: [lunch]
-  art: bento
-  sourceKcal: 344
-  ingredients:
-    egg-raw: 50
-    light-mayonnaise: 15
-    whole-wheat-roll: 80
-    lettuce: 15
-    cherry-tomatoes: 75
-    fruit-cocktail-canned: 113
-    milk-2: 206
 
 - id: hummus-wrap-with-berry-yogurt
   title: { en: Hummus wrap with berry yogurt, ru: Ролл с хумусом и ягодный йогурт }
@@ -445,27 +390,6 @@
     ham-lean: 88
     tomato: 360
 
-- id: chicken-tikka-pitas
-  title: { en: Chicken tikka pitas, ru: Пита с курицей тикка }
-  description:
-    en: Yogurt-marinated strips with lettuce and tomatoes.
-    ru: Курица в йогуртовом маринаде с салатом и помидорами.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/finger-licking-chicken-pittas/
-  servings: 2
-  minutes: 35
-  slots: [lunch, dinner]
-  art: stuffedFlatbread
-  sourceKcal: 162
-  ingredients:
-    yogurt-low-fat: 40
-    tomato-paste: 2
-    curry-paste: 10
-    chicken-breast-raw: 150
-    canola-oil: 5
-    whole-wheat-pita: 120
-    lettuce: 50
-    cherry-tomatoes: 160
-
 - id: avocado-and-cheddar-quesadillas
   title: { en: Avocado and cheddar quesadillas, ru: Кесадилья с авокадо и чеддером }
   description:
@@ -521,23 +445,6 @@
     olive-oil-mayonnaise: 15
     whole-wheat-burger-bun: 112
     romaine-lettuce: 40
-
-- id: peanut-butter-and-banana-wrap
-  title: { en: Peanut butter and banana wrap, ru: Ролл с арахисовой пастой и бананом }
-  description:
-    en: A whole banana rolled up with jam for the road.
-    ru: 'Целый банан с джемом в тортилье: завтрак в дорогу.'
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/Breakfast/BreakfastPBJWrapUpJUL21.pdf
-  servings: 1
-  minutes: 5
-  slots: [breakfast]
-  art: burrito
-  sourceKcal: 370
-  ingredients:
-    whole-wheat-tortilla: 45
-    peanut-butter: 32
-    jam: 40
-    banana: 101
 
 - id: hummus-and-salad-wrap
   title: { en: Hummus and salad wrap, ru: Ролл с хумусом и овощами }

@@ -39,25 +39,6 @@
     cucumber: 90
     tomato-paste: 64
 
-- id: rice-cakes-with-apple-and-hazelnuts
-  title: { en: Rice cakes with apple and hazelnuts, ru: Рисовые хлебцы с яблоком и фундуком }
-  description:
-    en: Soft cheese holds a crunchy fruit and nut topping.
-    ru: Творожный сыр с хрустящими фруктами и орехами.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/nutty-apple-and-celery-rice-cakes/
-  servings: 4
-  minutes: 5
-  slots: [snack]
-  art: cracker
-  sourceKcal: 77
-  ingredients:
-    rice-cakes: 36
-    cream-cheese-light: 100
-    apple: 110
-    celery: 25
-    hazelnuts: 11
-    grapes: 20
-
 - id: cocoa-popcorn-bites-with-cherries
   title: { en: Cocoa popcorn bites with cherries, ru: Попкорн с какао и вишней }
   description:
@@ -203,23 +184,6 @@
     olive-oil: 27
     whole-wheat-tortilla: 225
 
-- id: oven-kale-chips
-  title: { en: Oven kale chips, ru: Чипсы из кейла }
-  description:
-    en: Paper-thin, crisp leaves with garlic and salt.
-    ru: Тонкие хрустящие листья с чесноком и солью.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/Snacks/Kale-ChipsOCT2021.pdf
-  servings: 4
-  minutes: 40
-  slots: [snack]
-  art: leafyGreen
-  sourceKcal: 60
-  ingredients:
-    kale: 110
-    olive-oil: 9
-    garlic-powder: 3
-    salt: 1.5
-
 - id: coconut-and-seed-energy-balls
   title: { en: Coconut and seed energy balls, ru: Энергетические шарики с кокосом }
   description:
@@ -301,24 +265,6 @@
     white-beans-canned: 260
     tahini: 30
     salt: 1.5
-
-- id: roast-eggplant-spread
-  title: { en: Roast eggplant spread, ru: Икра из печёного баклажана }
-  description:
-    en: Eggplant and onion roasted soft and blended with tomato.
-    ru: Запечённые баклажан и лук, измельчённые с томатом.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/Snacks/Roasted-Eggplant-SpreadOCT2021.pdf
-  servings: 4
-  minutes: 40
-  slots: [snack]
-  art: eggplant
-  sourceKcal: 50
-  ingredients:
-    eggplant: 340
-    onion: 150
-    olive-oil: 14
-    salt: 1.5
-    tomato-paste: 16
 
 - id: strawberry-and-pineapple-salsa
   title: { en: Strawberry and pineapple salsa, ru: Сальса из клубники и ананаса }

@@ -24,46 +24,6 @@
     green-peas-frozen: 50
     yogurt-low-fat: 80
 
-- id: milky-harvest-soup
-  title: { en: Milky harvest soup, ru: Осенний молочный суп }
-  description:
-    en: Root vegetables and sweetcorn in a creamy broth.
-    ru: Коренья и кукуруза в нежном молочном бульоне.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/harvest-vegetable-soup/
-  servings: 4
-  minutes: 45
-  slots: [lunch, dinner]
-  art: stew
-  sourceKcal: 308
-  ingredients:
-    onion: 130
-    leek: 89
-    carrot: 80
-    rutabaga: 200
-    potato-raw: 175
-    vegetable-stock: 400
-    cornstarch: 8
-    milk-1: 618
-    corn-canned: 75
-
-- id: creamy-carrot-soup
-  title: { en: Creamy carrot soup, ru: Морковный крем-суп }
-  description:
-    en: Soft cheese makes it silky.
-    ru: Творожный сыр делает его шелковистым.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/easy-carrot-soup/
-  servings: 4
-  minutes: 40
-  slots: [lunch, dinner]
-  art: carrot
-  sourceKcal: 100
-  ingredients:
-    onion: 180
-    carrot: 500
-    vegetable-stock: 1200
-    cream-cheese-light: 100
-    cilantro: 15
-
 - id: chili-bean-and-corn-soup
   title: { en: Chili bean and corn soup, ru: 'Суп с фасолью, кукурузой и чили' }
   description:
@@ -108,35 +68,6 @@
     yogurt-low-fat: 80
     chives: 2
 
-- id: somali-lamb-soup
-  title: { en: Somali lamb soup, ru: Сомалийский суп с бараниной }
-  description:
-    en: A big pot of lamb, cabbage and roots, served with rice.
-    ru: Большая кастрюля баранины с капустой и кореньями, с рисом.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/maraq-fahfah-somali-soup/
-  servings: 4
-  minutes: 85
-  slots: [lunch, dinner]
-  art: stew
-  sourceKcal: 149
-  ingredients:
-    lamb-lean-raw: 300
-    onion: 260
-    garlic: 21
-    stock-cube: 10
-    water: 1500
-    potato-raw: 350
-    carrot: 107
-    parsnip: 145
-    cabbage: 600
-    tomato: 240
-    green-chili-pepper: 8
-    ground-coriander: 4
-    cilantro: 10
-    lemon-juice: 15
-    black-pepper: 2
-    brown-rice-dry: 130
-
 - id: chicken-and-corn-chowder
   title: { en: Chicken and corn chowder, ru: Чаудер с курицей и кукурузой }
   description:
@@ -158,31 +89,6 @@
     milk-2: 309
     cornstarch: 16
     parsley: 8
-
-- id: simple-minestrone
-  title: { en: Simple minestrone, ru: Простой минестроне }
-  description:
-    en: Garden vegetables and a little pasta in tomato broth.
-    ru: Овощи и немного макарон в томатном бульоне.
-  sourceUrl: https://www.nhs.uk/healthier-families/recipes/easy-vegetable-soup/
-  servings: 4
-  minutes: 40
-  slots: [lunch, dinner]
-  art: stew
-  sourceKcal: 100
-  ingredients:
-    canola-oil: 5
-    onion: 130
-    carrot: 160
-    leek: 89
-    celery: 80
-    tomatoes-canned: 400
-    vegetable-stock: 1000
-    tomato-paste: 16
-    snap-peas: 50
-    green-peas-frozen: 50
-    pasta-dry: 40
-    oregano: 2
 
 - id: quick-chicken-noodle-soup
   title: { en: Quick chicken noodle soup, ru: Быстрый куриный суп с лапшой }
@@ -355,31 +261,6 @@
     black-pepper: 1
     cilantro: 6
 
-- id: rustic-lentil-and-tomato-soup
-  title: { en: Rustic lentil and tomato soup, ru: Деревенский суп с чечевицей }
-  description:
-    en: Brown lentils simmered with celery, carrot and thyme.
-    ru: Чечевица с сельдереем, морковью, томатами и тимьяном.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/MainDishes/Country-Lentil-Soup-APR2021.pdf
-  servings: 4
-  minutes: 60
-  slots: [lunch, dinner]
-  art: stew
-  sourceKcal: 120
-  ingredients:
-    olive-oil: 14
-    onion: 150
-    celery: 130
-    carrot: 125
-    garlic: 9
-    oregano: 1
-    black-pepper: 1
-    vegetable-stock: 960
-    water: 240
-    lentils-dry: 192
-    crushed-tomatoes: 411
-    parsley: 15
-
 - id: celery-and-potato-soup
   title: { en: Celery and potato soup, ru: Суп-пюре из сельдерея }
   description:
@@ -403,28 +284,6 @@
     vegetable-stock: 720
     lemon-juice: 15
     parsley: 15
-
-- id: tomato-and-bread-soup
-  title: { en: Tomato and bread soup, ru: Томатный суп с хлебом }
-  description:
-    en: Bread and olive oil give it body without dairy.
-    ru: Хлеб и оливковое масло дают густоту без сливок.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/MainDishes/CreamlessCreamyTomatoSoupMay2021.pdf
-  servings: 8
-  minutes: 35
-  slots: [lunch, dinner]
-  art: tomato
-  sourceKcal: 115
-  ingredients:
-    olive-oil: 54
-    onion: 150
-    garlic: 9
-    crushed-tomatoes: 1588
-    whole-wheat-bread: 96
-    vegetable-stock: 480
-    salt: 3
-    black-pepper: 1
-    chives: 12
 
 - id: roast-cauliflower-soup
   title: { en: Roast cauliflower soup, ru: Суп из запечённой цветной капусты }

@@ -41,22 +41,6 @@
     light-mayonnaise: 30
     dried-parsley: 2
 
-- id: spinach-with-raisins-and-pine-nuts
-  title: { en: Spinach with raisins and pine nuts, ru: Шпинат с изюмом и кедровыми орехами }
-  description:
-    en: A Catalan-style side, wilted in minutes.
-    ru: Гарнир по-каталонски за несколько минут.
-  sourceUrl: https://www.nhlbi.nih.gov/health/heart-healthy-living/healthy-foods/healthy-eating-recipes/baby-spinach-golden-raisins-and
-  servings: 4
-  minutes: 10
-  slots: [lunch, dinner]
-  art: leafyGreen
-  sourceKcal: 76
-  ingredients:
-    pine-nuts: 34
-    spinach: 567
-    sultanas: 100
-
 - id: green-beans-with-garlic-and-herbs
   title: { en: Green beans with garlic and herbs, ru: Стручковая фасоль с чесноком }
   description:
@@ -170,27 +154,6 @@
     tomatoes-canned: 411
     mozzarella: 28
     basil: 10
-
-- id: sweet-potato-with-black-beans
-  title: { en: Sweet potato with black beans, ru: Батат с чёрной фасолью }
-  description:
-    en: A baked sweet potato under cumin beans and yogurt.
-    ru: Печёный батат с пряной фасолью и йогуртом.
-  sourceUrl: https://www.nutrition.va.gov/NUTRITION/docs/Recipes/MainDishes/Black-Bean-Covered-Sweet-Potato-APR2021.pdf
-  servings: 2
-  minutes: 25
-  slots: [lunch, dinner]
-  art: sweetPotato
-  sourceKcal: 230
-  ingredients:
-    sweet-potato-raw: 340
-    black-beans-cooked: 255
-    tomato: 150
-    olive-oil: 9
-    cumin: 1
-    ground-coriander: 1
-    yogurt-greek-nonfat: 30
-    cilantro: 2
 
 - id: egg-fried-cauliflower-rice
   title: { en: Egg-fried cauliflower rice, ru: Жареный рис из цветной капусты }

@@ -34,7 +34,7 @@ export function readWeightKg(records: readonly DiaryRecord[]): number | null {
   return findRecord(records, weightLogRecordType, WEIGHT_LOG_ID)?.data.kg ?? null;
 }
 
-const LATEST_BUCKET = 'latest';
+export const LATEST_BUCKET = 'latest';
 
 /** Weights by month, and the 31 latest in a bucket of their own, however long ago they were logged. */
 export const weightIndex: DayIndex<number> = {

@@ -1,3 +1,4 @@
+import { ledgerIndex } from '../streak/ledger';
 import { workoutIndex } from '../workouts/workoutSummary';
 import { recentSetsIndex } from '../workouts/recentSets';
 import { dailyBestsIndex } from '../workouts/personalRecords';
@@ -10,6 +11,7 @@ export const DAY_INDEXES: DayIndex[] = [
   daySummaryIndex,
   weightIndex,
   foodUsageIndex,
+  ledgerIndex,
   workoutIndex,
   recentSetsIndex,
   dailyBestsIndex,

@@ -1,3 +1,6 @@
+import { coinTransactionRecordType } from '../wallet/coinTransaction';
+import { daySuccessRecordType } from '../streak/daySuccess';
+import { plateCorrectionRecordType } from '../photo/plate/plateCorrection';
 import { workoutSessionRecordType } from '../workouts/workout';
 import { setLogRecordType } from '../workouts/setLog';
 import { planDayRecordType } from '../workouts/planDay';
@@ -26,6 +29,9 @@ export const RECORD_TYPES: RecordType[] = [
   ownDishRecordType,
   favoriteRecordType,
   waterLogRecordType,
+  daySuccessRecordType,
+  coinTransactionRecordType,
+  plateCorrectionRecordType,
   planDayRecordType,
   workoutSessionRecordType,
   setLogRecordType,

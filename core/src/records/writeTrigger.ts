@@ -9,6 +9,8 @@ export interface WriteContext {
   records: readonly DiaryRecord[];
   /** The undated records with the write applied. */
   libraryRecords: readonly DiaryRecord[];
+  /** The latest weight as of `today`, before the write, or null when none is logged. */
+  latestWeightKg: number | null;
   today: LocalDate;
   now: number;
 }

@@ -1,3 +1,4 @@
+import { findLatestWeightKg, LATEST_BUCKET, weightIndex } from '@dayring/core/profile/weightLog';
 import type { DayIndex, IndexBucket } from '@dayring/core/records/dayIndex';
 import { DAY_INDEXES } from '@dayring/core/records/dayIndexes';
 import type { DiaryRecord, RecordChange } from '@dayring/core/records/diaryRecord';
@@ -119,6 +120,8 @@ export class DiaryStore {
     const today = getLocalDate(now);
     const libraryChanges = changes.filter(({ date }) => date === null);
     const libraryRecords = applyChanges(this.getLibraryRecords(), libraryChanges, now);
+    const latestWeights = await transaction.read(getBucketValue(weightIndex, LATEST_BUCKET));
+    const latestWeightKg = findLatestWeightKg(latestWeights, today);
 
     const updates = await planUpdates(
       transaction,
@@ -127,7 +130,15 @@ export class DiaryStore {
         const records = applyChanges(previousRecords, partitionChanges, now);
         if (!isDayPartition(partitionId)) return records;
 
-        const context = { date: partitionId, previousRecords, records, libraryRecords, today, now };
+        const context = {
+          date: partitionId,
+          previousRecords,
+          records,
+          libraryRecords,
+          latestWeightKg,
+          today,
+          now,
+        };
         const triggeredChanges = WRITE_TRIGGERS.flatMap((trigger) => trigger(context));
         return applyChanges(records, triggeredChanges, now);
       },

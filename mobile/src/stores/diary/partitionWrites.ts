@@ -1,8 +1,9 @@
+import { invalidateLedgerCheckpoint } from '../streak/ledgerCheckpoint';
 import { DAY_INDEXES } from '@dayring/core/records/dayIndexes';
 import type { DiaryRecord } from '@dayring/core/records/diaryRecord';
 import { isDayPartition, type PartitionId } from '@dayring/core/records/partition';
 import { getMonth } from '@dayring/core/time/localDate';
-import { chunk, union, uniq, uniqBy } from 'es-toolkit';
+import { chunk, intersection, union, uniq, uniqBy } from 'es-toolkit';
 
 import { putValue, type StoredValue, type ValueWrite } from '../storage/storedValue';
 import type { Transaction } from '../storage/valueStore';
@@ -48,6 +49,7 @@ export async function writePartitions(
   const writes = [
     ...updates.map(({ partitionId, records }) => putValue(getPartitionValue(partitionId), records)),
     ...(await createBucketWrites(bucketChanges, transaction.readAll)),
+    ...(await invalidateLedgerCheckpoint(transaction, bucketChanges)),
     ...(await extendList(transaction, monthsValue, partitionIds.filter(isDayPartition).map(getMonth))),
     ...(shouldQueue ? await extendList(transaction, syncQueueValue, partitionIds) : []),
   ];
@@ -60,7 +62,9 @@ export async function writePartitions(
 
 /** Rebuilds every index from the days, and queues the partitions of an unfinished write. */
 export async function rebuildDerivedValues(transaction: Transaction, keys: readonly string[]): Promise<void> {
-  const dates = selectPartitionIds(keys).filter(isDayPartition);
+  const partitionIds = selectPartitionIds(keys);
+  const unfinishedIds = intersection(await transaction.read(unfinishedWriteValue), partitionIds);
+  const dates = partitionIds.filter(isDayPartition);
   const bucketChanges: BucketChange[] = [];
   for (const dateBatch of chunk(dates, PARTITION_BATCH_SIZE)) {
     const days = await transaction.readAll(dateBatch.map(getPartitionValue));
@@ -73,7 +77,7 @@ export async function rebuildDerivedValues(transaction: Transaction, keys: reado
   const indexNames = DAY_INDEXES.map(({ name }) => name);
   const writes = [
     ...(await createBucketWrites(bucketChanges, async () => [])),
-    ...(await extendList(transaction, syncQueueValue, await transaction.read(unfinishedWriteValue))),
+    ...(await extendList(transaction, syncQueueValue, unfinishedIds)),
     putValue(monthsValue, uniq(dates.map(getMonth))),
     putValue(builtIndexesValue, indexNames),
     putValue(unfinishedWriteValue, []),

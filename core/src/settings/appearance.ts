@@ -2,7 +2,18 @@ import { z } from 'zod';
 
 import { defineSetting } from './setting';
 
-export const THEME_IDS = ['light', 'dark'] as const;
+export const THEME_IDS = [
+  'light',
+  'dark',
+  'matcha',
+  'glacier',
+  'blossom',
+  'dune',
+  'forest',
+  'ocean',
+  'ember',
+  'nebula',
+] as const;
 export type ThemeId = (typeof THEME_IDS)[number];
 
 /** "system" follows the phone between the light and the dark theme. */

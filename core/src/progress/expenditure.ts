@@ -1,0 +1,113 @@
+import { mean, pick } from 'es-toolkit';
+
+import { type DayIntake, selectCompleteDayKcal } from './completeDays';
+import { fitLine, type Point } from './fitLine';
+import { countSpanDays, listWeighIns, removeOutliers } from './weightTrend';
+import { calculateTargets, type TargetsInput } from '../profile/calculateTargets';
+import type { Targets } from '../profile/targets';
+import type { IndexBucket } from '../records/dayIndex';
+import { addDays, listDates, type LocalDate } from '../time/localDate';
+
+export const EXPENDITURE_WINDOW_DAYS = 42;
+
+const KCAL_PER_BODY_KG = 7700;
+/** How far the formula typically is from a person's real expenditure. */
+const FORMULA_ERROR_KCAL = 300;
+/** Water weight lasts for days, so weigh-ins are not independent and least squares understates its error. */
+const AUTOCORRELATION_FACTOR = 1.4;
+/** The normal quantile of a two-sided 90% interval. */
+const MARGIN_Z_SCORE = 1.645;
+const MIN_PROPOSED_CHANGE_KCAL = 100;
+const MAX_GAP_DAYS = 5;
+
+export interface ExpenditureCoverage {
+  completeDayCount: number;
+  weighInCount: number;
+  /** From the first weigh-in to the last. */
+  spanDays: number;
+}
+
+export const REQUIRED_COVERAGE: ExpenditureCoverage = { completeDayCount: 14, weighInCount: 8, spanDays: 21 };
+export const COVERAGE_NAMES = ['completeDayCount', 'weighInCount', 'spanDays'] as const;
+
+export interface MeasuredExpenditure {
+  kcal: number;
+  /** Half the width of the 90% interval around `kcal`. */
+  marginKcal: number;
+  /** The mean intake of the fully logged days. */
+  intakeKcal: number;
+}
+
+export interface ExpenditureInput {
+  summaries: IndexBucket<DayIntake>;
+  weights: IndexBucket<number>;
+  /** The estimate from the profile, which a noisy measurement is pulled towards. */
+  formulaKcal: number;
+  today: LocalDate;
+}
+
+export interface ExpenditureResult {
+  coverage: ExpenditureCoverage;
+  /** Null until `coverage` reaches `REQUIRED_COVERAGE`. */
+  measured: MeasuredExpenditure | null;
+}
+
+/** Measures daily expenditure by energy balance: what was eaten and not stored as weight was spent. */
+export function measureExpenditure(input: ExpenditureInput): ExpenditureResult {
+  const { summaries, weights, formulaKcal, today } = input;
+  const endedDates = listDates(addDays(today, -EXPENDITURE_WINDOW_DAYS), addDays(today, -1));
+  const kcalByDate = selectCompleteDayKcal(pick(summaries, endedDates));
+  const dates = listLoggedPeriod(Object.keys(kcalByDate), today);
+  const intakes = Object.values(pick(kcalByDate, dates));
+  const weighIns = removeOutliers(listWeighIns(pick(weights, dates)));
+
+  const coverage = {
+    completeDayCount: intakes.length,
+    weighInCount: weighIns.length,
+    spanDays: countSpanDays(weighIns),
+  };
+  if (COVERAGE_NAMES.some((name) => coverage[name] < REQUIRED_COVERAGE[name]))
+    return { coverage, measured: null };
+
+  const intakeKcal = mean(intakes);
+  const spentKcalPoints: Point[] = [];
+  let eatenKcal = 0;
+  for (const [dayIndex, date] of dates.entries()) {
+    // A morning weight reflects the food of the days before it.
+    const weighIn = weighIns.find((candidate) => candidate.date === date);
+    if (weighIn) spentKcalPoints.push({ x: dayIndex, y: eatenKcal - weighIn.kg * KCAL_PER_BODY_KG });
+    eatenKcal += kcalByDate[date] ?? intakeKcal;
+  }
+
+  const { slope, slopeStandardError } = fitLine(spentKcalPoints);
+  const variance = (slopeStandardError * AUTOCORRELATION_FACTOR) ** 2;
+  const measurementShare = FORMULA_ERROR_KCAL ** 2 / (FORMULA_ERROR_KCAL ** 2 + variance);
+  const kcal = formulaKcal + measurementShare * (slope - formulaKcal);
+  const marginKcal = MARGIN_Z_SCORE * Math.sqrt(measurementShare * variance);
+  return { coverage, measured: { kcal, marginKcal, intakeKcal } };
+}
+
+/**
+ * Lists the latest run of dates without a long break in logging, through the morning after it. Weight
+ * that changed during a break, such as a holiday, says nothing about the food that was logged.
+ */
+function listLoggedPeriod(completeDates: readonly LocalDate[], today: LocalDate): LocalDate[] {
+  const startDate = completeDates.findLast((date, index) => {
+    const previousDate = completeDates[index - 1];
+    return previousDate === undefined || addDays(previousDate, MAX_GAP_DAYS + 1) < date;
+  });
+  return listDates(startDate ?? today, addDays(completeDates.at(-1) ?? today, 1));
+}
+
+interface ProposalInput extends TargetsInput {
+  targets: Targets;
+  /** The mean daily active energy from the health platform, which each day's budget adds by itself. */
+  activeKcal: number;
+}
+
+/** Returns new targets when they differ from the current ones by more than the measurement's margin. */
+export function proposeMeasuredTargets(input: ProposalInput, measured: MeasuredExpenditure): Targets | null {
+  const targets = calculateTargets(input, Math.round((measured.kcal - input.activeKcal) / 10) * 10);
+  const changeKcal = Math.abs(targets.kcal - input.targets.kcal);
+  return changeKcal >= Math.max(MIN_PROPOSED_CHANGE_KCAL, measured.marginKcal) ? targets : null;
+}

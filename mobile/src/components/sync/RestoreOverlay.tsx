@@ -8,7 +8,6 @@ import { RestoreProgress } from './RestoreProgress';
 import { useHardwareBack } from '../../hooks/app/useHardwareBack';
 import { useHasProfile } from '../../hooks/profile/useProfile';
 import { type Backup, useBackup } from '../../hooks/sync/useBackup';
-import { useMissingBackupToast } from '../../hooks/sync/useMissingBackupToast';
 import { Button } from '../ui/Button';
 import { NeedsConnection } from '../ui/NeedsConnection';
 import { Screen } from '../ui/Screen';
@@ -19,7 +18,6 @@ export function RestoreOverlay(): ReactNode {
   const backup = useBackup();
   const hasProfile = useHasProfile();
   const [isDismissed, setIsDismissed] = useState(false);
-  useMissingBackupToast();
   if (backup === null || backup.restore === null || backup.syncedAt !== null || isDismissed) return null;
 
   // Someone who already has a diary is interrupted only by a restore of several pages.

@@ -9,7 +9,9 @@ import { useServices } from '../../context/ServicesContext';
 import { verifiedStatusValue } from '../../stores/billing/verifiedStatus';
 import { useDeviceValue } from '../app/useStoredValue';
 
-export const BILLING_QUERY_KEY = 'billing';
+export const PLAN_QUERY_KEY = ['billing', 'plan'];
+const CLAIM_QUERY_KEY = ['billing', 'claim'];
+const VERIFICATION_QUERY_KEY = ['billing', 'verification'];
 
 /** Returns the Firebase uid, anonymous or not: null without a user, and undefined while it is restored. */
 function useUid(): string | null | undefined {
@@ -21,7 +23,7 @@ function useUid(): string | null | undefined {
 export function useEntitlementClaim(): EntitlementClaim | undefined {
   const { billing } = useServices();
   return useQuery({
-    queryKey: [BILLING_QUERY_KEY, 'claim'],
+    queryKey: CLAIM_QUERY_KEY,
     queryFn: () => billing.getEntitlement(),
     staleTime: Infinity,
     refetchOnWindowFocus: 'always',
@@ -47,7 +49,7 @@ export function useVerification(): UseQueryResult<BillingStatus> {
   // Without a user the call creates an anonymous one, which only a receipt is a reason for.
   const shouldVerify = claim !== undefined && uid !== undefined && (uid !== null || claim.receipt !== null);
   return useQuery({
-    queryKey: [BILLING_QUERY_KEY, 'verification', uid, claim],
+    queryKey: [...VERIFICATION_QUERY_KEY, claim, uid],
     queryFn: shouldVerify ? ({ signal }) => verifyClaim(claim, signal) : skipToken,
     staleTime: MS_PER_HOUR,
   });
@@ -72,5 +74,11 @@ export function useBillingStatus(): BillingStatus | null {
 /** Returns the function that asks the store and the server again. */
 export function useRefreshBilling(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: [BILLING_QUERY_KEY] });
+  return async () => {
+    void queryClient.invalidateQueries({ queryKey: PLAN_QUERY_KEY });
+    // The claim is read first, so that a receipt that the store has replaced is not sent again.
+    await queryClient.invalidateQueries({ queryKey: CLAIM_QUERY_KEY });
+    const claim = queryClient.getQueryData(CLAIM_QUERY_KEY);
+    await queryClient.invalidateQueries({ queryKey: [...VERIFICATION_QUERY_KEY, claim] });
+  };
 }

@@ -21,15 +21,19 @@ export function useBillingUpdates(): void {
   const handleStoreChange = useEffectEvent(() => void refreshBilling());
   useEffect(() => billing.subscribe(() => handleStoreChange()), [billing]);
 
-  const handleCacheEvent = useEffectEvent((event: QueryCacheNotifyEvent | MutationCacheNotifyEvent) => {
-    if (event.type !== 'updated' || event.action.type !== 'error') return;
-    if (!hasErrorCode(event.action.error, 'proRequired')) return;
+  const openPaywall = useEffectEvent(() => {
     void refreshBilling();
     navigation.navigate('Paywall');
   });
-  useEffect(() => queryClient.getQueryCache().subscribe((event) => handleCacheEvent(event)), [queryClient]);
-  useEffect(
-    () => queryClient.getMutationCache().subscribe((event) => handleCacheEvent(event)),
-    [queryClient],
-  );
+
+  useEffect(() => {
+    // The query cache also emits during rendering, where an effect event must not be called.
+    function handleCacheEvent(event: QueryCacheNotifyEvent | MutationCacheNotifyEvent): void {
+      if (event.type !== 'updated' || event.action.type !== 'error') return;
+      if (hasErrorCode(event.action.error, 'proRequired')) openPaywall();
+    }
+    const caches = [queryClient.getQueryCache(), queryClient.getMutationCache()];
+    const unsubscribers = caches.map((cache) => cache.subscribe(handleCacheEvent));
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [queryClient]);
 }

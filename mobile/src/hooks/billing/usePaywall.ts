@@ -3,12 +3,7 @@ import { isSubscribed } from '@dayring/core/billing/entitlement';
 import type { Plan } from '@dayring/core/billing/plan';
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import {
-  BILLING_QUERY_KEY,
-  useEntitlementClaim,
-  useRefreshBilling,
-  useVerification,
-} from './useBillingStatus';
+import { PLAN_QUERY_KEY, useEntitlementClaim, useRefreshBilling, useVerification } from './useBillingStatus';
 import { useProAccess } from './useProAccess';
 import { useServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../app/useIsOnline';
@@ -39,7 +34,7 @@ export function usePaywall(): Paywall {
   const verification = useVerification();
   const isOnline = useIsOnline();
   const refreshBilling = useRefreshBilling();
-  const planQuery = useQuery({ queryKey: [BILLING_QUERY_KEY, 'plan'], queryFn: () => billing.getPlan() });
+  const planQuery = useQuery({ queryKey: PLAN_QUERY_KEY, queryFn: () => billing.getPlan() });
   const mutation = useMutation({
     mutationFn: (action: StoreAction) => (action === 'purchase' ? billing.purchase() : billing.restore()),
     onSuccess: (outcome) => (outcome === 'completed' ? refreshBilling() : undefined),

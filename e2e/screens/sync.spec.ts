@@ -1,0 +1,50 @@
+import { signUp } from '../support/account';
+import { openSettings } from '../support/openSettings';
+import { reinstallAndSignIn, waitForBackup } from '../support/sync';
+import { test } from '../support/test';
+
+const RESTORE_URL = '**/restoreDays';
+
+test('the backup in Settings', async ({ app, capture, page }) => {
+  await app.open();
+  await openSettings(app);
+  await capture('sync-signed-out');
+
+  await signUp(app);
+  await app.expectText(app.t('sync:status.synced.title'));
+  await capture('sync-synced');
+
+  await app.control(({ services }) => services.network.setOnline(false));
+  await capture('sync-offline');
+  await page.getByRole('switch', { name: app.t('sync:backup') }).click();
+  await app.press(app.t('sync:turnOff.confirm'));
+  await capture('sync-turn-off');
+
+  await app.control(({ services }) => services.network.setOnline(true));
+  await app.press(app.t('sync:turnOff.confirm'));
+  await app.expectText(app.t('sync:status.off.detail'));
+  await capture('sync-off');
+});
+
+test('the restore screen', async ({ app, capture, page }) => {
+  await app.open({ diary: 55 });
+  const { email } = await signUp(app);
+  await waitForBackup(app);
+
+  await page.route(RESTORE_URL, () => undefined);
+  await reinstallAndSignIn(app, email);
+  await app.expectText(app.t('sync:restore.searching'));
+  await capture('sync-restore-searching');
+
+  // Only the first page is answered, which holds the restore at its progress.
+  await page.route(RESTORE_URL, async (route) => {
+    if (route.request().postDataJSON().data.cursor === null) await route.continue();
+  });
+  await app.control((controls) => controls.restartApp());
+  await app.expectText(app.t('sync:restore.title'));
+  await capture('sync-restore-progress');
+
+  await app.control(({ services }) => services.network.setOnline(false));
+  await app.control((controls) => controls.restartApp());
+  await capture('sync-restore-offline');
+});

@@ -92,6 +92,7 @@ export interface Exercise {
   id: string;
   name: LocalizedText;
   primaryMuscles: readonly [Muscle, ...Muscle[]];
+  /** The most involved muscle comes first. */
   secondaryMuscles: readonly Muscle[];
   /** Every item is required. Empty for a bodyweight exercise. */
   equipment: readonly Equipment[];

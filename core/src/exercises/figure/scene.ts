@@ -5,7 +5,6 @@ import type { Movement } from '../movement';
 import { type Camera, createCamera, type Point, projectPoint } from './camera';
 import { createLayers, type Layer } from './layers';
 import { solveKeyframes } from './playback';
-import type { Shape } from './shape';
 import type { Skeleton } from './skeleton';
 import { projectBoxCorners, resolveSegment } from './traceShapes';
 

@@ -4,7 +4,7 @@ import { DetectionService, Image, type OrtInferenceSession, type OrtModule } fro
 import { getQuadHeight, getQuadWidth, type Quad } from './quad';
 import type { RgbImage } from '../imageGuard';
 import { loadOnnxModel } from '../onnxModel';
-import { resizeImage } from '../plate/resizeImage';
+import { resizeImage } from '../resizeImage';
 
 const INPUT_SIDE_PIXELS = 960;
 /** The model needs both sides to be multiples of its stride. */

@@ -14,5 +14,7 @@ export const label = {
   servingMissing: 'How many grams is one serving?',
   energyMismatch: 'The calories don’t match the protein, carbs and fat. Compare them with the pack.',
   amount: 'How much did you have?',
+  servings: 'Servings',
   typeValues: 'Type the values in',
+  photographLabel: 'Photograph the label',
 } as const;

@@ -7,7 +7,7 @@ export const label: RussianMessages<typeof english> = {
   checkCount_few: 'Сверьте {{count, number}} значения',
   checkCount_many: 'Сверьте {{count, number}} значений',
   checkCount_other: 'Сверьте {{count, number}} значения',
-  subtitle: 'Сохраним и в «Мои продукты».',
+  subtitle: 'Добавим в «Мои продукты».',
   photo: 'Ваше фото',
   showPhoto: 'Показать фото целиком',
   basis: 'Значения на этикетке указаны',
@@ -19,5 +19,7 @@ export const label: RussianMessages<typeof english> = {
   servingMissing: 'Сколько граммов в одной порции?',
   energyMismatch: 'Калории не сходятся с белками, жирами и углеводами. Сверьте их с упаковкой.',
   amount: 'Сколько записать?',
+  servings: 'Порции',
   typeValues: 'Ввести значения вручную',
+  photographLabel: 'Снять этикетку',
 };

@@ -1,11 +1,13 @@
 import { createRequire } from 'node:module';
+import path from 'node:path';
 
 import sharp from 'sharp';
 
 /** A line of a label: one cell of running text, or a name and one or two values. */
 export type LabelRow = readonly string[];
 
-const FONT_PATH = createRequire(import.meta.url).resolve(
+// Playwright loads this file as CommonJS, where `import.meta` does not exist.
+const FONT_PATH = createRequire(path.resolve('package.json')).resolve(
   '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf',
 );
 const WIDTH = 900;

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { groupBy, maxBy, uniq } from 'es-toolkit';
 
 import { foldCase } from './normalizeText';
 import type { Reader } from './reader';
@@ -41,6 +41,13 @@ function parsePatternWord(pattern: string): PatternWord {
   };
 }
 
+/** Returns the characters that a match of `words` can begin with. */
+function listInitials(words: readonly PatternWord[]): string[] {
+  const requiredIndex = words.findIndex((word) => !word.isOptional);
+  const leadingWords = requiredIndex < 0 ? words : words.slice(0, requiredIndex + 1);
+  return uniq(leadingWords.flatMap((word) => word.alternatives.map(({ text }) => text.charAt(0))));
+}
+
 /** The first letter is rarely mistyped, and requiring it keeps "winner" apart from "dinner". */
 function isTypo(typedWord: string, word: string): boolean {
   if (word.length < MIN_TYPO_WORD_LENGTH || typedWord[0] !== word[0]) return false;
@@ -57,7 +64,7 @@ function matchesWord(token: Token, { alternatives }: PatternWord, allowsTypos: b
   return alternatives.some(({ text, stem, comparison }) => {
     if (comparison === 'exact') return token.text === text;
     if (comparison === 'prefix') return token.text.startsWith(text);
-    return token.stem === stem || (allowsTypos && isTypo(token.text, text));
+    return token.stem === stem || (allowsTypos && (isTypo(token.text, text) || isTypo(token.stem, stem)));
   });
 }
 
@@ -90,12 +97,17 @@ export function createPhraseReader<Key extends string>(
     .flatMap(([key, phrases]) =>
       phrases.split(',').map((phrase) => ({ key, words: phrase.trim().split(/\s+/).map(parsePatternWord) })),
     );
+  const patternsByInitial = groupBy(
+    patterns.flatMap((pattern) => listInitials(pattern.words).map((initial) => ({ ...pattern, initial }))),
+    ({ initial }) => initial,
+  );
   const typoModes = allowsTypos ? [false, true] : [false];
 
   return (tokens, start) => {
+    const candidates = patternsByInitial[tokens[start]?.text.charAt(0) ?? ''] ?? [];
     const spans = [];
     for (const typoMode of typoModes) {
-      for (const { key, words } of patterns) {
+      for (const { key, words } of candidates) {
         const end = matchPattern(tokens, start, words, typoMode);
         if (end > start) spans.push({ value: key, start, end });
       }

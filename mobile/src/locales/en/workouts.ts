@@ -194,7 +194,6 @@ export const workouts = {
     quarter: '3 months',
     year: 'Year',
     all: 'All',
-    label: '{{metric}}: from {{first}} to {{last}}',
     empty: 'The chart needs two workouts in this period.',
   },
   summary: {

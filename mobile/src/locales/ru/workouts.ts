@@ -207,7 +207,6 @@ export const workouts: RussianMessages<typeof english> = {
     quarter: '3 месяца',
     year: 'Год',
     all: 'Всё',
-    label: '{{metric}}: от {{first}} до {{last}}',
     empty: 'Для графика нужны две тренировки за этот период.',
   },
   summary: {

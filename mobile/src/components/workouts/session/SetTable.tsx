@@ -1,7 +1,7 @@
 import type { LibraryExercise } from '@dayring/core/workouts/ownExercise';
 import { SET_COUNT_RANGE } from '@dayring/core/workouts/routine';
 import type { SetRow } from '@dayring/core/workouts/setRows';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,6 +25,8 @@ interface SetTableProps {
 export function SetTable({ exercise, rows, actions }: SetTableProps): ReactNode {
   const { t } = useTranslation('workouts');
   const { formatUnit } = useFormat();
+  // Removing a row shifts the later ones, so every row is remounted to drop text typed for another set.
+  const [removalCount, setRemovalCount] = useState(0);
   const nextRow = rows.find(({ isLogged }) => !isLogged);
   const isFull = rows.filter(({ position }) => position.kind === 'working').length >= SET_COUNT_RANGE.max;
   const fieldTitles: Record<SetField, string> = {
@@ -33,6 +35,10 @@ export function SetTable({ exercise, rows, actions }: SetTableProps): ReactNode 
     minutes: t('sets.minutes'),
     seconds: t('sets.seconds'),
   };
+
+  async function removeRow({ position }: SetRow): Promise<void> {
+    if (await actions.removeRow(position)) setRemovalCount(removalCount + 1);
+  }
 
   return (
     <Card gap="xs" style={styles.card}>
@@ -54,11 +60,12 @@ export function SetTable({ exercise, rows, actions }: SetTableProps): ReactNode 
       </Row>
       {rows.map((row) => (
         <SetTableRow
-          key={row.position.kind + row.position.setIndex}
+          key={[removalCount, row.position.kind, row.position.setIndex].join()}
           row={row}
           exercise={exercise}
           actions={actions}
           isNext={row === nextRow}
+          onRemove={() => removeRow(row)}
         />
       ))}
       <Button

@@ -31,9 +31,10 @@ interface SetTableRowProps {
   actions: SetActions;
   /** Whether this is the first row that is still open. */
   isNext: boolean;
+  onRemove: () => unknown;
 }
 
-export function SetTableRow({ row, exercise, actions, isNext }: SetTableRowProps): ReactNode {
+export function SetTableRow({ row, exercise, actions, isNext, onRemove }: SetTableRowProps): ReactNode {
   const { t } = useTranslation('workouts');
   const { colors, isDark } = useTheme();
   const { formatSet } = useWorkoutFormat();
@@ -103,7 +104,7 @@ export function SetTableRow({ row, exercise, actions, isNext }: SetTableRowProps
               icon: 'trash-outline',
               title: t('sets.remove'),
               isDestructive: true,
-              onPress: () => actions.removeRow(position),
+              onPress: onRemove,
             },
           ]}
           onClose={() => setIsMenuOpen(false)}

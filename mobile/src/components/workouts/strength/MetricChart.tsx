@@ -4,7 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../../hooks/app/useClock';
+import { useWorkoutFormat } from '../../../hooks/workouts/useWorkoutFormat';
 import { Chip } from '../../ui/Chip';
+import { LineChart } from '../../ui/LineChart';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
@@ -19,6 +21,7 @@ export function MetricChart({
   points: readonly MetricPoint[];
 }): ReactNode {
   const { t } = useTranslation('workouts');
+  const { formatMetric } = useWorkoutFormat();
   const today = useToday();
   const [chartRange, setChartRange] = useState<(typeof CHART_RANGES)[number]>('quarter');
   const shownPoints = points.filter(
@@ -27,9 +30,18 @@ export function MetricChart({
 
   return (
     <Column gap="xs">
-      <Text variant="caption" color="textSecondary">
-        {t('chart.empty')}
-      </Text>
+      {shownPoints.length > 1 ? (
+        <LineChart
+          label={t(`records.metric.${metric}`)}
+          points={shownPoints}
+          color="accent"
+          formatValue={(value) => formatMetric(metric, value)}
+        />
+      ) : (
+        <Text variant="caption" color="textSecondary">
+          {t('chart.empty')}
+        </Text>
+      )}
       <Row gap="sm" wrap>
         {CHART_RANGES.map((option) => (
           <Chip

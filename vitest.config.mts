@@ -16,6 +16,14 @@ export default defineConfig({
           hookTimeout: 120_000,
         },
       },
+      {
+        test: {
+          name: 'release',
+          include: ['e2e/release/*.test.ts'],
+          fileParallelism: false,
+          hookTimeout: 1_800_000,
+        },
+      },
     ],
   },
 });

@@ -1,3 +1,4 @@
+import type { FakeBilling } from './fakeBilling';
 import type { Services } from '@dayring/mobile/src/services/services';
 
 import type { FakeClock } from './fakeClock';
@@ -6,6 +7,7 @@ import type { FakePermissions } from './fakePermissions';
 
 /** The services of both dev entries: those listed here are stand-ins even on a phone. */
 export interface DevServices extends Services {
+  billing: FakeBilling;
   clock: FakeClock;
   network: FakeNetwork;
   permissions: FakePermissions;

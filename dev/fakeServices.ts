@@ -1,3 +1,8 @@
+import { createFakePrivacyLock, type FakePrivacyLock } from './fakePrivacyLock';
+import { createFakeMediaStore, type FakeMediaStore } from './fakeMediaStore';
+import { createFakeAppIcon } from './fakeAppIcon';
+import { createFakePhotoPicker, type FakePhotoPicker } from './fakePhotoPicker';
+import { createFakeBilling } from './fakeBilling';
 import { createFakePasskeys } from './fakePasskeys';
 import { createFakeIdentityProviders } from './fakeIdentityProviders';
 import { createFakeAuth } from './fakeAuth';
@@ -10,6 +15,9 @@ import { createFakePermissions } from './fakePermissions';
 /** A stand-in for every device service, for the browser preview and the component tests. */
 export interface FakeServices extends DevServices {
   barcodeScanner: FakeBarcodeScanner;
+  photoPicker: FakePhotoPicker;
+  mediaStore: FakeMediaStore;
+  privacyLock: FakePrivacyLock;
 }
 
 export function createFakeServices({
@@ -22,15 +30,21 @@ export function createFakeServices({
 
   return {
     api: createFakeApi(),
+    appIcon: createFakeAppIcon(),
     auth: createFakeAuth(),
     barcodeScanner: createFakeBarcodeScanner(),
+    photoPicker: createFakePhotoPicker(),
+    billing: createFakeBilling({ storage, clock }),
     browser: { openUrl: async () => undefined },
     catalog,
     clock,
     createId: () => crypto.randomUUID(),
+    fileSharing: { shareCsv: async () => undefined },
     haptics: { play: () => undefined },
     identityProviders: createFakeIdentityProviders(),
     passkeys: createFakePasskeys(),
+    mediaStore: createFakeMediaStore(),
+    privacyLock: createFakePrivacyLock(),
     network,
     permissions,
     storage,

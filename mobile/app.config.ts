@@ -34,10 +34,19 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    './plugins/withAppIcons.ts',
     './plugins/withAsyncStorageSize.ts',
     './plugins/withSignIn.ts',
     'expo-font',
     'expo-sqlite',
+    ['expo-local-authentication', { faceIDPermission: 'Dayring uses Face ID to unlock your body diary.' }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission:
+          'Dayring opens only the photo that you choose: a meal, a label or a progress photo.',
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'ru'] }],
     ['expo-navigation-bar', { enforceContrast: false }],
     [

@@ -1,3 +1,4 @@
+import { BillingSection } from './BillingSection';
 import { AccountSection } from './AccountSection';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -15,6 +16,7 @@ export function DevPanel({ controls, children }: { controls: DevControls; childr
       <AccountSection controls={controls} />
       <ClockSection clock={controls.services.clock} />
       <DeviceSection controls={controls} />
+      <BillingSection billing={controls.services.billing} />
       {children}
     </ScrollView>
   );

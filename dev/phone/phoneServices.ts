@@ -1,3 +1,4 @@
+import { createFakeBilling } from '../fakeBilling';
 import { createEmulatorServices } from '../emulatorServices';
 import { EMULATOR_HOST } from '../emulatorHost';
 import { getReactNativePersistence } from 'firebase/auth';
@@ -17,6 +18,7 @@ export function createPhoneServices(): DevServices {
 
   return {
     ...device,
+    billing: createFakeBilling({ storage: device.storage, clock }),
     ...createEmulatorServices({
       clock,
       network,

@@ -1,3 +1,5 @@
+import { PrivacyLockSection } from '../panel/PrivacyLockSection';
+import { PhotoSection } from '../panel/PhotoSection';
 import type { ReactNode } from 'react';
 
 import type { PreviewControls } from './previewWindow';
@@ -10,6 +12,8 @@ export function PreviewPanel({ controls }: { controls: PreviewControls }): React
   return (
     <DevPanel controls={controls}>
       <BarcodeSection scanner={services.barcodeScanner} />
+      <PhotoSection picker={services.photoPicker} />
+      <PrivacyLockSection privacyLock={services.privacyLock} />
     </DevPanel>
   );
 }

@@ -1,3 +1,6 @@
+import { browserPhotoFiles } from '../photo/browserPhotoFiles';
+import { createFakePhotoPicker } from '../fakePhotoPicker';
+import { browserFileSharing } from '../sync/browserFileSharing';
 import { createEmulatorServices } from '../emulatorServices';
 import { browserLocalPersistence } from 'firebase/auth';
 import { createFoodCatalog } from '@dayring/core/food/foodCatalog';
@@ -25,5 +28,7 @@ export function createPreviewServices(): FakeServices {
       persistence: browserLocalPersistence,
     }),
     browser: { openUrl: openBrowserAsync },
+    photoPicker: createFakePhotoPicker(browserPhotoFiles),
+    fileSharing: browserFileSharing,
   };
 }

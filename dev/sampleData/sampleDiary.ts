@@ -1,3 +1,5 @@
+import type { FoodCatalog } from '@dayring/core/food/foodCatalog';
+import { createSamplePlan, createSampleWorkout } from './sampleWorkouts';
 import { putProfileFields } from '@dayring/core/profile/profile';
 import {
   addDays,
@@ -6,7 +8,6 @@ import {
   getTimestamp,
   MS_PER_DAY,
 } from '@dayring/core/time/localDate';
-import type { Services } from '@dayring/mobile/src/services/services';
 import { DiaryStore } from '@dayring/mobile/src/stores/diary/diaryStore';
 import type { StoreDependencies } from '@dayring/mobile/src/stores/storage/valueStore';
 import { range } from 'es-toolkit';
@@ -22,7 +23,7 @@ const BEDTIME_MINUTE = 23 * 60;
 
 /** Writes `dayCount` days that end now. Each is written on its own date, as a user would. */
 export async function writeSampleDiary(
-  { storage, clock, catalog }: StoreDependencies & Pick<Services, 'catalog'>,
+  { storage, clock, catalog }: StoreDependencies & { catalog: Pick<FoodCatalog, 'getFoods'> },
   ownerId: string,
   dayCount: number,
 ): Promise<void> {
@@ -36,7 +37,7 @@ export async function writeSampleDiary(
     ...createSampleProfile(startDate),
     startWeightKg: Math.round(getSampleTrendKg(dayCount)),
   };
-  await diary.write([...putProfileFields(profile)]);
+  await diary.write([...putProfileFields(profile), ...createSamplePlan()]);
 
   for (const daysAgo of range(dayCount).reverse()) {
     if (MISSED_DAYS_AGO.includes(daysAgo)) continue;
@@ -54,6 +55,7 @@ export async function writeSampleDiary(
       ...createSampleMeals(day, foods),
       ...createSampleWater(day),
       ...createSampleWeight(day),
+      ...createSampleWorkout(day),
     ]);
   }
 }

@@ -5,7 +5,7 @@ import { expect, test as base } from '@playwright/test';
 
 import { AppDriver } from './appDriver';
 
-const SCREENSHOT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
+const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const PAINT_DELAY_MS = 400;
 
 // A phone scrolls by touch, and reads a slider as one element without its rows.

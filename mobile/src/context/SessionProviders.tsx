@@ -1,3 +1,4 @@
+import { SyncProvider } from './SyncContext';
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
@@ -22,7 +23,9 @@ export function SessionProviders({
     <DiaryContext value={session}>
       <PreferenceProviders>
         <QueryProvider>
-          <SelectedDateProvider>{children}</SelectedDateProvider>
+          <SyncProvider>
+            <SelectedDateProvider>{children}</SelectedDateProvider>
+          </SyncProvider>
         </QueryProvider>
       </PreferenceProviders>
     </DiaryContext>

@@ -1,3 +1,7 @@
+import { StreakTask } from '../components/streak/StreakTask';
+import { RestTimerTask } from '../components/workouts/RestTimerTask';
+import { RestoreOverlay } from '../components/sync/RestoreOverlay';
+import { BillingTask } from '../components/billing/BillingTask';
 import { AccountTask } from '../components/account/AccountTask';
 import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
@@ -15,6 +19,8 @@ export function RootLayout({ children }: { children: ReactNode }): ReactNode {
       <Portal.Host>
         {children}
         {hasProfile && <DiaryTasks key={ownerId} />}
+        <BillingTask />
+        <RestoreOverlay key={`restore/${ownerId}`} />
       </Portal.Host>
       <AccountTask />
       <ToastHost />
@@ -24,5 +30,10 @@ export function RootLayout({ children }: { children: ReactNode }): ReactNode {
 
 /** Each task is a component of its own, so that its updates re-render nothing else. */
 function DiaryTasks(): ReactNode {
-  return <></>;
+  return (
+    <>
+      <RestTimerTask />
+      <StreakTask />
+    </>
+  );
 }

@@ -1,3 +1,4 @@
+import { ScreenBlurTarget } from '../components/billing/ScreenBlur';
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
@@ -30,6 +31,7 @@ import { useHasProfile, useNeedsOnboarding } from '../hooks/profile/useProfile';
 
 export const RootStack = createNativeStackNavigator({
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
+  screenLayout: ({ route, children }) => <ScreenBlurTarget routeKey={route.key}>{children}</ScreenBlurTarget>,
   screenOptions: { headerShown: false },
   groups: {
     Onboarding: { if: useNeedsOnboarding, screens: onboardingRoutes },

@@ -1,3 +1,4 @@
+import { WorkoutsScreen } from '../screens/workouts/WorkoutsScreen';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from '../components/navigation/TabBar';
@@ -11,6 +12,7 @@ export const Tabs = createBottomTabNavigator({
   screens: {
     Home: { screen: HomeScreen, linking: 'home' },
     Food: { screen: FoodScreen, linking: 'food' },
+    Workouts: { screen: WorkoutsScreen, linking: 'workouts' },
     Me: { screen: AboutMeScreen, linking: 'me' },
   },
 });

@@ -1,3 +1,9 @@
+import { devicePrivacyLock } from './privacyLock/devicePrivacyLock';
+import { deviceMediaStore } from './mediaStore/deviceMediaStore';
+import { createDeviceAppIcon } from './appIcon/deviceAppIcon';
+import { devicePhotoPicker } from './photoPicker/devicePhotoPicker';
+import { createDeviceFileSharing } from './fileSharing/deviceFileSharing';
+import { createDeviceBilling } from './billing/deviceBilling';
 import type { ServerServices } from './serverServices';
 import { devicePasskeys } from './passkeys/devicePasskeys';
 import { createDeviceIdentityProviders } from './identityProviders/deviceIdentityProviders';
@@ -16,19 +22,28 @@ import type { Services } from './services';
 
 export function createDeviceServices(): Omit<Services, keyof ServerServices> {
   return {
+    appIcon: createDeviceAppIcon(),
     barcodeScanner: deviceBarcodeScanner,
+    billing: createDeviceBilling({
+      termsOfUse: process.env.EXPO_PUBLIC_TERMS_URL ?? '',
+      privacyPolicy: process.env.EXPO_PUBLIC_PRIVACY_URL ?? '',
+    }),
     browser: { openUrl: openBrowserAsync },
     catalog: createFoodCatalog(createDeviceCatalogDatabase()),
     clock: deviceClock,
     createId: randomUUID,
+    fileSharing: createDeviceFileSharing(),
     haptics: deviceHaptics,
     identityProviders: createDeviceIdentityProviders({
       webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
       iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
     }),
+    mediaStore: deviceMediaStore,
     network: createDeviceNetwork(),
     passkeys: devicePasskeys,
     permissions: devicePermissions,
+    photoPicker: devicePhotoPicker,
+    privacyLock: devicePrivacyLock,
     storage: AsyncStorage,
   };
 }

@@ -17,7 +17,7 @@ interface BarcodeResultSheetProps {
 
 /** The portion sheet of the scanned food, or a way to add a food that is not known. */
 export function BarcodeResultSheet({ barcode, onLogged, onClose }: BarcodeResultSheetProps): ReactNode {
-  const { t } = useTranslation('food');
+  const { t } = useTranslation(['food', 'label']);
   const navigation = useNavigation();
   const { getUsualAmount } = usePersonalFoods();
   const food = useBarcodeLookup(barcode);
@@ -43,6 +43,10 @@ export function BarcodeResultSheet({ barcode, onLogged, onClose }: BarcodeResult
           title={t('barcode.unknown.title')}
           message={t('barcode.unknown.message', { code: barcode })}
           action={{
+            label: t('label:photographLabel'),
+            onPress: () => navigation.navigate('LabelPhoto', { barcode }),
+          }}
+          secondaryAction={{
             label: t('barcode.create'),
             onPress: () => navigation.navigate('FoodEditor', { barcode }),
           }}

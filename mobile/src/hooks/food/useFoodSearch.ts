@@ -7,7 +7,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useLocale } from '../app/useLocale';
 import { useLibrary } from '../diary/useRecords';
 
-const RESULT_LIMIT = 40;
+const RESULT_LIMIT = 30;
 
 /** Searches at each keystroke. The previous results stay until the new ones arrive. */
 export function useFoodSearch(query: string, personalFoods: readonly PersonalFood[]): UseQueryResult<Food[]> {

@@ -1,1 +1,46 @@
-export const progress = {} as const;
+export const progress = {
+  trend: {
+    title: 'Weight trend',
+    rate: '{{change}} a week',
+    empty: 'Log your weight on two days to see the trend.',
+    emptyRange: 'The chart needs two weigh-ins in this period.',
+    ranges: { month: '30 days', quarter: '90 days', year: 'Year', all: 'All' },
+    weight: 'Trend weight',
+    goal: 'Goal of {{weight}}',
+    forecast: { reached: 'Reached', offCourse: 'Not at this pace', unknown: 'Too early to say' },
+  },
+  week: {
+    title: 'Calories and macros',
+    previous: 'Previous week',
+    next: 'Next week',
+    average_one: 'Average of {{count, number}} day · target {{target}}',
+    average_other: 'Average of {{count, number}} days · target {{target}}',
+    empty: 'No meals logged this week.',
+  },
+  expenditure: {
+    title: 'Energy you burn',
+    perDay: '{{kcal}} a day',
+    measuring: 'Measuring: {{percent}}% of the data',
+    hasProposal: '{{kcal}} a day · new target ready',
+    unit: 'kcal a day, give or take {{margin}}',
+    intake: 'You eat',
+    weightChange: 'Your weight',
+    formula: 'Formula estimate',
+    pendingTitle: 'Getting to know you',
+    pendingMessage:
+      'Keep logging meals and morning weight. In about three weeks you’ll see what you really burn.',
+    coverage: {
+      completeDayCount: 'Fully logged days',
+      weighInCount: 'Weigh-ins',
+      spanDays: 'Days of weight history',
+    },
+    proposalTitle: 'A better target: {{kcal}}',
+    proposalMessage: 'It fits your goal and what you really burn. Your target now is {{kcal}}.',
+    accept: 'Use this target',
+    saved: 'Targets updated',
+    fitsTitle: 'Your target fits',
+    fitsMessage: 'The measurement gives no reason to change {{kcal}} a day.',
+    method:
+      'Measured from what you ate and how your weight moved over up to six weeks. Partly logged days are left out.',
+  },
+} as const;

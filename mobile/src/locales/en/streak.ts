@@ -1,1 +1,44 @@
-export const streak = {} as const;
+export const streak = {
+  title: 'Streak',
+  tileLabel: 'Streak: {{days}}, {{caption}}',
+  shieldCount_one: '{{count, number}} shield',
+  shieldCount_other: '{{count, number}} shields',
+  start: 'Start a streak',
+  canRepair: 'Can be repaired',
+  inARow_one: 'day in a row',
+  inARow_other: 'days in a row',
+  todayDone: 'Today counts. See you tomorrow!',
+  todayOpen: 'Log anything today to keep it going.',
+  todayFirst: 'Log anything today to start a streak.',
+  best: 'Best streak',
+  nextShield_one: 'Next shield in {{count, number}} day',
+  nextShield_other: 'Next shield in {{count, number}} days',
+  getShield: 'Get a shield',
+  statuses: {
+    successful: 'Logged',
+    covered: 'Shield',
+    repaired: 'Repaired',
+    skipped: 'Date line',
+    missed: 'Missed',
+  },
+  rules: {
+    title: 'How it works',
+    entry: 'Any entry counts',
+    entryDetail:
+      'A meal, a workout, water, your weight, a challenge attempt or a checked block, logged on the day itself.',
+    shield: 'Every seventh day earns a shield',
+    shieldDetail: 'A shield covers one missed day by itself, and your streak stays as it was.',
+    repair: 'A missed day can be repaired',
+    repairDetail: 'Without a shield, you have 48 hours to restore the streak with coins.',
+  },
+  repair: {
+    title: 'Get your {{streak}}-day streak back',
+    message: 'You can repair {{date}} for {{hours}} h more.',
+    action: 'Repair the day',
+  },
+  celebration: {
+    title_one: '{{count, number}} day in a row!',
+    title_other: '{{count, number}} days in a row!',
+    message: 'You’ve earned a shield. It will cover one missed day.',
+  },
+} as const;

@@ -1,1 +1,52 @@
-export const wallet = {} as const;
+export const wallet = {
+  title: 'Wallet',
+  coinCount_one: '{{count, number}} coin',
+  coinCount_other: '{{count, number}} coins',
+  tileCaption: 'Themes and shields',
+  neverSold: 'Coins come from activity. They are never sold for money.',
+  overdrawn:
+    'Two devices spent the same coins. Both purchases are yours, and your next coins cover the difference.',
+  shop: 'Shop',
+  items: {
+    shieldDetail: 'Covers the next day that you miss.',
+    repairDetail: 'Covers {{date}} and brings your streak back.',
+    repairUnavailable: 'On sale for 48 hours after a missed day ends a streak.',
+    themes: 'Themes',
+    themesOwned: '{{owned}} of {{total}} are yours',
+    themeDetail: 'Unlock it once, and it’s yours for good.',
+  },
+  purchase: {
+    buy_one: 'Buy for {{count, number}} coin',
+    buy_other: 'Buy for {{count, number}} coins',
+    balance: 'You have {{coins}}',
+    shortfall_one: 'Earn {{count, number}} more coin to buy it',
+    shortfall_other: 'Earn {{count, number}} more coins to buy it',
+    shield: 'Shield added',
+    repair: 'Your streak is back',
+    theme: 'Theme unlocked',
+    notEnoughCoins: 'You don’t have enough coins for that yet.',
+    notOnSale: 'That is no longer on sale. No coins were spent.',
+  },
+  earn: {
+    daily: 'Earn every day',
+    arena: 'Earn in Arena',
+    done: 'Earned today',
+  },
+  reasons: {
+    daySuccess: 'First entry of the day',
+    waterTarget: 'Water target',
+    workout: 'Workout',
+    challengeAttempt: 'Challenge attempt',
+    duelWin: 'Duel win',
+    achievement: 'Achievement',
+    battleWin: 'Clan battle win',
+    shield: 'Streak shield',
+    repair: 'Streak repair',
+    theme: 'Theme',
+  },
+  history: {
+    title: 'Coin history',
+    emptyTitle: 'No coins yet',
+    emptyMessage: 'Log a meal, some water or a workout to earn your first ones.',
+  },
+} as const;

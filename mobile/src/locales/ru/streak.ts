@@ -1,4 +1,55 @@
 import type { streak as english } from '../en/streak';
 import type { RussianMessages } from '../russianMessages';
 
-export const streak: RussianMessages<typeof english> = {};
+export const streak: RussianMessages<typeof english> = {
+  title: 'Серия',
+  tileLabel: 'Серия: {{days}}, {{caption}}',
+  shieldCount_one: '{{count, number}} щит',
+  shieldCount_few: '{{count, number}} щита',
+  shieldCount_many: '{{count, number}} щитов',
+  shieldCount_other: '{{count, number}} щита',
+  start: 'Начните серию',
+  canRepair: 'Можно вернуть',
+  inARow_one: 'день подряд',
+  inARow_few: 'дня подряд',
+  inARow_many: 'дней подряд',
+  inARow_other: 'дня подряд',
+  todayDone: 'Сегодня засчитано. До завтра!',
+  todayOpen: 'Сделайте любую запись, чтобы продолжить.',
+  todayFirst: 'Сделайте любую запись, чтобы начать серию.',
+  best: 'Лучшая серия',
+  nextShield_one: 'Новый щит через {{count, number}} день',
+  nextShield_few: 'Новый щит через {{count, number}} дня',
+  nextShield_many: 'Новый щит через {{count, number}} дней',
+  nextShield_other: 'Новый щит через {{count, number}} дня',
+  getShield: 'Купить щит',
+  statuses: {
+    successful: 'Есть запись',
+    covered: 'Щит',
+    repaired: 'Восстановлен',
+    skipped: 'Линия перемены дат',
+    missed: 'Пропуск',
+  },
+  rules: {
+    title: 'Как это работает',
+    entry: 'Считается любая запись',
+    entryDetail:
+      'Еда, тренировка, вода, вес, попытка в челлендже или отмеченный блок — если записать их в тот же день.',
+    shield: 'Каждый седьмой день даёт щит',
+    shieldDetail: 'Щит сам закрывает один пропущенный день, и серия сохраняется.',
+    repair: 'Пропуск можно восстановить',
+    repairDetail: 'Если щита нет, серию можно вернуть за монеты в течение 48 часов.',
+  },
+  repair: {
+    title: 'Верните свою {{streak}}-дневную серию',
+    message: '{{date}} можно восстановить ещё {{hours}} ч.',
+    action: 'Восстановить день',
+  },
+  celebration: {
+    title_one: '{{count, number}} день подряд!',
+    title_few: '{{count, number}} дня подряд!',
+    title_many: '{{count, number}} дней подряд!',
+    title_other: '{{count, number}} дня подряд!',
+    message: 'Вы получили щит. Он закроет один пропущенный день.',
+  },
+};

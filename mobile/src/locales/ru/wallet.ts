@@ -1,4 +1,61 @@
 import type { wallet as english } from '../en/wallet';
 import type { RussianMessages } from '../russianMessages';
 
-export const wallet: RussianMessages<typeof english> = {};
+export const wallet: RussianMessages<typeof english> = {
+  title: 'Кошелёк',
+  coinCount_one: '{{count, number}} монета',
+  coinCount_few: '{{count, number}} монеты',
+  coinCount_many: '{{count, number}} монет',
+  coinCount_other: '{{count, number}} монеты',
+  tileCaption: 'Темы и щиты',
+  neverSold: 'Монеты даются за активность и не продаются за деньги.',
+  overdrawn:
+    'Два устройства потратили одни и те же монеты. Обе покупки ваши, а разницу покроют новые монеты.',
+  shop: 'Магазин',
+  items: {
+    shieldDetail: 'Закроет следующий пропуск.',
+    repairDetail: 'Закроет {{date}} и вернёт вашу серию.',
+    repairUnavailable: 'Доступен 48 часов после пропуска, прервавшего серию.',
+    themes: 'Темы',
+    themesOwned: 'Открыто {{owned}} из {{total}}',
+    themeDetail: 'Откройте один раз — и она ваша навсегда.',
+  },
+  purchase: {
+    buy_one: 'Купить за {{count, number}} монету',
+    buy_few: 'Купить за {{count, number}} монеты',
+    buy_many: 'Купить за {{count, number}} монет',
+    buy_other: 'Купить за {{count, number}} монеты',
+    balance: 'У вас {{coins}}',
+    shortfall_one: 'Осталось заработать {{count, number}} монету',
+    shortfall_few: 'Осталось заработать {{count, number}} монеты',
+    shortfall_many: 'Осталось заработать {{count, number}} монет',
+    shortfall_other: 'Осталось заработать {{count, number}} монеты',
+    shield: 'Щит добавлен',
+    repair: 'Серия восстановлена',
+    theme: 'Тема открыта',
+    notEnoughCoins: 'Для этого пока не хватает монет.',
+    notOnSale: 'Это больше не продаётся. Монеты не списаны.',
+  },
+  earn: {
+    daily: 'Монеты каждый день',
+    arena: 'Монеты на Арене',
+    done: 'Получено',
+  },
+  reasons: {
+    daySuccess: 'Первая запись дня',
+    waterTarget: 'Норма воды',
+    workout: 'Тренировка',
+    challengeAttempt: 'Попытка в челлендже',
+    duelWin: 'Победа в дуэли',
+    achievement: 'Достижение',
+    battleWin: 'Победа в битве кланов',
+    shield: 'Щит для серии',
+    repair: 'Возврат серии',
+    theme: 'Тема',
+  },
+  history: {
+    title: 'История монет',
+    emptyTitle: 'Монет пока нет',
+    emptyMessage: 'Запишите еду, воду или тренировку, чтобы получить первые.',
+  },
+};

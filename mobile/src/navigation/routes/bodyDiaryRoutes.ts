@@ -1,1 +1,5 @@
-export const bodyDiaryRoutes = {};
+import { BodyDiaryScreen } from '../../screens/bodyDiary/BodyDiaryScreen';
+
+export const bodyDiaryRoutes = {
+  BodyDiary: BodyDiaryScreen,
+};

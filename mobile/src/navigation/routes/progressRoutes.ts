@@ -1,1 +1,5 @@
-export const progressRoutes = {};
+import { ExpenditureScreen } from '../../screens/progress/ExpenditureScreen';
+
+export const progressRoutes = {
+  Expenditure: ExpenditureScreen,
+};

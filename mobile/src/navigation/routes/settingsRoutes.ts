@@ -1,3 +1,9 @@
+import { AboutScreen } from '../../screens/settings/AboutScreen';
+import { PrivacyScreen } from '../../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 
-export const settingsRoutes = { Settings: { screen: SettingsScreen, linking: 'settings' } };
+export const settingsRoutes = {
+  Settings: { screen: SettingsScreen, linking: 'settings' },
+  Privacy: PrivacyScreen,
+  About: AboutScreen,
+};

@@ -1,1 +1,5 @@
-export const streakRoutes = {};
+import { StreakScreen } from '../../screens/streak/StreakScreen';
+
+export const streakRoutes = {
+  Streak: { screen: StreakScreen, linking: 'streak' },
+};

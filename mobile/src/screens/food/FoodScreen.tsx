@@ -1,3 +1,4 @@
+import { PhotoShortcuts } from '../../components/photo/PhotoShortcuts';
 import { MEAL_SLOTS } from '@dayring/core/diary/mealSlot';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -22,6 +23,7 @@ export function FoodScreen(): ReactNode {
     <Screen header={<TabHeader title={t('title')} />}>
       <AddFoodBar />
       <Row gap="sm">
+        <PhotoShortcuts />
         <FoodShortcut
           icon="book-outline"
           label={t('recipes:title')}

@@ -1,3 +1,6 @@
+import { StreakTile } from '../../components/streak/StreakTile';
+import { TodayWorkoutCard } from '../../components/workouts/TodayWorkoutCard';
+import { PhotoTile } from '../../components/photo/PhotoTile';
 import type { ReactNode } from 'react';
 
 import { UnreadableDataNotice } from '../../components/diary/UnreadableDataNotice';
@@ -19,8 +22,13 @@ export function HomeScreen(): ReactNode {
       <AddFoodBar />
       <UsualFoodChips />
       <Row gap="sm" align="stretch">
+        <PhotoTile />
         <WaterTile />
       </Row>
+      <Row gap="sm" align="stretch">
+        <StreakTile />
+      </Row>
+      <TodayWorkoutCard />
     </Screen>
   );
 }

@@ -1,3 +1,9 @@
+import { WalletTile } from '../../components/wallet/WalletTile';
+import { Row } from '../../components/ui/Stack';
+import { WeightTrendCard } from '../../components/progress/WeightTrendCard';
+import { WeekNutritionCard } from '../../components/progress/WeekNutritionCard';
+import { ExpenditureRow } from '../../components/progress/ExpenditureRow';
+import { BodyDiaryTile } from '../../components/bodyDiary/BodyDiaryTile';
 import targetArt from '@lobehub/fluent-emoji-3d/assets/1f3af.webp';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -30,6 +36,11 @@ export function AboutMeScreen(): ReactNode {
     <Screen header={<TabHeader title={t('title')} actions={settingsButton} />}>
       <MorningWeightCard />
       <TargetProposalNotice />
+      <WeightTrendCard />
+      <Row gap="sm" align="stretch">
+        <BodyDiaryTile />
+        <WalletTile />
+      </Row>
       <ListGroup>
         <ListRow
           art={targetArt}
@@ -37,7 +48,9 @@ export function AboutMeScreen(): ReactNode {
           subtitle={t('goals.perDay', { kcal: formatKcal(targets.kcal) })}
           onPress={() => navigation.navigate('Goals')}
         />
+        <ExpenditureRow />
       </ListGroup>
+      <WeekNutritionCard />
     </Screen>
   );
 }

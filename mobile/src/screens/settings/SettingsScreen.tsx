@@ -1,3 +1,6 @@
+import { AboutSettings } from '../../components/settings/AboutSettings';
+import { BackupSettings } from '../../components/sync/BackupSettings';
+import { SubscriptionSettings } from '../../components/billing/SubscriptionSettings';
 import { AccountSettings } from '../../components/account/AccountSettings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +14,10 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <AccountSettings />
+      <SubscriptionSettings />
+      <BackupSettings />
       <GeneralSettings />
+      <AboutSettings />
     </Screen>
   );
 }

@@ -1,0 +1,33 @@
+import { test } from '../support/test';
+
+test('About Me, goals and settings', async ({ app, capture, page }) => {
+  const openRow = (title: string) => page.getByRole('button', { name: title }).last().click();
+  await app.open({ diary: 30 });
+  await app.openTab('Me');
+  await capture('me');
+  await openRow(`${app.t('profile:weight.title')}:`);
+  await capture('me-weight');
+  await app.press(app.t('close'));
+
+  await openRow(app.t('profile:goals.title'));
+  await capture('me-goals');
+  await app.press(app.t('edit'));
+  await app.fill(app.t('nutrients.kcal'), '900');
+  await app.press(app.t('save'));
+  await capture('me-targets-error');
+  await app.goBack();
+  await capture('me-discard');
+  await app.press(app.t('discard.confirm'));
+  await app.goBack();
+
+  await app.press(app.t('settings:title'));
+  await capture('settings');
+  await openRow(app.t('settings:units.title'));
+  await capture('settings-units');
+  await app.press(app.t('close'));
+  await openRow(app.t('settings:privacy.title'));
+  await capture('settings-privacy');
+  await app.goBack();
+  await openRow(app.t('settings:about.title'));
+  await capture('settings-about');
+});

@@ -24,8 +24,9 @@ async function signOut(app: AppDriver) {
   await app.page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
 }
 
-function readToday(app: AppDriver) {
-  return app.control((controls, date) => controls.readDay(date), TODAY);
+async function readToday(app: AppDriver) {
+  const records = await app.control((controls, date) => controls.readDay(date), TODAY);
+  return records.map(({ id, data }) => ({ id, data }));
 }
 
 test('an e-mailed code signs in, and the signed-out diary comes along', async ({ app }) => {

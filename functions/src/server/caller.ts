@@ -9,7 +9,12 @@ export interface Caller {
   ipAddress: string;
 }
 
-const ENDED_SESSION_CODES = ['auth/id-token-revoked', 'auth/user-disabled', 'auth/user-not-found'];
+const ENDED_SESSION_CODES = [
+  'auth/id-token-expired',
+  'auth/id-token-revoked',
+  'auth/user-disabled',
+  'auth/user-not-found',
+];
 
 /** Identifies the caller, and throws an `ApiError` unless the caller has `access`. */
 export async function authenticateCaller(

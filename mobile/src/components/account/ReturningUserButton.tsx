@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/account/useAccount';
 import { useSignOut } from '../../hooks/account/useLeaveAccount';
+import { useBackup } from '../../hooks/sync/useBackup';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -13,6 +14,7 @@ export function ReturningUserButton(): ReactNode {
   const navigation = useNavigation();
   const { status } = useAccount();
   const signOut = useSignOut();
+  const hasReadBackup = typeof useBackup()?.syncedAt === 'number';
 
   if (status !== 'signedIn') {
     return (
@@ -25,9 +27,11 @@ export function ReturningUserButton(): ReactNode {
   }
   return (
     <>
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('noDiaryYet')}
-      </Text>
+      {hasReadBackup && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('noDiaryYet')}
+        </Text>
+      )}
       <Button variant="plain" isCompact label={t('signOut.action')} onPress={signOut.run} />
     </>
   );

@@ -18,7 +18,7 @@ export function useSignOut(): AccountAction {
 /** Deletes the account on the server, and only then on the phone. */
 export function useAccountDeletion(): AccountAction {
   const { t } = useTranslation('account');
-  const { api, auth, network } = useServices();
+  const { api, auth, mediaStore, network } = useServices();
   const session = useDiarySession();
   const { ownerId } = useDiary();
   const hasUnansweredRequest = useRef(false);
@@ -32,7 +32,7 @@ export function useAccountDeletion(): AccountAction {
 
   return useAccountAction(async () => {
     await api.call(deleteAccountContract, {}, { expectedUid: ownerId }).catch(handleFailure);
-    await eraseAccount(session, auth);
+    await eraseAccount(session, auth, mediaStore);
     showToast({ message: t('deletion.done') });
   });
 }

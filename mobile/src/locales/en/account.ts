@@ -9,7 +9,7 @@ export const account = {
     title: 'Keep your diary safe',
     message: 'Sign in or create a free account for backup, Arena and the coach.',
     returningTitle: 'Welcome back',
-    returningMessage: 'Sign in the way you did before, and your diary will be here.',
+    returningMessage: 'Sign in to pick up where you left off.',
     apple: 'Continue with Apple',
     google: 'Continue with Google',
     email: 'Continue with e-mail',

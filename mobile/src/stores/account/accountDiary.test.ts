@@ -1,3 +1,4 @@
+import { createFakeMediaStore } from '@dayring/dev/fakeMediaStore';
 import { createFakeAuth } from '@dayring/dev/fakeAuth';
 import { createStoppedClock } from '@dayring/dev/fakeClock';
 import { createFakeStorage } from '@dayring/dev/fakeStorage';
@@ -79,7 +80,7 @@ describe('eraseAccount', () => {
     const { session, storage, auth } = await openGuestSession();
     await enterAccount(session, 'owner');
 
-    await eraseAccount(session, auth);
+    await eraseAccount(session, auth, createFakeMediaStore());
 
     expect(JSON.stringify([...storage.items])).not.toMatch(/\/owner\/|private|photoIds/);
   });

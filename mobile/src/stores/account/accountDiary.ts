@@ -2,6 +2,8 @@ import { isEqual, unionWith } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Auth } from '../../services/auth/auth';
+import type { MediaStore } from '../../services/mediaStore/mediaStore';
+import { removeBodyPhotoFiles } from '../bodyDiary/bodyPhotos';
 import { type DiarySession, GUEST_OWNER_ID } from '../diary/diarySession';
 import type { DiaryStore } from '../diary/diaryStore';
 import {
@@ -34,10 +36,11 @@ export async function leaveAccount(session: DiarySession, auth: Auth): Promise<v
   await session.activateDiary(await session.openDiary(GUEST_OWNER_ID));
 }
 
-/** Signs out and removes the account's diary from the phone. */
-export async function eraseAccount(session: DiarySession, auth: Auth): Promise<void> {
+/** Signs out and removes the account's diary and body photos from the phone. */
+export async function eraseAccount(session: DiarySession, auth: Auth, mediaStore: MediaStore): Promise<void> {
   const { diary } = session.state.getState();
   await leaveAccount(session, auth);
+  await removeBodyPhotoFiles({ diary, mediaStore });
   await diary.values.erase();
 }
 

@@ -1,8 +1,9 @@
-import { mean, pick } from 'es-toolkit';
+import { mean, meanBy, pick } from 'es-toolkit';
 
 import { type DayIntake, selectCompleteDayKcal } from './completeDays';
-import { fitLine, type Point } from './fitLine';
-import { countSpanDays, listWeighIns, removeOutliers } from './weightTrend';
+import { applyIntake, applyWeighIn, createEnergyEstimate } from './energyFilter';
+import { fitLine } from './fitLine';
+import { convertToPoint, countSpanDays, listWeighIns, removeOutliers } from './weightTrend';
 import { calculateTargets, type TargetsInput } from '../profile/calculateTargets';
 import type { Targets } from '../profile/targets';
 import type { IndexBucket } from '../records/dayIndex';
@@ -13,8 +14,9 @@ export const EXPENDITURE_WINDOW_DAYS = 42;
 const KCAL_PER_BODY_KG = 7700;
 /** How far the formula typically is from a person's real expenditure. */
 const FORMULA_ERROR_KCAL = 300;
-/** Water weight lasts for days, so weigh-ins are not independent and least squares understates its error. */
-const AUTOCORRELATION_FACTOR = 1.4;
+/** The error of one day's energy balance, from imprecise logging and varying activity. */
+const DAILY_BALANCE_ERROR_KCAL = 250;
+const MIN_WEIGHT_ERROR_KG = 0.1;
 /** The normal quantile of a two-sided 90% interval. */
 const MARGIN_Z_SCORE = 1.645;
 const MIN_PROPOSED_CHANGE_KCAL = 100;
@@ -70,21 +72,30 @@ export function measureExpenditure(input: ExpenditureInput): ExpenditureResult {
     return { coverage, measured: null };
 
   const intakeKcal = mean(intakes);
-  const spentKcalPoints: Point[] = [];
-  let eatenKcal = 0;
-  for (const [dayIndex, date] of dates.entries()) {
-    // A morning weight reflects the food of the days before it.
+  const intakeVariance = meanBy(intakes, (kcal) => (kcal - intakeKcal) ** 2);
+  const weightVariance = Math.max(
+    fitLine(weighIns.map(convertToPoint)).residualVariance,
+    MIN_WEIGHT_ERROR_KG ** 2,
+  );
+
+  let estimate = createEnergyEstimate(formulaKcal, FORMULA_ERROR_KCAL ** 2);
+  for (const date of dates) {
+    // A morning weight comes before the day's food.
     const weighIn = weighIns.find((candidate) => candidate.date === date);
-    if (weighIn) spentKcalPoints.push({ x: dayIndex, y: eatenKcal - weighIn.kg * KCAL_PER_BODY_KG });
-    eatenKcal += kcalByDate[date] ?? intakeKcal;
+    if (weighIn) {
+      estimate = applyWeighIn(
+        estimate,
+        weighIn.kg * KCAL_PER_BODY_KG,
+        weightVariance * KCAL_PER_BODY_KG ** 2,
+      );
+    }
+    // A day that is not fully logged is taken as an average one, with less certainty.
+    const variance = DAILY_BALANCE_ERROR_KCAL ** 2 + (date in kcalByDate ? 0 : intakeVariance);
+    estimate = applyIntake(estimate, kcalByDate[date] ?? intakeKcal, variance);
   }
 
-  const { slope, slopeStandardError } = fitLine(spentKcalPoints);
-  const variance = (slopeStandardError * AUTOCORRELATION_FACTOR) ** 2;
-  const measurementShare = FORMULA_ERROR_KCAL ** 2 / (FORMULA_ERROR_KCAL ** 2 + variance);
-  const kcal = formulaKcal + measurementShare * (slope - formulaKcal);
-  const marginKcal = MARGIN_Z_SCORE * Math.sqrt(measurementShare * variance);
-  return { coverage, measured: { kcal, marginKcal, intakeKcal } };
+  const marginKcal = MARGIN_Z_SCORE * Math.sqrt(estimate.spentVariance);
+  return { coverage, measured: { kcal: estimate.spent, marginKcal, intakeKcal } };
 }
 
 /**

@@ -78,7 +78,7 @@ function sliceAround<Item>(items: readonly Item[], index: number, radius: number
   return items.slice(Math.max(0, index - radius), index + radius + 1);
 }
 
-function convertToPoint({ date, kg }: WeighIn): Point {
+export function convertToPoint({ date, kg }: WeighIn): Point {
   return { x: Date.parse(date) / MS_PER_DAY, y: kg };
 }
 

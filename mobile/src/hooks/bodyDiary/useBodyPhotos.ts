@@ -1,0 +1,56 @@
+import { weightIndex } from '@dayring/core/profile/weightLog';
+import { getMonth, type LocalDate } from '@dayring/core/time/localDate';
+import { sortBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+
+import { useDiary } from '../../context/DiaryContext';
+import { useServices } from '../../context/ServicesContext';
+import type { PhotoSource } from '../../services/photoPicker/photoPicker';
+import {
+  addBodyPhoto,
+  type BodyPhoto,
+  bodyPhotosValue,
+  removeBodyPhoto,
+  setBodyPhotoDate,
+} from '../../stores/bodyDiary/bodyPhotos';
+import { showToast } from '../app/showToast';
+import { useLocalValue } from '../app/useStoredValue';
+import { useIndex } from '../diary/useRecords';
+import { usePickPhoto } from '../photo/usePickPhoto';
+
+const MAX_SIDE_PIXELS = 2000;
+
+/** Returns the photos, latest first, or undefined while they load. */
+export function useBodyPhotos(): BodyPhoto[] | undefined {
+  const photos = useLocalValue(bodyPhotosValue);
+  return photos && sortBy(photos, ['date', 'takenAt']).reverse();
+}
+
+/** Returns the weight logged on the photo's date, if any. */
+export function usePhotoWeightKg({ date }: BodyPhoto): number | undefined {
+  return useIndex(weightIndex, [getMonth(date)], (weights) => weights[date]);
+}
+
+/** Each action shows its own failure. */
+interface BodyPhotoActions {
+  addPhoto: (source: PhotoSource) => Promise<void>;
+  changeDate: (photo: BodyPhoto, date: LocalDate) => Promise<void>;
+  removePhoto: (photo: BodyPhoto) => Promise<void>;
+}
+
+export function useBodyPhotoActions(): BodyPhotoActions {
+  const { t } = useTranslation();
+  const { clock, mediaStore } = useServices();
+  const diary = useDiary();
+  const pickPhoto = usePickPhoto(MAX_SIDE_PIXELS);
+  const showFailure = (): void => showToast({ message: t('saveFailed'), isError: true });
+
+  return {
+    addPhoto: async (source) => {
+      const photo = await pickPhoto(source);
+      if (photo) await addBodyPhoto({ diary, mediaStore }, photo, clock.getNow()).catch(showFailure);
+    },
+    changeDate: ({ id }, date) => setBodyPhotoDate(diary, id, date).catch(showFailure),
+    removePhoto: ({ id }) => removeBodyPhoto({ diary, mediaStore }, id).catch(showFailure),
+  };
+}

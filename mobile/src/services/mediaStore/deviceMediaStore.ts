@@ -1,0 +1,19 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { MediaStore } from './mediaStore';
+import { backupExclusionModule } from '../../../modules/backup-exclusion/backupExclusionModule';
+
+// Callers keep the id and not the path, which on iOS changes with every update of the app.
+function getFileName(id: string): string {
+  return `${id}.jpg`;
+}
+
+export const deviceMediaStore: MediaStore = {
+  async put({ base64 }) {
+    const id = randomUUID();
+    await backupExclusionModule.writeFileAsync(getFileName(id), base64);
+    return id;
+  },
+  get: (id) => backupExclusionModule.getFileUriAsync(getFileName(id)),
+  remove: (id) => backupExclusionModule.deleteFileAsync(getFileName(id)),
+};

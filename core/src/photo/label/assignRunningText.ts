@@ -76,9 +76,11 @@ function combineValues(segments: readonly Segment[], findValue: ValueFinder): As
   const findValues = (kind: NutrientKind): Quantity[] => {
     const namedValues = tokens
       .filter((token) => token.kind === kind)
-      .flatMap((name) => findValue(name, segments) ?? []);
-    const unnamedValues = kind === 'energy' ? tokens.filter(isQuantity).filter(hasEnergyUnit) : [];
-    return uniq([...namedValues, ...unnamedValues]).filter((quantity) => isUnitAllowed(kind, quantity));
+      .flatMap((name) => findValue(name, segments) ?? [])
+      .filter((quantity) => isUnitAllowed(kind, quantity));
+    const unnamedValues =
+      kind === 'energy' && namedValues.length === 0 ? tokens.filter(isQuantity).filter(hasEnergyUnit) : [];
+    return uniq([...namedValues, ...unnamedValues]);
   };
 
   let assignments: Assignment[] = [{}];

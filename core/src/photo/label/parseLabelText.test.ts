@@ -206,6 +206,16 @@ describe('misread text', () => {
     expect(reading.fields.fatGrams).toBeNull();
   });
 
+  it('takes the energy from the same column as the macros when a row is cut off', () => {
+    const values = parseValues(`
+Energy          1630 kJ    489 kJ
+                           116 kcal
+Fat             12 g       3.6 g
+Carbohydrate    61.5 g     18.5 g`);
+
+    expect(values).toMatchObject({ kcal: 389.6, carbsGrams: 61.5 });
+  });
+
   it('repairs and flags a "g" that was read as 9', () => {
     expect(parseText(ONE_COLUMN_TABLE.replace('12g', '129')).fields.fatGrams).toEqual({
       value: 12,

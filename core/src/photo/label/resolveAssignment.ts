@@ -3,7 +3,7 @@ import { compact, mapValues, minBy, sum, sumBy } from 'es-toolkit';
 import type { Assignment } from './assignment';
 import { calculateEnergyDeviation, isEnergyConsistent } from './energyCheck';
 import type { LabelFieldName, LabelFields } from './labelReading';
-import { findEnergyTwin, listEnergyOptions } from './readEnergy';
+import { listEnergyOptions } from './readEnergy';
 import { listGramsOptions } from './readGrams';
 import type { Quantity } from './tokenizeBox';
 import type { ValueOption } from './valueOption';
@@ -92,16 +92,12 @@ export function resolveAssignment(
     EMPTY_INTERPRETATION;
 
   const hasPassedEnergyCheck = isComplete(best) && isEnergyConsistent(toNutrients(best, fiberGrams));
-  const isEnergyStatedTwice = energy !== undefined && findEnergyTwin(energy, allQuantities) !== undefined;
-  const isConfirmed = (name: LabelFieldName): boolean =>
-    hasPassedEnergyCheck || (name === 'kcal' && isEnergyStatedTwice);
   const quantities = compact([energy, protein, fat, carbs]);
   return {
     quantities,
     fields: mapValues(
       best,
-      (option, name) =>
-        option && { value: option.value, isDoubtful: option.isDoubtful || !isConfirmed(name) },
+      (option) => option && { value: option.value, isDoubtful: option.isDoubtful || !hasPassedEnergyCheck },
     ),
     fiberGrams: fiberGrams ?? null,
     cost: calculateCost(best, fiberGrams) + COST_PER_LINE_OF_SPREAD * calculateSpreadInLines(quantities),

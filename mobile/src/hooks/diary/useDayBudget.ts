@@ -7,6 +7,7 @@ import type { LocalDate } from '@dayring/core/time/localDate';
 
 import { useDay } from './useRecords';
 import { useToday } from '../app/useClock';
+import { useActiveKcal } from '../health/useActivity';
 import { useProfile } from '../profile/useProfile';
 
 export interface DayBudget {
@@ -21,7 +22,7 @@ export interface DayBudget {
 export function useDayBudget(date: LocalDate): DayBudget | undefined {
   const profile = useProfile();
   const isPastDay = date < useToday();
-  const activeKcal = 0;
+  const activeKcal = useActiveKcal(date);
 
   return useDay(date, (records) => {
     const targets = (isPastDay ? readDayTargets(records) : null) ?? profile.targets;

@@ -1,1 +1,60 @@
-export const health = {} as const;
+export const health = {
+  platforms: { healthKit: 'Apple Health', healthConnect: 'Health Connect' },
+  on: 'On',
+  off: 'Off',
+  steps: 'Steps',
+  stepUnit_one: 'step',
+  stepUnit_other: 'steps',
+  tileLabel: 'Steps: {{steps}}',
+  noData: 'no data',
+  period: 'Period',
+  activeEnergy: '+{{kcal}} to your calories',
+  averageSteps: 'Steps a day',
+  averageEnergy: 'Active kcal a day',
+  history: 'By day',
+  connect: {
+    title: 'Make your steps count',
+    message:
+      'Connect {{platform}} to see your steps and add active energy to your calories. Dayring saves your weight, height and water there.',
+    action: 'Connect',
+  },
+  denied: {
+    title: 'Health access is off',
+    message: 'Allow Dayring in {{platform}} to see your steps and active energy.',
+  },
+  unavailable: {
+    title: '{{platform}} isn’t available',
+    healthKit: 'This device doesn’t share health data. The rest of Dayring works without it.',
+    healthConnect: 'Install or update it from Google Play, then come back.',
+    action: 'Open Google Play',
+  },
+  empty: {
+    title: 'No steps yet',
+    message: 'If you’ve been walking, check in {{platform}} that Dayring may read steps and active energy.',
+  },
+  failed: {
+    title: 'Couldn’t sync with {{platform}}',
+    message: 'Your diary is safe, and Dayring will keep trying.',
+  },
+  sedentary: {
+    title: 'Count your activity once',
+    message:
+      'Your {{current}} target already allows for exercise, and active energy is now added on top. A sedentary base of {{proposed}} avoids counting it twice.',
+    accept: 'Use sedentary',
+    decline: 'Keep my target',
+    saved: 'Your target is now {{target}} plus activity',
+  },
+  settings: {
+    sync: 'Health sync',
+    syncNote: 'Turning this off keeps what is already in {{platform}}.',
+    reads: 'Dayring reads',
+    readsNote: 'Steps and active energy aren’t part of your backup.',
+    energy: 'Active energy',
+    energyNote: 'Added in full to the day’s calories',
+    writes: 'Dayring saves',
+    writesNote: 'Each entry is saved once, and follows your edits and deletions.',
+    kinds: { weight: 'Weight', height: 'Height', water: 'Water' },
+    notAllowed: 'Not allowed',
+    manage: 'Manage access',
+  },
+} as const;

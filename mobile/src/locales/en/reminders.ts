@@ -1,1 +1,48 @@
-export const reminders = {} as const;
+export const reminders = {
+  title: 'Reminders',
+  on: 'On',
+  off: 'Off',
+  hour: 'Hour',
+  minute: 'Minute',
+  intro: {
+    title: 'A nudge at the right time',
+    message: 'Get a notification for water and meals at times you choose, and only while you still need one.',
+    action: 'Turn on reminders',
+  },
+  deniedMessage: 'Allow notifications for Dayring in your phone’s settings to get reminders.',
+  switch: 'Remind me',
+  scheduledThrough: 'Scheduled through {{date}}. Opening Dayring extends them.',
+  meals: {
+    title: 'Meals',
+    footnote: 'A meal you’ve logged doesn’t remind you.',
+    turnOff: 'Turn off',
+  },
+  water: {
+    title: 'Water',
+    switch: 'Water reminders',
+    footnote: 'They stop for the day once you reach your target.',
+    add: 'Add a time',
+  },
+  scheduleFailed: 'Your phone didn’t accept a notification. Reopen Dayring to try again.',
+  groups: {
+    reminders: 'Water and meal reminders',
+    hints: 'Coach hints',
+    restTimer: 'Rest timer',
+    streakRescue: 'Streak',
+  },
+  addGlass: 'Add a glass',
+  notifications: {
+    waterTitle: 'Time for some water',
+    waterToday: '{{amount}} to go today.',
+    waterBody: 'A glass now keeps you on track.',
+    mealTitles: {
+      breakfast: 'What’s for breakfast?',
+      lunch: 'What’s for lunch?',
+      dinner: 'What’s for dinner?',
+      snack: 'Time for a snack?',
+    },
+    mealBody: 'Log it while it’s fresh in your mind.',
+    renewalTitle: 'Keep your reminders coming',
+    renewalBody: 'This is the last one for now. Open Dayring and they’ll carry on.',
+  },
+} as const;

@@ -1,4 +1,61 @@
 import type { blocks as english } from '../en/blocks';
 import type { RussianMessages } from '../russianMessages';
 
-export const blocks: RussianMessages<typeof english> = {};
+export const blocks: RussianMessages<typeof english> = {
+  title: 'Ваш день',
+  plan: 'План дня',
+  progress: 'Выполнено {{done}} из {{total}}',
+  allDone: 'Всё выполнено. Отличный день!',
+  editTip: 'Нажмите на блок, чтобы перенести или убрать его.',
+  now: 'Сейчас',
+  kinds: {
+    custom: 'Своё',
+    weight: 'Взвешивание',
+    breakfast: 'Завтрак',
+    lunch: 'Обед',
+    dinner: 'Ужин',
+    snack: 'Перекус',
+    workout: 'Тренировка',
+    water: 'Норма воды',
+  },
+  checkLabel: 'Выполнено: {{title}}',
+  notLogged: 'Нет записи',
+  checkedByHand: 'Отмечено',
+  empty: {
+    title: 'Планов нет',
+    message: 'Добавьте еду, тренировку или своё дело. Блоки отмечаются сами, когда вы делаете записи.',
+  },
+  add: 'Добавить блок',
+  editor: {
+    name: 'Название',
+    namePlaceholder: 'Прогулка, витамины',
+    nameMissing: 'Введите название блока.',
+    everyDay: 'Для каждого дня',
+    everyTrainingDay: 'Для всех дней тренировок',
+    remove: 'Убрать',
+    saved: '{{title}} в {{time}}',
+    removed: 'Блок «{{title}}» убран из этого дня',
+    removedEveryDay: 'Блок «{{title}}» больше не повторяется',
+  },
+  events: {
+    untitled: 'Событие',
+    allDay: 'Весь день',
+    until: 'До {{time}}',
+    untilLaterDay: 'До {{time}}, {{day}}',
+  },
+  settingsGroup: 'День и здоровье',
+  calendars: {
+    title: 'Календари',
+    none: 'Выкл.',
+    offer: 'Показывать календарь',
+    offerMessage: 'Планируйте еду и тренировки с учётом своих дел.',
+    permissionTitle: 'Ваши события в плане дня',
+    permissionMessage:
+      'Dayring покажет события из выбранных календарей рядом с едой и тренировками. Они не покидают телефон.',
+    footnote: 'События только читаются и не покидают телефон.',
+    emptyTitle: 'На телефоне нет календарей',
+    emptyMessage: 'Добавьте аккаунт в приложении календаря и вернитесь сюда.',
+    failedTitle: 'Не удалось прочитать календари',
+    failedMessage: 'Ваши блоки это не затронуло.',
+  },
+};

@@ -1,1 +1,3 @@
-export const remindersRoutes = {};
+import { RemindersScreen } from '../../screens/reminders/RemindersScreen';
+
+export const remindersRoutes = { Reminders: RemindersScreen };

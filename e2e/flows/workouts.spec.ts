@@ -116,3 +116,16 @@ test('a past workout can be corrected and moved to another day', async ({ app })
   expect(await readSets(app, '2027-01-06')).toMatchObject([{ weightKg: 60, reps: 10 }]);
   expect(await readSets(app, '2027-01-04')).toEqual([]);
 });
+
+test('a rest schedules a notification until it is skipped', async ({ app }) => {
+  const listPendingTitles = () =>
+    app.control(({ services }) => services.notifications.listPending().map(({ title }) => title));
+  await startPlannedWorkout(app);
+  await tickSet(app, 1);
+
+  await pressRow(app, 'Get a nudge when rest is over');
+  await expect.poll(listPendingTitles).toContain('Rest is over');
+
+  await app.press('Skip');
+  await expect.poll(listPendingTitles).not.toContain('Rest is over');
+});

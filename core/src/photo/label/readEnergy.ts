@@ -9,6 +9,7 @@ import { KILOJOULES_PER_KCAL } from '../../food/nutrients';
 const TWIN_TOLERANCE_RATIO = 0.025;
 const TWIN_TOLERANCE_KCAL = 1;
 const MAX_TWIN_SPACING_IN_LINES = 2.2;
+const MAX_SAME_CELL_DISTANCE_IN_LINES = 2.5;
 const MISREAD_UNIT_COST = 2;
 const CONVERSION_COST = 0.3;
 
@@ -61,7 +62,12 @@ export function listEnergyOptions(energy: Quantity, quantities: readonly Quantit
   if (twin !== undefined) return [{ value: Math.min(energy.value, twin.value), cost: 0, isDoubtful: false }];
 
   const conflictingEnergy = minBy(
-    findNeighbors(energy, quantities).filter((other) => hasEnergyUnit(other) && other.unit !== energy.unit),
+    findNeighbors(energy, quantities).filter(
+      (other) =>
+        hasEnergyUnit(other) &&
+        other.unit !== energy.unit &&
+        getLineDistance(energy, other) < MAX_SAME_CELL_DISTANCE_IN_LINES,
+    ),
     (other) => getLineDistance(energy, other),
   );
   if (conflictingEnergy === undefined) return listUnitOptions(energy);

@@ -39,7 +39,8 @@ export async function startSimulatedDevice(
   api: Api,
   storage = createFakeStorage(),
 ): Promise<SimulatedDevice> {
-  const clock = createStoppedClock('2027-01-07T09:41');
+  // Later than the dates that tests write to, because a write to today also adds streak and coin records.
+  const clock = createStoppedClock('2027-03-01T09:41');
   const network = createFakeNetwork();
 
   async function startProcess(): Promise<AppProcess> {

@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     paddingRight: sizes.touchTarget + spacing.lg,
   },
   body: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

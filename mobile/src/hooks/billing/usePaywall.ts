@@ -30,13 +30,15 @@ export interface Paywall {
 export function usePaywall(): Paywall {
   const { billing } = useServices();
   const { entitlement } = useProAccess();
-  const hasReceipt = Boolean(useEntitlementClaim()?.receipt);
+  const receiptToken = useEntitlementClaim()?.receipt?.token;
+  const hasReceipt = receiptToken !== undefined;
   const verification = useVerification();
   const isOnline = useIsOnline();
   const refreshBilling = useRefreshBilling();
   const planQuery = useQuery({ queryKey: PLAN_QUERY_KEY, queryFn: () => billing.getPlan() });
   const mutation = useMutation({
     mutationFn: (action: StoreAction) => (action === 'purchase' ? billing.purchase() : billing.restore()),
+    onMutate: () => ({ receiptToken }),
     onSuccess: (outcome) => (outcome === 'completed' ? refreshBilling() : undefined),
   });
 
@@ -47,7 +49,8 @@ export function usePaywall(): Paywall {
     if (hasReceipt && verification.isError) {
       return hasErrorCode(verification.error, 'needsConnection') ? 'needsConnection' : 'unconfirmed';
     }
-    if (mutation.data === 'pending') return 'pending';
+    // A new receipt means that the pending purchase has gone through.
+    if (mutation.data === 'pending' && mutation.context?.receiptToken === receiptToken) return 'pending';
     if (planQuery.isError) return isOnline ? 'storeUnavailable' : 'needsConnection';
     return 'offer';
   }

@@ -4,17 +4,17 @@ export const billing = {
   features: {
     plate: {
       title: 'Plate photos',
-      description: 'Snap a meal to get its dishes, grams and calories.',
+      description: 'Dishes, grams and calories in one shot.',
       locked: 'Plate photos come with Pro',
     },
     label: {
       title: 'Label photos',
-      description: 'Calories and macros, read straight from the pack.',
+      description: 'Calories and macros, read off the pack.',
       locked: 'Label photos come with Pro',
     },
     coach: {
       title: 'Your coach',
-      description: 'Say or type a meal, and ask about your own diary.',
+      description: 'Say a meal, or ask about your diary.',
       locked: 'The coach comes with Pro',
     },
   },

@@ -17,6 +17,7 @@ export async function openAccountDiary(session: DiarySession, uid: string): Prom
   }
 
   await copyGuestRecords(previousDiary, accountDiary);
+  await previousDiary.values.copyQuarantineTo(accountDiary.values);
   await session.activateDiary(accountDiary);
   await previousDiary.values.erase();
 }

@@ -1,7 +1,7 @@
-import { isEqual, medianBy, minBy, sortBy, uniqWith } from 'es-toolkit';
+import { dropWhile, isEqual, medianBy, minBy, sortBy, uniqWith } from 'es-toolkit';
 
 import { type Alignment, alignRows, type Row } from './alignRows';
-import { type Assignment, isNutrientKind, isRowKind } from './assignment';
+import { type Assignment, isHundredUnits, isNutrientKind, isRowKind } from './assignment';
 import { type Bounds, getHorizontalGap, isOnSameLine } from './bounds';
 import { findEnergyTwin } from './readEnergy';
 import { isQuantity, type Quantity, type Term, type Token } from './tokenizeBox';
@@ -17,11 +17,11 @@ function getCellBounds(cell: Quantity, quantities: readonly Quantity[]): Bounds 
   return {
     ...cell,
     left: Math.min(cell.left, twin.left),
-    right: Math.max(cell.right, twin.right) + cell.height,
+    right: Math.max(cell.right, twin.right),
   };
 }
 
-/** Links each number to the one above it, so that a column may lean or bend. */
+/** Links each number to the one above it, so that a column may bend. Drops a "100 g" heading. */
 function groupColumns(quantities: readonly Quantity[]): Quantity[][] {
   const columns: { cells: Quantity[]; lastBounds: Bounds }[] = [];
   for (const cell of sortBy(quantities, ['y'])) {
@@ -42,7 +42,9 @@ function groupColumns(quantities: readonly Quantity[]): Quantity[][] {
       column.lastBounds = bounds;
     }
   }
-  return sortBy(columns, [({ lastBounds }) => lastBounds.left]).map(({ cells }) => cells);
+  return sortBy(columns, [({ lastBounds }) => lastBounds.left]).map(({ cells }) =>
+    dropWhile(cells, isHundredUnits),
+  );
 }
 
 /** Makes a row of the last name on each line, and joins the lines that translate one name. */

@@ -134,6 +134,18 @@ describe('Russian packs', () => {
     expect(values).toEqual(CEREAL);
   });
 
+  it('reads right-aligned columns under ingredients that name fat', () => {
+    const values = parseValues(`
+Состав: мука, жир
+               на порцию    на 100 г
+Калорийность    116 ккал    388 ккал
+Жиры                3,6г         12г
+Углеводы           18,5г       61,5г
+Белки               2,5г        8,4г`);
+
+    expect(values).toEqual(CEREAL);
+  });
+
   it('reads a table whose nutrients are its columns', () => {
     const values = parseValues(`
 Пищевая ценность в 100 г

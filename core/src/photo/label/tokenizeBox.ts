@@ -67,6 +67,11 @@ function maskRanges(text: string, ranges: readonly TextRange[]): string {
   );
 }
 
+/** In a right-aligned column, "12 g" stands under the unit of "388 kcal" and not under its digits. */
+function extendOverEnergyUnit({ start, end }: TextRange, text: string): TextRange {
+  return { start, end: end + (/^\s?[kк]\p{L}{0,2}/u.exec(text.slice(end))?.[0].length ?? 0) };
+}
+
 export function tokenizeBox(box: TextBox): Segment {
   const { left, right, y, height } = box;
   const characters = restoreCellGaps(box.characters);
@@ -80,9 +85,10 @@ export function tokenizeBox(box: TextBox): Segment {
   });
 
   const terms = markFatParts(findTerms(text), text).map((term): Term => ({ ...term, ...getBounds(term) }));
-  const quantities = findQuantities(maskRanges(text, terms)).map((match): Quantity => ({
+  const maskedText = maskRanges(text, terms);
+  const quantities = findQuantities(maskedText).map((match): Quantity => ({
     ...match,
-    ...getBounds(match),
+    ...getBounds(extendOverEnergyUnit(match, maskedText)),
     kind: 'quantity',
     value: Number(match.digits),
     confidence: Math.min(

@@ -103,7 +103,7 @@ export const workouts = {
     minSeconds: 'Seconds from',
     maxSeconds: 'Seconds to',
     rest: 'Rest, seconds',
-    restValue: 'Rest {{time}}',
+    restValue: 'Rest\u00A0{{time}}',
     noRest: 'No rest timer',
     orderError: 'This can’t be below the first number.',
   },

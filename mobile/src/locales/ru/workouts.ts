@@ -116,7 +116,7 @@ export const workouts: RussianMessages<typeof english> = {
     minSeconds: 'Секунды от',
     maxSeconds: 'Секунды до',
     rest: 'Отдых, секунды',
-    restValue: 'Отдых {{time}}',
+    restValue: 'Отдых\u00A0{{time}}',
     noRest: 'Без таймера',
     orderError: 'Не может быть меньше первого числа.',
   },

@@ -44,7 +44,7 @@ export function updateWorkout(
   });
 }
 
-async function readActiveWorkout({ diary, clock }: WorkoutDependencies): Promise<Workout | null> {
+export async function readActiveWorkout({ diary, clock }: WorkoutDependencies): Promise<Workout | null> {
   const summary = findActiveWorkout(await diary.readIndex(workoutIndex, [UNFINISHED_BUCKET]), clock.getNow());
   return summary === null ? null : readWorkout(await diary.readDay(summary.date), summary);
 }

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing } from '../../../constants/tokens';
+import { radius, sizes, spacing } from '../../../constants/tokens';
 import { useTheme } from '../../../context/ThemeContext';
 import { useToday } from '../../../hooks/app/useClock';
 import { useFormat } from '../../../hooks/app/useFormat';
 import { Text } from '../../ui/Text';
 import { type PressHandler, Touchable } from '../../ui/Touchable';
 
-const CIRCLE_SIZE = 36;
+const CIRCLE_SIZE = 33;
 
 interface TrainingDayProps {
   date: LocalDate;
@@ -61,7 +61,7 @@ export function TrainingDay({ date, status, hasWeekday, onPress }: TrainingDayPr
 }
 
 const styles = StyleSheet.create({
-  day: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.xs },
+  day: { minHeight: sizes.touchTarget, alignSelf: 'stretch', alignItems: 'center', gap: spacing.xs },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

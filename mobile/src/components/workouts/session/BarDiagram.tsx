@@ -23,7 +23,7 @@ const PLATE_STYLES = [
 export function BarDiagram({ sidePlates }: { sidePlates: readonly number[] }): ReactNode {
   const { colors } = useTheme();
   const { unitSystem } = useFormat();
-  const steel = { backgroundColor: colors.textSecondary };
+  const steel = { backgroundColor: colors.border };
   const sleeve = (
     <>
       <View style={[styles.collar, steel]} />

@@ -1,4 +1,5 @@
-import { createUniqueEmail, openAccountScreen, signInWithPassword, signUp } from '../support/account';
+import { createFakeIdentityProviders } from '@dayring/dev/fakeIdentityProviders';
+import { createUniqueEmail, openAccountScreen, signInWithPassword } from '../support/account';
 import { test } from '../support/test';
 
 test('Sign-in with a code or a passkey', async ({ app, capture }) => {
@@ -64,7 +65,14 @@ test('Sign-in with a password', async ({ app, capture }) => {
 
 test('The account screen', async ({ app, capture }) => {
   const { t } = app;
-  await app.open({ beforeStart: () => signUp(app) });
+  const token = await createFakeIdentityProviders(crypto.randomUUID().slice(0, 8)).requestToken('google.com');
+  await app.open({
+    beforeStart: () =>
+      app.control(
+        ({ services }, identityToken) => services.auth.signInWithIdentityToken(identityToken),
+        token,
+      ),
+  });
   await app.restart('/settings');
   await capture('account-settings');
   await openAccountScreen(app);

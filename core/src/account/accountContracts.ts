@@ -31,6 +31,15 @@ export const verifyCodeContract = defineContract({
   maxCallsPerMinute: 30,
 });
 
+/** Lets a phone that missed the reply of `deleteAccount` learn whether it succeeded. */
+export const checkAccountDeletedContract = defineContract({
+  name: 'checkAccountDeleted',
+  access: 'public',
+  request: z.object({ uid: z.string().min(1).max(128) }),
+  response: z.object({ isDeleted: z.boolean() }),
+  maxCallsPerMinute: 5,
+});
+
 export const deleteAccountContract = defineContract({
   name: 'deleteAccount',
   access: 'user',

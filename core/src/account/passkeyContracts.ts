@@ -58,7 +58,7 @@ export const startPasskeyRegistrationContract = defineContract({
   access: 'user',
   request: z.object({}),
   response: creationOptionsSchema,
-  refusals: ['methodUnavailable', 'passkeyLimitReached'],
+  refusals: ['methodUnavailable', 'passkeyLimitReached', 'addressUnverified'],
   maxCallsPerMinute: 20,
 });
 
@@ -87,7 +87,7 @@ export const finishPasskeySignInContract = defineContract({
   access: 'public',
   request: z.object({ challenge: base64UrlSchema, assertion: assertionSchema }),
   response: z.object({ customToken: z.string() }),
-  refusals: ['methodUnavailable', 'passkeyRejected', 'passkeyUnknown'],
+  refusals: ['methodUnavailable', 'passkeyRejected', 'passkeyUnknown', 'addressUnverified'],
   maxRequestBytes: MAX_CREDENTIAL_BYTES,
   maxCallsPerMinute: 20,
 });

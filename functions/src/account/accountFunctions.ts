@@ -1,4 +1,5 @@
 import {
+  checkAccountDeletedContract,
   deleteAccountContract,
   getSignInMethodsContract,
   issueCodeContract,
@@ -66,5 +67,8 @@ export function createAccountFunctions(dependencies: ServerDependencies): Functi
     })),
     ...createAccountCallable(removePasskeyContract, removePasskey),
     ...createAccountCallable(deleteAccountContract, deleteAccount, { timeoutSeconds: 300 }),
+    ...createAccountCallable(checkAccountDeletedContract, async ({ uid }) => ({
+      isDeleted: (await auth.getUsers([{ uid }])).users.length === 0,
+    })),
   };
 }

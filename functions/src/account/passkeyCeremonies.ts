@@ -1,3 +1,4 @@
+import type { UserRecord } from 'firebase-admin/auth';
 import {
   type finishPasskeyRegistrationContract,
   type finishPasskeySignInContract,
@@ -27,6 +28,7 @@ export async function startPasskeyRegistration(
 ): Promise<PasskeyCreationOptions> {
   const { generateRegistrationOptions } = await import('@simplewebauthn/server');
   const [user, passkeys] = await Promise.all([auth.getUser(uid), listPasskeys(firestore, uid)]);
+  requireVerifiedAddress(user);
   if (passkeys.length >= MAX_PASSKEY_COUNT) {
     throw createRefusal('passkeyLimitReached', `An account holds at most ${MAX_PASSKEY_COUNT} passkeys`);
   }
@@ -117,7 +119,16 @@ export async function finishPasskeySignIn(
     }),
   );
   await document.update({ signatureCount: authenticationInfo.newCounter, lastUsedAt: now });
+  requireVerifiedAddress(await auth.getUser(uid));
   return { customToken: await auth.createCustomToken(uid) };
+}
+
+// A custom token cannot be revoked. Whoever registered someone else's address must not hold one when
+// its owner proves the address.
+function requireVerifiedAddress({ email, emailVerified }: UserRecord): void {
+  if (email !== undefined && !emailVerified) {
+    throw createRefusal('addressUnverified', 'A passkey requires emailVerified on an account with an email');
+  }
 }
 
 function getPasskeyDomain({ passkeyDomain }: AccountConfig): string {

@@ -1,4 +1,8 @@
-import { deleteAccountContract, issueCodeContract } from '@dayring/core/account/accountContracts';
+import {
+  checkAccountDeletedContract,
+  deleteAccountContract,
+  issueCodeContract,
+} from '@dayring/core/account/accountContracts';
 import { listPasskeysContract } from '@dayring/core/account/passkeyContracts';
 import { describe, expect, it } from 'vitest';
 
@@ -39,6 +43,16 @@ describe('deleteAccount', () => {
     await callFunction(user, deleteAccountContract, {});
 
     expect((await getCodeDocument(firestore, user.email).get()).exists).toBe(false);
+  });
+
+  it('can be confirmed without a session', async () => {
+    const user = await createUser();
+
+    await callFunction(user, deleteAccountContract, {});
+
+    expect(await callFunction(null, checkAccountDeletedContract, { uid: user.uid })).toEqual({
+      isDeleted: true,
+    });
   });
 
   it("keeps another user's documents", async () => {

@@ -1,3 +1,4 @@
+import { auth } from '../support/admin';
 import {
   finishPasskeyRegistrationContract,
   finishPasskeySignInContract,
@@ -11,6 +12,7 @@ import { callFunction } from '../support/callFunction';
 import { signInWithCustomToken, type TestUser } from '../support/users';
 
 export async function createRegistrationRequest(user: TestUser, passkeys = createFakePasskeys()) {
+  await auth.updateUser(user.uid, { emailVerified: true });
   const options = await callFunction(user, startPasskeyRegistrationContract, {});
   return { challenge: options.challenge, attestation: await passkeys.createCredential(options) };
 }

@@ -3,6 +3,7 @@ import {
   finishPasskeySignInContract,
   listPasskeysContract,
   removePasskeyContract,
+  startPasskeyRegistrationContract,
 } from '@dayring/core/account/passkeyContracts';
 import { MS_PER_MINUTE } from '@dayring/core/time/localDate';
 import { createFakePasskeys } from '@dayring/dev/fakePasskeys';
@@ -35,6 +36,12 @@ describe('passkey registration', () => {
     const { customToken } = await registerPasskey(anonymousUser);
 
     expect((await signInWithCustomToken(customToken!)).uid).toBe(anonymousUser.uid);
+  });
+
+  it('refuses an account whose address is unverified', async () => {
+    const call = callFunction(await createUser(), startPasskeyRegistrationContract, {});
+
+    await expect(call).rejects.toMatchObject({ refusal: 'addressUnverified' });
   });
 
   it('rejects a credential that names another origin', async () => {

@@ -225,6 +225,7 @@ describe('proving an unverified address', () => {
   it('revokes its passkeys', async () => {
     const user = await createUser();
     const { passkeys } = await registerPasskey(user);
+    await auth.updateUser(user.uid, { emailVerified: false });
 
     await signInWithCode(user.email);
 

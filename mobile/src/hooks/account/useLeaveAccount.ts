@@ -1,6 +1,5 @@
-import { deleteAccountContract } from '@dayring/core/account/accountContracts';
+import { checkAccountDeletedContract, deleteAccountContract } from '@dayring/core/account/accountContracts';
 import { hasErrorCode } from '@dayring/core/api/apiError';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type AccountAction, useAccountAction } from './useAccountAction';
@@ -18,16 +17,15 @@ export function useSignOut(): AccountAction {
 /** Deletes the account on the server, and only then on the phone. */
 export function useAccountDeletion(): AccountAction {
   const { t } = useTranslation('account');
-  const { api, auth, mediaStore, network } = useServices();
+  const { api, auth, mediaStore } = useServices();
   const session = useDiarySession();
   const { ownerId } = useDiary();
-  const hasUnansweredRequest = useRef(false);
 
-  function handleFailure(error: unknown): void {
-    // When only the reply was lost, the retry finds that the user no longer exists.
-    if (hasUnansweredRequest.current && hasErrorCode(error, 'unauthenticated')) return;
-    if (hasErrorCode(error, 'needsConnection') && network.isOnline()) hasUnansweredRequest.current = true;
-    throw error;
+  // When only the reply of an earlier attempt was lost, the retry finds that the user no longer exists.
+  async function handleFailure(error: unknown): Promise<void> {
+    if (!hasErrorCode(error, 'unauthenticated')) throw error;
+    const { isDeleted } = await api.call(checkAccountDeletedContract, { uid: ownerId });
+    if (!isDeleted) throw error;
   }
 
   return useAccountAction(async () => {

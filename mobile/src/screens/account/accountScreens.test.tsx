@@ -1,3 +1,4 @@
+import { checkAccountDeletedContract } from '@dayring/core/account/accountContracts';
 import {
   deleteAccountContract,
   getSignInMethodsContract,
@@ -179,6 +180,7 @@ describe('AccountScreen', () => {
     services.api.setHandler(deleteAccountContract, () =>
       Promise.reject(new ApiError('unauthenticated', 'No such user')),
     );
+    services.api.setHandler(checkAccountDeletedContract, async () => ({ isDeleted: true }));
 
     await pressButton('Delete everything');
 

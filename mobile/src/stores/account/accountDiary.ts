@@ -1,3 +1,4 @@
+import { QUARANTINE_KEY_PREFIX } from '../storage/valueStore';
 import { isEqual, unionWith } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -20,7 +21,7 @@ const DIARY_KEY_PREFIXES = [
   INDEX_KEY_PREFIX,
   syncQueueValue.key,
   unfinishedWriteValue.key,
-  'quarantine/',
+  QUARANTINE_KEY_PREFIX,
 ];
 
 /** Shows the diary of `uid`, and moves into it everything that was stored while signed out. */

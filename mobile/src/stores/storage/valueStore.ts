@@ -5,6 +5,8 @@ import type { Clock } from '../../services/clock/clock';
 import type { KeyValueStorage } from '../../services/storage/keyValueStorage';
 import { parseValue, putValue, serializeValue, type StoredValue, type ValueWrite } from './storedValue';
 
+export const QUARANTINE_KEY_PREFIX = 'quarantine/';
+
 export interface StoreDependencies {
   storage: KeyValueStorage;
   clock: Pick<Clock, 'getNow'>;
@@ -95,6 +97,15 @@ export class ValueStore {
       .map((storageKey) => storageKey.slice(this.keyPrefix.length));
   }
 
+  /** Copies the quarantined texts into `target`, unchanged. */
+  async copyQuarantineTo(target: ValueStore): Promise<void> {
+    for (const key of await this.listKeys()) {
+      if (!key.startsWith(QUARANTINE_KEY_PREFIX)) continue;
+      const [pair] = await this.storage.multiGet([this.keyPrefix + key]);
+      await this.storage.multiSet([[target.keyPrefix + key, pair?.[1] ?? '']]);
+    }
+  }
+
   /** Removes every value of the namespace, quarantined ones included. */
   erase(): Promise<void> {
     return this.transact(async () => {
@@ -131,7 +142,9 @@ export class ValueStore {
   }
 
   private async quarantineText(key: string, text: string): Promise<void> {
-    await this.storage.multiSet([[`${this.keyPrefix}quarantine/${key}/${this.clock.getNow()}`, text]]);
+    await this.storage.multiSet([
+      [`${this.keyPrefix}${QUARANTINE_KEY_PREFIX}${key}/${this.clock.getNow()}`, text],
+    ]);
     await this.storage.multiRemove([this.keyPrefix + key]);
     this.state.setState(({ quarantinedKeys }) => ({ quarantinedKeys: [...quarantinedKeys, key] }));
   }

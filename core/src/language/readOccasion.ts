@@ -1,5 +1,5 @@
 import { createPhraseReader, createPhraseSkipper, type Vocabulary } from './phraseReader';
-import { findSpans, type Reader, removeSpans, type Span } from './reader';
+import { excludeOverlaps, findSpans, type Reader, removeSpans, type Span } from './reader';
 import { readNumber } from './readNumber';
 import type { Token } from './tokenize';
 import type { MealSlot } from '../diary/mealSlot';
@@ -27,7 +27,7 @@ const readRelativeDay = createPhraseReader([ENGLISH.relativeDays, RUSSIAN.relati
 const readWeekday = createPhraseReader([ENGLISH.weekdays, RUSSIAN.weekdays].map(numberPhrases), {
   allowsTypos: true,
 });
-const readMonth = createPhraseReader([ENGLISH.months, RUSSIAN.months].map(numberPhrases));
+export const readMonth = createPhraseReader([ENGLISH.months, RUSSIAN.months].map(numberPhrases));
 const readSlot = createPhraseReader([ENGLISH.slots, RUSSIAN.slots], { allowsTypos: true });
 const readDayPart = createPhraseReader([ENGLISH.dayParts, RUSSIAN.dayParts]);
 const readLookalike = createPhraseReader([
@@ -95,10 +95,6 @@ export interface OccasionSpans {
   slots: Span<MealSlot>[];
   /** "this morning" and "вечером". */
   dayParts: Span<MealSlot>[];
-}
-
-function excludeOverlaps<Value>(spans: Span<Value>[], others: readonly Span<unknown>[]): Span<Value>[] {
-  return spans.filter((span) => !others.some((other) => other.start < span.end && span.start < other.end));
 }
 
 export function findOccasionSpans(tokens: readonly Token[], today: LocalDate): OccasionSpans {

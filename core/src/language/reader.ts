@@ -31,3 +31,10 @@ export function removeSpans(tokens: readonly Token[], spans: readonly Span<unkno
   for (const { start, end } of spans) remainingTokens.fill(null, start, end);
   return remainingTokens.filter((token) => token !== null);
 }
+
+export function excludeOverlaps<Value>(
+  spans: Span<Value>[],
+  others: readonly Span<unknown>[],
+): Span<Value>[] {
+  return spans.filter((span) => !others.some((other) => other.start < span.end && span.start < other.end));
+}

@@ -76,7 +76,7 @@ function changeAmount(draft: MealDraft, line: DraftLine, quantity: Quantity, tex
 }
 
 /** Gives `newLine` the amount of `line`: the same count of its own portion, or else the same weight. */
-function keepAmount(newLine: DraftLine, { amount }: DraftLine): DraftLine {
+export function keepAmount(newLine: DraftLine, { amount }: DraftLine): DraftLine {
   if (amount.count === null) return { ...newLine, amount };
   const quantity: Quantity = {
     value: amount.count.quantity,

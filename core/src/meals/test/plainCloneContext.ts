@@ -13,7 +13,7 @@ const { databasePath } = await buildCatalog({
   foodDataDirectory: null,
   outputDirectory: path.join(OUTPUT_DIRECTORY, 'plain-clone'),
 });
-const catalog = openNodeCatalog(databasePath);
+export const catalog = openNodeCatalog(databasePath);
 afterAll(() => catalog.close());
 
 export const CONTEXT: MealContext = {

@@ -1,0 +1,108 @@
+import { round } from 'es-toolkit';
+
+import { convertToKg, parseSetCommand } from './parseSetCommand';
+import { type CommandContext, scanCommand, type ScannedCommand } from './scanCommand';
+import { ENGLISH_VOICE } from './vocabulary/english';
+import { RUSSIAN_VOICE } from './vocabulary/russian';
+import type { VoiceCommand } from './voiceCommand';
+import { createPhraseReader } from '../language/phraseReader';
+import { findSpans, removeSpans } from '../language/reader';
+import { GRAMS_PER_UNIT, isMeasureUnit, type Quantity } from '../language/readQuantity';
+import { joinTokens } from '../language/tokenize';
+import { convertToMetric, DISPLAY_UNITS, type UnitSystem } from '../units/units';
+import { getWaterPresetMl } from '../water/waterPresets';
+
+/** A smaller bare number counts glasses when it is whole, and litres when it is not. */
+const MIN_BARE_VOLUME = 6;
+
+const readScreen = createPhraseReader([ENGLISH_VOICE.screens, RUSSIAN_VOICE.screens]);
+const readBlockKind = createPhraseReader([ENGLISH_VOICE.blocks, RUSSIAN_VOICE.blocks]);
+
+function convertToMl(
+  { value, unit }: Pick<Quantity, 'value' | 'unit'>,
+  unitSystem: UnitSystem,
+): number | null {
+  if (unit === 'glass' || unit === 'cup') return value * getWaterPresetMl('glass', unitSystem);
+  if (unit === 'bottle') return value * getWaterPresetMl('bottle', unitSystem);
+  if (isMeasureUnit(unit)) return value * GRAMS_PER_UNIT[unit === 'oz' ? 'flOz' : unit];
+  if (unit !== null) return null;
+  if (value >= MIN_BARE_VOLUME) return convertToMetric(value, DISPLAY_UNITS[unitSystem].volume);
+  return convertToMl({ value, unit: Number.isInteger(value) ? 'glass' : 'l' }, unitSystem);
+}
+
+function parseWater(
+  { hasWord, listOtherTokens, quantities, date }: ScannedCommand,
+  { unitSystem }: CommandContext,
+): VoiceCommand | null {
+  const quantity = quantities[0]?.value;
+  const isAboutWater =
+    quantity === undefined ? hasWord('water') && hasWord('log', 'drank') : hasWord('water', 'drank');
+  if (!isAboutWater || quantities.length > 1 || listOtherTokens('water', 'log', 'drank', 'check').length > 0)
+    return null;
+
+  const ml = convertToMl(quantity ?? { value: 1, unit: 'glass' }, unitSystem);
+  return ml === null ? null : { kind: 'addWater', ml: Math.round(ml), date };
+}
+
+/** Returns what the second number adds in "72 и 5" or "72 kilos 300 grams", or null when it is neither. */
+function convertFractionToKg({ value, unit }: Quantity): number | null {
+  if (unit === null && value < 10) return value / 10;
+  return (unit === 'g' || (unit === null && value >= 100)) && value < GRAMS_PER_UNIT.kg
+    ? value / GRAMS_PER_UNIT.kg
+    : null;
+}
+
+function parseWeight(
+  { hasWord, listOtherTokens, quantities, date }: ScannedCommand,
+  { unitSystem }: CommandContext,
+): VoiceCommand | null {
+  const [whole, fraction, ...otherQuantities] = quantities.map(({ value }) => value);
+  if (!hasWord('weight') || whole === undefined || otherQuantities.length > 0) return null;
+  if (listOtherTokens('weight', 'log', 'check').length > 0) return null;
+
+  const isInKg = whole.unit === 'kg' || (whole.unit === null && unitSystem === 'metric');
+  if (fraction !== undefined && !isInKg) return null;
+  const wholeKg = convertToKg(whole, unitSystem);
+  const fractionKg = fraction === undefined ? 0 : convertFractionToKg(fraction);
+  return wholeKg === null || fractionKg === null
+    ? null
+    : { kind: 'logWeight', kg: round(wholeKg + fractionKg, 3), date };
+}
+
+function parseOpenScreen({ hasWord, tokens, words }: ScannedCommand): VoiceCommand | null {
+  const [screen] = findSpans(tokens, readScreen);
+  if (!hasWord('open') || screen === undefined) return null;
+  return removeSpans(tokens, [screen, ...words]).length === 0
+    ? { kind: 'openScreen', screen: screen.value }
+    : null;
+}
+
+function parseCheckBlock(
+  { words, listOtherTokens, date }: ScannedCommand,
+  { today }: CommandContext,
+): VoiceCommand | null {
+  const nameTokens = listOtherTokens('check', 'done');
+  if (nameTokens.length === 0 || date !== today) return null;
+
+  const block = readBlockKind(nameTokens, 0);
+  const blockKind = block?.end === nameTokens.length ? block.value : null;
+  const isCheck = words.some(({ value }) => value === 'check' || (value === 'done' && blockKind !== null));
+  return isCheck ? { kind: 'checkBlock', blockKind, name: joinTokens(nameTokens) } : null;
+}
+
+/** Returns the command that all of `text` expresses, or null when it is anything else, such as a question or a meal. */
+export function parseVoiceCommand(text: string, context: CommandContext): VoiceCommand | null {
+  const command = scanCommand(text, context);
+  if (command.hasWord('question') || command.date > context.today) return null;
+
+  for (const kind of ['undo', 'startWorkout'] as const) {
+    if (command.hasWord(kind) && command.listOtherTokens(kind).length === 0) return { kind };
+  }
+  return (
+    parseOpenScreen(command) ??
+    parseWater(command, context) ??
+    parseWeight(command, context) ??
+    parseSetCommand(command, context) ??
+    parseCheckBlock(command, context)
+  );
+}

@@ -1,1 +1,65 @@
-export const voice = {} as const;
+export const voice = {
+  listen: 'Speak',
+  stop: 'Stop listening',
+  listening: 'Listening…',
+  examples: 'Try “add a glass of water”, “bench press 60 by 8” or “what is left?”',
+  working: 'One moment…',
+  openChat: 'Open the chat',
+  download: 'Download',
+  problems: {
+    noSpeech: { title: 'I didn’t hear anything', message: 'Tap the microphone, and speak right away.' },
+    failed: { title: 'I couldn’t listen', message: 'A call or another app may be using the microphone.' },
+    permissionDenied: {
+      title: 'Microphone access is off',
+      message: 'The microphone button is hidden until you allow access in your phone’s settings.',
+    },
+    languageMissing: {
+      title: 'Download the language pack',
+      message: 'Speech is recognised on this phone, which needs a pack for this language: {{language}}.',
+    },
+    languageDownloading: {
+      title: 'The download has started',
+      message: 'Try again when your phone has finished it. It may wait for Wi-Fi.',
+    },
+    downloadFailed: { title: 'The pack didn’t download', message: 'Check your connection and try again.' },
+    dictationOff: {
+      title: 'Turn on Dictation',
+      message:
+        'In Settings, open General, then Keyboard. Turn on Dictation and add this language: {{language}}.',
+    },
+    unsupported: {
+      title: 'Voice isn’t available here',
+      message:
+        'This phone can’t recognise the language without sending audio away. You can type to the coach instead.',
+    },
+  },
+  replies: {
+    unknown: 'Sorry, I didn’t get that.',
+    waterAdded: 'Added {{amount}} of water.',
+    weightLogged: 'Logged your weight: {{weight}}.',
+    setLogged: 'Logged {{name}}: {{set}}.',
+    outOfRange: 'I can log from {{min}} to {{max}}.',
+    needsExercise: 'Which exercise? Say, for example, “bench press 60 by 8”.',
+    needsLoad: 'Say the weight and the reps, for example “60 by 8”.',
+    needsReps: 'Say how many reps, for example “12 reps”.',
+    needsDuration: 'Say how long, for example “45 seconds”.',
+    workoutStarted: 'Your workout is on.',
+    blockChecked: 'Checked off: {{name}}.',
+    blockAlreadyDone: 'Already done: {{name}}.',
+    noSuchBlock: 'Today has no block called “{{name}}”.',
+    opened: 'Here it is.',
+    undone: 'Undone.',
+    nothingToUndo: 'There’s nothing to undo.',
+    needsAccount: 'Sign in to log meals and ask the coach by voice.',
+    needsPro: 'Meals by voice and the coach are part of Dayring Pro.',
+    needsConnection: 'That needs a connection. I’ve kept it in the chat.',
+    failed: 'That didn’t work. Please try again.',
+  },
+  settings: {
+    title: 'Voice',
+    isOn: 'Voice commands',
+    language: 'Voice language',
+    appLanguage: 'As in the app',
+    footnote: 'The microphone listens only after you tap it, and speech is recognised on this phone.',
+  },
+} as const;

@@ -1,6 +1,7 @@
 rules_version = '2';
 
 // Whatever is not matched below is closed to clients and reached only through the functions.
+// That includes all of Arena: players, clans, battles, scores, rewards and reports.
 service cloud.firestore {
   match /databases/{database}/documents {
     match /users/{uid} {

@@ -1,0 +1,98 @@
+import type { RequestOf } from '@dayring/core/api/contract';
+import {
+  type Battle,
+  type BattleSide,
+  calculateMeanDayScore,
+  listElapsedDates,
+} from '@dayring/core/arena/battle';
+import type { listBattlesContract } from '@dayring/core/arena/clanContracts';
+import { getWeekId } from '@dayring/core/arena/week';
+import type { LocalDate } from '@dayring/core/time/localDate';
+import { pick } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { CallContext } from '../../server/createCallable';
+import {
+  type BattleDocument,
+  type BattleSideDocument,
+  getBattles,
+  getClans,
+  getPlayers,
+  type PlayerDocument,
+} from '../documents';
+import { requirePlayer } from '../players';
+import { readByIds, readQuery } from '../readDocuments';
+
+const BATTLE_LIST_SIZE = 26;
+/** Next week's battle can be scheduled, or last week's still live, beside this week's. */
+const MAX_UNFINISHED_BATTLE_COUNT = 2;
+
+interface Viewpoint {
+  viewer: PlayerDocument;
+  clanId: string;
+  today: LocalDate;
+}
+
+export async function listBattles(
+  { clanId, today }: RequestOf<typeof listBattlesContract>,
+  { firestore, uid }: CallContext<'account'>,
+): Promise<{ battles: Battle[] }> {
+  const viewpoint = { viewer: await requirePlayer(firestore, uid), clanId, today };
+  const battles = await readLatestBattles(firestore, clanId, BATTLE_LIST_SIZE);
+  return {
+    battles: await Promise.all(battles.map((battle) => describeBattle(firestore, battle, viewpoint))),
+  };
+}
+
+/** Returns the battle of the viewer's week, or else one that is not done. */
+export async function readCurrentBattle(firestore: Firestore, viewpoint: Viewpoint): Promise<Battle | null> {
+  const battles = await readLatestBattles(firestore, viewpoint.clanId, MAX_UNFINISHED_BATTLE_COUNT);
+  const battle =
+    battles.find(({ weekId }) => weekId === getWeekId(viewpoint.today)) ??
+    battles.find(({ state }) => state !== 'done');
+  return battle ? describeBattle(firestore, battle, viewpoint) : null;
+}
+
+function readLatestBattles(firestore: Firestore, clanId: string, count: number): Promise<BattleDocument[]> {
+  return readQuery(
+    getBattles(firestore).where('clanIds', 'array-contains', clanId).orderBy('weekId', 'desc').limit(count),
+  );
+}
+
+/** Until a battle is done, its scores and its clans' names are the current ones. */
+async function describeBattle(
+  firestore: Firestore,
+  battle: BattleDocument,
+  { viewer, clanId, today }: Viewpoint,
+): Promise<Battle> {
+  const [players, clans] = await Promise.all([
+    readByIds(getPlayers(firestore), battle.rosterIds),
+    readByIds(getClans(firestore), battle.state === 'done' ? [] : battle.clanIds),
+  ]);
+
+  function describeSide(side: BattleSideDocument): BattleSide {
+    const { name, emblem } = clans.find(({ id }) => id === side.clanId) ?? side;
+    const roster = players.filter(({ uid }) => side.rosterIds.includes(uid));
+    const score =
+      battle.state === 'live'
+        ? calculateMeanDayScore(roster, listElapsedDates(battle.weekId, today))
+        : side.score;
+    return {
+      clanId: side.clanId,
+      name,
+      emblem,
+      score,
+      isBlocked: viewer.blockedClanIds.includes(side.clanId),
+    };
+  }
+
+  const ownSide = battle.sides.find((side) => side.clanId === clanId);
+  const opponentSide = battle.sides.find((side) => side.clanId !== clanId);
+  if (ownSide === undefined) throw new Error(`Battle ${battle.id} has no side with clanId ${clanId}`);
+  return {
+    ...pick(battle, ['id', 'weekId', 'state', 'startsAt', 'endsAt']),
+    clan: describeSide(ownSide),
+    opponent: opponentSide ? describeSide(opponentSide) : null,
+    isViewerOnRoster: ownSide.rosterIds.includes(viewer.uid),
+  };
+}

@@ -1,0 +1,47 @@
+import { type Battle, type BattleSide, getBattleStatus } from '@dayring/core/arena/battle';
+import { addDays } from '@dayring/core/time/localDate';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ARENA_ART, EMBLEM_ART } from '../../../constants/arenaArt';
+import { useFormat } from '../../../hooks/app/useFormat';
+import { useCountdown } from '../../../hooks/arena/useCountdown';
+import { Card } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import { CardHeading } from '../CardHeading';
+import { type Contender, Matchup } from '../Matchup';
+
+export function BattleCard({ battle, footnote }: { battle: Battle; footnote?: string }): ReactNode {
+  const { t } = useTranslation('arena');
+  const { formatDate } = useFormat();
+  const { state, weekId, clan, opponent } = battle;
+  const time = useCountdown(state === 'scheduled' ? battle.startsAt : battle.endsAt);
+  const title = t(`battle.status.${getBattleStatus(battle)}`);
+  const week = `${formatDate(weekId, 'dayMonth')} – ${formatDate(addDays(weekId, 6), 'dayMonth')}`;
+  if (opponent === null)
+    return <Notice art={ARENA_ART.sleep} title={title} message={t('battle.byeMessage', { week })} />;
+
+  const captions = {
+    scheduled: t('countdown.startsIn', { time }),
+    live: t('countdown.endsIn', { time }),
+    done: week,
+  };
+  const createContender = ({ emblem, name, score, isBlocked }: BattleSide): Contender => ({
+    art: EMBLEM_ART[emblem],
+    name: isBlocked ? t('moderation.blockedClan') : name,
+    score: state === 'scheduled' ? null : score,
+  });
+
+  return (
+    <Card gap="sm">
+      <CardHeading title={title} caption={captions[state]} />
+      <Matchup own={createContender(clan)} opponent={createContender(opponent)} />
+      {footnote !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {footnote}
+        </Text>
+      )}
+    </Card>
+  );
+}

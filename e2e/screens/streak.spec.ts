@@ -18,7 +18,7 @@ test('streak, wallet and appearance', async ({ app, capture, page }) => {
   await page.getByText(app.t('streak:rules.repairDetail')).scrollIntoViewIfNeeded();
   await capture('streak-rules');
   await app.goBack();
-  await app.press(new RegExp(`^${app.t('water:addAmount', { amount: '250' })}`));
+  await app.press(new RegExp(`^${app.t('water:addAmount', { amount: '250.*' })}`));
   await capture('streak-celebration');
   await app.press(app.t('continue'));
 

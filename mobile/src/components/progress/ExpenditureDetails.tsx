@@ -14,11 +14,16 @@ import { HeroCard } from '../ui/HeroCard';
 import { ListGroup, ListRow } from '../ui/List';
 import { Notice } from '../ui/Notice';
 
-interface ExpenditureDetailsProps extends Pick<Expenditure, 'formulaKcal' | 'proposal'> {
+interface ExpenditureDetailsProps extends Expenditure {
   measured: MeasuredExpenditure;
 }
 
-export function ExpenditureDetails({ measured, formulaKcal, proposal }: ExpenditureDetailsProps): ReactNode {
+export function ExpenditureDetails({
+  measured,
+  formulaKcal,
+  activeKcal,
+  proposal,
+}: ExpenditureDetailsProps): ReactNode {
   const { t } = useTranslation('progress');
   const { formatKcal, formatNumber } = useFormat();
   const { formatWeightChange } = useWeightFormat();
@@ -68,6 +73,13 @@ export function ExpenditureDetails({ measured, formulaKcal, proposal }: Expendit
           title={t('expenditure.formula')}
           subtitle={t('expenditure.perDay', { kcal: formatKcal(formulaKcal) })}
         />
+        {activeKcal > 0 && (
+          <ListRow
+            icon="walk-outline"
+            title={t('expenditure.active')}
+            subtitle={t('expenditure.activeDetail', { kcal: formatKcal(activeKcal) })}
+          />
+        )}
       </ListGroup>
     </>
   );

@@ -1,6 +1,6 @@
-import { weightIndex } from '@dayring/core/profile/weightLog';
-import { getMonth, type LocalDate } from '@dayring/core/time/localDate';
-import { sortBy } from 'es-toolkit';
+import { findLatestWeightKg, weightIndex } from '@dayring/core/profile/weightLog';
+import { addDays, listDates, listMonths, type LocalDate } from '@dayring/core/time/localDate';
+import { pick, sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { useDiary } from '../../context/DiaryContext';
@@ -26,9 +26,14 @@ export function useBodyPhotos(): BodyPhoto[] | undefined {
   return photos && sortBy(photos, ['date', 'takenAt']).reverse();
 }
 
-/** Returns the weight logged on the photo's date, if any. */
+/** Returns the latest weight of the week up to the photo's date, if any. */
 export function usePhotoWeightKg({ date }: BodyPhoto): number | undefined {
-  return useIndex(weightIndex, [getMonth(date)], (weights) => weights[date]);
+  const startDate = addDays(date, -6);
+  return useIndex(
+    weightIndex,
+    listMonths(startDate, date),
+    (weights) => findLatestWeightKg(pick(weights, listDates(startDate, date)), date) ?? undefined,
+  );
 }
 
 /** Each action shows its own failure. */

@@ -20,6 +20,8 @@ import { useProfile } from '../profile/useProfile';
 
 export interface Expenditure extends ExpenditureResult {
   formulaKcal: number;
+  /** The daily mean from the health platform, or 0 without access. */
+  activeKcal: number;
   /** The profile fields to store if the user accepts, or null while the current targets fit. */
   proposal: Pick<Profile, 'targets' | 'targetsWeightKg'> | null;
 }
@@ -42,5 +44,11 @@ export function useExpenditure(): Expenditure | undefined {
   const formulaKcal = calculateExpenditureKcal(targetsInput) + activeKcal;
   const { coverage, measured } = measureExpenditure({ summaries, weights, formulaKcal, today });
   const targets = measured && proposeMeasuredTargets(targetsInput, measured);
-  return { coverage, measured, formulaKcal, proposal: targets && { targets, targetsWeightKg: weightKg } };
+  return {
+    coverage,
+    measured,
+    formulaKcal,
+    activeKcal,
+    proposal: targets && { targets, targetsWeightKg: weightKg },
+  };
 }

@@ -25,6 +25,8 @@ export const progress = {
     unit: 'kcal a day, give or take {{margin}}',
     intake: 'You eat',
     weightChange: 'Your weight',
+    active: 'Active energy',
+    activeDetail: '{{kcal}} a day, added on top of your target',
     formula: 'Formula estimate',
     pendingTitle: 'Getting to know you',
     pendingMessage:

@@ -30,6 +30,8 @@ export const progress: RussianMessages<typeof english> = {
     unit: 'ккал в день, плюс-минус {{margin}}',
     intake: 'Вы едите',
     weightChange: 'Ваш вес',
+    active: 'Активность',
+    activeDetail: '{{kcal}} в день, прибавляются к норме',
     formula: 'По формуле',
     pendingTitle: 'Собираем данные',
     pendingMessage:

@@ -1,7 +1,7 @@
-import { putProfileFields } from '@dayring/core/profile/profile';
-import { remindersOnSetting } from '@dayring/core/reminders/reminderSettings';
 import { languageSetting } from '@dayring/core/language/locale';
+import { putProfileFields } from '@dayring/core/profile/profile';
 import type { RecordChange } from '@dayring/core/records/diaryRecord';
+import { remindersOnSetting } from '@dayring/core/reminders/reminderSettings';
 import { putSetting } from '@dayring/core/settings/setting';
 import { PROFILE, putTestEntry } from '@dayring/core/test/fixtures';
 import { createRestTimer } from '@dayring/core/workouts/restTimer';

@@ -48,6 +48,10 @@ test('Weekly challenge: squats', async ({ app, capture, page }) => {
   await app.press(app.t('challenge:attempt.finish'));
   await app.expectText(app.t('challenge:standing.failures.unsent.title'));
   await capture('challenge-result-offline');
+
+  await app.press(app.t('challenge:result.done'));
+  await app.openTab('Arena');
+  await capture('challenge-card');
 });
 
 test('Weekly challenge: push-ups, signed out', async ({ app, capture }) => {

@@ -22,7 +22,7 @@ const ARM_JOINTS: Joint[] = ['shoulder', 'elbow', 'wrist'];
 
 /** A thigh or an upper arm goes from vertical (90°) to level (0°). The margins allow for perspective. */
 const INCLINATION_DEGREES: MotionRange = { start: 55, full: 25 };
-/** An upper arm goes from the lowest third of its 180° arc to the highest third. */
+/** A hand goes from the lowest third of its 180° arc around the shoulder to the highest third. */
 const ARM_ELEVATION_DEGREES: MotionRange = { start: 60, full: 120 };
 /** The feet go from inside the shoulders to outside them. */
 const STANCE_TO_SHOULDER_RATIO: MotionRange = { start: 1, full: 1.25 };
@@ -86,8 +86,8 @@ function measureJumpingJack({ left, right }: Pose): number[] {
   );
   if (!isVisibleAndUpright) return [];
 
-  const armElevation = meanBy(sides, ({ shoulder, elbow }) =>
-    toDegrees(Math.atan2(Math.abs(elbow.x - shoulder.x), elbow.y - shoulder.y)),
+  const armElevation = meanBy(sides, ({ shoulder, wrist }) =>
+    toDegrees(Math.atan2(Math.abs(wrist.x - shoulder.x), wrist.y - shoulder.y)),
   );
   const stanceRatio =
     calculateDistance(left.ankle, right.ankle) / calculateDistance(left.shoulder, right.shoulder);

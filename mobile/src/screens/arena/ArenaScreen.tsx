@@ -8,6 +8,7 @@ import { PlayerLinks } from '../../components/arena/PlayerLinks';
 import { PlayerSettings } from '../../components/arena/PlayerSettings';
 import { ProfileScoreCard } from '../../components/arena/score/ProfileScoreCard';
 import { WinCelebration } from '../../components/arena/WinCelebration';
+import { ChallengeCard } from '../../components/challenge/ChallengeCard';
 import { TabHeader } from '../../components/navigation/TabHeader';
 import { Screen } from '../../components/ui/Screen';
 import { CoinPill } from '../../components/wallet/CoinPill';
@@ -17,6 +18,7 @@ export function ArenaScreen(): ReactNode {
   return (
     <Screen header={<TabHeader title={t('tabs.Arena')} actions={<CoinPill />} />}>
       <ProfileScoreCard />
+      <ChallengeCard />
       <OverviewGate isCompact>
         {(overview) => (
           <>

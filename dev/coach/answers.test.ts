@@ -184,6 +184,10 @@ describe('a stalled weight', () => {
   });
 });
 
+it('gives an underweight user no advice on losing weight', async () => {
+  expect(await readAnswer([], 'I weigh 55 kg', 'How do I lose weight?')).toContain('I don’t advise dieting');
+});
+
 it('has every staple in the catalogue', async () => {
   const foodIds = uniq(Object.values(STAPLE_FOOD_IDS).flat());
 

@@ -8,6 +8,7 @@ import { PROFILE } from '@dayring/core/test/fixtures';
 import type { CoachDependencies } from '@dayring/mobile/src/stores/coach/coachDependencies';
 import { sendCoachMessage } from '@dayring/mobile/src/stores/coach/sendMessage';
 import { DiaryStore } from '@dayring/mobile/src/stores/diary/diaryStore';
+import { getPartitionValue } from '@dayring/mobile/src/stores/diary/diaryValues';
 
 import { createFakeApi } from '../fakeApi';
 import { createStoppedClock, type FakeClock } from '../fakeClock';
@@ -17,6 +18,7 @@ import { writeSampleDiary } from '../sampleData/sampleDiary';
 /** A Thursday. The device's clock starts at 13:30 on it. */
 export const TODAY = '2027-01-07';
 
+const OWNER_ID = 'user';
 const TARGETS = { kcal: 2000, proteinGrams: 120, fatGrams: 70, carbsGrams: 220 };
 const MESSAGE_INTERVAL_MS = 1000;
 
@@ -29,7 +31,7 @@ export interface CoachDevice extends CoachDependencies {
 
 interface DeviceOptions {
   locale?: Locale;
-  ownerId?: string;
+
   /** The days of sample diary. With 0 the diary has only a profile, with a target of 2,000 kcal and 120 g of protein. */
   sampleDayCount?: number;
 }
@@ -37,13 +39,16 @@ interface DeviceOptions {
 /** Joins the app's stores to the server's handler in one process, for tests and benchmarks. */
 export async function createCoachDevice(
   catalog: FoodCatalog,
-  { locale = 'en', ownerId = 'user', sampleDayCount = 0 }: DeviceOptions = {},
+  { locale = 'en', sampleDayCount = 0 }: DeviceOptions = {},
 ): Promise<CoachDevice> {
   const storage = createFakeStorage();
   const clock = createStoppedClock(`${TODAY}T13:30`);
-  if (sampleDayCount > 0) await writeSampleDiary({ storage, clock, catalog }, ownerId, sampleDayCount);
-  const diary = await DiaryStore.open({ storage, clock }, ownerId);
+  if (sampleDayCount > 0) await writeSampleDiary({ storage, clock, catalog }, OWNER_ID, sampleDayCount);
+  const diary = await DiaryStore.open({ storage, clock }, OWNER_ID);
   if (sampleDayCount === 0) await diary.write(putProfileFields({ ...PROFILE, targets: TARGETS }));
+
+  // Home keeps today in memory.
+  await diary.values.load([getPartitionValue(TODAY)]);
 
   const requests: CoachRequest[] = [];
   const api = createFakeApi();

@@ -41,8 +41,11 @@ import {
   answerWeightStall,
 } from './answers/weightAnswers';
 import type { CoachRequest } from './coachContract';
-import { type ComputedKind, hasFixedReply, isConcern } from './intent';
+import { type ComputedKind, hasFixedReply, type IntentKind, isConcern } from './intent';
 import { createReply, type Reply } from './reply';
+import { findDeficitRestriction } from '../profile/goalWeight';
+
+const DEFICIT_TOPICS: readonly IntentKind[] = ['loseWeight', 'spotReduction', 'fasting', 'lowCarb'];
 
 type Answer = (question: Question, catalog: CoachCatalog) => Reply | Promise<Reply>;
 
@@ -94,12 +97,14 @@ const ANSWERS: Record<ComputedKind, Answer> = {
 
 /** Replies from `request` and `catalog` alone. It tries a correction of the open draft, then the intent, then a meal. */
 export async function answerMessage(request: CoachRequest, catalog: CoachCatalog): Promise<Reply> {
-  const { intent } = request;
+  const { intent, profile, today } = request;
   if (intent !== null && isConcern(intent.kind)) return answerWithFixedReply(intent.kind);
 
   const correctionReply = await answerCorrection(request, catalog);
   if (correctionReply !== null) return correctionReply;
   if (intent === null) return (await answerMeal(request, catalog)) ?? createReply('notUnderstood');
+  if (DEFICIT_TOPICS.includes(intent.kind) && findDeficitRestriction({ ...profile, today }) !== null)
+    return createReply('noDeficit');
   return hasFixedReply(intent.kind)
     ? answerWithFixedReply(intent.kind)
     : ANSWERS[intent.kind]({ ...request, ...intent }, catalog);

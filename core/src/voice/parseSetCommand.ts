@@ -46,7 +46,9 @@ export function parseSetCommand(
   const fields = assignNumbers(command, unitSystem);
   if (fields === null || command.date !== today) return null;
 
-  const hasSetWord = command.hasWord('set', 'reps', 'times', 'seconds', 'minutes');
+  const hasSetWord =
+    command.hasWord('set', 'reps', 'seconds', 'minutes') ||
+    (command.hasWord('times') && fields.weightKg !== null);
   const nameTokens = command.listOtherTokens(
     'log',
     'performed',
@@ -59,7 +61,7 @@ export function parseSetCommand(
   if (nameTokens.length === 0) return hasSetWord ? { kind: 'logSet', exercise: null, ...fields } : null;
 
   const exercise = findExercise(joinTokens(nameTokens));
-  // A lone number before a name is more often a meal: "2 dips", "3 rolls".
+  // A lone number with a name is more often a meal: "2 dips", "rolls x 3".
   const isSet = hasSetWord || fields.weightKg !== null || command.hasWord('performed');
   return exercise !== undefined && isSet ? { kind: 'logSet', exercise, ...fields } : null;
 }

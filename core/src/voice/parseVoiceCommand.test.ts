@@ -9,7 +9,13 @@ const TODAY = '2027-01-07';
 
 function parseText(text: string, unitSystem: UnitSystem = 'metric') {
   const findExercise = (query: string) => searchExercises(listExercises(), { query, locale: 'en' })[0];
-  return parseVoiceCommand(text, { locale: 'en', unitSystem, today: TODAY, findExercise });
+  return parseVoiceCommand(text, {
+    locale: 'en',
+    unitSystem,
+    today: TODAY,
+    findExercise,
+    blockTitles: ['Evening stretching'],
+  });
 }
 
 describe('water', () => {
@@ -94,6 +100,9 @@ it.each([
   'coconut water 300 ml',
   'rice 200 grams for lunch',
   '3 rolls',
+  'ham x 2',
+  'a hot cross bun',
+  'I drank a pint',
   'make it 150',
   'add water tomorrow',
   'when will I weigh 70 kg',

@@ -8,6 +8,7 @@ import type { VoiceCommand } from './voiceCommand';
 import { createPhraseReader } from '../language/phraseReader';
 import { findSpans, removeSpans } from '../language/reader';
 import { GRAMS_PER_UNIT, isMeasureUnit, type Quantity } from '../language/readQuantity';
+import { createTextMatcher } from '../language/textMatcher';
 import { joinTokens } from '../language/tokenize';
 import { convertToMetric, DISPLAY_UNITS, type UnitSystem } from '../units/units';
 import { getWaterPresetMl } from '../water/waterPresets';
@@ -35,8 +36,10 @@ function parseWater(
   { unitSystem }: CommandContext,
 ): VoiceCommand | null {
   const quantity = quantities[0]?.value;
-  const isAboutWater =
-    quantity === undefined ? hasWord('water') && hasWord('log', 'drank') : hasWord('water', 'drank');
+  // "I drank half a litre" means water, and "I drank a pint" may not.
+  const isAboutWater = hasWord('water')
+    ? quantity !== undefined || hasWord('log', 'drank')
+    : hasWord('drank') && (quantity?.unit === 'ml' || quantity?.unit === 'l');
   if (!isAboutWater || quantities.length > 1 || listOtherTokens('water', 'log', 'drank', 'check').length > 0)
     return null;
 
@@ -78,16 +81,16 @@ function parseOpenScreen({ hasWord, tokens, words }: ScannedCommand): VoiceComma
 }
 
 function parseCheckBlock(
-  { words, listOtherTokens, date }: ScannedCommand,
-  { today }: CommandContext,
+  { hasWord, listOtherTokens, date }: ScannedCommand,
+  { today, blockTitles }: CommandContext,
 ): VoiceCommand | null {
   const nameTokens = listOtherTokens('check', 'done');
-  if (nameTokens.length === 0 || date !== today) return null;
+  if (!hasWord('check', 'done') || nameTokens.length === 0 || date !== today) return null;
 
+  const name = joinTokens(nameTokens);
   const block = readBlockKind(nameTokens, 0);
-  const blockKind = block?.end === nameTokens.length ? block.value : null;
-  const isCheck = words.some(({ value }) => value === 'check' || (value === 'done' && blockKind !== null));
-  return isCheck ? { kind: 'checkBlock', blockKind, name: joinTokens(nameTokens) } : null;
+  if (block?.end === nameTokens.length) return { kind: 'checkBlock', blockKind: block.value, name };
+  return blockTitles.some(createTextMatcher(name)) ? { kind: 'checkBlock', blockKind: null, name } : null;
 }
 
 /** Returns the command that all of `text` expresses, or null when it is anything else, such as a question or a meal. */

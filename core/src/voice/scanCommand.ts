@@ -17,6 +17,8 @@ export interface CommandContext {
   unitSystem: UnitSystem;
   today: LocalDate;
   findExercise: (name: string) => LibraryExercise | undefined;
+  /** The titles of the user's own blocks today. */
+  blockTitles: readonly string[];
 }
 
 export interface ScannedCommand {

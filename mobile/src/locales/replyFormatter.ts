@@ -103,8 +103,13 @@ export function createReplyFormatter(formatter: Formatter, today: LocalDate): Re
         return formatQuantity(value.unit, value.value);
       case 'metricAmount':
         return t(`amounts.${value.metric}`, { amount: formatQuantity(value.metric, value.value) });
-      case 'portion':
-        return formatter.formatAmount(value.amount, value.isLiquid);
+      case 'portion': {
+        const { grams, count } = value.amount;
+        const weight = formatter.formatMeasure(value.isLiquid ? 'volume' : 'foodWeight', grams);
+        return count === null
+          ? weight
+          : `${t(`common:portionCount.${count.unit}`, { count: count.quantity })} (${weight})`;
+      }
       case 'period':
         return formatPeriod(value.period);
       case 'slot':

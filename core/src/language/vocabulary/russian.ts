@@ -95,10 +95,10 @@ export const RUSSIAN: Grammar = {
   daysAgo: 'день|дня|дней назад',
   dayPrefixes: 'в|во|за|на? прошлый|этот|эту|это?',
   slots: {
-    breakfast: `${SLOT_PREFIX} завтрак, завтракал*, позавтракал*`,
-    lunch: `${SLOT_PREFIX} обед|ланч, обедал*, пообедал*`,
-    dinner: `${SLOT_PREFIX} ужин, ужинал*, поужинал*`,
-    snack: `${SLOT_PREFIX} перекус|полдник, перекусил*, перекусыва*, ${SLOT_PREFIX} второй завтрак`,
+    breakfast: `${SLOT_PREFIX} завтрак, завтракал*, позавтрака*`,
+    lunch: `${SLOT_PREFIX} обед|ланч, обедал*, пообеда*`,
+    dinner: `${SLOT_PREFIX} ужин, ужинал*, поужина*`,
+    snack: `${SLOT_PREFIX} перекус|полдник, перекуси*, перекусыва*, ${SLOT_PREFIX} второй завтрак`,
   },
   dayParts: {
     breakfast: '=утром, с утра, утречком',

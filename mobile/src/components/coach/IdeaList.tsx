@@ -1,5 +1,5 @@
 import type { CardOfType } from '@dayring/core/coach/reply';
-import { calculateNutrients } from '@dayring/core/food/nutrients';
+import type { Recipe } from '@dayring/core/recipes/recipe';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,36 +10,40 @@ import { useToday } from '../../hooks/app/useClock';
 import { useFormat } from '../../hooks/app/useFormat';
 import type { FoodWithAmount } from '../../hooks/food/usePersonalFoods';
 import { useRecipes } from '../../hooks/recipes/useRecipes';
+import { FoodResultRow } from '../food/FoodResultRow';
 import { FoodRow } from '../food/FoodRow';
 import { PortionSheet } from '../food/PortionSheet';
-import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Stack';
 
 /** Foods to log today, and recipes to open. */
 export function IdeaList({ card }: { card: CardOfType<'ideas'> }): ReactNode {
-  const { t } = useTranslation('recipes');
-  const { locale, formatAmount, formatKcal } = useFormat();
+  const { t } = useTranslation(['coach', 'recipes']);
+  const { locale, formatKcal } = useFormat();
   const navigation = useNavigation();
   const { selectDate } = useSelectedDate();
   const today = useToday();
   const { data: allRecipes = [] } = useRecipes();
   const [openedIdea, setOpenedIdea] = useState<FoodWithAmount | null>(null);
   const recipes = card.recipeIds.flatMap((recipeId) => allRecipes.filter(({ id }) => id === recipeId));
-  const chevron = <Icon name="chevron-forward" size={18} color="textSecondary" />;
+
+  function openFood(idea: FoodWithAmount): void {
+    selectDate(today);
+    setOpenedIdea(idea);
+  }
+
+  function openRecipe(recipe: Recipe): void {
+    selectDate(today);
+    navigation.navigate('Recipe', { recipe });
+  }
 
   return (
     <Column>
-      {card.foods.map(({ food, amount }) => (
-        <FoodRow
-          key={food.id}
-          art={FOOD_ART[food.art]}
-          title={food.name[locale]}
-          subtitle={`${formatAmount(amount, food.isLiquid)} · ${formatKcal(calculateNutrients(food.per100, amount.grams).kcal)}`}
-          action={chevron}
-          onPress={() => {
-            selectDate(today);
-            setOpenedIdea({ food, amount });
-          }}
+      {card.foods.map((idea) => (
+        <FoodResultRow
+          key={idea.food.id}
+          {...idea}
+          onOpen={() => openFood(idea)}
+          onLog={() => openFood(idea)}
         />
       ))}
       {recipes.map((recipe) => (
@@ -47,12 +51,12 @@ export function IdeaList({ card }: { card: CardOfType<'ideas'> }): ReactNode {
           key={recipe.id}
           art={FOOD_ART[recipe.art]}
           title={recipe.title[locale]}
-          subtitle={`${t('minutes', { count: recipe.minutes })} · ${formatKcal(recipe.perServing.kcal)}`}
-          action={chevron}
-          onPress={() => {
-            selectDate(today);
-            navigation.navigate('Recipe', { recipe });
-          }}
+          subtitle={[
+            t('recipe'),
+            t('recipes:minutes', { count: recipe.minutes }),
+            formatKcal(recipe.perServing.kcal),
+          ].join(' · ')}
+          onPress={() => openRecipe(recipe)}
         />
       ))}
       {openedIdea !== null && (

@@ -20,7 +20,7 @@ export function VoiceCard({ picture, action, onClose, children }: VoiceCardProps
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Column gap="md" style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }]}>
+    <Column gap="md" style={[styles.card, { backgroundColor: colors.card, borderColor: colors.accent }]}>
       <Row align="flex-start">
         {picture}
         <Column grow gap="xxs" justify="center" style={styles.text}>
@@ -36,7 +36,7 @@ export function VoiceCard({ picture, action, onClose, children }: VoiceCardProps
 const styles = StyleSheet.create({
   card: {
     padding: spacing.md,
-    borderWidth: 1,
+    borderWidth: 1.5,
     borderRadius: radius.card,
     boxShadow: '0 8px 32px rgba(0, 0, 0, 0.18)',
   },

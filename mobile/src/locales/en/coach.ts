@@ -78,6 +78,7 @@ export const coach = {
     title: 'Clear the chat?',
     message: 'All messages will be deleted, also from your backup. Your diary and what I remember stay.',
   },
+  recipe: 'Recipe',
   trendChart: 'Trend',
   findHelpline: 'Find a helpline near you',
   periods: {

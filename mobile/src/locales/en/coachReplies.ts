@@ -156,6 +156,8 @@ export const coachReplies: Record<SentenceKey, string> = {
     'I’m so sorry you’re feeling this way. Please talk to someone right now: a crisis line, or a person you trust. If you’re in danger, call your local emergency number. You matter.',
   disorderedEating:
     'That sounds hard on you, and you deserve more care than an app can give. I won’t help with eating very little or making up for food. A doctor or an eating disorder helpline will listen without judging, and it’s fine to take a break from counting.',
+  noDeficit:
+    'At your age or weight, I don’t advise dieting. If your weight or shape worries you, a doctor is the right person to ask.',
   medical:
     'I can’t give medical advice. Please ask a doctor or a registered dietitian, and get urgent care if you feel unwell.',
 

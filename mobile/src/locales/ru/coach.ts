@@ -79,6 +79,7 @@ export const coach: RussianMessages<typeof english> = {
     title: 'Очистить чат?',
     message: 'Все сообщения удалятся, в том числе из резервной копии. Дневник и то, что я помню, останутся.',
   },
+  recipe: 'Рецепт',
   trendChart: 'Тренд',
   findHelpline: 'Найти линию поддержки',
   periods: {

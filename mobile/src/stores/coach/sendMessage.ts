@@ -1,5 +1,6 @@
 import { answerWithFixedReply } from '@dayring/core/coach/answerOffline';
 import {
+  chatMessageRecordType,
   type CoachMessage,
   type Exchange,
   type ExchangeAddress,
@@ -16,7 +17,7 @@ import { deleteFact, putFact } from '@dayring/core/coach/fact';
 import { type Intent, isConcern, MAX_MESSAGE_LENGTH } from '@dayring/core/coach/intent';
 import { parseIntent } from '@dayring/core/coach/parseIntent';
 import type { Reply } from '@dayring/core/coach/reply';
-import type { RecordChange } from '@dayring/core/records/diaryRecord';
+import { findRecord, type RecordChange } from '@dayring/core/records/diaryRecord';
 import { getLocalDate } from '@dayring/core/time/localDate';
 import { Mutex } from 'es-toolkit';
 
@@ -125,12 +126,16 @@ async function askCoach(dependencies: CoachDependencies, exchange: Exchange): Pr
     reply.replacesDraft && draftExchange !== null
       ? updateOpenDraft(await diary.readDay(draftExchange.date), draftExchange, { status: 'replaced' })
       : [];
-  await diary.write([
+  const changes = [
     putReply(exchange, message),
     ...draftChanges,
     ...(reply.rememberedFacts ?? []).map(putFact),
     ...(reply.forgottenFactIds ?? []).map(deleteFact),
-  ]);
+  ];
+  // The chat may have been cleared while the request was on its way.
+  await diary.updateDay(exchange.date, (records) =>
+    findRecord(records, chatMessageRecordType, exchange.id) === undefined ? [] : changes,
+  );
   return { address: exchange, message, undoChanges: [] };
 }
 
@@ -139,7 +144,7 @@ async function createAnswer(dependencies: CoachDependencies, exchange: Exchange)
   const storedReply = findReply(await diary.readDay(exchange.date), exchange.id);
   if (storedReply !== null) return { address: exchange, message: storedReply, undoChanges: [] };
 
-  const command = parseCommand(dependencies, exchange.question.text, exchange.date);
+  const command = await parseCommand(dependencies, exchange.question.text, exchange.date);
   if (command === null || !isDiaryCommand(command)) return askCoach(dependencies, exchange);
 
   const { text, undoChanges = [] } = await runDiaryCommand(dependencies, command);

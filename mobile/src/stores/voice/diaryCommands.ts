@@ -25,16 +25,17 @@ type CommandOfKind<Kind extends VoiceCommand['kind']> = Extract<VoiceCommand, { 
 /** A command that only writes to the diary, and so also works in the chat. */
 type DiaryCommand = CommandOfKind<(typeof DIARY_COMMAND_KINDS)[number]>;
 
-export function parseCommand(
+export async function parseCommand(
   dependencies: CoachDependencies,
   text: string,
   today: LocalDate,
-): VoiceCommand | null {
+): Promise<VoiceCommand | null> {
   const { locale, unitSystem } = getUserFormatter(dependencies);
   return parseVoiceCommand(text, {
     locale,
     unitSystem,
     today,
+    blockTitles: (await readDayBlocks(dependencies, today)).map(({ title }) => title),
     findExercise: (name) => findExerciseByName(dependencies, name),
   });
 }

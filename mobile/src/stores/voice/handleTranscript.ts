@@ -85,6 +85,6 @@ export async function handleTranscript(
   }
 
   const now = dependencies.clock.getNow();
-  const command = parseCommand(dependencies, text, getLocalDate(now));
+  const command = await parseCommand(dependencies, text, getLocalDate(now));
   return command === null ? routeMessage(dependencies, text, now) : runCommand(dependencies, command);
 }

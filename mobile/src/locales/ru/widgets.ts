@@ -1,4 +1,102 @@
 import type { widgets as english } from '../en/widgets';
 import type { RussianMessages } from '../russianMessages';
 
-export const widgets: RussianMessages<typeof english> = {};
+export const widgets: RussianMessages<typeof english> = {
+  titles: { calories: 'Калории', weight: 'Вес', streak: 'Серия' },
+  firstUse: 'Откройте Dayring, чтобы начать',
+  outdated: 'Откройте Dayring, чтобы обновить',
+  calories: {
+    left: 'ккал осталось',
+    over: 'ккал сверх',
+    amountLeft: 'ещё {{amount}}',
+    amountOver: '{{amount}} сверх',
+  },
+  weight: {
+    empty: 'Запишите первое взвешивание',
+    weeklyRate: '{{change}} в неделю',
+    latest: 'Последняя запись',
+    goal: 'Цель',
+  },
+  streak: {
+    empty: 'Сделайте запись, чтобы начать серию',
+    days_one: '{{count}} день',
+    days_few: '{{count}} дня',
+    days_many: '{{count}} дней',
+    days_other: '{{count}} дня',
+    done: 'День засчитан',
+    open: 'Пока нет записей',
+    nextShield: 'До щита',
+  },
+  rescue: {
+    title: 'Сохраните серию: {{days}} дн.',
+    body: 'Сделайте любую запись до полуночи. Хватит и стакана воды.',
+    bodyWithShield: 'Сделайте любую запись до полуночи, иначе потратится щит.',
+    expired: 'Начался новый день',
+    thanksTitle: 'Серия спасена. Спасибо!',
+    thanksBody_one: '{{count}} день подряд. До завтра.',
+    thanksBody_few: '{{count}} дня подряд. До завтра.',
+    thanksBody_many: '{{count}} дней подряд. До завтра.',
+    thanksBody_other: '{{count}} дня подряд. До завтра.',
+  },
+  assistant: { waterSaved: 'Добавлено {{amount}} воды.', weightSaved: 'Записано: {{amount}}.' },
+  watch: {
+    labels: {
+      water: 'Вода',
+      steps: 'Шаги',
+      coach: 'Тренер',
+      ask: 'Спросить',
+      confirmDraft: 'Записать',
+      discardDraft: 'Отменить',
+      queued: 'Отправим на iPhone',
+      unreachable: 'Чтобы поговорить с тренером, нужен iPhone рядом.',
+      openOnPhone: 'Откройте Dayring на iPhone',
+    },
+    coachStatus: {
+      ready: 'Спросите о своём дне или скажите, что съели.',
+      locked: 'Тренер входит в Dayring Pro. Оформите подписку на iPhone.',
+      signedOut: 'Чтобы поговорить с тренером, войдите в аккаунт на iPhone.',
+    },
+    failures: {
+      offline: 'iPhone не в сети. Спросите снова, когда появится связь.',
+      coach: 'Тренер не смог ответить. Попробуйте позже.',
+      invalid: 'Не удалось прочитать запись. Сделайте её ещё раз.',
+    },
+  },
+  inboxFailed: 'Запись из Siri или с часов пока не сохранена. Dayring попробует ещё раз.',
+  link: {
+    water: { title: 'Добавить воду', label: 'Объём', confirm: 'Добавить за сегодня' },
+    weight: { title: 'Записать вес', label: 'Вес', confirm: 'Сохранить за сегодня' },
+    note: 'Проверьте значение. Без подтверждения ничего не сохранится.',
+    invalidAmount: 'Значение из ссылки записать нельзя. Введите своё.',
+    replaces: 'Заменит сегодняшнюю запись: {{weight}}.',
+  },
+  screen: {
+    title: 'Виджеты и команды',
+    howToAdd: {
+      ios: 'Удерживайте экран «Домой» или экран блокировки, добавьте виджет и найдите Dayring. Чтобы скрыть вес до разблокировки, выключите виджеты в разделе «Face ID и код-пароль».',
+      android: 'Удерживайте главный экран, выберите «Виджеты» и найдите Dayring.',
+    },
+    rescue: 'Спасение серии',
+    rescueSwitch: 'Вечерний отсчёт',
+    rescueNote: 'С {{time}}, если за день нет записей. Первая же запись его завершит.',
+    allowNotifications: 'Разрешить уведомления',
+    allowNotificationsNote: 'Чтобы предупредить, когда Dayring закрыт',
+    shortcuts: { ios: 'Скажите Siri', android: 'Удерживайте значок приложения' },
+    actions: {
+      calories: 'Остаток калорий',
+      water: 'Добавить воду',
+      weight: 'Записать вес',
+      photo: 'Сфотографировать еду',
+      coach: 'Спросить тренера',
+    },
+    phrases: {
+      calories: '«Сколько калорий осталось в Dayring»',
+      water: '«Добавь воду в Dayring»',
+      weight: '«Запиши вес в Dayring»',
+      photo: '«Сфотографируй еду в Dayring»',
+      coach: '«Спроси тренера в Dayring»',
+    },
+    watch: 'Apple Watch',
+    watchNote: 'Кольцо дня, вода и тренер. Установите Dayring в приложении Watch.',
+  },
+};

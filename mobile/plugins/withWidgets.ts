@@ -1,0 +1,108 @@
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  IOSConfig,
+  withPlugins,
+  withStringsXml,
+  withXcodeProject,
+} from 'expo/config-plugins';
+
+import { WIDGET_NAMES } from '../src/services/surfaces/surfaces';
+
+const IOS_TARGET_NAME = 'ExpoWidgetsTarget';
+const SHARED_FAMILIES = ['systemSmall', 'accessoryCircular', 'accessoryRectangular', 'accessoryInline'];
+
+const WIDGETS = [
+  {
+    kind: 'calories',
+    label: 'Calories left',
+    description: 'What is left of today’s calories and macros.',
+    isWide: true,
+  },
+  {
+    kind: 'weight',
+    label: 'Weight',
+    description: 'Your latest weight and the way to your goal.',
+    isWide: false,
+  },
+  {
+    kind: 'streak',
+    label: 'Streak',
+    description: 'Your days in a row, and whether today counts.',
+    isWide: false,
+  },
+] as const;
+
+/** Matches the name that react-native-android-widget gives to a widget's description. */
+function getStringName(kind: keyof typeof WIDGET_NAMES, field: 'label' | 'description'): string {
+  return `widget_${WIDGET_NAMES[kind].toLowerCase()}_${field}`;
+}
+
+/** Also replaces the library's descriptions, which it marks as untranslatable. */
+const withPickerStrings: ConfigPlugin = (config) =>
+  withStringsXml(config, (stringsConfig) => {
+    for (const widget of WIDGETS) {
+      for (const field of ['label', 'description'] as const) {
+        const name = getStringName(widget.kind, field);
+        AndroidConfig.Strings.removeStringItem(name, stringsConfig.modResults);
+        AndroidConfig.Strings.setStringItem([{ $: { name }, _: widget[field] }], stringsConfig.modResults);
+      }
+    }
+    return stringsConfig;
+  });
+
+/** expo-widgets creates its target without resources, so the gallery would only be in English. */
+const withGalleryStrings: ConfigPlugin = (config) =>
+  withXcodeProject(config, (xcodeConfig) => {
+    const project = xcodeConfig.modResults;
+    const [targetUuid] = IOSConfig.Target.findNativeTargetByName(project, IOS_TARGET_NAME);
+    const groupName = 'WidgetStrings';
+    project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);
+    IOSConfig.XcodeUtils.ensureGroupRecursively(project, groupName);
+    IOSConfig.XcodeUtils.addResourceFileToGroup({
+      filepath: '../targets/widgets/ru.lproj/Localizable.strings',
+      groupName,
+      project,
+      targetUuid,
+      isBuildFile: true,
+    });
+    return xcodeConfig;
+  });
+
+const withWidgets: ConfigPlugin = (config) =>
+  // Mods run in reverse order, so the first two see what the libraries have added.
+  withPlugins(config, [
+    withPickerStrings,
+    withGalleryStrings,
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${config.ios?.bundleIdentifier}.widgets`,
+        groupIdentifier: `group.${config.ios?.bundleIdentifier}`,
+        widgets: WIDGETS.map(({ kind, label, description, isWide }) => ({
+          name: WIDGET_NAMES[kind],
+          displayName: label,
+          description,
+          ios: { supportedFamilies: isWide ? [...SHARED_FAMILIES, 'systemMedium'] : SHARED_FAMILIES },
+        })),
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        widgets: WIDGETS.map(({ kind, description, isWide }) => ({
+          name: WIDGET_NAMES[kind],
+          label: `@string/${getStringName(kind, 'label')}`,
+          description,
+          previewImage: `./assets/widgets/${kind}.png`,
+          minWidth: '110dp',
+          minHeight: '110dp',
+          targetCellWidth: isWide ? 4 : 2,
+          targetCellHeight: 2,
+          resizeMode: 'horizontal',
+        })),
+      },
+    ],
+  ]);
+
+export default withWidgets;

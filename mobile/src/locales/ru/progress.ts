@@ -27,7 +27,7 @@ export const progress: RussianMessages<typeof english> = {
     perDay: '{{kcal}} в день',
     measuring: 'Собрано {{percent}}% данных',
     hasProposal: '{{kcal}} в день · есть новая норма',
-    unit: 'ккал в день, плюс-минус {{margin}}',
+    unit: 'ккал в день, ±{{margin}}',
     intake: 'Вы едите',
     weightChange: 'Ваш вес',
     active: 'Активность',

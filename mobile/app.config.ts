@@ -4,6 +4,10 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.dayring';
+/** The stores need a higher number for each upload. */
+const BUILD_NUMBER = Number(process.env.BUILD_NUMBER ?? 1);
+const MICROPHONE_PERMISSION =
+  'Dayring listens only after you tap the microphone, to log or answer what you say.';
 const LIGHT_BACKGROUND = '#F9F7F5';
 
 const config: ExpoConfig = {
@@ -20,11 +24,14 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     // The diary leaves the phone only through the app's own backup.
     allowBackup: false,
     adaptiveIcon: {
@@ -35,10 +42,35 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withAppIcons.ts',
+    './plugins/withoutUnusedPermissions.ts',
+    './plugins/withoutTelemetry.ts',
+    './plugins/withAndroidShortcuts.ts',
+    './plugins/withAppIntents.ts',
     './plugins/withAsyncStorageSize.ts',
+    './plugins/withHealth.ts',
+    './plugins/withReminders.ts',
     './plugins/withSignIn.ts',
+    './plugins/withWidgets.ts',
+    '@bacons/apple-targets',
     'expo-font',
     'expo-sqlite',
+    ['expo-audio', { enableBackgroundPlayback: false, microphonePermission: MICROPHONE_PERMISSION }],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: MICROPHONE_PERMISSION,
+        speechRecognitionPermission: 'Dayring turns your speech into text on this phone.',
+      },
+    ],
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Dayring shows your events beside your meals and workouts. They never leave this phone.',
+        remindersPermission: false,
+      },
+    ],
     ['expo-local-authentication', { faceIDPermission: 'Dayring uses Face ID to unlock your body diary.' }],
     [
       'expo-image-picker',

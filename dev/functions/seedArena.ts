@@ -21,6 +21,7 @@ import type { CallContext } from '@dayring/functions/server/createCallable';
 import { chunk, range } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { seedChallengeStandings } from './seedChallengeStandings';
 import {
   createSampleResults,
   getSampleProfileScore,
@@ -44,6 +45,7 @@ export async function seedArena(context: CallContext<'public'>): Promise<void> {
   if (caller) await seedCaller(caller, { ...context, uid: caller.uid });
   await seedBattles(firestore, today);
   await refreshGhosts(context);
+  await seedChallengeStandings(context);
 }
 
 function seedClan(firestore: Firestore, sampleClan: SampleClan, today: LocalDate): Promise<void> {

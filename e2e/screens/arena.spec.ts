@@ -70,7 +70,7 @@ test('Arena with sample players', async ({ app, capture, page }) => {
   await capture('arena-score');
   await pressRow(app, app.t('arena:achievements.title'));
   await capture('arena-achievements');
-  await page.getByRole('button').last().click();
+  await app.press(/^(Collect|Забрать) /);
   await capture('arena-achievements-claimed');
   await app.press(app.t('continue'));
   await app.goBack();

@@ -9,6 +9,8 @@ import lifterArt from '@lobehub/fluent-emoji-3d/assets/1f3cb-fe0f.webp';
 import castleArt from '@lobehub/fluent-emoji-3d/assets/1f3f0.webp';
 import bowArt from '@lobehub/fluent-emoji-3d/assets/1f3f9.webp';
 import whaleArt from '@lobehub/fluent-emoji-3d/assets/1f433.webp';
+import crownArt from '@lobehub/fluent-emoji-3d/assets/1f451.webp';
+import shoeArt from '@lobehub/fluent-emoji-3d/assets/1f45f.webp';
 import ghostArt from '@lobehub/fluent-emoji-3d/assets/1f47b.webp';
 import diamondArt from '@lobehub/fluent-emoji-3d/assets/1f48e.webp';
 import dropArt from '@lobehub/fluent-emoji-3d/assets/1f4a7.webp';
@@ -18,6 +20,7 @@ import calendarArt from '@lobehub/fluent-emoji-3d/assets/1f4c5.webp';
 import chartArt from '@lobehub/fluent-emoji-3d/assets/1f4c8.webp';
 import bookArt from '@lobehub/fluent-emoji-3d/assets/1f4d6.webp';
 import fireArt from '@lobehub/fluent-emoji-3d/assets/1f525.webp';
+import rocketArt from '@lobehub/fluent-emoji-3d/assets/1f680.webp';
 import shieldArt from '@lobehub/fluent-emoji-3d/assets/1f6e1-fe0f.webp';
 import handshakeArt from '@lobehub/fluent-emoji-3d/assets/1f91d.webp';
 import goldArt from '@lobehub/fluent-emoji-3d/assets/1f947.webp';
@@ -51,6 +54,7 @@ export const ACHIEVEMENT_ART: Record<AchievementId, number> = {
   water7: dropArt,
   water50: whaleArt,
   workout1: bicepsArt,
+  workout10: shoeArt,
   workout25: lifterArt,
   workout100: robotArmArt,
   weighIn7: scalesArt,
@@ -59,8 +63,10 @@ export const ACHIEVEMENT_ART: Record<AchievementId, number> = {
   goal100: flagArt,
   challenge1: stopwatchArt,
   challenge10: lightningArt,
+  challenge50: rocketArt,
   duel1: ghostArt,
   duel10: gloveArt,
+  duel50: crownArt,
   friend1: handshakeArt,
   clan1: shieldArt,
   battle1: swordsArt,

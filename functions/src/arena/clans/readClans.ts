@@ -45,7 +45,8 @@ export async function listClans(
   { firestore, uid }: CallContext<'account'>,
 ): Promise<ResponseOf<typeof listClansContract>> {
   const viewer = await requirePlayer(firestore, uid);
-  const clans = (await findClans(firestore, query)).filter(({ id }) => !viewer.blockedClanIds.includes(id));
+  const hiddenIds = query.trim() === '' ? [...viewer.blockedClanIds, viewer.clanId] : viewer.blockedClanIds;
+  const clans = (await findClans(firestore, query)).filter(({ id }) => !hiddenIds.includes(id));
   const ownClan = viewer.clanId === null ? undefined : await readClan(firestore, viewer.clanId);
   return { clans: clans.map(summarizeClan), ownClan: ownClan ? summarizeClan(ownClan) : null };
 }

@@ -1,12 +1,12 @@
 import { calculateDayScore, type DayScore } from '@dayring/core/arena/dayScore';
+import { findStoredBlocks, isRestDay } from '@dayring/core/arena/restDay';
 import { findLatestWeightKg, listWeightBuckets, weightIndex } from '@dayring/core/profile/weightLog';
 import { listDates, listMonths, type LocalDate } from '@dayring/core/time/localDate';
-import { isPlannedRestDay } from '@dayring/core/workouts/planDay';
 import { workoutIndex } from '@dayring/core/workouts/workoutSummary';
 
 import { useToday } from '../app/useClock';
 import { useDaySummaries } from '../diary/useDaySummaries';
-import { useIndex, useLibrary } from '../diary/useRecords';
+import { useDays, useIndex, useLibrary } from '../diary/useRecords';
 import { useActivityHistory } from '../health/useActivity';
 import { useProfile } from '../profile/useProfile';
 
@@ -25,10 +25,15 @@ export function useDayScores(startDate: LocalDate, endDate: LocalDate): DatedDay
   const workoutCounts = useIndex(workoutIndex, listMonths(startDate, endDate), (days) =>
     dates.map((date) => days[date]?.length ?? 0),
   );
-  const restDates = useLibrary((records) =>
-    dates.filter((date) => date >= profile.startDate && isPlannedRestDay(records, date)),
+  const storedBlocks = useDays(dates, (records) =>
+    dates.map((date) => (date < today ? findStoredBlocks(records, date) : null)),
   );
-  if (!summaries || !activity || !weights || !workoutCounts) return undefined;
+  const restDates = useLibrary((records) =>
+    dates.filter(
+      (date, index) => date >= profile.startDate && isRestDay(records, date, storedBlocks?.[index] ?? null),
+    ),
+  );
+  if (!summaries || !activity || !weights || !workoutCounts || !storedBlocks) return undefined;
 
   return dates.map((date, index) => ({
     date,

@@ -43,7 +43,7 @@ export function ClansScreen(): ReactNode {
       <ArenaGate query={query}>
         {({ clans, ownClan }) => (
           <>
-            {ownClan && <ClanList title={t('clans.own')} clans={[ownClan]} />}
+            {isBrowsing && ownClan && <ClanList title={t('clans.own')} clans={[ownClan]} />}
             {clans.length > 0 ? (
               <ClanList title={t(isBrowsing ? 'clans.open' : 'clans.results')} clans={clans} />
             ) : (

@@ -2,7 +2,6 @@ import type { Food } from '@dayring/core/food/food';
 import { listPortionPresets } from '@dayring/core/photo/plate/portionEstimate';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { EstimateForm } from './EstimateForm';
 import { showToast } from '../../../hooks/app/showToast';
@@ -36,21 +35,19 @@ export function DishOptions({ dish, draft }: { dish: DraftDish; draft: PlateDraf
 
   return (
     <>
-      <Row>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-          <Row gap="xs" role="radiogroup" aria-label={t('plate.portion')}>
-            {listPortionPresets(dish.food).map(({ size, grams }) => (
-              <Chip
-                key={size}
-                label={t(`plate.sizes.${size}`, {
-                  amount: formatMeasureValue(getAmountMeasure(dish.food), grams),
-                })}
-                isSelected={dish.grams === grams}
-                onPress={() => draft.setGrams(dish, grams)}
-              />
-            ))}
-          </Row>
-        </ScrollView>
+      <Row align="flex-end">
+        <Row grow wrap gap="xs" role="radiogroup" aria-label={t('plate.portion')}>
+          {listPortionPresets(dish.food).map(({ size, grams }) => (
+            <Chip
+              key={size}
+              label={t(`plate.sizes.${size}`, {
+                amount: formatMeasureValue(getAmountMeasure(dish.food), grams),
+              })}
+              isSelected={dish.grams === grams}
+              onPress={() => draft.setGrams(dish, grams)}
+            />
+          ))}
+        </Row>
         <IconButton
           icon="trash-outline"
           variant="plain"

@@ -1,0 +1,79 @@
+import { createEmbedding } from '@dayring/core/photo/plate/embedding';
+import type { PlateClass } from '@dayring/core/photo/plate/plateClasses';
+import type { PlateRecognition, PlateRegion } from '@dayring/core/photo/plate/plateContract';
+import { uniq } from 'es-toolkit';
+
+import { type FoodView, segmentCloseUp } from './closeUp';
+import { averageVectors, findFoodRegions, findPin, rankClasses } from './foodRegions';
+import { measurePhotoScale } from './photoScale';
+import { loadPlateModel, PLATE_MODEL_VERSION, type PlateCell, type PlateModel } from './plateModel';
+import { decodePhoto } from '../imageGuard';
+
+const DECODED_SIDE_PIXELS = 768;
+const ALTERNATIVE_CLASS_COUNT = 4;
+const MIN_ALTERNATIVE_PROBABILITY_RATIO = 0.03;
+const SUGGESTED_CLASS_COUNT = 10;
+const MIN_FOOD_SCENE_PROBABILITY = 0.06;
+// A rim around the regions is evidence of a meal in itself.
+const MIN_FOOD_SCENE_PROBABILITY_ON_PLATE = 0.02;
+
+const NO_FOOD: PlateRecognition = { regions: [], suggestedClasses: [], hasPlateScale: false };
+
+export type PlateRecognizer = (photoBytes: Buffer) => Promise<PlateRecognition>;
+
+export async function loadPlateRecognizer(modelDirectory: string): Promise<PlateRecognizer> {
+  const model = await loadPlateModel(modelDirectory);
+  return (photoBytes) => recognizePlate(model, photoBytes);
+}
+
+async function recognizePlate(model: PlateModel, photoBytes: Buffer): Promise<PlateRecognition> {
+  const photo = await decodePhoto(photoBytes, DECODED_SIDE_PIXELS);
+  const { cells, foodSceneProbability } = await model.segmentPhoto(photo);
+  const wholePhoto: FoodView = { regions: findFoodRegions(cells), cellAreaShare: 1 / cells.length };
+  const [largestClass] = listSuggestedClasses(wholePhoto);
+  if (largestClass === undefined) return NO_FOOD;
+
+  const foodCells = wholePhoto.regions.flat();
+  const { photoAreaSquareCm, plateCorners } = await measurePhotoScale(photo, {
+    points: foodCells,
+    areaShare: foodCells.length * wholePhoto.cellAreaShare,
+    largestClass,
+  });
+  const hasPlateScale = plateCorners !== null;
+  const minProbability = hasPlateScale ? MIN_FOOD_SCENE_PROBABILITY_ON_PLATE : MIN_FOOD_SCENE_PROBABILITY;
+  if (foodSceneProbability < minProbability) return NO_FOOD;
+
+  const closeUp = hasPlateScale ? await segmentCloseUp(model, photo, foodCells, plateCorners) : null;
+  const view = closeUp ?? wholePhoto;
+  return {
+    regions: view.regions.map((region) => describeRegion(region, view.cellAreaShare, photoAreaSquareCm)),
+    suggestedClasses: listSuggestedClasses(view),
+    hasPlateScale,
+  };
+}
+
+/** Returns the class of the largest region, then the likeliest classes over all the food. */
+function listSuggestedClasses({ regions }: FoodView): PlateClass[] {
+  const [largestRegion] = regions;
+  if (largestRegion === undefined) return [];
+  return uniq([...rankClasses(largestRegion).slice(0, 1), ...rankClasses(regions.flat())]).slice(
+    0,
+    SUGGESTED_CLASS_COUNT,
+  );
+}
+
+function describeRegion(
+  cells: readonly PlateCell[],
+  cellAreaShare: number,
+  photoAreaSquareCm: number,
+): PlateRegion {
+  const [plateClass = 'otherFood', ...otherClasses] = rankClasses(cells, MIN_ALTERNATIVE_PROBABILITY_RATIO);
+  return {
+    plateClass,
+    alternativeClasses: otherClasses.slice(0, ALTERNATIVE_CLASS_COUNT),
+    areaShare: cells.length * cellAreaShare,
+    areaSquareCm: cells.length * cellAreaShare * photoAreaSquareCm,
+    pin: findPin(cells),
+    embedding: createEmbedding(PLATE_MODEL_VERSION, averageVectors(cells.map((cell) => cell.embedding))),
+  };
+}

@@ -1,0 +1,70 @@
+"""The graph that the server runs: one photo in; cell probabilities, embeddings and a gate out."""
+
+from pathlib import Path
+
+import torch
+from torch import Tensor, nn
+
+from plate.backbone import (
+    STRIDE_16_CHANNEL_COUNT,
+    TAIL_CHANNEL_COUNT,
+    TRUNK_CHANNEL_COUNT,
+    load_backbone,
+)
+from plate.coarse_head import COARSE_HEAD_NAME, CoarseHead
+from plate.segmenter import HEAD_CHANNEL_COUNT, Segmenter
+from plate.train import CHECKPOINT_NAME
+
+INPUT_SIZE = 320
+GRID_SIZE = 40
+DESCRIPTOR_SIZE = TAIL_CHANNEL_COUNT + TRUNK_CHANNEL_COUNT + HEAD_CHANNEL_COUNT
+EMBEDDING_SIZE = 96
+
+IMAGENET_FOOD_INDICES = [*range(118, 125), *range(923, 958), *range(959, 970), 987, 998]
+IMAGENET_TABLEWARE_INDICES = [415, 441, 467, 504, 509, 521, 544, 567, 659, 766, 809, 891, 909]
+
+
+def resize_grid(values: Tensor, size: int) -> Tensor:
+    """Resize the last two axes of `values` to `size` by `size`."""
+    return nn.functional.interpolate(values, size=(size, size), mode="bilinear")
+
+
+class PlateModel(nn.Module):
+    """The trained segmenter beside the original ImageNet tail, on one shared trunk.
+
+    The segmenter has seen only photos of food, so the original tail tells food from other scenes.
+    Its features also keep the differences between dishes that share one FoodSeg103 class.
+    """
+
+    def __init__(self, work_directory: Path) -> None:
+        super().__init__()
+        backbone = load_backbone(work_directory)
+        self.trunk = backbone.trunk
+        self.imagenet_tail = backbone.tail
+        self.imagenet_classifier = backbone.imagenet_classifier
+        self.segmenter = Segmenter(load_backbone(work_directory).tail)
+        self.segmenter.load_state_dict(torch.load(work_directory / CHECKPOINT_NAME)["model"])
+        self.coarse_head = CoarseHead()
+        self.coarse_head.load_state_dict(torch.load(work_directory / COARSE_HEAD_NAME))
+        self.embedding = nn.Conv2d(DESCRIPTOR_SIZE, EMBEDDING_SIZE, 1)
+        self.eval().requires_grad_(False)
+
+    def analyze_cells(self, features: Tensor) -> tuple[Tensor, Tensor]:
+        """Return the mean logits of both classifiers, and the input of `embedding`."""
+        logits, _, hidden = self.segmenter(features)
+        top = self.imagenet_tail(features[:, :STRIDE_16_CHANNEL_COUNT])
+        coarse_logits = self.coarse_head.classify_grid(top)
+        return (
+            (resize_grid(logits, GRID_SIZE) + resize_grid(coarse_logits, GRID_SIZE)) / 2,
+            torch.cat([nn.functional.interpolate(top, scale_factor=2), features, hidden], dim=1),
+        )
+
+    def forward(self, pixels: Tensor) -> tuple[Tensor, Tensor, Tensor]:
+        """`pixels` and both grids have the shape (row, column, channel)."""
+        photo = pixels.float().permute(2, 0, 1)[None]
+        logits, descriptors = self.analyze_cells(self.trunk(torch.cat([photo, photo.flip(3)])))
+        probabilities = ((logits[0] + logits[1].flip(2)) / 2).permute(1, 2, 0).softmax(2)
+        embeddings = resize_grid(self.embedding(descriptors[:1]), GRID_SIZE)[0].permute(1, 2, 0)
+        scenes = self.imagenet_classifier(descriptors[:, :TAIL_CHANNEL_COUNT].mean((2, 3)))
+        food_scenes = scenes.softmax(1)[:, IMAGENET_FOOD_INDICES + IMAGENET_TABLEWARE_INDICES]
+        return probabilities, embeddings, food_scenes.sum(1).mean(0, keepdim=True)

@@ -38,6 +38,12 @@ function extractModelInput(frame: Frame, resizer: Resizer, crop: Crop): ArrayBuf
   }
 }
 
+/** Inside the component, the React Compiler would turn the `map` callback into a non-worklet function. */
+function runModel(model: TfliteModel, input: ArrayBuffer): Float32Array[] {
+  'worklet';
+  return model.runSync([input]).map((output) => new Float32Array(output));
+}
+
 function DevicePoseView({ onFrame, onError }: PoseCameraProps): ReactNode {
   useKeepAwake();
   const [model, setModel] = useState<TfliteModel>();
@@ -80,8 +86,7 @@ function DevicePoseView({ onFrame, onError }: PoseCameraProps): ReactNode {
     try {
       const tracker = sharedTracker.getBlocking();
       const input = extractModelInput(frame, resizer, tracker.crop);
-      const outputs = model.runSync([input]).map((output) => new Float32Array(output));
-      const result = readModelOutputs(outputs, tracker, TRACKING_FRAME_SIZE);
+      const result = readModelOutputs(runModel(model, input), tracker, TRACKING_FRAME_SIZE);
       sharedTracker.setBlocking(result.tracker);
       scheduleOnRN(reportPose, result.pose, timeMs);
     } catch (error) {

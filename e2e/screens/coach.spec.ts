@@ -53,6 +53,9 @@ test('the draft card and the chat’s states', async ({ app, capture, page }) =>
   test.slow();
   await app.open({ beforeStart: () => signUp(app) });
   await app.press(app.t('coach:title'));
+  await app.fill(app.t('coach:composer.label'), 'rice and beans '.repeat(140));
+  await capture('coach-too-long');
+
   await sendMessage(app, TEXTS[app.locale].unclearMeal);
   await capture('coach-draft-unresolved');
   await page
@@ -67,8 +70,6 @@ test('the draft card and the chat’s states', async ({ app, capture, page }) =>
   await app.press(app.t('coach:draft.confirm'));
   await capture('coach-draft-logged');
 
-  await app.fill(app.t('coach:composer.label'), 'rice and beans '.repeat(140));
-  await capture('coach-too-long');
   await app.control(({ services }) => services.network.setOnline(false));
   await sendMessage(app, app.t('coach:suggestions.review'));
   await capture('coach-offline');

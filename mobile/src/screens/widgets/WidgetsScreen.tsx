@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ListGroup, ListRow } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
@@ -8,6 +9,7 @@ import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { RescueSettings } from '../../components/widgets/RescueSettings';
 import { WidgetPreview } from '../../components/widgets/WidgetPreview';
+import { spacing } from '../../constants/tokens';
 import { useServices } from '../../context/ServicesContext';
 import { useSnapshot } from '../../hooks/widgets/useSnapshot';
 
@@ -33,7 +35,7 @@ export function WidgetsScreen(): ReactNode {
             <WidgetPreview card={cards.weight} />
             <WidgetPreview card={cards.streak} />
           </Row>
-          <Text variant="caption" color="textSecondary" align="center">
+          <Text variant="caption" color="textSecondary" style={styles.footnote}>
             {t(`screen.howToAdd.${platform}`)}
           </Text>
         </Column>
@@ -56,3 +58,7 @@ export function WidgetsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footnote: { paddingHorizontal: spacing.lg },
+});

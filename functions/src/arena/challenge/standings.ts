@@ -27,7 +27,7 @@ function validateAttempt({ weekId, repCount, durationMs }: AttemptResult, now: n
 
 export async function submitAttempt(
   attempt: AttemptResult,
-  { firestore, uid, now }: CallContext,
+  { firestore, uid, now }: CallContext<'account'>,
 ): Promise<Record<string, never>> {
   validateAttempt(attempt, now);
   const { weekId, repCount } = attempt;
@@ -57,7 +57,7 @@ function mergeShards(shards: HistogramShardDocument[]): number[] {
 /** Reads at most `SHARD_COUNT` + 1 documents, whatever the number of players. */
 export async function getStanding(
   { weekId }: { weekId: WeekId },
-  { firestore, uid }: CallContext,
+  { firestore, uid }: CallContext<'account'>,
 ): Promise<Standing> {
   const [best, shards] = await Promise.all([
     getWeekBests(firestore, uid).doc(weekId).get(),

@@ -28,6 +28,8 @@ export default defineConfig(
     'test-results/',
   ]),
   expoConfig,
+  { files: ['**/*.mts'], ...tseslint.configs.base },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx,mts}'],
     rules: {

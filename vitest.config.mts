@@ -12,6 +12,8 @@ export default defineConfig({
             'mobile/src/{constants,locales,stores}/**/*.test.ts',
           ],
           setupFiles: ['core/testSetup.ts'],
+          // No unit test mocks a module, so the files can share the loaded ones.
+          isolate: false,
           testTimeout: 60_000,
           hookTimeout: 120_000,
         },

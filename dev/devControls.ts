@@ -30,6 +30,7 @@ const UNMOUNT_DELAY_MS = 50;
 
 export function createDevControls<ServiceSet extends DevServices>(
   services: ServiceSet,
+  onSampleDiaryWritten?: (services: ServiceSet) => Promise<void>,
 ): DevControls<ServiceSet> {
   const { clock, storage } = services;
   const state = createStore(() => ({ isAppRunning: false }));
@@ -55,7 +56,10 @@ export function createDevControls<ServiceSet extends DevServices>(
     skipOnboarding: () =>
       restartApp((diary) => diary.write(putProfileFields(createSampleProfile(getLocalDate(clock.getNow()))))),
     loadSampleDiary: (dayCount = 90) =>
-      restartApp(({ ownerId }) => writeSampleDiary(services, ownerId, dayCount)),
+      restartApp(async ({ ownerId }) => {
+        await writeSampleDiary(services, ownerId, dayCount);
+        await onSampleDiaryWritten?.(services);
+      }),
     writeRecords: (changes) => restartApp((diary) => diary.write(changes)),
     readDay: async (date) => (await openDiary()).readDay(date),
     reinstallApp: () =>

@@ -1,6 +1,6 @@
-import type { FakeBilling } from './fakeBilling';
 import type { Services } from '@dayring/mobile/src/services/services';
 
+import type { FakeBilling } from './fakeBilling';
 import type { FakeClock } from './fakeClock';
 import type { FakeNetwork } from './fakeNetwork';
 import type { FakePermissions } from './fakePermissions';

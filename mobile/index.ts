@@ -1,10 +1,10 @@
-import { createServerServices } from './src/services/serverServices';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from './src/App';
 import { createDeviceServices } from './src/services/deviceServices';
+import { createServerServices } from './src/services/serverServices';
 
 const services = { ...createDeviceServices(), ...createServerServices() };
 

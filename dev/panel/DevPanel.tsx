@@ -1,8 +1,9 @@
-import { BillingSection } from './BillingSection';
-import { AccountSection } from './AccountSection';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { AccountSection } from './AccountSection';
+import { ArenaSection } from './ArenaSection';
+import { BillingSection } from './BillingSection';
 import { ClockSection } from './ClockSection';
 import { DeviceSection } from './DeviceSection';
 import { DiarySection } from './DiarySection';
@@ -17,6 +18,7 @@ export function DevPanel({ controls, children }: { controls: DevControls; childr
       <ClockSection clock={controls.services.clock} />
       <DeviceSection controls={controls} />
       <BillingSection billing={controls.services.billing} />
+      <ArenaSection controls={controls} />
       {children}
     </ScrollView>
   );

@@ -1,11 +1,11 @@
-import { createFakeBilling } from '../fakeBilling';
-import { createEmulatorServices } from '../emulatorServices';
-import { EMULATOR_HOST } from '../emulatorHost';
-import { getReactNativePersistence } from 'firebase/auth';
 import { secureStorage } from '@dayring/mobile/src/services/auth/secureStorage';
 import { createDeviceServices } from '@dayring/mobile/src/services/deviceServices';
+import { getReactNativePersistence } from 'firebase/auth';
 
 import type { DevServices } from '../devServices';
+import { EMULATOR_HOST } from '../emulatorHost';
+import { createEmulatorServices } from '../emulatorServices';
+import { createFakeBilling } from '../fakeBilling';
 import { createFakeClock } from '../fakeClock';
 import { createFakeNetwork } from '../fakeNetwork';
 import { createFakePermissions } from '../fakePermissions';

@@ -16,7 +16,7 @@ interface PhoneScreenProps {
 export function PhoneScreen({ width, height, children }: PhoneScreenProps): ReactNode {
   const isNotched = height >= MIN_NOTCHED_HEIGHT;
   return (
-    <View style={[styles.screen, { width, height }]}>
+    <View id="phone-screen" style={[styles.screen, { width, height }]}>
       <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
         <SafeAreaInsetsContext value={isNotched ? NOTCHED_INSETS : SMALL_PHONE_INSETS}>
           {children}
@@ -29,7 +29,7 @@ export function PhoneScreen({ width, height, children }: PhoneScreenProps): Reac
 }
 
 const styles = StyleSheet.create({
-  screen: { overflow: 'hidden', backgroundColor: '#F9F7F5' },
+  screen: { backgroundColor: '#F9F7F5' },
   overlay: { position: 'absolute', alignSelf: 'center', borderRadius: 999, pointerEvents: 'none' },
   cameraCutout: { top: 11, width: 112, height: 31, backgroundColor: '#0B0B0C' },
   homeBar: { bottom: 8, width: 134, height: 5, backgroundColor: '#77736C' },

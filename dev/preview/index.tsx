@@ -7,12 +7,13 @@ import { PreviewPanel } from './PreviewPanel';
 import { createPreviewServices } from './previewServices';
 import { DevApp } from '../DevApp';
 import { createDevControls } from '../devControls';
+import { connectSampleDevices } from '../sampleData/connectSampleDevices';
 
 const PHONE_SIZE = { width: 390, height: 844 };
 const MIN_DESKTOP_WIDTH = 780;
 const DESKTOP_MARGIN = 36;
 
-const controls = createDevControls(createPreviewServices());
+const controls = createDevControls(createPreviewServices(), connectSampleDevices);
 window.dayring = controls;
 if (!window.isDayringStartDeferred) void controls.startApp();
 

@@ -1,5 +1,4 @@
 import type { FoodCatalog } from '@dayring/core/food/foodCatalog';
-import { createSamplePlan, createSampleWorkout } from './sampleWorkouts';
 import { putProfileFields } from '@dayring/core/profile/profile';
 import {
   addDays,
@@ -16,6 +15,7 @@ import { createSampleWater, createSampleWeight, getSampleTrendKg } from './sampl
 import { createRandom, type SampleDay } from './sampleDay';
 import { createSampleMeals, SAMPLE_FOOD_IDS } from './sampleMeals';
 import { createSampleProfile } from './sampleProfile';
+import { createSamplePlan, createSampleWorkout } from './sampleWorkouts';
 
 /** Days on which nothing was logged, counted back from today. */
 const MISSED_DAYS_AGO = [13, 75, 76, 77, 78];

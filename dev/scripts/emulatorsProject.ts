@@ -1,8 +1,8 @@
 import { copyFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { DEV_PORTS } from '../functions/devServer';
 import { getBundleOptions, writePackageFiles } from '../../functions/scripts/bundleFunctions';
+import { DEV_PORTS } from '../functions/devServer';
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 

@@ -8,6 +8,7 @@ import { copySqliteWasm, PHONE_DIRECTORY, PREVIEW_DIRECTORY, runExpo } from './e
 import { startMailCatcher } from './mailCatcher';
 import { requireEmulatorPrograms } from './prerequisites';
 import { createStopController } from './stopSignal';
+import { requestArenaSeed } from '../arena/requestArenaSeed';
 import { LOOPBACK_HOST } from '../functions/devServer';
 
 const PREVIEW_PORT = '8081';
@@ -48,6 +49,9 @@ console.log(`
 const emulators = startEmulators({ host, shouldPersistData: true, shouldWatch: true, signal }).then(
   (suite) => {
     console.log('The emulators are ready: sign-in, backup, photos, the coach and Arena work now.');
+    requestArenaSeed(Date.now()).catch((error: Error) =>
+      console.error(`Seeding Arena failed: ${error.message}`),
+    );
     return suite;
   },
   (error: Error) => {

@@ -1,4 +1,5 @@
 import { createFakeIdentityProviders } from '@dayring/dev/fakeIdentityProviders';
+
 import { createUniqueEmail, openAccountScreen, signInWithPassword } from '../support/account';
 import { test } from '../support/test';
 

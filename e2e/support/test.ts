@@ -28,7 +28,9 @@ export const test = base.extend<Fixtures>({
         problems.push(`Request to a foreign host: ${hostname}`);
     });
 
-    await provide(new AppDriver(page, locale?.startsWith('ru') ? 'ru' : 'en'));
+    const app = new AppDriver(page, locale?.startsWith('ru') ? 'ru' : 'en');
+    await provide(app);
+    await expect(app.getButton(app.t('crash.action'))).toBeHidden();
     expect(problems).toEqual([]);
   },
 

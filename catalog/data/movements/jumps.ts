@@ -37,6 +37,16 @@ export const JUMP_MOVEMENTS: MovementDefinitions = {
     durationMs: JUMP_MS,
     cues: ['pushExplosively', 'landSoftly'],
   },
+  jumpingJack: {
+    view: 'front',
+    keyframes: [
+      { hips: [0, 92], legs: pinFoot(0, 7, 8), arms: bendLimb(0, 4, 10) },
+      { hips: [0, 102], legs: pinFoot(0, 18, 24, 30), arms: bendLimb(0, 4, 85) },
+      { hips: [0, 87], legs: pinFoot(0, 7, 40), arms: bendLimb(0, 4, 160) },
+    ],
+    durationMs: JUMP_MS,
+    cues: ['steadyRhythm', 'landSoftly'],
+  },
   tuckJump: {
     view: 'side',
     keyframes: [

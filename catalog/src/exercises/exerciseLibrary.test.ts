@@ -94,6 +94,8 @@ describe('getMovement', () => {
 
   it('has no base movement that is unused', () => {
     const usedNames = new Set(exercises.map(({ movementId }) => movementId.split('+')[0]));
+    // The weekly challenge demonstrates this one.
+    usedNames.add('jumpingJack');
 
     expect(Object.keys(BASE_MOVEMENTS).filter((name) => !usedNames.has(name))).toEqual([]);
   });

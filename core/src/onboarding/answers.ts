@@ -1,4 +1,3 @@
-import type { Targets } from '../profile/targets';
 import { clamp, isEqual, pickBy } from 'es-toolkit';
 import type { z } from 'zod';
 
@@ -10,6 +9,7 @@ import {
   type GoalWeightError,
 } from '../profile/goalWeight';
 import { AGE_YEARS_RANGE, type Goal, type Profile, profileSchema } from '../profile/profile';
+import type { Targets } from '../profile/targets';
 import { WEIGHT_KG_RANGE } from '../profile/weightLog';
 import { calculateAgeYears, type LocalDate, localDateSchema } from '../time/localDate';
 import { createRangeSchema, isInRange } from '../units/numberRange';

@@ -63,6 +63,12 @@ describe('proposeTargets', () => {
     expect(proposeTargets(PROFILE, 79, TODAY)).toBeNull();
   });
 
+  it('adjusts an edited target instead of replacing it', () => {
+    const profile = { ...PROFILE, targets: { ...PROFILE.targets, kcal: 1800 } };
+
+    expect(proposeTargets(profile, 78, TODAY)?.kcal).toBe(1769);
+  });
+
   it('proposes new targets after 2 kg', () => {
     expect(proposeTargets(PROFILE, 78, TODAY)?.kcal).toBe(2228);
   });

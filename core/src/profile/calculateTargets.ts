@@ -64,6 +64,13 @@ const PROPOSAL_WEIGHT_CHANGE_KG = 2;
 /** Returns targets to offer once the weight has moved 2 kg since they were last reviewed. */
 export function proposeTargets(profile: Profile, weightKg: number, today: LocalDate): Targets | null {
   if (Math.abs(weightKg - profile.targetsWeightKg) < PROPOSAL_WEIGHT_CHANGE_KG) return null;
-  const targets = calculateTargets({ ...profile, weightKg, today });
+  // Only the difference is applied, so a target that was edited or measured stays the basis.
+  const getFormulaKcal = (kg: number): number => calculateTargets({ ...profile, weightKg: kg, today }).kcal;
+  const kcal = profile.targets.kcal + getFormulaKcal(weightKg) - getFormulaKcal(profile.targetsWeightKg);
+  const targets = splitKcalIntoTargets(
+    clamp(kcal, TARGET_RANGES.kcal.min, TARGET_RANGES.kcal.max),
+    profile.goal,
+    weightKg,
+  );
   return targets.kcal === profile.targets.kcal ? null : targets;
 }

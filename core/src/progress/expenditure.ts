@@ -107,7 +107,11 @@ function listLoggedPeriod(completeDates: readonly LocalDate[], today: LocalDate)
     const previousDate = completeDates[index - 1];
     return previousDate === undefined || addDays(previousDate, MAX_GAP_DAYS + 1) < date;
   });
-  return listDates(startDate ?? today, addDays(completeDates.at(-1) ?? today, 1));
+  const lastDate = completeDates.at(-1);
+  if (startDate === undefined || lastDate === undefined) return [];
+
+  // A short gap before today is bridged like any other, since the latest weigh-ins tell the most.
+  return listDates(startDate, addDays(lastDate, MAX_GAP_DAYS + 1) < today ? addDays(lastDate, 1) : today);
 }
 
 interface ProposalInput extends TargetsInput {

@@ -1,23 +1,28 @@
-import { coinTransactionRecordType } from '../wallet/coinTransaction';
-import { daySuccessRecordType } from '../streak/daySuccess';
-import { plateCorrectionRecordType } from '../photo/plate/plateCorrection';
-import { workoutSessionRecordType } from '../workouts/workout';
-import { setLogRecordType } from '../workouts/setLog';
-import { planDayRecordType } from '../workouts/planDay';
-import { ownExerciseRecordType } from '../workouts/ownExercise';
-import { exerciseNoteRecordType } from '../workouts/exerciseNote';
 import { attempt, compact } from 'es-toolkit';
 
+import type { DiaryRecord, RecordType } from './diaryRecord';
+import { dayBlockRecordType } from '../blocks/dayBlock';
+import { dayPlanRecordType } from '../blocks/dayPlan';
+import { challengeAttemptRecordType } from '../challenge/challengeAttempt';
+import { chatMessageRecordType } from '../coach/chatMessage';
+import { coachFactRecordType } from '../coach/fact';
 import { dayTargetsRecordType } from '../diary/dayTargets';
 import { entryRecordType } from '../diary/entry';
 import { favoriteRecordType } from '../food/favorite';
 import { ownFoodRecordType } from '../food/food';
 import { ownDishRecordType } from '../food/ownDish';
+import { plateCorrectionRecordType } from '../photo/plate/plateCorrection';
 import { profileFieldRecordType } from '../profile/profile';
 import { weightLogRecordType } from '../profile/weightLog';
 import { settingRecordType } from '../settings/setting';
+import { daySuccessRecordType } from '../streak/daySuccess';
+import { coinTransactionRecordType } from '../wallet/coinTransaction';
 import { waterLogRecordType } from '../water/waterLog';
-import type { DiaryRecord, RecordType } from './diaryRecord';
+import { exerciseNoteRecordType } from '../workouts/exerciseNote';
+import { ownExerciseRecordType } from '../workouts/ownExercise';
+import { planDayRecordType } from '../workouts/planDay';
+import { setLogRecordType } from '../workouts/setLog';
+import { workoutSessionRecordType } from '../workouts/workout';
 
 export const RECORD_TYPES: RecordType[] = [
   settingRecordType,
@@ -37,6 +42,11 @@ export const RECORD_TYPES: RecordType[] = [
   setLogRecordType,
   ownExerciseRecordType,
   exerciseNoteRecordType,
+  chatMessageRecordType,
+  coachFactRecordType,
+  dayPlanRecordType,
+  dayBlockRecordType,
+  challengeAttemptRecordType,
 ];
 
 const schemasByTypeName = new Map(RECORD_TYPES.map(({ name, schema }) => [name, schema]));

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import type { RecordChange } from '../records/diaryRecord';
-import { applyChanges } from '../records/mergeRecords';
 import { isPlannedRestDay, movePlanDay, putPlanDay, putWeekPlan, readPlanDay, readWeekPlan } from './planDay';
 import type { Routine } from './routine';
+import type { RecordChange } from '../records/diaryRecord';
+import { applyChanges } from '../records/mergeRecords';
 
 const MONDAY = '2027-01-04';
 const TUESDAY = '2027-01-05';

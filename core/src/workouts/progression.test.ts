@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
-import { convertFromMetric, convertToMetric } from '../units/units';
 import { getLoadUnit } from './load';
 import { convertOwnExercise, type LibraryExercise } from './ownExercise';
 import { type ProgressionInput, suggestWorkingSet } from './progression';
 import { createRepSet, createTimedSet, type SetValues } from './setLog';
+import { convertFromMetric, convertToMetric } from '../units/units';
 
 const barbellPress = convertOwnExercise('press', {
   name: 'Press',

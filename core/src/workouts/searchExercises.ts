@@ -28,6 +28,7 @@ const ABBREVIATIONS = new Map([
   ['kb', 'kettlebell'],
   ['ohp', 'overhead press'],
   ['rdl', 'romanian deadlift'],
+  ['ups', 'up'],
 ]);
 
 const MATCH_RANKS = { wholeName: 0, nameWords: 1, keywords: 2, none: 3 };

@@ -1,4 +1,3 @@
-import type { UserRecord } from 'firebase-admin/auth';
 import {
   type finishPasskeyRegistrationContract,
   type finishPasskeySignInContract,
@@ -9,6 +8,7 @@ import {
 } from '@dayring/core/account/passkeyContracts';
 import { createRefusal } from '@dayring/core/api/apiError';
 import type { RequestOf, ResponseOf } from '@dayring/core/api/contract';
+import type { UserRecord } from 'firebase-admin/auth';
 
 import type { AccountContext } from './accountContext';
 import type { AccountConfig } from './accountDependencies';

@@ -1,4 +1,3 @@
-import { auth } from '../support/admin';
 import {
   finishPasskeyRegistrationContract,
   finishPasskeySignInContract,
@@ -8,6 +7,7 @@ import {
 import { createFakePasskeys } from '@dayring/dev/fakePasskeys';
 import type { Passkeys } from '@dayring/mobile/src/services/passkeys/passkeys';
 
+import { auth } from '../support/admin';
 import { callFunction } from '../support/callFunction';
 import { signInWithCustomToken, type TestUser } from '../support/users';
 

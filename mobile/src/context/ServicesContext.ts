@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import type { Services } from '../services/services';
 import { useRequiredContext } from './useRequiredContext';
+import type { Services } from '../services/services';
 
 export const ServicesContext = createContext<Services | null>(null);
 ServicesContext.displayName = 'ServicesContext';

@@ -1,10 +1,10 @@
-import { SyncProvider } from './SyncContext';
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { DiaryContext } from './DiaryContext';
 import { QueryProvider } from './QueryProvider';
 import { SelectedDateProvider } from './SelectedDateContext';
+import { SyncProvider } from './SyncContext';
 import { ThemeProvider } from './ThemeContext';
 import { useActiveLocale } from '../hooks/settings/useActiveLocale';
 import { useActiveTheme } from '../hooks/settings/useActiveTheme';

@@ -1,12 +1,19 @@
-import { StreakTask } from '../components/streak/StreakTask';
-import { RestTimerTask } from '../components/workouts/RestTimerTask';
-import { RestoreOverlay } from '../components/sync/RestoreOverlay';
-import { BillingTask } from '../components/billing/BillingTask';
-import { AccountTask } from '../components/account/AccountTask';
 import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
+import { AccountTask } from '../components/account/AccountTask';
+import { ArenaTask } from '../components/arena/ArenaTask';
+import { BillingTask } from '../components/billing/BillingTask';
+import { ChallengeTask } from '../components/challenge/ChallengeTask';
+import { HealthTask } from '../components/health/HealthTask';
+import { HintsTask } from '../components/hints/HintsTask';
+import { NotificationsTask } from '../components/reminders/NotificationsTask';
+import { RemindersTask } from '../components/reminders/RemindersTask';
+import { StreakTask } from '../components/streak/StreakTask';
+import { RestoreOverlay } from '../components/sync/RestoreOverlay';
 import { ToastHost } from '../components/ui/ToastHost';
+import { SurfacesTask } from '../components/widgets/SurfacesTask';
+import { RestTimerTask } from '../components/workouts/RestTimerTask';
 import { useDiary } from '../context/DiaryContext';
 import { useHasProfile } from '../hooks/profile/useProfile';
 
@@ -23,6 +30,8 @@ export function RootLayout({ children }: { children: ReactNode }): ReactNode {
         <RestoreOverlay key={`restore/${ownerId}`} />
       </Portal.Host>
       <AccountTask />
+      <NotificationsTask />
+      <SurfacesTask />
       <ToastHost />
     </>
   );
@@ -33,7 +42,12 @@ function DiaryTasks(): ReactNode {
   return (
     <>
       <RestTimerTask />
+      <HealthTask />
+      <RemindersTask />
+      <HintsTask />
       <StreakTask />
+      <ChallengeTask />
+      <ArenaTask />
     </>
   );
 }

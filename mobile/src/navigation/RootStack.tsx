@@ -1,10 +1,8 @@
-import { ScreenBlurTarget } from '../components/billing/ScreenBlur';
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { RootLayout } from './RootLayout';
 import { accountRoutes, accountSettingsRoutes } from './routes/accountRoutes';
-import { onboardingRoutes } from './routes/onboardingRoutes';
 import { arenaRoutes } from './routes/arenaRoutes';
 import { billingRoutes } from './routes/billingRoutes';
 import { blocksRoutes } from './routes/blocksRoutes';
@@ -14,19 +12,19 @@ import { coachRoutes } from './routes/coachRoutes';
 import { foodRoutes } from './routes/foodRoutes';
 import { healthRoutes } from './routes/healthRoutes';
 import { labelRoutes } from './routes/labelRoutes';
+import { onboardingRoutes } from './routes/onboardingRoutes';
 import { photoRoutes } from './routes/photoRoutes';
 import { profileRoutes } from './routes/profileRoutes';
 import { progressRoutes } from './routes/progressRoutes';
 import { remindersRoutes } from './routes/remindersRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 import { streakRoutes } from './routes/streakRoutes';
-import { syncRoutes } from './routes/syncRoutes';
-import { voiceRoutes } from './routes/voiceRoutes';
 import { walletRoutes } from './routes/walletRoutes';
 import { waterRoutes } from './routes/waterRoutes';
 import { widgetsRoutes } from './routes/widgetsRoutes';
 import { workoutsRoutes } from './routes/workoutsRoutes';
 import { Tabs } from './Tabs';
+import { ScreenBlurTarget } from '../components/billing/ScreenBlur';
 import { useHasProfile, useNeedsOnboarding } from '../hooks/profile/useProfile';
 
 export const RootStack = createNativeStackNavigator({
@@ -55,8 +53,6 @@ export const RootStack = createNativeStackNavigator({
         ...remindersRoutes,
         ...settingsRoutes,
         ...streakRoutes,
-        ...syncRoutes,
-        ...voiceRoutes,
         ...walletRoutes,
         ...waterRoutes,
         ...widgetsRoutes,

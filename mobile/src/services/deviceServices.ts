@@ -1,24 +1,31 @@
-import { devicePrivacyLock } from './privacyLock/devicePrivacyLock';
-import { deviceMediaStore } from './mediaStore/deviceMediaStore';
-import { createDeviceAppIcon } from './appIcon/deviceAppIcon';
-import { devicePhotoPicker } from './photoPicker/devicePhotoPicker';
-import { createDeviceFileSharing } from './fileSharing/deviceFileSharing';
-import { createDeviceBilling } from './billing/deviceBilling';
-import type { ServerServices } from './serverServices';
-import { devicePasskeys } from './passkeys/devicePasskeys';
-import { createDeviceIdentityProviders } from './identityProviders/deviceIdentityProviders';
 import { createFoodCatalog } from '@dayring/core/food/foodCatalog';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { openBrowserAsync } from 'expo-web-browser';
 
+import { createDeviceAppIcon } from './appIcon/deviceAppIcon';
 import { deviceBarcodeScanner } from './barcodeScanner/deviceBarcodeScanner';
+import { createDeviceBilling } from './billing/deviceBilling';
+import { deviceCalendar } from './calendar/deviceCalendar';
 import { createDeviceCatalogDatabase } from './catalog/deviceCatalogDatabase';
 import { deviceClock } from './clock/deviceClock';
+import { createDeviceFileSharing } from './fileSharing/deviceFileSharing';
 import { deviceHaptics } from './haptics/deviceHaptics';
+import { deviceHealth } from './health/deviceHealth';
+import { createDeviceIdentityProviders } from './identityProviders/deviceIdentityProviders';
+import { deviceMediaStore } from './mediaStore/deviceMediaStore';
 import { createDeviceNetwork } from './network/deviceNetwork';
+import { createDeviceNotifications } from './notifications/deviceNotifications';
+import { devicePasskeys } from './passkeys/devicePasskeys';
 import { devicePermissions } from './permissions/devicePermissions';
+import { devicePhotoPicker } from './photoPicker/devicePhotoPicker';
+import { devicePoseCamera } from './poseCamera/devicePoseCamera';
+import { devicePrivacyLock } from './privacyLock/devicePrivacyLock';
+import type { ServerServices } from './serverServices';
 import type { Services } from './services';
+import { deviceSpeech } from './speech/deviceSpeech';
+import { createDeviceSurfaces } from './surfaces/deviceSurfaces';
+import { deviceTextSharing } from './textSharing/deviceTextSharing';
 
 export function createDeviceServices(): Omit<Services, keyof ServerServices> {
   return {
@@ -29,21 +36,28 @@ export function createDeviceServices(): Omit<Services, keyof ServerServices> {
       privacyPolicy: process.env.EXPO_PUBLIC_PRIVACY_URL ?? '',
     }),
     browser: { openUrl: openBrowserAsync },
+    calendar: deviceCalendar,
     catalog: createFoodCatalog(createDeviceCatalogDatabase()),
     clock: deviceClock,
     createId: randomUUID,
     fileSharing: createDeviceFileSharing(),
+    textSharing: deviceTextSharing,
     haptics: deviceHaptics,
+    health: deviceHealth,
     identityProviders: createDeviceIdentityProviders({
       webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
       iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
     }),
     mediaStore: deviceMediaStore,
     network: createDeviceNetwork(),
+    notifications: createDeviceNotifications(),
     passkeys: devicePasskeys,
     permissions: devicePermissions,
     photoPicker: devicePhotoPicker,
+    poseCamera: devicePoseCamera,
     privacyLock: devicePrivacyLock,
+    speech: deviceSpeech,
     storage: AsyncStorage,
+    surfaces: createDeviceSurfaces(),
   };
 }

@@ -1,8 +1,8 @@
-import { createFakeAuth, FAKE_USER, type FakeAuth } from '@dayring/dev/fakeAuth';
-import { createFakeApi, type FakeApi } from '@dayring/dev/fakeApi';
 import { openNodeCatalog } from '@dayring/catalog/openNodeCatalog';
 import { type Profile, putProfileFields } from '@dayring/core/profile/profile';
 import type { RecordChange } from '@dayring/core/records/diaryRecord';
+import { createFakeApi, type FakeApi } from '@dayring/dev/fakeApi';
+import { createFakeAuth, FAKE_USER, type FakeAuth } from '@dayring/dev/fakeAuth';
 import { createStoppedClock } from '@dayring/dev/fakeClock';
 import { createFakeServices, type FakeServices } from '@dayring/dev/fakeServices';
 import { createFakeStorage, type FakeStorage } from '@dayring/dev/fakeStorage';

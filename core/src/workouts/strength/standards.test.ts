@@ -2,10 +2,10 @@ import { uniq } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { getStandardKg, rankLift, type StandardInput, STRENGTH_LEVELS } from './standards';
 import { DOTS_LIFTS } from '../../exercises/exercise';
 import { SEXES } from '../../profile/profile';
 import { WEIGHT_KG_RANGE } from '../../profile/weightLog';
-import { getStandardKg, rankLift, type StandardInput, STRENGTH_LEVELS } from './standards';
 
 const benchAt74Kg: StandardInput = { sex: 'male', bodyweightKg: 74, lift: 'bench' };
 const inputs = fc.record({

@@ -6,7 +6,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radius } from '../../constants/tokens';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import type { BodyPhoto } from '../../stores/bodyDiary/bodyPhotos';
+import type { BodyPhoto } from '../../hooks/bodyDiary/useBodyPhotos';
 import { Icon } from '../ui/Icon';
 
 interface BodyPhotoImageProps extends ViewProps {

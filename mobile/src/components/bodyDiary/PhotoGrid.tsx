@@ -9,7 +9,7 @@ import { BodyPhotoImage } from './BodyPhotoImage';
 import { spacing } from '../../constants/tokens';
 import { useFormat } from '../../hooks/app/useFormat';
 import { usePhotoWeightKg } from '../../hooks/bodyDiary/useBodyPhotos';
-import type { BodyPhoto } from '../../stores/bodyDiary/bodyPhotos';
+import type { BodyPhoto } from '../../hooks/bodyDiary/useBodyPhotos';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

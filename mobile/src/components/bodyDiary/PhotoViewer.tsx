@@ -8,7 +8,7 @@ import { radius, spacing } from '../../constants/tokens';
 import { useFormat } from '../../hooks/app/useFormat';
 import { useHardwareBack } from '../../hooks/app/useHardwareBack';
 import { useBodyPhotoActions, usePhotoWeightKg } from '../../hooks/bodyDiary/useBodyPhotos';
-import type { BodyPhoto } from '../../stores/bodyDiary/bodyPhotos';
+import type { BodyPhoto } from '../../hooks/bodyDiary/useBodyPhotos';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';

@@ -11,6 +11,7 @@ import { useIsNarrowScreen } from '../../hooks/app/useIsNarrowScreen';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { MicrophoneButton } from '../voice/MicrophoneButton';
 
 const TAB_ICONS = {
   Home: 'home',
@@ -34,6 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
       <LinearGradient
         colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.5]}
         style={[StyleSheet.absoluteFill, styles.fade]}
       />
       <View style={[styles.pill, { backgroundColor: colors.card, borderColor: colors.fill }]}>
@@ -55,6 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           ))}
         </View>
       </View>
+      <MicrophoneButton />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '../../constants/tokens';
 import { useIsNarrowScreen } from '../../hooks/app/useIsNarrowScreen';
+import { CoachButton } from '../coach/CoachButton';
 import { Logo } from '../ui/Logo';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -28,6 +29,7 @@ export function TabHeader({ title, hasLogo, actions }: TabHeaderProps): ReactNod
         {title}
       </Text>
       {actions}
+      <CoachButton />
     </Row>
   );
 }

@@ -1,4 +1,3 @@
-import type { Diet } from '@dayring/core/food/diet';
 import type { Recipe } from '@dayring/core/recipes/recipe';
 import { orderBy, uniq, without } from 'es-toolkit';
 import { LinearGradient } from 'expo-linear-gradient';
@@ -11,7 +10,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useFoodsById } from '../../hooks/food/useFoodsById';
 import { Art } from '../ui/Art';
 
-const DIET_TINTS: Record<Diet, ColorName> = { omni: 'protein', vegetarian: 'carbs', vegan: 'success' };
+const TINTS: ColorName[] = ['protein', 'carbs', 'success', 'water'];
 
 const INGREDIENT_POSITIONS = [
   { top: '10%', left: '8%', transform: [{ rotate: '-14deg' }] },
@@ -19,10 +18,10 @@ const INGREDIENT_POSITIONS = [
   { top: '8%', right: '10%', transform: [{ rotate: '20deg' }, { scale: 0.8 }] },
 ] as const;
 
-/** The dish among its three heaviest ingredients, on a tint of its diet. */
+/** The dish among its three heaviest ingredients, on a tint that varies from recipe to recipe. */
 export function RecipeArt({ recipe, height }: { recipe: Recipe; height: number }): ReactNode {
   const { colors } = useTheme();
-  const tint = colors[DIET_TINTS[recipe.diet]];
+  const tint = colors[TINTS[recipe.id.length % TINTS.length] ?? 'accent'];
   const foodIds = orderBy(recipe.ingredients, ['grams'], ['desc']).map(({ foodId }) => foodId);
   const foodsById = useFoodsById(foodIds);
   const artNames = uniq(foodIds.flatMap((foodId) => foodsById?.get(foodId)?.art ?? []));

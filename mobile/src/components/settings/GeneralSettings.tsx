@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AppearanceRow } from './AppearanceRow';
 import { SettingPickerRow } from './SettingPickerRow';
 import { ListGroup } from '../ui/List';
+import { WidgetsRow } from '../widgets/WidgetsRow';
 
 export function GeneralSettings(): ReactNode {
   const { t } = useTranslation('settings');
@@ -27,6 +28,7 @@ export function GeneralSettings(): ReactNode {
         options={UNIT_SYSTEMS.map((unitSystem) => ({ value: unitSystem, label: t(`units.${unitSystem}`) }))}
       />
       <AppearanceRow />
+      <WidgetsRow />
     </ListGroup>
   );
 }

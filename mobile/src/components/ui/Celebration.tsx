@@ -1,10 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
 import { Confetti } from './Confetti';
 import { Sheet, SheetBody } from './Sheet';
 import { StateMessage, type StateMessageProps } from './StateMessage';
+import { spacing } from '../../constants/tokens';
 import { useServices } from '../../context/ServicesContext';
 
 interface CelebrationProps extends Pick<StateMessageProps, 'art' | 'title' | 'message'> {
@@ -20,9 +22,16 @@ export function Celebration({ onClose, ...stateProps }: CelebrationProps): React
   return (
     <Sheet title={stateProps.title} isTitleHidden onClose={onClose}>
       <SheetBody footer={<Button label={t('continue')} onPress={onClose} />}>
-        <StateMessage {...stateProps} />
+        <View style={styles.message}>
+          <StateMessage {...stateProps} />
+        </View>
       </SheetBody>
       <Confetti />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves room for the Undo toast of the entry that reached the milestone.
+  message: { paddingBottom: spacing.xxl },
+});

@@ -4,12 +4,12 @@ import { type ReactNode, useId, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
+import { Column, Row } from './Stack';
+import { Text } from './Text';
 import type { ColorName } from '../../constants/themes';
 import { spacing } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/app/useFormat';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
 
 const PLOT_HEIGHT = 132;
 /** Keeps the line's ends and the value labels inside the plot. */

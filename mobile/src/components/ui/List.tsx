@@ -11,6 +11,7 @@ import { type PressHandler, Touchable } from './Touchable';
 import { radius, sizes, spacing } from '../../constants/tokens';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsNarrowScreen } from '../../hooks/app/useIsNarrowScreen';
 
 interface ListGroupProps {
   title?: string;
@@ -54,10 +55,12 @@ interface ListRowProps extends RowLabelProps {
 }
 
 export function ListRow({ value, trailing, onPress, ...labelProps }: ListRowProps): ReactNode {
+  // Beside a value, a long title would break in the middle of a word.
+  const isValueBelow = useIsNarrowScreen() && labelProps.subtitle === undefined;
   const content = (
     <>
-      <RowLabel {...labelProps} />
-      {value !== undefined && (
+      <RowLabel {...labelProps} subtitle={isValueBelow ? value : labelProps.subtitle} />
+      {value !== undefined && !isValueBelow && (
         <Text color="textSecondary" align="right" style={styles.value}>
           {value}
         </Text>

@@ -1,5 +1,5 @@
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 const NARROW_WIDTH = 350;
 

@@ -18,6 +18,8 @@ import { useLocalValue } from '../app/useStoredValue';
 import { useIndex } from '../diary/useRecords';
 import { usePickPhoto } from '../photo/usePickPhoto';
 
+export type { BodyPhoto };
+
 const MAX_SIDE_PIXELS = 2000;
 
 /** Returns the photos, latest first, or undefined while they load. */

@@ -1,7 +1,7 @@
-import { countLoggedWorkouts } from '@dayring/core/workouts/workout';
 import type { LocalDate } from '@dayring/core/time/localDate';
 import { sumWaterMl } from '@dayring/core/water/waterLog';
 import { calculateWaterTargetMl } from '@dayring/core/water/waterTarget';
+import { countLoggedWorkouts } from '@dayring/core/workouts/workout';
 
 import { useDay } from '../diary/useRecords';
 import { useLatestWeightKg } from '../profile/useLatestWeightKg';

@@ -16,14 +16,14 @@ import type { Workout } from '@dayring/core/workouts/workout';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSaveRestTimer } from './useRestTimer';
+import { useEditWorkout } from './useWorkoutActions';
+import { useIsWorkoutActive } from './useWorkouts';
 import { useDiary } from '../../context/DiaryContext';
 import { useServices } from '../../context/ServicesContext';
 import { readSetRecord } from '../../stores/workouts/readSetRecord';
 import { useFormat } from '../app/useFormat';
 import { useIndex } from '../diary/useRecords';
-import { useSaveRestTimer } from './useRestTimer';
-import { useEditWorkout } from './useWorkoutActions';
-import { useIsWorkoutActive } from './useWorkouts';
 
 export interface SetActions {
   /** Logs an open row, starts the rest timer and checks for a record. Resolves to whether it was stored. */

@@ -6,10 +6,10 @@ import { selectExerciseSets } from '@dayring/core/workouts/workout';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../app/showToast';
-import { useSettingValue } from '../settings/useSetting';
 import { useExerciseResolver, useLibraryExercises } from './useExercises';
 import { type RoutineAddress, useRoutineEditor } from './useRoutineEditor';
+import { showToast } from '../app/showToast';
+import { useSettingValue } from '../settings/useSetting';
 
 interface ExercisePicker {
   /** The library without the exercises that the routine already has. */

@@ -3,11 +3,11 @@ import { putPlanDay } from '@dayring/core/workouts/planDay';
 import { EMPTY_ROUTINE, type PlannedExercise, type Routine } from '@dayring/core/workouts/routine';
 import { readWorkout, type Workout, type WorkoutAddress } from '@dayring/core/workouts/workout';
 
+import { useWeekPlan } from './useWorkouts';
 import { useDiary } from '../../context/DiaryContext';
 import { updateWorkout } from '../../stores/workouts/workoutCommands';
 import { useDays } from '../diary/useRecords';
 import { useReportWrite } from '../diary/useSave';
-import { useWeekPlan } from './useWorkouts';
 
 /** Where a routine is stored: in a day of the plan, or in a workout. */
 export type RoutineAddress = { weekday: number } | WorkoutAddress;

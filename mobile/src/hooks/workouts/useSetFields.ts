@@ -14,9 +14,9 @@ import { mapValues } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useWorkoutFormat } from './useWorkoutFormat';
 import { useFormat } from '../app/useFormat';
 import { allowEmpty, useNumberSchema } from '../app/useNumberSchema';
-import { useWorkoutFormat } from './useWorkoutFormat';
 
 export type SetField = 'weightKg' | 'reps' | 'minutes' | 'seconds';
 

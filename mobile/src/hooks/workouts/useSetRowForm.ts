@@ -4,9 +4,9 @@ import type { SetRow } from '@dayring/core/workouts/setRows';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useServices } from '../../context/ServicesContext';
 import type { SetActions } from './useExerciseLog';
 import { type SetField, type SetTexts, useSetFields } from './useSetFields';
+import { useServices } from '../../context/ServicesContext';
 
 interface SetRowForm {
   texts: Record<SetField, string>;

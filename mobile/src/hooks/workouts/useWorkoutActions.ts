@@ -6,13 +6,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { attemptAsync } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
+import { useSaveRestTimer } from './useRestTimer';
+import { useActiveWorkout } from './useWorkouts';
 import { useDiary } from '../../context/DiaryContext';
 import { useServices } from '../../context/ServicesContext';
 import { startWorkout, updateWorkout } from '../../stores/workouts/workoutCommands';
 import { showToast } from '../app/showToast';
 import { useReportWrite } from '../diary/useSave';
-import { useSaveRestTimer } from './useRestTimer';
-import { useActiveWorkout } from './useWorkouts';
 
 /** Resolves to whether the edit was stored. A failure has already been shown to the user. */
 export type EditWorkout = (

@@ -127,6 +127,7 @@ export const account = {
     passkeyMissing: 'This phone has no Dayring passkey yet.',
     passkeyUnknown: 'This passkey no longer belongs to an account.',
     passkeyRejected: 'We couldn’t confirm that passkey. Try again.',
+    addressUnverified: 'Confirm your e-mail first: open the link that we sent, or sign in with a code.',
     passkeyLimitReached: 'Remove a passkey before you add another.',
     lastSignInMethod: 'This is your only way to sign in. Add another passkey first.',
     needsConnection: 'Needs connection. Check it and try again.',

@@ -126,6 +126,7 @@ export const account: RussianMessages<typeof english> = {
     passkeyMissing: 'На этом телефоне пока нет ключа для Dayring.',
     passkeyUnknown: 'Этот ключ больше не связан с аккаунтом.',
     passkeyRejected: 'Не удалось проверить ключ. Попробуйте ещё раз.',
+    addressUnverified: 'Сначала подтвердите почту: откройте ссылку из письма или войдите по коду.',
     passkeyLimitReached: 'Удалите один из ключей, чтобы добавить новый.',
     lastSignInMethod: 'Это ваш единственный способ входа. Сначала добавьте другой ключ.',
     needsConnection: 'Нужен интернет. Проверьте связь и попробуйте ещё раз.',

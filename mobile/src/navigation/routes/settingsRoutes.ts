@@ -4,6 +4,6 @@ import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 
 export const settingsRoutes = {
   Settings: { screen: SettingsScreen, linking: 'settings' },
-  Privacy: PrivacyScreen,
+  Privacy: { screen: PrivacyScreen, linking: 'privacy' },
   About: AboutScreen,
 };

@@ -1,5 +1,4 @@
-import { checkAccountDeletedContract } from '@dayring/core/account/accountContracts';
-import {
+import { checkAccountDeletedContract ,
   deleteAccountContract,
   getSignInMethodsContract,
   issueCodeContract,

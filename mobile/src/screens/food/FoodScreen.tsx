@@ -1,4 +1,3 @@
-import { PhotoShortcuts } from '../../components/photo/PhotoShortcuts';
 import { MEAL_SLOTS } from '@dayring/core/diary/mealSlot';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { DayTotals } from '../../components/food/DayTotals';
 import { FoodShortcut } from '../../components/food/FoodShortcut';
 import { MealCard } from '../../components/food/MealCard';
 import { TabHeader } from '../../components/navigation/TabHeader';
+import { PhotoShortcuts } from '../../components/photo/PhotoShortcuts';
 import { Screen } from '../../components/ui/Screen';
 import { Column, Row } from '../../components/ui/Stack';
 import { useSelectedDate } from '../../context/SelectedDateContext';

@@ -1,17 +1,20 @@
-import { StreakTile } from '../../components/streak/StreakTile';
-import { TodayWorkoutCard } from '../../components/workouts/TodayWorkoutCard';
-import { PhotoTile } from '../../components/photo/PhotoTile';
 import type { ReactNode } from 'react';
 
+import { HomeTimeline } from '../../components/blocks/HomeTimeline';
 import { UnreadableDataNotice } from '../../components/diary/UnreadableDataNotice';
 import { WeekStrip } from '../../components/diary/WeekStrip';
 import { AddFoodBar } from '../../components/food/AddFoodBar';
 import { UsualFoodChips } from '../../components/food/UsualFoodChips';
+import { StepsTile } from '../../components/health/StepsTile';
+import { HintCard } from '../../components/hints/HintCard';
 import { BudgetTiles } from '../../components/home/BudgetTiles';
 import { HomeHeader } from '../../components/home/HomeHeader';
+import { PhotoTile } from '../../components/photo/PhotoTile';
+import { StreakTile } from '../../components/streak/StreakTile';
 import { Screen } from '../../components/ui/Screen';
 import { Row } from '../../components/ui/Stack';
 import { WaterTile } from '../../components/water/WaterTile';
+import { TodayWorkoutCard } from '../../components/workouts/TodayWorkoutCard';
 
 export function HomeScreen(): ReactNode {
   return (
@@ -19,6 +22,7 @@ export function HomeScreen(): ReactNode {
       <UnreadableDataNotice />
       <WeekStrip />
       <BudgetTiles />
+      <HintCard />
       <AddFoodBar />
       <UsualFoodChips />
       <Row gap="sm" align="stretch">
@@ -26,9 +30,11 @@ export function HomeScreen(): ReactNode {
         <WaterTile />
       </Row>
       <Row gap="sm" align="stretch">
+        <StepsTile />
         <StreakTile />
       </Row>
       <TodayWorkoutCard />
+      <HomeTimeline />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
-import { useOfferSignIn } from '../../hooks/account/useSignInNavigation';
 import { INITIAL_ANSWERS, QUESTIONS } from '@dayring/core/onboarding/answers';
 import type { ReactNode } from 'react';
 
 import { QuestionFlow } from '../../components/onboarding/QuestionFlow';
+import { useOfferSignIn } from '../../hooks/account/useSignInNavigation';
 import { useToday } from '../../hooks/app/useClock';
 import { useSaveProfile } from '../../hooks/profile/useSaveProfile';
 

@@ -1,8 +1,8 @@
-import { ReturningUserButton } from '../../components/account/ReturningUserButton';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReturningUserButton } from '../../components/account/ReturningUserButton';
 import { UnreadableDataNotice } from '../../components/diary/UnreadableDataNotice';
 import { WelcomeArt } from '../../components/onboarding/WelcomeArt';
 import { Button } from '../../components/ui/Button';

@@ -1,20 +1,20 @@
-import { WalletTile } from '../../components/wallet/WalletTile';
-import { Row } from '../../components/ui/Stack';
-import { WeightTrendCard } from '../../components/progress/WeightTrendCard';
-import { WeekNutritionCard } from '../../components/progress/WeekNutritionCard';
-import { ExpenditureRow } from '../../components/progress/ExpenditureRow';
-import { BodyDiaryTile } from '../../components/bodyDiary/BodyDiaryTile';
 import targetArt from '@lobehub/fluent-emoji-3d/assets/1f3af.webp';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BodyDiaryTile } from '../../components/bodyDiary/BodyDiaryTile';
 import { TabHeader } from '../../components/navigation/TabHeader';
 import { MorningWeightCard } from '../../components/profile/MorningWeightCard';
 import { TargetProposalNotice } from '../../components/profile/TargetProposalNotice';
+import { ExpenditureRow } from '../../components/progress/ExpenditureRow';
+import { WeekNutritionCard } from '../../components/progress/WeekNutritionCard';
+import { WeightTrendCard } from '../../components/progress/WeightTrendCard';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListGroup, ListRow } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
+import { Row } from '../../components/ui/Stack';
+import { WalletTile } from '../../components/wallet/WalletTile';
 import { useFormat } from '../../hooks/app/useFormat';
 import { useProfile } from '../../hooks/profile/useProfile';
 

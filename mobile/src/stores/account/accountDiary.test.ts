@@ -1,6 +1,6 @@
-import { createFakeMediaStore } from '@dayring/dev/fakeMediaStore';
 import { createFakeAuth } from '@dayring/dev/fakeAuth';
 import { createStoppedClock } from '@dayring/dev/fakeClock';
+import { createFakeMediaStore } from '@dayring/dev/fakeMediaStore';
 import { createFakeStorage } from '@dayring/dev/fakeStorage';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';

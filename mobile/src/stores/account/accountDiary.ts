@@ -1,4 +1,3 @@
-import { QUARANTINE_KEY_PREFIX } from '../storage/valueStore';
 import { isEqual, unionWith } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -14,6 +13,7 @@ import {
   unfinishedWriteValue,
 } from '../diary/diaryValues';
 import { defineStoredValue } from '../storage/storedValue';
+import { QUARANTINE_KEY_PREFIX } from '../storage/valueStore';
 import { openAccountDiary } from '../sync/openAccountDiary';
 
 const DIARY_KEY_PREFIXES = [

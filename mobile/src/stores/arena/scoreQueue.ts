@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import type { Api } from '../../services/api/api';
 import type { Clock } from '../../services/clock/clock';
-import { DiaryStore } from '../diary/diaryStore';
+import { type DiaryStore } from '../diary/diaryStore';
 import { defineStoredValue } from '../storage/storedValue';
 
 export interface ScoreSnapshot {

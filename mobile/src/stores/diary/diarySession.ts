@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { DiaryStore } from './diaryStore';
 import { defineStoredValue } from '../storage/storedValue';
 import { type StoreDependencies, ValueStore } from '../storage/valueStore';
-import { DiaryStore } from './diaryStore';
 
 /** The owner of the diary that is kept while nobody is signed in. */
 export const GUEST_OWNER_ID = 'guest';

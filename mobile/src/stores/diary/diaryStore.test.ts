@@ -192,6 +192,17 @@ describe.each([
     expect(await readIndexedKcal(diary)).toEqual({ [YESTERDAY]: 200 });
   });
 
+  it('hands the unreadable text over to another diary', async () => {
+    const { diary, storage } = await openCorruptDiary();
+    const accountDiary = await DiaryStore.open({ storage, clock: { getNow: () => 0 } }, 'user');
+    await diary.readDay(TODAY);
+
+    await diary.values.copyQuarantineTo(accountDiary.values);
+    await diary.values.erase();
+
+    expect([...storage.items.values()]).toContain(corruptText);
+  });
+
   it('keeps the unreadable text when the day is written again', async () => {
     const { diary, storage } = await openCorruptDiary();
 

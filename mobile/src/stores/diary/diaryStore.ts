@@ -9,7 +9,6 @@ import { WRITE_TRIGGERS } from '@dayring/core/records/writeTriggers';
 import { getLocalDate, type LocalDate, type LocalMonth } from '@dayring/core/time/localDate';
 import { chunk, groupBy, isEqual } from 'es-toolkit';
 
-import { type StoreDependencies, type Transaction, ValueStore } from '../storage/valueStore';
 import {
   builtIndexesValue,
   getBucketValue,
@@ -26,6 +25,7 @@ import {
   selectPartitionIds,
   writePartitions,
 } from './partitionWrites';
+import { type StoreDependencies, type Transaction, ValueStore } from '../storage/valueStore';
 
 /** One owner's diary on this phone: the source of truth for every record. */
 export class DiaryStore {

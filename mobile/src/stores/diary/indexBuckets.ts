@@ -4,8 +4,8 @@ import type { DiaryRecord } from '@dayring/core/records/diaryRecord';
 import type { LocalDate } from '@dayring/core/time/localDate';
 import { groupBy, isEqual, pick, union, uniqBy } from 'es-toolkit';
 
-import { putValue, type StoredValue, type ValueWrite } from '../storage/storedValue';
 import { getBucketValue } from './diaryValues';
+import { putValue, type StoredValue, type ValueWrite } from '../storage/storedValue';
 
 /** One date's new contribution to one bucket. An undefined `value` removes the date. */
 export interface BucketChange {

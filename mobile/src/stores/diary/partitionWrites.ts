@@ -1,12 +1,9 @@
-import { invalidateLedgerCheckpoint } from '../streak/ledgerCheckpoint';
 import { DAY_INDEXES } from '@dayring/core/records/dayIndexes';
 import type { DiaryRecord } from '@dayring/core/records/diaryRecord';
 import { isDayPartition, type PartitionId } from '@dayring/core/records/partition';
 import { getMonth } from '@dayring/core/time/localDate';
 import { chunk, intersection, union, uniq, uniqBy } from 'es-toolkit';
 
-import { putValue, type StoredValue, type ValueWrite } from '../storage/storedValue';
-import type { Transaction } from '../storage/valueStore';
 import {
   builtIndexesValue,
   getPartitionValue,
@@ -17,6 +14,9 @@ import {
   unfinishedWriteValue,
 } from './diaryValues';
 import { type BucketChange, createBucketWrites, listBucketChanges } from './indexBuckets';
+import { putValue, type StoredValue, type ValueWrite } from '../storage/storedValue';
+import type { Transaction } from '../storage/valueStore';
+import { invalidateLedgerCheckpoint } from '../streak/ledgerCheckpoint';
 
 /** How many partitions a pass over the whole diary holds in memory at once. */
 export const PARTITION_BATCH_SIZE = 100;

@@ -1,9 +1,9 @@
 import { Mutex } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
+import { parseValue, putValue, serializeValue, type StoredValue, type ValueWrite } from './storedValue';
 import type { Clock } from '../../services/clock/clock';
 import type { KeyValueStorage } from '../../services/storage/keyValueStorage';
-import { parseValue, putValue, serializeValue, type StoredValue, type ValueWrite } from './storedValue';
 
 export const QUARANTINE_KEY_PREFIX = 'quarantine/';
 

@@ -13,9 +13,9 @@ import { setLogRecordType } from '@dayring/core/workouts/setLog';
 import { type CommandResult, describeRange } from './commandResult';
 import { logSpokenSet } from './logSpokenSet';
 import { getI18n } from '../../locales/i18n';
+import { readDayBlocks } from '../blocks/readBlocks';
 import { type CoachDependencies, getUserFormatter } from '../coach/coachDependencies';
 import { findExerciseByName } from '../coach/readTraining';
-import { readDayBlocks } from '../blocks/readBlocks';
 import type { DiaryStore } from '../diary/diaryStore';
 import { restTimerValue } from '../workouts/restTimerValue';
 

@@ -26,10 +26,10 @@ import { createFakeStorage } from '@dayring/dev/fakeStorage';
 import { createLoggedWorkout, createRoutine } from '@dayring/dev/workouts/workoutFixtures';
 import { describe, expect, it } from 'vitest';
 
-import { DiaryStore } from '../diary/diaryStore';
 import { readBestLifts } from './readBestLifts';
 import { readSetRecord } from './readSetRecord';
 import { logNextSet, startTodayWorkout, updateWorkout } from './workoutCommands';
+import { DiaryStore } from '../diary/diaryStore';
 
 const TODAY = '2027-01-07';
 const THURSDAY = 4;

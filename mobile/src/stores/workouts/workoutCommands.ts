@@ -18,9 +18,9 @@ import {
 } from '@dayring/core/workouts/workout';
 import { findActiveWorkout, UNFINISHED_BUCKET, workoutIndex } from '@dayring/core/workouts/workoutSummary';
 
+import { restTimerValue } from './restTimerValue';
 import type { Services } from '../../services/services';
 import type { DiaryStore } from '../diary/diaryStore';
-import { restTimerValue } from './restTimerValue';
 
 export interface WorkoutDependencies extends Pick<Services, 'clock' | 'createId'> {
   diary: DiaryStore;

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WorkoutList } from './WorkoutList';
 import { useToday } from '../../../hooks/app/useClock';
 import { useWorkoutSummaries } from '../../../hooks/workouts/useWorkouts';
 import { SectionTitle } from '../../ui/SectionTitle';
-import { WorkoutList } from './WorkoutList';
 
 const SHOWN_WORKOUT_COUNT = 3;
 

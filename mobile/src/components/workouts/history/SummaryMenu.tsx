@@ -8,13 +8,13 @@ import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WorkoutDateSheet } from './WorkoutDateSheet';
 import { useSave } from '../../../hooks/diary/useSave';
 import { useEditWorkout, useOpenWorkout, useWorkoutExits } from '../../../hooks/workouts/useWorkoutActions';
 import { useActiveWorkout } from '../../../hooks/workouts/useWorkouts';
 import { IconButton } from '../../ui/IconButton';
 import { type MenuItem, MenuSheet } from '../MenuSheet';
 import { WeekdaySheet } from '../plan/WeekdaySheet';
-import { WorkoutDateSheet } from './WorkoutDateSheet';
 
 export function SummaryMenu({ workout }: { workout: Workout }): ReactNode {
   const { t } = useTranslation('workouts');

@@ -2,10 +2,10 @@ import { getMonth, type LocalDate } from '@dayring/core/time/localDate';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TrainingDay } from './TrainingDay';
 import { useToday } from '../../../hooks/app/useClock';
 import { MonthCalendar } from '../../ui/MonthCalendar';
 import { Sheet, SheetBody } from '../../ui/Sheet';
-import { TrainingDay } from './TrainingDay';
 
 interface WorkoutDateSheetProps {
   date: LocalDate;

@@ -6,6 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LoggedSetList } from './LoggedSetList';
+import { RecordLabel } from './RecordLabel';
 import { radius, spacing } from '../../../constants/tokens';
 import { useTheme } from '../../../context/ThemeContext';
 import { useWorkoutRecords } from '../../../hooks/workouts/useBests';
@@ -14,8 +16,6 @@ import { MuscleMap } from '../../exercises/MuscleMap';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { ExerciseRow } from '../library/ExerciseRow';
-import { LoggedSetList } from './LoggedSetList';
-import { RecordLabel } from './RecordLabel';
 
 /** What a workout consisted of: each exercise with its sets and records, and the muscles worked. */
 export function WorkoutResults({ workout }: { workout: Workout }): ReactNode {

@@ -3,6 +3,7 @@ import type { LibraryExercise } from '@dayring/core/workouts/ownExercise';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExercisePicture } from './ExercisePicture';
 import { useLocale } from '../../../hooks/app/useLocale';
 import { useWorkoutFormat } from '../../../hooks/workouts/useWorkoutFormat';
 import { MuscleMap } from '../../exercises/MuscleMap';
@@ -11,7 +12,6 @@ import { Icon } from '../../ui/Icon';
 import { ListGroup, ListRow } from '../../ui/List';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { ExercisePicture } from './ExercisePicture';
 
 export function ExerciseAbout({ exercise }: { exercise: LibraryExercise }): ReactNode {
   const { t } = useTranslation('workouts');

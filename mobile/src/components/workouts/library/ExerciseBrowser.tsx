@@ -9,6 +9,8 @@ import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ExerciseRow } from './ExerciseRow';
+import { FilterChip } from './FilterChip';
 import { spacing } from '../../../constants/tokens';
 import { useLocale } from '../../../hooks/app/useLocale';
 import { useExerciseKeywords } from '../../../hooks/workouts/useExerciseKeywords';
@@ -20,8 +22,6 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SearchField } from '../../ui/SearchField';
 import { Column, Row } from '../../ui/Stack';
 import { StateMessage } from '../../ui/StateMessage';
-import { ExerciseRow } from './ExerciseRow';
-import { FilterChip } from './FilterChip';
 
 const EQUIPMENT_OPTIONS = uniq(['bodyweight' as const, ...PLAN_EQUIPMENT.gym, ...EQUIPMENT]);
 

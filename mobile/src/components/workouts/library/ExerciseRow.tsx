@@ -2,13 +2,13 @@ import type { LibraryExercise } from '@dayring/core/workouts/ownExercise';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ExerciseTile } from './ExercisePicture';
 import { spacing } from '../../../constants/tokens';
 import { useWorkoutFormat } from '../../../hooks/workouts/useWorkoutFormat';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { type PressHandler, Touchable } from '../../ui/Touchable';
-import { ExerciseTile } from './ExercisePicture';
 
 interface ExerciseRowProps {
   exercise: LibraryExercise;

@@ -7,6 +7,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExerciseTools } from './ExerciseTools';
+import { RecordCelebration } from './RecordCelebration';
+import { SetTable } from './SetTable';
 import { useIsNarrowScreen } from '../../../hooks/app/useIsNarrowScreen';
 import { useLibrary } from '../../../hooks/diary/useRecords';
 import { useExerciseLog } from '../../../hooks/workouts/useExerciseLog';
@@ -20,9 +23,6 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { ExercisePicture } from '../library/ExercisePicture';
-import { ExerciseTools } from './ExerciseTools';
-import { RecordCelebration } from './RecordCelebration';
-import { SetTable } from './SetTable';
 
 /** One exercise of a workout: its animation, its sets and the tools that go with them. */
 export function ExerciseLogger({

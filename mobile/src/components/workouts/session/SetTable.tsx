@@ -5,6 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { setColumns } from './setColumns';
+import { SetTableRow } from './SetTableRow';
 import { spacing } from '../../../constants/tokens';
 import { useFormat } from '../../../hooks/app/useFormat';
 import type { SetActions } from '../../../hooks/workouts/useExerciseLog';
@@ -13,8 +15,6 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { setColumns } from './setColumns';
-import { SetTableRow } from './SetTableRow';
 
 interface SetTableProps {
   exercise: LibraryExercise;

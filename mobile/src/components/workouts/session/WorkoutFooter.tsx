@@ -3,13 +3,13 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RestTimerBar } from './RestTimerBar';
 import { sizes } from '../../../constants/tokens';
 import { useIsWorkoutActive } from '../../../hooks/workouts/useWorkouts';
 import { type Action, Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Stack';
 import type { PressHandler } from '../../ui/Touchable';
-import { RestTimerBar } from './RestTimerBar';
 
 interface WorkoutFooterProps {
   workout: Workout;

@@ -7,12 +7,12 @@ import { getStandardKg, rankLift, STRENGTH_LEVELS } from '@dayring/core/workouts
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MetricChart } from './MetricChart';
 import { useWorkoutFormat } from '../../../hooks/workouts/useWorkoutFormat';
 import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { MetricChart } from './MetricChart';
 
 interface LiftCardProps {
   lifter: Lifter;

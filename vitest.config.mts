@@ -1,29 +1,32 @@
 import { defineConfig } from 'vitest/config';
 
+// The timeouts only catch a hang: a busy machine must not fail a test.
+const UNIT_OPTIONS = { setupFiles: ['core/testSetup.ts'], testTimeout: 180_000, hookTimeout: 180_000 };
+
 export default defineConfig({
   test: {
     projects: [
       {
         test: {
+          ...UNIT_OPTIONS,
           name: 'unit',
           include: [
-            '{core,catalog,functions}/src/**/*.test.ts',
+            '{core,functions}/src/**/*.test.ts',
             '{benchmarks,dev}/**/*.test.ts',
             'mobile/src/{constants,locales,stores}/**/*.test.ts',
           ],
-          setupFiles: ['core/testSetup.ts'],
-          // No unit test mocks a module, so the files can share the loaded ones.
+          // None of these mocks a module, so the files can share the loaded ones.
           isolate: false,
-          testTimeout: 60_000,
-          hookTimeout: 120_000,
         },
       },
+      { test: { ...UNIT_OPTIONS, name: 'catalog', include: ['catalog/src/**/*.test.ts'] } },
       {
         test: {
           name: 'release',
           include: ['e2e/release/*.test.ts'],
           fileParallelism: false,
-          hookTimeout: 1_800_000,
+          testTimeout: 180_000,
+          hookTimeout: 3_000_000,
         },
       },
     ],

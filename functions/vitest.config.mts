@@ -17,6 +17,8 @@ export default defineConfig({
     },
     // Loading the Firebase SDKs once per worker instead of once per file saves seconds each time.
     isolate: false,
+    // The emulators share these cores, and a cold function must answer within the client's 15 s.
+    maxWorkers: 2,
     testTimeout: 90_000,
     hookTimeout: 120_000,
   },

@@ -25,7 +25,7 @@ if (browserProjects.length > 0) {
 }
 
 const emulators = await startEmulators({ signal });
-const mailCatcher = await startMailCatcher();
+const mailCatcher = await startMailCatcher({ shouldPrintCodes: false });
 const results = [];
 if (suiteNames.includes('server')) results.push(await run`vitest run --config functions/vitest.config.mts`);
 for (const project of browserProjects)

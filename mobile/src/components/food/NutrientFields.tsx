@@ -37,10 +37,10 @@ export function NutrientFields({ autoFocus, hasDetails }: NutrientFieldsProps): 
   return (
     <>
       <Row>{renderField('kcal', 'kcal')}</Row>
+      <FieldError message={errors.nutrients?.message ?? errors.nutrients?.root?.message} />
       <Row gap="sm" align="flex-start">
         {MACRO_NAMES.map((name) => renderField(name, 'g'))}
       </Row>
-      <FieldError message={errors.nutrients?.message ?? errors.nutrients?.root?.message} />
       {hasDetails && (
         <Row gap="sm" align="flex-start">
           {OPTIONAL_NUTRIENT_NAMES.map((name) => renderField(name, name === 'sodiumMilligrams' ? 'mg' : 'g'))}

@@ -19,9 +19,14 @@
         display: flex;
       }
       /* A phone keeps a covered screen laid out. Without a size, FlashList would render all its rows. */
-      [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* Focusing a field in a sheet that is still sliding in must not scroll the whole phone. */
-      #phone-screen { overflow: clip; }
+      #phone-screen {
+        overflow: clip;
+      }
     </style>
     <script>
       window.loadSqlite = () => import('/sqlite/index.mjs').then((module) => module.default());

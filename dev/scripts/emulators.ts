@@ -82,7 +82,7 @@ export async function startEmulators({
     const earlyExit = await Promise.race([waitForLine(firebase.all, 'All emulators ready'), firebase]);
     if (earlyExit) {
       throw new Error(
-        `The emulators did not start. They need Java and the Firebase CLI.\n${earlyExit.message}`,
+        `The emulators did not start. Their ports may be taken by another run.\n${earlyExit.message}`,
       );
     }
     await Promise.all(range(FUNCTION_PROCESS_COUNT).map(() => axios.get(getFunctionsUrl())));

@@ -1,4 +1,5 @@
-import { checkAccountDeletedContract ,
+import {
+  checkAccountDeletedContract,
   deleteAccountContract,
   getSignInMethodsContract,
   issueCodeContract,

@@ -13,7 +13,7 @@ import { createTemporaryDirectory } from '../test/fixtures';
 import { OFFICIAL_FILES, OPEN_FOOD_FACTS_FILE_NAME } from '../test/officialFiles';
 
 /** Serves `files` on loopback, downloads them, and returns the events. */
-async function download(files: Record<string, Uint8Array>, outputDirectory: string) {
+async function downloadFixtures(files: Record<string, Uint8Array>, outputDirectory: string) {
   const server = createServer((request, response) => {
     const file = files[request.url!.slice(1)];
     response.statusCode = file ? 200 : 404;
@@ -41,7 +41,7 @@ describe('a complete download', () => {
   let events: DownloadEvent[];
 
   beforeAll(async () => {
-    events = await download(OFFICIAL_FILES, outputDirectory);
+    events = await downloadFixtures(OFFICIAL_FILES, outputDirectory);
     for (const filePath of listFoodDataFiles(outputDirectory)) {
       for await (const food of readSourceFoods(filePath)) foodsById[food.id] = food;
     }
@@ -131,7 +131,7 @@ describe('a complete download', () => {
 
 describe('a failed download', () => {
   it('names the address and the HTTP status', async () => {
-    await expect(download({}, createTemporaryDirectory())).rejects.toThrow(/sr_legacy.*HTTP 404/);
+    await expect(downloadFixtures({}, createTemporaryDirectory())).rejects.toThrow(/sr_legacy.*HTTP 404/);
   });
 
   it.each([
@@ -141,7 +141,7 @@ describe('a failed download', () => {
     const outputDirectory = createTemporaryDirectory();
     const files = { ...OFFICIAL_FILES, [fileName]: OFFICIAL_FILES[fileName]!.subarray(0, -30) };
 
-    await expect(download(files, outputDirectory)).rejects.toThrow(fileName);
+    await expect(downloadFixtures(files, outputDirectory)).rejects.toThrow(fileName);
 
     expect(readdirSync(outputDirectory)).toEqual(expectedFileNames);
   });
@@ -149,10 +149,10 @@ describe('a failed download', () => {
   it('continues with the missing file on the next run', async () => {
     const outputDirectory = createTemporaryDirectory();
     await expect(
-      download(omit(OFFICIAL_FILES, [OPEN_FOOD_FACTS_FILE_NAME]), outputDirectory),
+      downloadFixtures(omit(OFFICIAL_FILES, [OPEN_FOOD_FACTS_FILE_NAME]), outputDirectory),
     ).rejects.toThrow(/404/);
 
-    const events = await download(pick(OFFICIAL_FILES, [OPEN_FOOD_FACTS_FILE_NAME]), outputDirectory);
+    const events = await downloadFixtures(pick(OFFICIAL_FILES, [OPEN_FOOD_FACTS_FILE_NAME]), outputDirectory);
 
     expect(events.at(-1)).toEqual({ type: 'written', fileName: 'open-food-facts-ru.jsonl.gz', foodCount: 3 });
   });

@@ -9,7 +9,7 @@ const standardReference = readStandardReference();
 const TOFU = createFoodRecord('Tofu', 'Тофу');
 const EGG = createFoodRecord('Egg', 'Яйцо', { usda: '01129', per100: undefined, diet: 'vegetarian' });
 
-function load(records: Parameters<typeof writeRecords>[0]) {
+function loadFixtureRecords(records: Parameters<typeof writeRecords>[0]) {
   return loadRecords(writeRecords(records), standardReference);
 }
 
@@ -20,7 +20,7 @@ function createDishRecord(id: string, ingredients: Record<string, number>, yield
 
 describe('computed fields', () => {
   it('takes the nutrients of a food from its USDA row', () => {
-    const { everydayFoods } = load({ foods: [EGG] });
+    const { everydayFoods } = loadFixtureRecords({ foods: [EGG] });
 
     expect(everydayFoods[0]?.food.per100).toMatchObject({
       kcal: 155,
@@ -30,13 +30,13 @@ describe('computed fields', () => {
   });
 
   it('keeps the order of portions', () => {
-    const { everydayFoods } = load({ foods: [{ ...TOFU, portions: { slice: 8, piece: 50 } }] });
+    const { everydayFoods } = loadFixtureRecords({ foods: [{ ...TOFU, portions: { slice: 8, piece: 50 } }] });
 
     expect(everydayFoods[0]?.food.portions.map(({ unit }) => unit)).toEqual(['slice', 'piece']);
   });
 
   it('divides the nutrients of a dish by its cooked weight', () => {
-    const { everydayFoods } = load({
+    const { everydayFoods } = loadFixtureRecords({
       foods: [TOFU],
       dishes: [createDishRecord('baked', { tofu: 200 }, 125)],
     });
@@ -50,13 +50,13 @@ describe('computed fields', () => {
       createDishRecord('omelette', { egg: 50 }, 50),
     ];
 
-    const { everydayFoods } = load({ foods: [TOFU, EGG], dishes });
+    const { everydayFoods } = loadFixtureRecords({ foods: [TOFU, EGG], dishes });
 
     expect(everydayFoods.at(-1)?.food).toMatchObject({ id: 'bowl', diet: 'vegetarian' });
   });
 
   it('computes one serving of a recipe', () => {
-    const { recipes } = load({
+    const { recipes } = loadFixtureRecords({
       foods: [TOFU],
       recipes: [createRecipeRecord({ ingredients: { tofu: 400 } })],
     });
@@ -103,14 +103,16 @@ describe('problems', () => {
       /supper: .*"yak"/,
     ],
   ])('reports %s', (_, records, expectedPattern) => {
-    expect(load(records).problems.map(formatProblem)).toEqual([expect.stringMatching(expectedPattern)]);
+    expect(loadFixtureRecords(records).problems.map(formatProblem)).toEqual([
+      expect.stringMatching(expectedPattern),
+    ]);
   });
 
   it('counts the energy of alcohol', () => {
-    expect(load({ foods: [{ ...wine, alcoholGrams: 10.5 }] }).problems).toEqual([]);
+    expect(loadFixtureRecords({ foods: [{ ...wine, alcoholGrams: 10.5 }] }).problems).toEqual([]);
   });
 
   it("accepts the energy that USDA's specific Atwater factors give to cocoa powder", () => {
-    expect(load({ foods: [{ ...EGG, usda: '19165' }] }).problems).toEqual([]);
+    expect(loadFixtureRecords({ foods: [{ ...EGG, usda: '19165' }] }).problems).toEqual([]);
   });
 });

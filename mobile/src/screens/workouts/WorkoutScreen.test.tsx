@@ -30,7 +30,7 @@ async function typeText(label: string, text: string) {
   await flushUpdates();
 }
 
-async function press(label: string) {
+async function pressLabeledControl(label: string) {
   fireEvent.press(screen.getByLabelText(label));
   await flushUpdates();
 }
@@ -38,7 +38,7 @@ async function press(label: string) {
 it('logs the suggested set with one tap', async () => {
   const { readSets } = await renderWorkout();
 
-  await press('Set 1 done');
+  await pressLabeledControl('Set 1 done');
 
   expect(await readSets()).toMatchObject([{ weightKg: 60, reps: 8 }]);
 });
@@ -46,7 +46,7 @@ it('logs the suggested set with one tap', async () => {
 it('celebrates a record', async () => {
   await renderWorkout();
 
-  await press('Set 1 done');
+  await pressLabeledControl('Set 1 done');
 
   expect(screen.getByText(/New record: 76\skg/)).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ it.each([
   const { readSets } = await renderWorkout();
 
   await typeText(label, text);
-  await press('Set 1 done');
+  await pressLabeledControl('Set 1 done');
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(await readSets()).toEqual([]);
@@ -67,14 +67,14 @@ it.each([
 it('asks for the weight of an exercise that has no history', async () => {
   await renderWorkout('deadlift');
 
-  await press('Set 1 done');
+  await pressLabeledControl('Set 1 done');
 
   expect(screen.getByText('Enter 0 to 600 kg.')).toBeOnTheScreen();
 });
 
 it('keeps a logged weight when its correction ends up invalid', async () => {
   const { readSets } = await renderWorkout();
-  await press('Set 1 done');
+  await pressLabeledControl('Set 1 done');
 
   await typeText('Set 1 weight', '400');
   await typeText('Set 1 weight', '4000');
@@ -85,7 +85,7 @@ it('keeps a logged weight when its correction ends up invalid', async () => {
 it('does not round a load that is only shown in pounds', async () => {
   const { readSets } = await renderWorkout('bench-press', [putSetting(unitSystemSetting, 'imperial')]);
 
-  await press('Set 1 done');
+  await pressLabeledControl('Set 1 done');
 
   expect(screen.getByLabelText('Set 1 weight')).toHaveDisplayValue('132.28');
   expect(await readSets()).toMatchObject([{ weightKg: 60 }]);
@@ -96,7 +96,7 @@ it('logs a timed set from minutes and seconds', async () => {
 
   await typeText('Set 1 minutes', '1');
   await typeText('Set 1 seconds', '15');
-  await press('Set 1 done');
+  await pressLabeledControl('Set 1 done');
 
   expect(await readSets()).toMatchObject([{ durationSeconds: 75 }]);
 });
@@ -106,7 +106,7 @@ it('keeps the typed weight when the set cannot be stored', async () => {
   services.storage.isFull = true;
 
   await typeText('Set 1 weight', '65');
-  await press('Set 1 done');
+  await pressLabeledControl('Set 1 done');
 
   expect(screen.getByText(/wasn’t saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Set 1 weight')).toHaveDisplayValue('65');

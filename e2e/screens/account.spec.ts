@@ -28,6 +28,7 @@ test('Sign-in with a code or a passkey', async ({ app, capture }) => {
 
   await app.press(t('account:methods.email'));
   await app.fill(t('account:email'), createUniqueEmail());
+  await capture('account-email');
   await app.press(t('account:address.send'));
   await app.fill(t('account:code.label'), '481');
   await capture('account-code');
@@ -88,6 +89,10 @@ test('The account screen', async ({ app, capture }) => {
   await app.control(({ services }) => services.network.setOnline(false));
   await app.press(t('account:deletion.confirm'));
   await capture('account-deletion-offline');
+  await app.press(t('cancel'));
+
+  await app.press(t('account:signOut.action'));
+  await capture('account-sign-out');
   await app.press(t('cancel'));
 
   await app.control(({ services }) => services.auth.signOut());

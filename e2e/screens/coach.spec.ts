@@ -1,7 +1,11 @@
+import type { Route } from '@playwright/test';
+
 import { signUp } from '../support/account';
 import { sendMessage, speakTranscript, startListening } from '../support/coach';
 import { openSettings } from '../support/openSettings';
 import { test } from '../support/test';
+
+const MESSAGE_URL = '**/coachMessage';
 
 const TEXTS = {
   en: {
@@ -34,6 +38,7 @@ test('the coach’s replies', async ({ app, capture }) => {
   await sendMessage(app, texts.meal);
   await capture('coach-chart-and-draft');
   await sendMessage(app, app.t('coach:suggestions.remaining'));
+  await capture('coach-remaining');
   await sendMessage(app, app.t('coach:suggestions.mealIdeas'));
   await capture('coach-ideas');
   await sendMessage(app, app.t('coach:suggestions.plannedWorkout'));
@@ -45,6 +50,11 @@ test('the coach’s replies', async ({ app, capture }) => {
   await capture('coach-care');
 
   await app.press(app.t('coach:menu'));
+  await capture('coach-menu');
+  await app.press(app.t('coach:clear.action'));
+  await capture('coach-clear');
+  await app.press(app.t('cancel'));
+  await app.press(app.t('coach:menu'));
   await app.press(app.t('coach:memory.title'));
   await capture('coach-memory');
 });
@@ -53,6 +63,10 @@ test('the draft card and the chat’s states', async ({ app, capture, page }) =>
   test.slow();
   await app.open({ beforeStart: () => signUp(app) });
   await app.press(app.t('coach:title'));
+  await app.press(app.t('coach:menu'));
+  await app.press(app.t('coach:memory.title'));
+  await capture('coach-memory-empty');
+  await app.goBack();
   await app.fill(app.t('coach:composer.label'), 'rice and beans '.repeat(140));
   await capture('coach-too-long');
 
@@ -69,6 +83,12 @@ test('the draft card and the chat’s states', async ({ app, capture, page }) =>
   await app.press(app.t('done'));
   await app.press(app.t('coach:draft.confirm'));
   await capture('coach-draft-logged');
+
+  const messageRequest = new Promise<Route>((resolve) => void page.route(MESSAGE_URL, resolve, { times: 1 }));
+  await app.fill(app.t('coach:composer.label'), app.t('coach:suggestions.remaining'));
+  await app.press(app.t('coach:composer.send'));
+  await capture('coach-typing');
+  await (await messageRequest).continue();
 
   await app.control(({ services }) => services.network.setOnline(false));
   await sendMessage(app, app.t('coach:suggestions.review'));

@@ -1,3 +1,7 @@
+import { putWeight } from '@dayring/core/profile/weightLog';
+
+import { TODAY } from '../support/appDriver';
+import { scrollToEnd } from '../support/scrollToEnd';
 import { test } from '../support/test';
 
 test('About Me, goals and settings', async ({ app, capture, page }) => {
@@ -22,12 +26,28 @@ test('About Me, goals and settings', async ({ app, capture, page }) => {
 
   await app.press(app.t('settings:title'));
   await capture('settings');
+  await scrollToEnd(app);
+  await capture('settings-end');
   await openRow(app.t('settings:units.title'));
   await capture('settings-units');
   await app.press(app.t('close'));
   await openRow(app.t('settings:privacy.title'));
   await capture('settings-privacy');
+  await scrollToEnd(app);
+  await capture('settings-privacy-end');
   await app.goBack();
   await openRow(app.t('settings:about.title'));
   await capture('settings-about');
+});
+
+test('new targets', async ({ app, capture }) => {
+  await app.open({ records: [putWeight(TODAY, { kg: 66, loggedAt: 0 })] });
+  await app.openTab('Me');
+  await app.expectText(app.t('profile:proposal.title'));
+  await capture('me-proposal');
+  await app.press(new RegExp(app.t('profile:goals.title')));
+  await app.press(new RegExp(`^${app.t('onboarding:fields.activityLevel')}`));
+  await app.choose(app.t('onboarding:options.sedentary.title'));
+  await app.press(app.t('continue'));
+  await capture('me-new-plan');
 });

@@ -47,4 +47,9 @@ test('the restore screen', async ({ app, capture, page }) => {
   await app.control(({ services }) => services.network.setOnline(false));
   await app.control((controls) => controls.restartApp());
   await capture('sync-restore-offline');
+
+  await page.route(RESTORE_URL, (route) => route.fulfill({ status: 500 }));
+  await app.control(({ services }) => services.network.setOnline(true));
+  await app.expectText(app.t('sync:restore.failedTitle'));
+  await capture('sync-restore-failed');
 });

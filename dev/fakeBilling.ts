@@ -67,6 +67,11 @@ export function createFakeBilling(dependencies: StoreDependencies): FakeBilling 
     state.setState({ subscriptionState, purchase });
   }
 
+  async function renewEndedTerm(): Promise<void> {
+    const subscription = state.getState().purchase?.subscription;
+    if (subscription?.willRenew && clock.getNow() >= subscription.expiresAt) await setSubscription('active');
+  }
+
   return {
     legalUrls: { termsOfUse: 'https://dayring.test/terms', privacyPolicy: 'https://dayring.test/privacy' },
     state,
@@ -106,6 +111,7 @@ export function createFakeBilling(dependencies: StoreDependencies): FakeBilling 
 
     async getEntitlement() {
       await values.update(trialStartValue, (trialStart) => Math.min(trialStart, clock.getNow()));
+      await renewEndedTerm();
       const { purchase } = state.getState();
       return {
         trialStart: await values.read(trialStartValue),

@@ -43,6 +43,11 @@ export function resolveEntitlement({ trialStart, subscription }: BillingStatus, 
   return { isPro: false, state: 'expired', expiresAt: Math.max(trialEnd, subscription?.expiresAt ?? 0) };
 }
 
+/** Returns whether the known term has ended and the store was set to renew it. */
+export function isRenewalDue({ subscription }: BillingStatus, now: number): boolean {
+  return subscription !== null && subscription.willRenew && now >= subscription.expiresAt;
+}
+
 export function isSubscribed({ state }: Entitlement): boolean {
   return state === 'promo' || state === 'active';
 }

@@ -10,6 +10,7 @@ import { FOOD_ART } from '../../constants/foodArt';
 import { useToday } from '../../hooks/app/useClock';
 import { useFormat } from '../../hooks/app/useFormat';
 import { useTargetsForm } from '../../hooks/profile/useTargetsForm';
+import { TrialRow } from '../billing/TrialRow';
 import { TargetFields } from '../profile/TargetFields';
 import { Button } from '../ui/Button';
 import { ListGroup, ListRow } from '../ui/List';
@@ -63,6 +64,7 @@ export function PlanStep({ header, answers, currentTargets, onFinish }: PlanStep
           title={t('plan.water', { amount: formatMeasure('volume', waterMl) })}
           subtitle={t('plan.waterNote')}
         />
+        {!currentTargets && <TrialRow />}
       </ListGroup>
     </Screen>
   );

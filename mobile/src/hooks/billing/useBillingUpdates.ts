@@ -1,4 +1,5 @@
 import { hasErrorCode } from '@dayring/core/api/apiError';
+import { isRenewalDue } from '@dayring/core/billing/entitlement';
 import { useNavigation } from '@react-navigation/native';
 import {
   type MutationCacheNotifyEvent,
@@ -7,8 +8,9 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useRefreshBilling, useVerification } from './useBillingStatus';
+import { useBillingStatus, useRefreshBilling, useVerification } from './useBillingStatus';
 import { useServices } from '../../context/ServicesContext';
+import { useClockValue } from '../app/useClock';
 
 /** Starts the trial, keeps the entitlement verified, and opens the paywall when any call gets a 403. */
 export function useBillingUpdates(): void {
@@ -20,6 +22,13 @@ export function useBillingUpdates(): void {
 
   const handleStoreChange = useEffectEvent(() => void refreshBilling());
   useEffect(() => billing.subscribe(() => handleStoreChange()), [billing]);
+
+  // Google Play renews a subscription without telling the app.
+  const status = useBillingStatus();
+  const shouldCheckRenewal = useClockValue((now) => status !== null && isRenewalDue(status, now));
+  useEffect(() => {
+    if (shouldCheckRenewal) handleStoreChange();
+  }, [shouldCheckRenewal]);
 
   const openPaywall = useEffectEvent(() => {
     void refreshBilling();

@@ -1,4 +1,4 @@
-import { getRemainingTime, resolveEntitlement } from '@dayring/core/billing/entitlement';
+import { getRemainingTime, isRenewalDue, resolveEntitlement } from '@dayring/core/billing/entitlement';
 import { getLocalDate } from '@dayring/core/time/localDate';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +20,7 @@ export function useEntitlementSummary(): string {
       return t(`summary.trial.${unit}`, { count });
     }
     if (status.subscription === null) return t('summary.trialEnded');
+    if (isRenewalDue(status, now)) return t('summary.renewalDue');
     if (state === 'expired') return t('summary.subscriptionEnded');
 
     const date = formatDate(getLocalDate(expiresAt), 'full');

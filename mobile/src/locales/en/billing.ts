@@ -1,6 +1,7 @@
 export const billing = {
   pro: 'Dayring Pro',
   seePro: 'See Dayring Pro',
+  afterTrial: 'Then photos and the coach need Pro. The rest stays free.',
   features: {
     plate: {
       title: 'Plate photos',
@@ -27,6 +28,7 @@ export const billing = {
     },
     trialEnded: 'Your 3 open days have ended',
     subscriptionEnded: 'Your subscription has ended',
+    renewalDue: 'Waiting for the store to confirm your renewal',
     freeUntil: 'Free until {{date}}',
     renews: 'Renews on {{date}}',
     ends: 'Ends on {{date}}',

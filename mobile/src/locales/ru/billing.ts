@@ -4,6 +4,7 @@ import type { RussianMessages } from '../russianMessages';
 export const billing: RussianMessages<typeof english> = {
   pro: 'Dayring Pro',
   seePro: 'Узнать о Dayring Pro',
+  afterTrial: 'Потом фото и тренер будут в Pro, а остальное бесплатно.',
   features: {
     plate: {
       title: 'Фото тарелки',
@@ -34,6 +35,7 @@ export const billing: RussianMessages<typeof english> = {
     },
     trialEnded: '3 пробных дня закончились',
     subscriptionEnded: 'Подписка закончилась',
+    renewalDue: 'Ждём, когда магазин подтвердит продление',
     freeUntil: 'Бесплатно до {{date}}',
     renews: 'Продлится {{date}}',
     ends: 'Закончится {{date}}',

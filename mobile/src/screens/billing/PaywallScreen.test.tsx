@@ -130,6 +130,27 @@ describe('the subscription in Settings', () => {
     expect(screen.getByText('Everything is open for 5 more hours')).toBeOnTheScreen();
   });
 
+  it('follows the renewal at the end of the free days in an open app', async () => {
+    const { services } = await renderBilling(<SubscriptionSettings />);
+    await applyChange(() => services.billing.setSubscription('trial'));
+
+    await applyChange(() => services.clock.advance(7 * MS_PER_DAY));
+
+    expect(screen.getByText('Renews on 13 February 2027')).toBeOnTheScreen();
+  });
+
+  it('does not call a subscription ended while its renewal cannot be checked', async () => {
+    const { services } = await renderBilling(<SubscriptionSettings />);
+    await applyChange(() => services.billing.setSubscription('trial'));
+    services.api.setHandler(verifyEntitlementContract, () =>
+      Promise.reject(new ApiError('needsConnection', 'timeout')),
+    );
+
+    await applyChange(() => services.clock.advance(7 * MS_PER_DAY));
+
+    expect(screen.getByText('Waiting for the store to confirm your renewal')).toBeOnTheScreen();
+  });
+
   it("does not show one account's subscription to the next", async () => {
     const { services } = await renderBilling(<SubscriptionSettings />);
     await applyChange(() => services.billing.setSubscription('active'));

@@ -9,6 +9,12 @@ export const reminders = {
     message: 'Get a notification for water and meals at times you choose, and only while you still need one.',
     action: 'Turn on reminders',
   },
+  offer: {
+    title: 'Want a nudge at the right time?',
+    message: 'Get reminders for water and meals, coach hints, and a warning before your streak ends.',
+    accept: 'Yes, remind me',
+    decline: 'No, thanks',
+  },
   deniedMessage: 'Allow notifications for Dayring in your phone’s settings to get reminders.',
   switch: 'Remind me',
   scheduledThrough: 'Scheduled through {{date}}. Opening Dayring extends them.',

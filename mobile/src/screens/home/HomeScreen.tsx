@@ -10,6 +10,7 @@ import { HintCard } from '../../components/hints/HintCard';
 import { BudgetTiles } from '../../components/home/BudgetTiles';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { PhotoTile } from '../../components/photo/PhotoTile';
+import { RemindersOffer } from '../../components/reminders/RemindersOffer';
 import { StreakTile } from '../../components/streak/StreakTile';
 import { Screen } from '../../components/ui/Screen';
 import { Row } from '../../components/ui/Stack';
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactNode {
         <StreakTile />
       </Row>
       <TodayWorkoutCard />
+      <RemindersOffer />
       <HomeTimeline />
     </Screen>
   );

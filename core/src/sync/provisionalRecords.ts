@@ -1,11 +1,15 @@
+import { dayPlanRecordType } from '../blocks/dayPlan';
 import { dayTargetsRecordType } from '../diary/dayTargets';
 import { profileFieldRecordType } from '../profile/profile';
 import type { DiaryRecord } from '../records/diaryRecord';
 import { settingRecordType } from '../settings/setting';
 
-const PROVISIONAL_TYPE_NAMES = [profileFieldRecordType, settingRecordType, dayTargetsRecordType].map(
-  ({ name }) => name,
-);
+const PROVISIONAL_TYPE_NAMES = [
+  profileFieldRecordType,
+  settingRecordType,
+  dayTargetsRecordType,
+  dayPlanRecordType,
+].map(({ name }) => name);
 
 const PROVISIONAL_UPDATED_AT = 0;
 const CONFIRMED_UPDATED_AT = 1;
@@ -15,8 +19,8 @@ export function isProvisional(record: DiaryRecord): boolean {
 }
 
 /**
- * Gives a signed-out diary's profile field, setting or day targets the earliest stamp, so that the
- * account's own version wins the merge. Any other record is returned as it is.
+ * Gives a signed-out diary's profile field, setting, day targets or day plan the earliest stamp, so
+ * that the account's own version wins the merge. Any other record is returned as it is.
  */
 export function markProvisional(record: DiaryRecord): DiaryRecord {
   return PROVISIONAL_TYPE_NAMES.includes(record.type)

@@ -5,6 +5,7 @@ import { AccountTask } from '../components/account/AccountTask';
 import { ArenaTask } from '../components/arena/ArenaTask';
 import { BillingTask } from '../components/billing/BillingTask';
 import { ChallengeTask } from '../components/challenge/ChallengeTask';
+import { DayTargetsTask } from '../components/diary/DayTargetsTask';
 import { HealthTask } from '../components/health/HealthTask';
 import { HintsTask } from '../components/hints/HintsTask';
 import { NotificationsTask } from '../components/reminders/NotificationsTask';
@@ -41,6 +42,7 @@ export function RootLayout({ children }: { children: ReactNode }): ReactNode {
 function DiaryTasks(): ReactNode {
   return (
     <>
+      <DayTargetsTask />
       <RestTimerTask />
       <HealthTask />
       <RemindersTask />

@@ -1,7 +1,7 @@
 import { ApiError } from '@dayring/core/api/apiError';
 import type { RequestOf } from '@dayring/core/api/contract';
 import { submitDayScoreContract } from '@dayring/core/arena/arenaContracts';
-import type { ServerReward } from '@dayring/core/wallet/earnings';
+import { putServerReward, type ServerReward } from '@dayring/core/wallet/earnings';
 import { ScoreQueue, unseenWinsValue } from '@dayring/mobile/src/stores/arena/scoreQueue';
 import { expect, it, vi } from 'vitest';
 
@@ -82,4 +82,13 @@ it('celebrates only recent wins', async () => {
   await submitScore(10);
 
   expect(await device.diary.values.read(unseenWinsValue)).toEqual(['duelWin']);
+});
+
+it('does not celebrate again a win that the restored diary already holds', async () => {
+  const { device, submitScore } = await openQueue([RECENT_WIN]);
+  await device.diary.write([putServerReward(RECENT_WIN)]);
+
+  await submitScore(10);
+
+  expect(await device.diary.values.read(unseenWinsValue)).toEqual([]);
 });

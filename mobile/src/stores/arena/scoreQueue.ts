@@ -1,5 +1,6 @@
 import { submitDayScoreContract } from '@dayring/core/arena/arenaContracts';
 import { type LocalDate, MS_PER_DAY } from '@dayring/core/time/localDate';
+import { hasTransaction } from '@dayring/core/wallet/coinTransaction';
 import { putServerReward, type ServerReward, serverRewardSchema } from '@dayring/core/wallet/earnings';
 import { Mutex, union } from 'es-toolkit';
 import { z } from 'zod';
@@ -30,7 +31,7 @@ export const unseenWinsValue = defineStoredValue(
   [],
 );
 
-/** A new phone receives every past reward, and celebrates only the recent ones. */
+/** A new phone receives every past reward, and celebrates only the recent ones that its diary lacks. */
 const MAX_CELEBRATED_AGE_MS = 7 * MS_PER_DAY;
 
 /**
@@ -82,9 +83,12 @@ export class ScoreQueue {
 
   private async storeRewards(rewards: ServerReward[]): Promise<void> {
     const { clock, diary } = this.dependencies;
-    await diary.write(rewards.map(putServerReward));
     const recentRewards = rewards.filter(({ at }) => clock.getNow() - at < MAX_CELEBRATED_AGE_MS);
-    const reasons = recentRewards.map(({ reason }) => reason);
+    const records = (await diary.readPartitions(recentRewards.map(({ date }) => date))).flat();
+    const reasons = recentRewards
+      .filter((reward) => !hasTransaction(records, reward))
+      .map(({ reason }) => reason);
+    await diary.write(rewards.map(putServerReward));
     await diary.values.update(unseenWinsValue, (unseenReasons) => union(unseenReasons, reasons));
     await diary.values.update(rewardCursorValue, (cursor) => cursor + rewards.length);
   }

@@ -38,6 +38,10 @@ describe('replayStreak', () => {
     expect(replayPattern('WW..', 11 * 60).streak.current).toBe(2);
   });
 
+  it('forgives a date lost between zones exactly 12 hours apart, as New York and Singapore are in summer', () => {
+    expect(replayPattern('WW..', (-8 + 12) * 60).streak.current).toBe(2);
+  });
+
   it('keeps a day that a flight has turned into tomorrow', () => {
     const { ledger } = createTestLedger('EE');
 

@@ -4,7 +4,7 @@ import { addDays, getLocalDate, listDates, type LocalDate } from '../time/localD
 
 export const DAYS_PER_SHIELD = 7;
 
-/** Only a westward crossing of the date line moves the clock forward by more than half a day. */
+/** A westward crossing of the date line moves the clock forward by half a day or more. */
 const DATE_LINE_OFFSET_MINUTES = 12 * 60;
 
 export interface Streak {
@@ -94,7 +94,7 @@ function listSkippedDates({ checkpoint, days }: Ledger, time: ReplayTime): Local
   return successes
     .filter(({ utcOffsetMinutes }, index) => {
       const nextOffsetMinutes = (successes[index + 1] ?? time).utcOffsetMinutes;
-      return nextOffsetMinutes - utcOffsetMinutes > DATE_LINE_OFFSET_MINUTES;
+      return nextOffsetMinutes - utcOffsetMinutes >= DATE_LINE_OFFSET_MINUTES;
     })
     .map(({ date }) => addDays(date, 1));
 }

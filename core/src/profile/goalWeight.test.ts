@@ -21,3 +21,7 @@ it.each([
     expected,
   );
 });
+
+it('measures 81 kg on the way from 80 to 84 kg as a quarter', () => {
+  expect(calculateGoalProgress({ goal: 'gain', startWeightKg: 80, goalWeightKg: 84 }, 81)).toBe(0.25);
+});

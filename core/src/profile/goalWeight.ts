@@ -5,7 +5,7 @@ import { calculateAgeYears, type LocalDate } from '../time/localDate';
 
 const ADULT_AGE_YEARS = 18;
 const MIN_HEALTHY_BMI = 18.5;
-const KEEP_FULL_PROGRESS_KG = 1.5;
+export const KEEP_FULL_PROGRESS_KG = 1.5;
 const KEEP_ZERO_PROGRESS_KG = 5;
 
 export type DeficitRestriction = 'underage' | 'underweight';

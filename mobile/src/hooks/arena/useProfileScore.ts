@@ -1,28 +1,22 @@
 import {
-  calculateGoalProgress,
   calculateProfileScore,
   DISCIPLINE_DAY_COUNT,
   type ProfileScore,
 } from '@dayring/core/arena/profileScore';
 import { completedDaysIndex } from '@dayring/core/blocks/completedDays';
-import { listWeightBuckets, weightIndex } from '@dayring/core/profile/weightLog';
-import { calculateTrendWeightKg } from '@dayring/core/progress/weightTrend';
 import { addDays, listDates, listMonths } from '@dayring/core/time/localDate';
 
 import { useToday } from '../app/useClock';
 import { useIndex } from '../diary/useRecords';
-import { useProfile } from '../profile/useProfile';
+import { useGoalProgress } from '../profile/useGoalProgress';
 import { useStreak } from '../streak/useStreak';
 
 /** Returns undefined while the diary loads. */
 export function useProfileScore(): ProfileScore | undefined {
-  const profile = useProfile();
   const today = useToday();
   const startDate = addDays(today, 1 - DISCIPLINE_DAY_COUNT);
   const streak = useStreak();
-  const goalProgress = useIndex(weightIndex, listWeightBuckets(today), (weights) =>
-    calculateGoalProgress(profile, calculateTrendWeightKg(weights)),
-  );
+  const goalProgress = useGoalProgress();
   const completedDayCount = useIndex(
     completedDaysIndex,
     listMonths(startDate, today),

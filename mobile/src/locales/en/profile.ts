@@ -10,6 +10,12 @@ export const profile = {
     goal: 'Goal {{weight}}',
     progress: 'Progress to your goal weight',
   },
+  goalReached: {
+    title: 'You’ve reached {{weight}}!',
+    lose: 'Your calorie target is still set for losing weight. Keep this weight, or aim for a new one.',
+    gain: 'Your calorie target is still set for gaining weight. Keep this weight, or aim for a new one.',
+    action: 'Choose a new goal',
+  },
   proposal: {
     title: 'Update your targets?',
     message: 'At {{weight}} we’d suggest {{proposed}} a day instead of {{current}}.',

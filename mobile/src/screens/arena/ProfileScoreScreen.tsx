@@ -1,12 +1,12 @@
 import {
   DISCIPLINE_DAY_COUNT,
   FULL_STREAK_DAY_COUNT,
-  KEEP_TOLERANCE_KG,
   MAX_PROFILE_POINTS,
   PROFILE_SCORE_PARTS,
   type ProfileScore,
   type ProfileScorePart,
 } from '@dayring/core/arena/profileScore';
+import { KEEP_FULL_PROGRESS_KG } from '@dayring/core/profile/goalWeight';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -46,7 +46,7 @@ function ScoreExplanation({ score }: { score: ProfileScore }): ReactNode {
   const captions: Record<ProfileScorePart, string> = {
     goal:
       goal === 'keep'
-        ? t('score.keepGoal', { tolerance: formatMeasure('bodyWeight', KEEP_TOLERANCE_KG) })
+        ? t('score.keepGoal', { tolerance: formatMeasure('bodyWeight', KEEP_FULL_PROGRESS_KG) })
         : t('score.goal', { percent: Math.floor(100 * score.goalProgress) }),
     streak: t('score.streak', { count: score.streakDayCount, fullCount: FULL_STREAK_DAY_COUNT }),
     discipline: t('score.discipline', {

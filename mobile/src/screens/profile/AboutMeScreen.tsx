@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BodyDiaryTile } from '../../components/bodyDiary/BodyDiaryTile';
 import { TabHeader } from '../../components/navigation/TabHeader';
+import { GoalReachedNotice } from '../../components/profile/GoalReachedNotice';
 import { MorningWeightCard } from '../../components/profile/MorningWeightCard';
 import { TargetProposalNotice } from '../../components/profile/TargetProposalNotice';
 import { ExpenditureRow } from '../../components/progress/ExpenditureRow';
@@ -35,6 +36,7 @@ export function AboutMeScreen(): ReactNode {
   return (
     <Screen header={<TabHeader title={t('title')} actions={settingsButton} />}>
       <MorningWeightCard />
+      <GoalReachedNotice />
       <TargetProposalNotice />
       <WeightTrendCard />
       <Row gap="sm" align="stretch">

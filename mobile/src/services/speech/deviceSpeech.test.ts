@@ -2,9 +2,13 @@ import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
 import { deviceSpeech } from './deviceSpeech';
+import { speechSupportModule } from '../../../modules/speech-support/speechSupportModule';
 
-const mockListeners = new Map<string, (event: unknown) => void>();
+const mockListeners = new Set<{ name: string; listener: (event: unknown) => void }>();
 
+jest.mock('../../../modules/speech-support/speechSupportModule', () => ({
+  speechSupportModule: { canRecognizeOnDevice: jest.fn() },
+}));
 jest.mock('expo-speech', () => ({}));
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: {
@@ -12,10 +16,11 @@ jest.mock('expo-speech-recognition', () => ({
     stop: jest.fn(),
     abort: jest.fn(),
     getSupportedLocales: jest.fn(),
-    supportsOnDeviceRecognition: jest.fn(() => true),
+    setAudioSessionActiveIOS: jest.fn(),
     addListener: (name: string, listener: (event: unknown) => void) => {
-      mockListeners.set(name, listener);
-      return { remove: () => mockListeners.delete(name) };
+      const subscription = { name, listener };
+      mockListeners.add(subscription);
+      return { remove: () => mockListeners.delete(subscription) };
     },
   },
 }));
@@ -27,7 +32,9 @@ function startListening(signal = new AbortController().signal) {
 }
 
 function emitEvent(name: string, event: unknown = null) {
-  mockListeners.get(name)!(event);
+  for (const subscription of mockListeners) {
+    if (subscription.name === name) subscription.listener(event);
+  }
 }
 
 function emitTranscript(transcript: string) {
@@ -39,6 +46,8 @@ beforeEach(() => {
   jest.clearAllTimers();
   jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', 'ios');
+  jest.mocked(speechSupportModule!.canRecognizeOnDevice).mockReturnValue(true);
+  mockListeners.clear();
 });
 
 it('asks for recognition on the device', () => {
@@ -86,8 +95,20 @@ it('releases the microphone when it is cancelled', async () => {
   expect(recognizer.abort).toHaveBeenCalled();
 });
 
-it('does not listen on an iPhone without recognition on the device', async () => {
-  recognizer.supportsOnDeviceRecognition.mockReturnValueOnce(false);
+it("ends an iPhone's audio session, also after a cancellation", () => {
+  const controller = new AbortController();
+  void startListening(controller.signal);
+
+  controller.abort();
+  emitEvent('end');
+
+  expect(recognizer.setAudioSessionActiveIOS).toHaveBeenCalledWith(false, {
+    notifyOthersOnDeactivation: true,
+  });
+});
+
+it('does not listen on an iPhone that recognizes only another language on the device', async () => {
+  jest.mocked(speechSupportModule!.canRecognizeOnDevice).mockImplementation((tag) => tag === 'en-US');
 
   expect(await startListening()).toEqual({ status: 'dictationOff' });
 });

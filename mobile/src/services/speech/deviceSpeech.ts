@@ -1,5 +1,5 @@
 import type { Locale } from '@dayring/core/language/locale';
-import { clamp } from 'es-toolkit';
+import { attempt, clamp } from 'es-toolkit';
 import * as Synthesizer from 'expo-speech';
 import {
   type ExpoSpeechRecognitionErrorCode,
@@ -8,6 +8,7 @@ import {
 import { Platform } from 'react-native';
 
 import type { ListenFailure, ListenOptions, ListenResult, Speech } from './speech';
+import { speechSupportModule } from '../../../modules/speech-support/speechSupportModule';
 
 const LANGUAGE_TAGS: Record<Locale, string> = { en: 'en-US', ru: 'ru-RU' };
 
@@ -106,14 +107,22 @@ async function listenOnAndroid(options: ListenOptions): Promise<ListenResult> {
   return { status: locales.some(isAskedLanguage) ? 'languageMissing' : 'unsupported' };
 }
 
+async function listenOnIos(options: ListenOptions): Promise<ListenResult> {
+  const languageTag = LANGUAGE_TAGS[options.locale];
+  // For any other language, the library drops `requiresOnDeviceRecognition` and sends the audio to Apple.
+  if (!speechSupportModule?.canRecognizeOnDevice(languageTag)) return { status: 'dictationOff' };
+
+  // The library leaves its recording session active, which keeps Bluetooth headphones at call quality.
+  const subscription = Recognizer.addListener('end', () => {
+    subscription.remove();
+    // This fails while another sound is playing, and the next recognition then tries again.
+    attempt(() => Recognizer.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true }));
+  });
+  return recognizeSpeech(languageTag, options);
+}
+
 export const deviceSpeech: Speech = {
-  async listen(options) {
-    if (Platform.OS === 'android') return listenOnAndroid(options);
-    // Without on-device support, the library would drop `requiresOnDeviceRecognition`.
-    return Recognizer.supportsOnDeviceRecognition()
-      ? recognizeSpeech(LANGUAGE_TAGS[options.locale], options)
-      : { status: 'dictationOff' };
-  },
+  listen: (options) => (Platform.OS === 'android' ? listenOnAndroid(options) : listenOnIos(options)),
   stopListening: () => Recognizer.stop(),
   async downloadLanguage(locale) {
     const { status } = await Recognizer.androidTriggerOfflineModelDownload({ locale: LANGUAGE_TAGS[locale] });

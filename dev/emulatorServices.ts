@@ -25,7 +25,8 @@ export function createEmulatorServices({
     persistence,
   });
   connectAuthEmulator(firebaseAuth, getAuthUrl(host), { disableWarnings: true });
-  const auth = createFirebaseAuth(firebaseAuth);
+  // The Auth emulator has no grant to revoke.
+  const auth = createFirebaseAuth(firebaseAuth, async () => undefined);
   const api = createApi(createDevHttpClient(clock, host), auth);
 
   function requireNetwork<Arguments extends unknown[], Result>(
@@ -44,6 +45,7 @@ export function createEmulatorServices({
       signInWithPassword: requireNetwork(auth.signInWithPassword),
       signUpWithPassword: requireNetwork(auth.signUpWithPassword),
       signInWithIdentityToken: requireNetwork(auth.signInWithIdentityToken),
+      revokeAppleToken: requireNetwork(auth.revokeAppleToken),
       sendPasswordReset: requireNetwork(auth.sendPasswordReset),
     },
   };

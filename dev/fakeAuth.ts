@@ -36,6 +36,8 @@ export function createFakeAuth(): FakeAuth {
     signInWithIdentityToken: signIn,
     signInWithCustomToken: signIn,
     sendPasswordReset: async () => undefined,
+    hasIdentity: () => false,
+    revokeAppleToken: async () => undefined,
     signOut: async () => setUser(null),
   };
 }

@@ -6,7 +6,7 @@ export function createFakeIdentityProviders(userName = 'tester'): IdentityProvid
     availableIds: ['apple.com', 'google.com'],
     async requestToken(providerId) {
       const claims = { sub: userName, email: `${userName}@${providerId}.test`, email_verified: true };
-      return { providerId, idToken: JSON.stringify(claims) };
+      return { providerId, idToken: JSON.stringify(claims), authorizationCode: `${userName}-code` };
     },
   };
 }

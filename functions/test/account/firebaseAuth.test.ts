@@ -8,7 +8,7 @@ import { createApi } from '@dayring/mobile/src/services/api/createApi';
 import { createFirebaseAuth } from '@dayring/mobile/src/services/auth/firebaseAuth';
 import { initializeApp } from 'firebase/app';
 import { confirmPasswordReset, connectAuthEmulator, initializeAuth } from 'firebase/auth';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { auth as adminAuth } from '../support/admin';
 import { createUniqueEmail, createUser, TEST_PASSWORD } from '../support/users';
@@ -19,8 +19,14 @@ function createClient() {
     initializeApp({ apiKey: 'test', projectId: DEV_PROJECT_ID }, crypto.randomUUID()),
   );
   connectAuthEmulator(firebaseAuth, getAuthUrl(), { disableWarnings: true });
-  const auth = createFirebaseAuth(firebaseAuth);
-  return { firebaseAuth, auth, api: createApi(createDevHttpClient({ getNow: Date.now }), auth) };
+  const sendAppleRevocation = vi.fn();
+  const auth = createFirebaseAuth(firebaseAuth, sendAppleRevocation);
+  return {
+    firebaseAuth,
+    auth,
+    sendAppleRevocation,
+    api: createApi(createDevHttpClient({ getNow: Date.now }), auth),
+  };
 }
 
 async function createAnonymousClient() {
@@ -91,6 +97,43 @@ describe.each(['apple.com', 'google.com'] as const)('%s', (providerId) => {
     const { auth } = await createAnonymousClient();
 
     expect(await auth.signInWithIdentityToken(token)).toEqual(account);
+  });
+});
+
+describe('the Sign in with Apple grant', () => {
+  const requestToken = () => createFakeIdentityProviders(crypto.randomUUID()).requestToken('apple.com');
+
+  async function createAppleClient() {
+    const client = await createAnonymousClient();
+    const token = await requestToken();
+    await client.auth.signInWithIdentityToken(token);
+    return { ...client, token };
+  }
+
+  it('is the only identity of an account made with Apple', async () => {
+    const { auth } = await createAppleClient();
+
+    expect([auth.hasIdentity('apple.com'), auth.hasIdentity('google.com')]).toEqual([true, false]);
+  });
+
+  it("is revoked with the user's ID token and Apple's code", async () => {
+    const { auth, firebaseAuth, sendAppleRevocation, token } = await createAppleClient();
+
+    await auth.revokeAppleToken(token);
+
+    expect(sendAppleRevocation).toHaveBeenCalledWith({
+      idToken: await firebaseAuth.currentUser!.getIdToken(),
+      authorizationCode: token.authorizationCode,
+    });
+  });
+
+  it('is not revoked for another Apple Account', async () => {
+    const { auth, sendAppleRevocation } = await createAppleClient();
+
+    await expect(auth.revokeAppleToken(await requestToken())).rejects.toMatchObject({
+      code: 'auth/user-mismatch',
+    });
+    expect(sendAppleRevocation).not.toHaveBeenCalled();
   });
 });
 

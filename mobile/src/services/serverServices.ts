@@ -1,8 +1,10 @@
 import axios from 'axios';
+import Constants from 'expo-constants';
 import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 
 import { createApi } from './api/createApi';
+import { createAppleTokenRevoker } from './auth/appleTokenRevoker';
 import { createFirebaseAuth } from './auth/firebaseAuth';
 import { secureStorage } from './auth/secureStorage';
 import type { Services } from './services';
@@ -22,6 +24,7 @@ export function createServerServices(): ServerServices {
   const app = initializeApp({ apiKey, projectId });
   const auth = createFirebaseAuth(
     initializeAuth(app, { persistence: getReactNativePersistence(secureStorage) }),
+    createAppleTokenRevoker(axios, { apiKey, bundleId: Constants.expoConfig?.ios?.bundleIdentifier }),
   );
   const httpClient = axios.create({ baseURL: `https://us-central1-${projectId}.cloudfunctions.net` });
   return { auth, api: createApi(httpClient, auth) };

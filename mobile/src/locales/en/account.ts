@@ -103,6 +103,7 @@ export const account = {
       'This erases your backup and Arena profile, and the diary and body photos on this phone. It can’t be undone. If you have a subscription, cancel it in the store.',
     confirm: 'Delete everything',
     done: 'Your account has been deleted.',
+    doneWithAppleGrant: 'Account deleted. Also remove Dayring from Sign in with Apple in your Apple Account.',
   },
   issues: {
     emailInvalid: 'Enter an address like you@example.com.',

@@ -102,6 +102,7 @@ export const account: RussianMessages<typeof english> = {
       'Мы навсегда удалим резервную копию и профиль Арены, а с этого телефона — дневник и фото тела. Если есть подписка, отмените её в магазине приложений.',
     confirm: 'Удалить всё',
     done: 'Аккаунт удалён.',
+    doneWithAppleGrant: 'Аккаунт удалён. Уберите Dayring из раздела «Вход с Apple» в аккаунте Apple.',
   },
   issues: {
     emailInvalid: 'Введите адрес вида you@example.com.',

@@ -1,7 +1,7 @@
 import type { Locale } from '@dayring/core/language/locale';
 
 import type { CredentialSource } from '../api/createApi';
-import type { IdentityToken } from '../identityProviders/identityProviders';
+import type { IdentityProviderId, IdentityToken } from '../identityProviders/identityProviders';
 
 export interface AuthUser {
   uid: string;
@@ -32,5 +32,9 @@ export interface Auth extends CredentialSource {
   signInWithCustomToken(customToken: string): Promise<AuthUser>;
   /** Resolves whether or not `email` has an account. */
   sendPasswordReset(email: string, locale: Locale): Promise<void>;
+  /** Whether the signed-in user has linked an identity of `providerId`. */
+  hasIdentity(providerId: IdentityProviderId): boolean;
+  /** Ends the Sign in with Apple grant. Rejects unless `token` is new and belongs to the signed-in user. */
+  revokeAppleToken(token: IdentityToken): Promise<void>;
   signOut(): Promise<void>;
 }

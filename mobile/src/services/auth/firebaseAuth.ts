@@ -3,14 +3,19 @@ import { isEqual, Mutex } from 'es-toolkit';
 import * as firebase from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 
+import type { AppleTokenRevoker } from './appleTokenRevoker';
 import type { Auth, AuthUser } from './auth';
 import { getErrorCode, hasAuthErrorReason } from './authError';
 import { translateFirebaseError } from './translateFirebaseError';
 import { withConnectionTimeout } from '../api/withConnectionTimeout';
+import type { IdentityToken } from '../identityProviders/identityProviders';
 
 const EXISTING_ACCOUNT_CODES = ['auth/credential-already-in-use', 'auth/email-already-in-use'];
 
-export function createFirebaseAuth(firebaseAuth: firebase.Auth): Auth {
+export function createFirebaseAuth(
+  firebaseAuth: firebase.Auth,
+  sendAppleRevocation: AppleTokenRevoker,
+): Auth {
   const state = createStore<{ user: AuthUser | null | undefined }>(() => ({ user: undefined }));
   const signInMutex = new Mutex();
 
@@ -82,9 +87,9 @@ export function createFirebaseAuth(firebaseAuth: firebase.Auth): Auth {
         return result;
       }),
 
-    signInWithIdentityToken: ({ providerId, idToken, rawNonce }) =>
+    signInWithIdentityToken: (token) =>
       runSignIn((user) => {
-        const credential = new firebase.OAuthProvider(providerId).credential({ idToken, rawNonce });
+        const credential = createCredential(token);
         return user?.isAnonymous
           ? linkOrSignIn(firebaseAuth, user, credential)
           : firebase.signInWithCredential(firebaseAuth, credential);
@@ -92,6 +97,20 @@ export function createFirebaseAuth(firebaseAuth: firebase.Auth): Auth {
 
     signInWithCustomToken: (customToken) =>
       runSignIn(() => firebase.signInWithCustomToken(firebaseAuth, customToken)),
+
+    hasIdentity: (providerId) =>
+      firebaseAuth.currentUser?.providerData.some((identity) => identity.providerId === providerId) ?? false,
+
+    revokeAppleToken: (token) =>
+      sendRequest(async () => {
+        const user = firebaseAuth.currentUser;
+        const { authorizationCode } = token;
+        if (user === null) throw new Error('revokeAppleToken requires a signed-in user');
+        if (authorizationCode === undefined) throw new Error('token has no authorizationCode');
+        // This rejects when the phone has another Apple Account, whose grant must stay.
+        await firebase.reauthenticateWithCredential(user, createCredential(token));
+        await sendAppleRevocation({ idToken: await user.getIdToken(), authorizationCode });
+      }),
 
     async sendPasswordReset(email, locale) {
       firebaseAuth.languageCode = locale;
@@ -102,6 +121,10 @@ export function createFirebaseAuth(firebaseAuth: firebase.Auth): Auth {
       }
     },
   };
+}
+
+function createCredential({ providerId, idToken, rawNonce }: IdentityToken): firebase.OAuthCredential {
+  return new firebase.OAuthProvider(providerId).credential({ idToken, rawNonce });
 }
 
 async function linkOrSignIn(

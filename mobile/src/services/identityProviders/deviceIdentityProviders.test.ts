@@ -38,6 +38,13 @@ describe('Apple', () => {
     expect(token).toEqual({ providerId: 'apple.com', idToken: 'token', rawNonce: 'raw-nonce' });
   });
 
+  it('returns the authorization code', async () => {
+    const credential = { identityToken: 'token', authorizationCode: 'code' };
+    jest.mocked(signInAsync).mockResolvedValue(credential as AppleAuthenticationCredential);
+
+    expect(await providers.requestToken('apple.com')).toMatchObject({ authorizationCode: 'code' });
+  });
+
   it('reports a closed sheet as cancelled', async () => {
     jest.mocked(signInAsync).mockRejectedValue(createCodedError('ERR_REQUEST_CANCELED'));
 
@@ -48,6 +55,12 @@ describe('Apple', () => {
 describe('Google', () => {
   it('is not offered without client ids', () => {
     expect(createDeviceIdentityProviders({}).availableIds).not.toContain('google.com');
+  });
+
+  it('needs a client id of its own only on iOS', () => {
+    const { availableIds } = createDeviceIdentityProviders({ webClientId: 'web' });
+
+    expect(availableIds.includes('google.com')).toBe(Platform.OS === 'android');
   });
 
   it('returns the ID token', async () => {

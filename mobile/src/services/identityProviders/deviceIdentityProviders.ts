@@ -11,10 +11,10 @@ interface GoogleClientIds {
   iosClientId?: string;
 }
 
-/** Offers Apple on iOS, and Google when `webClientId` is set. */
+/** Offers Apple on iOS, and Google when the platform's client ids are set. */
 export function createDeviceIdentityProviders(googleClientIds: GoogleClientIds): IdentityProviders {
   const availableIds: IdentityProviderId[] = Platform.OS === 'ios' ? ['apple.com'] : [];
-  if (googleClientIds.webClientId) {
+  if (googleClientIds.webClientId && (Platform.OS !== 'ios' || googleClientIds.iosClientId)) {
     GoogleSignin.configure(googleClientIds);
     availableIds.push('google.com');
   }
@@ -27,12 +27,17 @@ export function createDeviceIdentityProviders(googleClientIds: GoogleClientIds):
 async function requestAppleToken(): Promise<IdentityToken> {
   const rawNonce = randomUUID();
   try {
-    const { identityToken } = await AppleAuthentication.signInAsync({
+    const { identityToken, authorizationCode } = await AppleAuthentication.signInAsync({
       requestedScopes: [AppleAuthentication.AppleAuthenticationScope.EMAIL],
       nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce),
     });
     if (identityToken === null) throw new Error('The Apple credential has no identityToken');
-    return { providerId: 'apple.com', idToken: identityToken, rawNonce };
+    return {
+      providerId: 'apple.com',
+      idToken: identityToken,
+      rawNonce,
+      authorizationCode: authorizationCode ?? undefined,
+    };
   } catch (error) {
     throw getErrorCode(error) === 'ERR_REQUEST_CANCELED' ? new AuthError('cancelled', error) : error;
   }

@@ -5,6 +5,8 @@ export interface IdentityToken {
   idToken: string;
   /** The value whose SHA-256 is the token's `nonce` claim. */
   rawNonce?: string;
+  /** From Apple only. It is valid once, for five minutes, and can revoke the grant. */
+  authorizationCode?: string;
 }
 
 /** The system sheets of Sign in with Apple and Google Sign-In. */

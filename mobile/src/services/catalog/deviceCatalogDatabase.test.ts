@@ -10,11 +10,12 @@ jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: jest.fn(async () => ({ getAllAsync: async () => [{ name: 'Egg' }] })),
 }));
 
-function bundleCatalog(hash: string) {
-  const bundledFile = new File(Paths.cache, `bundled-${hash}.db`);
+function bundleCatalog(hash: string, directory = Paths.document) {
+  const bundledFile = new File(directory, `bundled-${hash}.db`);
   bundledFile.create({ overwrite: true, intermediates: true });
   const asset = { hash, downloadAsync: async () => ({ localUri: bundledFile.uri }) };
   jest.mocked(Asset.fromModule).mockReturnValue(asset as unknown as Asset);
+  return bundledFile;
 }
 
 it('replaces the copy of an earlier catalogue', async () => {
@@ -25,6 +26,14 @@ it('replaces the copy of an earlier catalogue', async () => {
   await createDeviceCatalogDatabase().selectRows('SELECT 1', []);
 
   expect(new Directory(Paths.cache, 'catalog').list().map(({ name }) => name)).toEqual(['new.db']);
+});
+
+it('leaves no second copy of an asset that was unpacked into the cache', async () => {
+  const unpackedFile = bundleCatalog('unpacked', Paths.cache);
+
+  await createDeviceCatalogDatabase().selectRows('SELECT 1', []);
+
+  expect(unpackedFile.exists).toBe(false);
 });
 
 it('opens again after a failure', async () => {

@@ -37,6 +37,9 @@ async function installCatalog(asset: Asset, directory: Directory, databaseFile: 
   const { localUri } = await asset.downloadAsync();
   if (localUri === null) throw new Error(`Asset "${asset.name}" has no localUri after downloadAsync`);
 
+  // Android unpacks the asset into the cache, where a second copy would stay after every update.
+  if (localUri.startsWith(Paths.cache.uri)) return new File(localUri).move(databaseFile);
+
   const partialFile = new File(directory, 'partial.db');
   await new File(localUri).copy(partialFile);
   await partialFile.move(databaseFile);

@@ -1,6 +1,6 @@
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
-import { devicePhotoPicker } from './devicePhotoPicker';
+import { createDevicePhotoPicker } from './devicePhotoPicker';
 
 const mockDeleteFile = jest.fn();
 const mockImage = { width: 3000, height: 4000, saveAsync: jest.fn(), release: jest.fn() };
@@ -11,7 +11,16 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: () => mockContext },
   SaveFormat: { JPEG: 'jpeg' },
 }));
-jest.mock('expo-file-system', () => ({ File: jest.fn((uri) => ({ delete: () => mockDeleteFile(uri) })) }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  Directory: jest.fn((parentUri, name) => ({
+    exists: true,
+    delete: () => mockDeleteFile(`${parentUri}/${name}`),
+  })),
+  File: jest.fn((uri) => ({ delete: () => mockDeleteFile(uri) })),
+}));
+
+const devicePhotoPicker = createDevicePhotoPicker();
 
 const PICKED_URI = 'file:///cache/ImagePicker/original.jpg';
 const ENCODED_URI = 'file:///cache/ImageManipulator/resized.jpg';
@@ -53,6 +62,15 @@ it('leaves no file in the cache', async () => {
   await devicePhotoPicker.pickPhoto('camera', 1000);
 
   expect(mockDeleteFile.mock.calls).toEqual([[ENCODED_URI], [PICKED_URI]]);
+});
+
+it('deletes at launch the copies that a killed app left behind', () => {
+  createDevicePhotoPicker();
+
+  expect(mockDeleteFile.mock.calls).toEqual([
+    ['file:///cache/ImagePicker'],
+    ['file:///cache/ImageManipulator'],
+  ]);
 });
 
 it('deletes the picked copy when encoding fails', async () => {

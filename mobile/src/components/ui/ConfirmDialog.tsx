@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { Button } from './Button';
@@ -27,6 +27,9 @@ interface ConfirmDialogProps {
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { title, message, confirmLabel, cancelLabel, isDestructive, isLoading, onConfirm, onCancel } = props;
   const { t } = useTranslation();
+  // The keyboard of the form underneath would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Portal>
       <Modal

@@ -6,7 +6,7 @@ import { usePermission } from '../../hooks/app/usePermission';
 import type { PermissionName } from '../../services/permissions/permissions';
 
 interface PermissionGateProps extends Omit<StateMessageProps, 'action'> {
-  name: PermissionName;
+  name: Exclude<PermissionName, 'exactAlarms'>;
   children: ReactNode;
 }
 

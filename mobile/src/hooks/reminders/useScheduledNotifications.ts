@@ -17,6 +17,7 @@ export function useScheduledNotifications(
   const { t } = useTranslation('reminders');
   const services = useServices();
   const { status } = usePermission('notifications');
+  const { status: exactAlarmStatus } = usePermission('exactAlarms');
   const serializedNotifications = JSON.stringify(notifications);
 
   const replaceSchedule = useEffectEvent(() => {
@@ -25,5 +26,5 @@ export function useScheduledNotifications(
       .replaceScheduled(group, status === 'granted' ? notifications : [])
       .catch(() => showToast({ message: t('scheduleFailed'), isError: true }));
   });
-  useEffect(() => replaceSchedule(), [group, serializedNotifications, status]);
+  useEffect(() => replaceSchedule(), [group, serializedNotifications, status, exactAlarmStatus]);
 }

@@ -4,6 +4,7 @@ import mutedBellArt from '@lobehub/fluent-emoji-3d/assets/1f515.webp';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExactAlarmNotice } from '../../components/reminders/ExactAlarmNotice';
 import { MealReminderList } from '../../components/reminders/MealReminderList';
 import { WaterReminderList } from '../../components/reminders/WaterReminderList';
 import { ListGroup, SwitchRow } from '../../components/ui/List';
@@ -69,6 +70,7 @@ function RemindersContent(): ReactNode {
           >
             <SwitchRow art={bellArt} title={t('switch')} isOn={isOn} onChange={saveIsOn} />
           </ListGroup>
+          <ExactAlarmNotice />
           {isOn && <WaterReminderList />}
           {isOn && <MealReminderList />}
         </>

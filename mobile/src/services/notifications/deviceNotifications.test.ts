@@ -3,6 +3,7 @@ import * as ExpoNotifications from 'expo-notifications';
 
 import { createDeviceNotifications } from './deviceNotifications';
 import { GROUP_LIMITS } from './notifications';
+import { exactAlarmsModule } from '../../../modules/exact-alarms/exactAlarmsModule';
 
 const mockRequests = new Map<string, ExpoNotifications.NotificationRequest>();
 
@@ -17,6 +18,10 @@ jest.mock('expo-notifications', () => ({
   dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+}));
+
+jest.mock('../../../modules/exact-alarms/exactAlarmsModule', () => ({
+  exactAlarmsModule: { isAllowed: jest.fn(() => false) },
 }));
 
 const NOW = new Date('2027-01-07T12:00').getTime();
@@ -57,6 +62,25 @@ it('does not schedule an unchanged notification again', async () => {
   await createDeviceNotifications().replaceScheduled('reminders', [createNotification(5)]);
 
   expect(ExpoNotifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+});
+
+it("sets Android's alarms again at the next launch, since a forced stop drops them", async () => {
+  await createDeviceNotifications().replaceScheduled('reminders', [createNotification(5)]);
+  jest.advanceTimersByTime(1000);
+
+  await createDeviceNotifications().replaceScheduled('reminders', [createNotification(5)]);
+
+  expect(ExpoNotifications.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
+});
+
+it("sets Android's alarms again once exact ones are allowed", async () => {
+  const notifications = createDeviceNotifications();
+  await notifications.replaceScheduled('reminders', [createNotification(5)]);
+  jest.mocked(exactAlarmsModule!.isAllowed).mockReturnValueOnce(true);
+
+  await notifications.replaceScheduled('reminders', [createNotification(5)]);
+
+  expect(ExpoNotifications.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
 });
 
 it('does not cancel a notification in the moment that it is due', async () => {

@@ -12,6 +12,7 @@ import {
   type Notifications,
   selectSchedulable,
 } from './notifications';
+import { exactAlarmsModule } from '../../../modules/exact-alarms/exactAlarmsModule';
 
 const WATER_CATEGORY_ID = 'water';
 const WATER_ACTION_ID = 'addWater';
@@ -28,11 +29,17 @@ export function createDeviceNotifications(): Notifications {
     await operation().finally(() => mutex.release());
   }
 
+  // Android drops an app's alarms at a forced stop, while the library still lists their requests, and it
+  // keeps an alarm inexact after exact ones were allowed. So a request is set again when this key changes.
+  const getAlarmKey = (): string =>
+    exactAlarmsModule ? `${launchedAt}/${exactAlarmsModule.isAllowed()}` : '';
+
   ExpoNotifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
 
   return {
     setLabels: (labels) => runInOrder(() => registerLabels(labels)),
-    replaceScheduled: (group, notifications) => runInOrder(() => replaceRequests(group, notifications)),
+    replaceScheduled: (group, notifications) =>
+      runInOrder(() => replaceRequests(group, notifications, getAlarmKey())),
     clearAll: () =>
       runInOrder(async () => {
         await ExpoNotifications.cancelAllScheduledNotificationsAsync();
@@ -87,6 +94,7 @@ async function registerLabels({ groups, waterAction }: NotificationLabels): Prom
 async function replaceRequests(
   group: NotificationGroup,
   notifications: readonly LocalNotification[],
+  alarmKey: string,
 ): Promise<void> {
   const requests = await ExpoNotifications.getAllScheduledNotificationsAsync();
   const groupRequests = requests.filter((request) => isInGroup(request, group));
@@ -101,15 +109,21 @@ async function replaceRequests(
     }
   }
 
-  const scheduledPayloads = groupRequests.map(getPayload);
+  const scheduledPayloads = groupRequests
+    .filter(({ content }) => content.data?.alarmKey === alarmKey)
+    .map(getPayload);
   for (const notification of schedulable) {
     const isScheduled = scheduledPayloads.includes(JSON.stringify(notification));
     if (!isScheduled && notification.fireAt > Date.now() + MIN_LEAD_MS)
-      await scheduleRequest(group, notification);
+      await scheduleRequest(group, notification, alarmKey);
   }
 }
 
-function scheduleRequest(group: NotificationGroup, notification: LocalNotification): Promise<string> {
+function scheduleRequest(
+  group: NotificationGroup,
+  notification: LocalNotification,
+  alarmKey: string,
+): Promise<string> {
   const { id, fireAt, title, body, hasWaterAction } = notification;
   return ExpoNotifications.scheduleNotificationAsync({
     identifier: `${group}/${id}`,
@@ -117,7 +131,7 @@ function scheduleRequest(group: NotificationGroup, notification: LocalNotificati
       title,
       body,
       sound: true,
-      data: { payload: JSON.stringify(notification) },
+      data: { payload: JSON.stringify(notification), alarmKey },
       ...(hasWaterAction && { categoryIdentifier: WATER_CATEGORY_ID }),
     },
     trigger: { type: ExpoNotifications.SchedulableTriggerInputTypes.DATE, date: fireAt, channelId: group },

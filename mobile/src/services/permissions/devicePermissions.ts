@@ -5,6 +5,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
 import type { PermissionName, Permissions, PermissionStatus } from './permissions';
+import { exactAlarmsModule } from '../../../modules/exact-alarms/exactAlarmsModule';
 
 interface PermissionResponse {
   granted: boolean;
@@ -18,7 +19,17 @@ const PERMISSION_APIS: Record<PermissionName, PermissionApi> = {
   microphone: { get: getRecordingPermissionsAsync, request: requestRecordingPermissionsAsync },
   notifications: { get: Notifications.getPermissionsAsync, request: Notifications.requestPermissionsAsync },
   calendar: { get: getCalendarPermissions, request: requestCalendarPermissions },
+  exactAlarms: { get: getExactAlarmPermission, request: requestExactAlarmPermission },
 };
+
+async function getExactAlarmPermission(): Promise<PermissionResponse> {
+  return { granted: exactAlarmsModule?.isAllowed() ?? true, canAskAgain: false };
+}
+
+async function requestExactAlarmPermission(): Promise<PermissionResponse> {
+  await exactAlarmsModule?.openSettingsAsync();
+  return getExactAlarmPermission();
+}
 
 function toStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
   if (granted) return 'granted';

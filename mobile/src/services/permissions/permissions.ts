@@ -1,4 +1,5 @@
-export const PERMISSION_NAMES = ['camera', 'microphone', 'notifications', 'calendar'] as const;
+/** "exactAlarms" lets notifications arrive on time. It has no prompt, so its request opens the settings. */
+export const PERMISSION_NAMES = ['camera', 'microphone', 'notifications', 'calendar', 'exactAlarms'] as const;
 export type PermissionName = (typeof PERMISSION_NAMES)[number];
 
 /** "undetermined" can still be requested; "denied" can be changed only in the system settings. */

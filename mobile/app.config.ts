@@ -1,7 +1,9 @@
-// Lets this file import the TypeScript plugins beside it.
+// Lets this file import the TypeScript files beside it.
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
+
+import { PRIVACY_MANIFEST } from './config/privacyManifest';
 
 const APP_ID = 'app.dayring';
 /** The stores need a higher number for each upload. */
@@ -27,6 +29,7 @@ const config: ExpoConfig = {
     buildNumber: String(BUILD_NUMBER),
     appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
+    privacyManifests: PRIVACY_MANIFEST,
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {

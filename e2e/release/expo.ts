@@ -6,6 +6,7 @@ export const MOBILE_DIRECTORY = path.resolve('mobile');
 
 /** Placeholders for the settings of a store build. */
 const BUILD_SETTINGS = {
+  BUILD_NUMBER: '7',
   EXPO_PUBLIC_FIREBASE_API_KEY: 'release-check',
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'release-check',
   EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: 'release-check.apps.googleusercontent.com',

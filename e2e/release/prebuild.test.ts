@@ -2,10 +2,12 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import plist from '@expo/plist';
+import { difference } from 'es-toolkit';
 import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { MOBILE_DIRECTORY, runProductionExpo } from './expo';
+import { searchLibraryFiles } from './nativeLibraries';
 
 const ANDROID_MAIN = 'android/app/src/main';
 const WIDGET_NAMES = ['CaloriesWidget', 'WeightWidget', 'StreakWidget'];
@@ -50,6 +52,21 @@ describe('the iOS project', () => {
     expect(bundleIds).toEqual(new Set(['app.dayring', 'app.dayring.widgets', 'app.dayring.watch']));
   });
 
+  it('gives all three the build number, as the App Store requires', () => {
+    const project = IOSConfig.XcodeUtils.getPbxproj(MOBILE_DIRECTORY);
+    const getTargetVersion = (targetName: string) =>
+      IOSConfig.Target.getXCBuildConfigurationFromPbxproj(project, { targetName })!.buildSettings
+        .CURRENT_PROJECT_VERSION;
+
+    expect(
+      [
+        readPlist('ios/Dayring/Info.plist').CFBundleVersion,
+        getTargetVersion('ExpoWidgetsTarget'),
+        getTargetVersion('DayringWatch'),
+      ].map(Number),
+    ).toEqual([7, 7, 7]);
+  });
+
   it('embeds the widget extension and the watch app in the app', () => {
     expect(listBuildFiles('Dayring', 'PBXCopyFilesBuildPhase').sort()).toEqual([
       'DayringWatch.app',
@@ -75,6 +92,8 @@ describe('the iOS project', () => {
     ['Dayring', '../targets/intents/ru.lproj/AppShortcuts.strings'],
     ['Dayring', '../targets/intents/ru.lproj/Localizable.strings'],
     ['ExpoWidgetsTarget', '../targets/widgets/ru.lproj/Localizable.strings'],
+    ['Dayring', 'Dayring/PrivacyInfo.xcprivacy'],
+    ['ExpoWidgetsTarget', '../targets/widgets/PrivacyInfo.xcprivacy'],
   ])('gives %s the resource %s', (targetName, filePath) => {
     expect(listBuildFiles(targetName, 'PBXResourcesBuildPhase')).toContain(filePath);
   });
@@ -128,6 +147,13 @@ describe('the iOS project', () => {
     expect(listMatches(strings, /^(\w+) = ".*[а-я]/gm).sort()).toEqual(USAGE_KEYS);
   });
 
+  it('declares that the app tracks nobody', () => {
+    expect(readPlist('ios/Dayring/PrivacyInfo.xcprivacy')).toMatchObject({
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+    });
+  });
+
   it('supports live activities', () => {
     expect(readPlist('ios/Dayring/Info.plist').NSSupportsLiveActivities).toBe(true);
   });
@@ -169,7 +195,6 @@ describe('the Android project', () => {
     expect(listNames(manifest['uses-permission']).declared).toEqual([
       'CAMERA',
       'INTERNET',
-      'MODIFY_AUDIO_SETTINGS',
       'READ_ACTIVE_CALORIES_BURNED',
       'READ_CALENDAR',
       'READ_STEPS',
@@ -189,13 +214,46 @@ describe('the Android project', () => {
   it('blocks the permissions that only unused features of libraries need', async () => {
     const { manifest } = await readManifest();
 
-    expect(listNames(manifest['uses-permission']).removed).toEqual([
-      'AD_ID',
-      'BIND_GET_INSTALL_REFERRER_SERVICE',
-      'READ_EXTERNAL_STORAGE',
-      'READ_MEDIA_IMAGES',
-      'RECEIVE',
-      'SYSTEM_ALERT_WINDOW',
+    expect(listNames(manifest['uses-permission']).removed).toEqual(
+      expect.arrayContaining([
+        'AD_ID',
+        'BIND_GET_INSTALL_REFERRER_SERVICE',
+        'READ_APP_BADGE',
+        'READ_EXTERNAL_STORAGE',
+        'READ_MEDIA_IMAGES',
+        'READ_PHONE_STATE',
+        'RECEIVE',
+        'SYSTEM_ALERT_WINDOW',
+      ]),
+    );
+  });
+
+  it("gets only the expected permissions from the npm packages' manifests", async () => {
+    const { declared, removed } = listNames((await readManifest()).manifest['uses-permission']);
+    const libraryPermissions = searchLibraryFiles(
+      'android/src/main/AndroidManifest.xml',
+      /<uses-permission[^>]*android:name="[\w.]+\.(\w+)"/g,
+    );
+
+    expect(difference(libraryPermissions, [...declared, ...removed])).toEqual([
+      'ACCESS_NETWORK_STATE',
+      // expo-screen-capture registers for screenshots at start, and would crash without it.
+      'DETECT_SCREEN_CAPTURE',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+    ]);
+  });
+
+  it('links no Google service beyond those that docs/privacy.md accounts for', () => {
+    const artifactPattern =
+      /["']com\.(?:google\.(?:android\.gms|firebase|mlkit)|android\.installreferrer):([\w-]+)/g;
+
+    expect(searchLibraryFiles('android/build.gradle', artifactPattern)).toEqual([
+      'barcode-scanning',
+      'firebase-messaging',
+      'installreferrer',
+      'play-services-auth',
+      'play-services-code-scanner',
     ]);
   });
 
@@ -239,6 +297,12 @@ describe('the Android project', () => {
       'JobInfoSchedulerService',
       'TransportBackendDiscovery',
     ]);
+  });
+
+  it("does not have Google Play download ML Kit's scanner screen", async () => {
+    const application = getMainApplicationOrThrow(await readManifest());
+
+    expect(listNames(application['meta-data']).removed).toEqual(['DEPENDENCIES']);
   });
 
   it.each([

@@ -10,6 +10,7 @@ import {
 import { WIDGET_NAMES } from '../src/services/surfaces/surfaces';
 
 const IOS_TARGET_NAME = 'ExpoWidgetsTarget';
+const IOS_RESOURCE_FILES = ['ru.lproj/Localizable.strings', 'PrivacyInfo.xcprivacy'];
 const SHARED_FAMILIES = ['systemSmall', 'accessoryCircular', 'accessoryRectangular', 'accessoryInline'];
 
 const WIDGETS = [
@@ -51,21 +52,23 @@ const withPickerStrings: ConfigPlugin = (config) =>
     return stringsConfig;
   });
 
-/** expo-widgets creates its target without resources, so the gallery would only be in English. */
-const withGalleryStrings: ConfigPlugin = (config) =>
+/** expo-widgets creates its target without resources: no translated gallery, and no privacy manifest. */
+const withIosResources: ConfigPlugin = (config) =>
   withXcodeProject(config, (xcodeConfig) => {
     const project = xcodeConfig.modResults;
     const [targetUuid] = IOSConfig.Target.findNativeTargetByName(project, IOS_TARGET_NAME);
-    const groupName = 'WidgetStrings';
+    const groupName = 'WidgetResources';
     project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);
     IOSConfig.XcodeUtils.ensureGroupRecursively(project, groupName);
-    IOSConfig.XcodeUtils.addResourceFileToGroup({
-      filepath: '../targets/widgets/ru.lproj/Localizable.strings',
-      groupName,
-      project,
-      targetUuid,
-      isBuildFile: true,
-    });
+    for (const fileName of IOS_RESOURCE_FILES) {
+      IOSConfig.XcodeUtils.addResourceFileToGroup({
+        filepath: `../targets/widgets/${fileName}`,
+        groupName,
+        project,
+        targetUuid,
+        isBuildFile: true,
+      });
+    }
     return xcodeConfig;
   });
 
@@ -73,7 +76,7 @@ const withWidgets: ConfigPlugin = (config) =>
   // Mods run in reverse order, so the first two see what the libraries have added.
   withPlugins(config, [
     withPickerStrings,
-    withGalleryStrings,
+    withIosResources,
     [
       'expo-widgets',
       {

@@ -2,10 +2,12 @@ import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/conf
 
 const TRANSPORT_PACKAGE = 'com.google.android.datatransport.runtime';
 const TRANSPORT_SERVICES = [
-  'backends.TransportBackendDiscovery',
-  'scheduling.jobscheduling.JobInfoSchedulerService',
+  `${TRANSPORT_PACKAGE}.backends.TransportBackendDiscovery`,
+  `${TRANSPORT_PACKAGE}.scheduling.jobscheduling.JobInfoSchedulerService`,
 ];
-const TRANSPORT_RECEIVERS = ['scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver'];
+const TRANSPORT_RECEIVERS = [
+  `${TRANSPORT_PACKAGE}.scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver`,
+];
 
 /** expo-notifications links Firebase Messaging, although the app has only local notifications. */
 const FIREBASE_SWITCHES = [
@@ -13,8 +15,11 @@ const FIREBASE_SWITCHES = [
   'firebase_data_collection_default_enabled',
 ];
 
-function createRemoval(className: string): { $: { 'android:name': string; 'tools:node': 'remove' } } {
-  return { $: { 'android:name': `${TRANSPORT_PACKAGE}.${className}`, 'tools:node': 'remove' } };
+/** Makes Google Play download its own scanner screen at installation. The app never opens that screen. */
+const SCANNER_DOWNLOAD_KEY = 'com.google.mlkit.vision.DEPENDENCIES';
+
+function createRemoval(name: string): { $: { 'android:name': string; 'tools:node': 'remove' } } {
+  return { $: { 'android:name': name, 'tools:node': 'remove' } };
 }
 
 /**
@@ -29,6 +34,7 @@ const withoutTelemetry: ConfigPlugin = (config) =>
 
     application.service = [...(application.service ?? []), ...TRANSPORT_SERVICES.map(createRemoval)];
     application.receiver = [...(application.receiver ?? []), ...TRANSPORT_RECEIVERS.map(createRemoval)];
+    application['meta-data'] = [...(application['meta-data'] ?? []), createRemoval(SCANNER_DOWNLOAD_KEY)];
     for (const name of FIREBASE_SWITCHES) addMetaDataItemToMainApplication(application, name, 'false');
     return manifestConfig;
   });

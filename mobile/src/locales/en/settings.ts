@@ -78,6 +78,10 @@ export const settings = {
       },
     },
   },
+  exactAlarms: {
+    title: 'Reminders may come late',
+    message: 'Allow “Alarms & reminders” for Dayring, and they and the rest timer will arrive on time.',
+  },
   privacy: {
     title: 'Privacy',
     headline: 'Your diary is yours',
@@ -85,6 +89,7 @@ export const settings = {
     groups: {
       phone: 'Stays on this phone',
       server: 'Goes to our server',
+      others: 'Who else takes part',
       control: 'You decide',
     },
     items: {
@@ -114,15 +119,27 @@ export const settings = {
       },
       coach: {
         title: 'Questions to the coach',
-        text: 'Sent with a summary of your log, and not kept outside your backup.',
+        text: 'Sent with your profile and a summary of your log, and not kept outside your backup.',
+      },
+      health: {
+        title: 'Steps and active energy',
+        text: 'Only daily totals are sent, and only in the summary that goes to the coach.',
       },
       arena: {
         title: 'Arena',
-        text: 'Gets dates, points and reps. Other players never see your weight, meals or goals.',
+        text: 'Gets your nickname, time zone, dates, points and reps. Other players never see your weight, meals or goals.',
       },
       account: {
         title: 'Your account and subscription',
-        text: 'We keep the address or number that you sign in with, and the state of your subscription.',
+        text: 'We keep the address or number that you sign in with, and the state of your subscription. Without an account, a random ID stands in for you.',
+      },
+      providers: {
+        title: 'Hosting, sign-in and payment',
+        text: 'Our server runs on Google’s Firebase, and a mail or SMS service delivers your codes. Apple or Google handles payment, and sign-in if you choose it.',
+      },
+      system: {
+        title: 'Your phone’s own services',
+        text: 'Reading aloud, dictation on the watch and voice assistants follow your phone’s privacy settings.',
       },
       export: {
         title: 'Take it with you',

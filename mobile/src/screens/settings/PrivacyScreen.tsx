@@ -9,7 +9,8 @@ import { StateMessage } from '../../components/ui/StateMessage';
 
 const GROUPS = [
   { name: 'phone', items: ['bodyPhotos', 'camera', 'voice', 'calendar'] },
-  { name: 'server', items: ['backup', 'photos', 'coach', 'arena', 'account'] },
+  { name: 'server', items: ['backup', 'photos', 'coach', 'health', 'arena', 'account'] },
+  { name: 'others', items: ['providers', 'system'] },
   { name: 'control', items: ['export', 'delete'] },
 ] as const;
 
@@ -21,8 +22,11 @@ const ITEM_ICONS = {
   backup: 'cloud-outline',
   photos: 'camera-outline',
   coach: 'sparkles-outline',
+  health: 'heart-outline',
   arena: 'trophy-outline',
   account: 'person-outline',
+  providers: 'storefront-outline',
+  system: 'phone-portrait-outline',
   export: 'share-outline',
   delete: 'trash-outline',
 } as const;

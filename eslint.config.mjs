@@ -18,6 +18,38 @@ function forbidImports(files, patterns) {
   };
 }
 
+const PHONE_FILES = [
+  'core/src/**',
+  'catalog/data/**',
+  'catalog/src/exercises/**',
+  'mobile/{index.ts,src/**}',
+];
+
+// Node and Chromium have these, so no test would notice. TypeScript's ES2023 library rules out later additions.
+const HERMES_MESSAGE = 'Hermes in React Native 0.86 lacks this.';
+const MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { property: 'throwIfAborted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+];
+const MISSING_GLOBALS = ['Buffer', 'crypto', 'document', 'FinalizationRegistry', 'Iterator', 'localStorage'];
+const ITERATOR_CALL =
+  'CallExpression:matches([callee.property.name="matchAll"], [callee.property.name=/^(entries|keys|values)$/][arguments.length=0])';
+const MISSING_SYNTAX = [
+  'Literal[regex.flags=/v/]',
+  `MemberExpression[property.name!="next"] > ${ITERATOR_CALL}.object`,
+];
+
+const NETWORK_MESSAGE = 'The app contacts only its own Firebase project, through the Api and Auth services.';
+const NETWORK_GLOBALS = ['EventSource', 'fetch', 'WebSocket', 'XMLHttpRequest'];
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -68,6 +100,25 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/explicit-function-return-type': 'off',
       '@typescript-eslint/no-non-null-assertion': 'off',
+    },
+  },
+  {
+    files: PHONE_FILES,
+    ignores: [...TEST_FILES, 'catalog/src/exercises/writeContactSheets.ts'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+        ...NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_PROPERTIES.map((property) => ({ ...property, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...MISSING_SYNTAX.map((selector) => ({ selector, message: HERMES_MESSAGE })),
+      ],
     },
   },
   forbidImports(['core/src/**'], ['@dayring/*', 'react*', 'expo*', 'firebase*', 'node:*']),

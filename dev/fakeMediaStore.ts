@@ -9,10 +9,8 @@ export function createFakeMediaStore(): FakeMediaStore {
   const files = new Map<string, MediaFile>();
   return {
     files,
-    async put(file) {
-      const id = crypto.randomUUID();
+    async put(id, file) {
       files.set(id, file);
-      return id;
     },
     async get(id) {
       const file = files.get(id);

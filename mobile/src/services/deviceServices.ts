@@ -2,6 +2,7 @@ import { createFoodCatalog } from '@dayring/core/food/foodCatalog';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { openBrowserAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
 
 import { createDeviceAppIcon } from './appIcon/deviceAppIcon';
 import { deviceBarcodeScanner } from './barcodeScanner/deviceBarcodeScanner';
@@ -18,12 +19,13 @@ import { createDeviceNetwork } from './network/deviceNetwork';
 import { createDeviceNotifications } from './notifications/deviceNotifications';
 import { devicePasskeys } from './passkeys/devicePasskeys';
 import { devicePermissions } from './permissions/devicePermissions';
-import { devicePhotoPicker } from './photoPicker/devicePhotoPicker';
+import { createDevicePhotoPicker } from './photoPicker/devicePhotoPicker';
 import { devicePoseCamera } from './poseCamera/devicePoseCamera';
 import { devicePrivacyLock } from './privacyLock/devicePrivacyLock';
 import type { ServerServices } from './serverServices';
 import type { Services } from './services';
 import { deviceSpeech } from './speech/deviceSpeech';
+import { createJournaledStorage } from './storage/journaledStorage';
 import { createDeviceSurfaces } from './surfaces/deviceSurfaces';
 import { deviceTextSharing } from './textSharing/deviceTextSharing';
 
@@ -53,11 +55,12 @@ export function createDeviceServices(): Omit<Services, keyof ServerServices> {
     notifications: createDeviceNotifications(),
     passkeys: devicePasskeys,
     permissions: devicePermissions,
-    photoPicker: devicePhotoPicker,
+    photoPicker: createDevicePhotoPicker(),
     poseCamera: devicePoseCamera,
     privacyLock: devicePrivacyLock,
     speech: deviceSpeech,
-    storage: AsyncStorage,
+    // On Android, `multiSet` is one SQLite transaction.
+    storage: Platform.OS === 'android' ? AsyncStorage : createJournaledStorage(AsyncStorage),
     surfaces: createDeviceSurfaces(),
   };
 }

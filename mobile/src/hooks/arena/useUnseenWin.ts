@@ -1,5 +1,6 @@
 import type { ServerReward } from '@dayring/core/wallet/earnings';
 import { without } from 'es-toolkit';
+import { useState } from 'react';
 
 import { useDiary } from '../../context/DiaryContext';
 import { unseenWinsValue } from '../../stores/arena/scoreQueue';
@@ -12,10 +13,17 @@ interface UnseenWin {
 
 export function useUnseenWin(): UnseenWin | null {
   const diary = useDiary();
-  const reason = useLocalValue(unseenWinsValue)?.[0];
+  // With full storage the celebration must still close. It returns at the next start.
+  const [unsavedReasons, setUnsavedReasons] = useState<UnseenWin['reason'][]>([]);
+  const reason = useLocalValue(unseenWinsValue)?.find(
+    (unseenReason) => !unsavedReasons.includes(unseenReason),
+  );
   if (reason === undefined) return null;
   return {
     reason,
-    markSeen: () => diary.values.update(unseenWinsValue, (reasons) => without(reasons, reason)),
+    markSeen: () =>
+      diary.values
+        .update(unseenWinsValue, (reasons) => without(reasons, reason))
+        .catch(() => setUnsavedReasons([...unsavedReasons, reason])),
   };
 }

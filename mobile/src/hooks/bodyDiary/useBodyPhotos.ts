@@ -47,7 +47,7 @@ interface BodyPhotoActions {
 
 export function useBodyPhotoActions(): BodyPhotoActions {
   const { t } = useTranslation();
-  const { clock, mediaStore } = useServices();
+  const { clock, createId, mediaStore } = useServices();
   const diary = useDiary();
   const pickPhoto = usePickPhoto(MAX_SIDE_PIXELS);
   const showFailure = (): void => showToast({ message: t('saveFailed'), isError: true });
@@ -55,7 +55,8 @@ export function useBodyPhotoActions(): BodyPhotoActions {
   return {
     addPhoto: async (source) => {
       const photo = await pickPhoto(source);
-      if (photo) await addBodyPhoto({ diary, mediaStore }, photo, clock.getNow()).catch(showFailure);
+      if (photo)
+        await addBodyPhoto({ diary, mediaStore, createId }, photo, clock.getNow()).catch(showFailure);
     },
     changeDate: ({ id }, date) => setBodyPhotoDate(diary, id, date).catch(showFailure),
     removePhoto: ({ id }) => removeBodyPhoto({ diary, mediaStore }, id).catch(showFailure),

@@ -17,6 +17,6 @@ export const diary = {
   quarantine: {
     title: 'Some saved data couldn’t be read',
     dates: 'It belongs to {{dates}}. We set it aside unchanged, and the other days are fine.',
-    other: 'We set it aside unchanged. Your days are fine, but check your settings and own foods.',
+    other: 'Check your settings, own foods and body photos, as some may be missing.',
   },
 } as const;

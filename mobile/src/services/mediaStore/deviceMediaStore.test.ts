@@ -1,6 +1,5 @@
 import { deviceMediaStore } from './deviceMediaStore';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => 'first' }));
 jest.mock('../../../modules/backup-exclusion/backupExclusionModule', () => {
   const fileNames = new Set();
   return {
@@ -14,15 +13,15 @@ jest.mock('../../../modules/backup-exclusion/backupExclusionModule', () => {
 });
 
 it('stores a file in the directory that backups leave out', async () => {
-  const id = await deviceMediaStore.put({ base64: 'anBlZw==' });
+  await deviceMediaStore.put('first', { base64: 'anBlZw==' });
 
-  expect(await deviceMediaStore.get(id)).toBe('file:///no_backup/first.jpg');
+  expect(await deviceMediaStore.get('first')).toBe('file:///no_backup/first.jpg');
 });
 
 it('removes a file', async () => {
-  const id = await deviceMediaStore.put({ base64: 'anBlZw==' });
+  await deviceMediaStore.put('first', { base64: 'anBlZw==' });
 
-  await deviceMediaStore.remove(id);
+  await deviceMediaStore.remove('first');
 
-  expect(await deviceMediaStore.get(id)).toBeNull();
+  expect(await deviceMediaStore.get('first')).toBeNull();
 });

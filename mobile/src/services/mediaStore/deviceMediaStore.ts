@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import type { MediaStore } from './mediaStore';
 import { backupExclusionModule } from '../../../modules/backup-exclusion/backupExclusionModule';
 
@@ -9,11 +7,7 @@ function getFileName(id: string): string {
 }
 
 export const deviceMediaStore: MediaStore = {
-  async put({ base64 }) {
-    const id = randomUUID();
-    await backupExclusionModule.writeFileAsync(getFileName(id), base64);
-    return id;
-  },
+  put: (id, { base64 }) => backupExclusionModule.writeFileAsync(getFileName(id), base64),
   get: (id) => backupExclusionModule.getFileUriAsync(getFileName(id)),
   remove: (id) => backupExclusionModule.deleteFileAsync(getFileName(id)),
 };

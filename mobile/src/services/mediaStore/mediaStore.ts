@@ -5,9 +5,9 @@ export interface MediaFile {
 
 /** Keeps files on this phone only, outside every backup. */
 export interface MediaStore {
-  /** Resolves to the id of the stored file. */
-  put(file: MediaFile): Promise<string>;
+  put(id: string, file: MediaFile): Promise<void>;
   /** Resolves to a URI that an image can show, or to null when there is no such file. */
   get(id: string): Promise<string | null>;
+  /** Does nothing when there is no such file. */
   remove(id: string): Promise<void>;
 }

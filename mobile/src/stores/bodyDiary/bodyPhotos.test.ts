@@ -15,7 +15,7 @@ async function openSession() {
   const session = await openDiarySession({ storage, clock });
   const getDiary = () => session.state.getState().diary;
   const addPhoto = (base64: string) =>
-    addBodyPhoto({ diary: getDiary(), mediaStore }, { base64 }, clock.getNow());
+    addBodyPhoto({ diary: getDiary(), mediaStore, createId: () => base64 }, { base64 }, clock.getNow());
   return { storage, mediaStore, session, getDiary, addPhoto, auth: createFakeAuth() };
 }
 

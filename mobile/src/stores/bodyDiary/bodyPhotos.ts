@@ -1,9 +1,10 @@
 import { getLocalDate, type LocalDate, localDateSchema } from '@dayring/core/time/localDate';
+import { difference } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { MediaFile, MediaStore } from '../../services/mediaStore/mediaStore';
 import type { DiaryStore } from '../diary/diaryStore';
-import { defineStoredValue } from '../storage/storedValue';
+import { defineStoredValue, putValue, type StoredValue } from '../storage/storedValue';
 
 const bodyPhotoSchema = z.object({
   /** The file's id in `MediaStore`. */
@@ -14,23 +15,38 @@ const bodyPhotoSchema = z.object({
 export type BodyPhoto = z.infer<typeof bodyPhotoSchema>;
 
 /** A phone-only value and not a record, so neither sync nor the export ever sees it. */
-export const bodyPhotosValue = defineStoredValue('bodyPhotos', z.array(bodyPhotoSchema), []);
+export const bodyPhotosValue: StoredValue<BodyPhoto[]> = {
+  ...defineStoredValue('bodyPhotos', z.array(bodyPhotoSchema), []),
+  itemSchema: bodyPhotoSchema,
+};
+
+/** The files of photos that are being added. A file that no list names could never be deleted. */
+const pendingFileIdsValue = defineStoredValue('pendingBodyPhotoIds', z.array(z.string()), []);
 
 interface BodyPhotoDependencies {
   diary: DiaryStore;
   mediaStore: MediaStore;
 }
 
+/** Also removes the file that an interrupted earlier call left. */
 export async function addBodyPhoto(
-  { diary, mediaStore }: BodyPhotoDependencies,
+  { diary, mediaStore, createId }: BodyPhotoDependencies & { createId: () => string },
   file: MediaFile,
   now: number,
 ): Promise<void> {
-  const photo = { id: await mediaStore.put(file), date: getLocalDate(now), takenAt: now };
+  const photo = { id: createId(), date: getLocalDate(now), takenAt: now };
+  await removePendingFiles({ diary, mediaStore });
+  await diary.values.write(pendingFileIdsValue, [photo.id]);
   try {
-    await diary.values.update(bodyPhotosValue, (photos) => [...photos, photo]);
+    await mediaStore.put(photo.id, file);
+    await diary.values.transact(async (transaction) => {
+      const photos = await transaction.read(bodyPhotosValue);
+      await transaction.write([
+        putValue(bodyPhotosValue, [...photos, photo]),
+        putValue(pendingFileIdsValue, []),
+      ]);
+    });
   } catch (error) {
-    // A file that no list names could never be seen or deleted.
     await mediaStore.remove(photo.id);
     throw error;
   }
@@ -51,5 +67,12 @@ export async function removeBodyPhoto(
 }
 
 export async function removeBodyPhotoFiles({ diary, mediaStore }: BodyPhotoDependencies): Promise<void> {
+  await removePendingFiles({ diary, mediaStore });
   for (const { id } of await diary.values.read(bodyPhotosValue)) await mediaStore.remove(id);
+}
+
+async function removePendingFiles({ diary, mediaStore }: BodyPhotoDependencies): Promise<void> {
+  const listedIds = (await diary.values.read(bodyPhotosValue)).map(({ id }) => id);
+  const pendingIds = await diary.values.read(pendingFileIdsValue);
+  for (const id of difference(pendingIds, listedIds)) await mediaStore.remove(id);
 }

@@ -16,16 +16,21 @@ import {
   LIBRARY_VALUES,
   monthsValue,
   syncQueueValue,
-  unfinishedWriteValue,
 } from './diaryValues';
 import {
   PARTITION_BATCH_SIZE,
   type PartitionUpdate,
-  rebuildDerivedValues,
+  rebuildIndexes,
   selectPartitionIds,
   writePartitions,
 } from './partitionWrites';
+import { scheduleRecovery, unreadableKeysValue } from './quarantine';
+import { putValue } from '../storage/storedValue';
 import { type StoreDependencies, type Transaction, ValueStore } from '../storage/valueStore';
+
+export function getDiaryNamespace(ownerId: string): string {
+  return `diary/${ownerId}`;
+}
 
 /** One owner's diary on this phone: the source of truth for every record. */
 export class DiaryStore {
@@ -36,19 +41,19 @@ export class DiaryStore {
 
   private constructor(dependencies: StoreDependencies, ownerId: string) {
     this.ownerId = ownerId;
-    this.values = new ValueStore(dependencies, `diary/${ownerId}`);
+    this.values = new ValueStore(dependencies, getDiaryNamespace(ownerId), async (transaction, key) => {
+      await scheduleRecovery(transaction, key);
+      void this.repairIndexes();
+    });
     this.clock = dependencies.clock;
   }
 
   /** Loads the undated records and repairs the indexes if need be. Days load on demand. */
   static async open(dependencies: StoreDependencies, ownerId: string): Promise<DiaryStore> {
     const diary = new DiaryStore(dependencies, ownerId);
-    await diary.values.load([...LIBRARY_VALUES, monthsValue, builtIndexesValue, syncQueueValue]);
-    if (await diary.needsRepair()) await diary.repairIndexes();
-
-    diary.values.state.subscribe((state, previousState) => {
-      if (state.quarantinedKeys.length > previousState.quarantinedKeys.length) void diary.repairIndexes();
-    });
+    await diary.values.load([...LIBRARY_VALUES, monthsValue, syncQueueValue]);
+    await diary.values.load([unreadableKeysValue]);
+    await diary.repairIndexes();
     return diary;
   }
 
@@ -149,21 +154,15 @@ export class DiaryStore {
     return invertChanges(replacedRecords, changes);
   }
 
-  private async needsRepair(): Promise<boolean> {
-    const builtIndexNames = await this.values.read(builtIndexesValue);
-    const unfinishedIds = await this.values.read(unfinishedWriteValue);
-    return (
-      unfinishedIds.length > 0 ||
-      this.values.state.getState().quarantinedKeys.length > 0 ||
-      DAY_INDEXES.some(({ name }) => !builtIndexNames.includes(name))
-    );
-  }
-
+  /** Rebuilds the indexes unless all of them are complete. */
   private async repairIndexes(): Promise<void> {
     try {
       await this.values.transact(async (transaction) => {
-        await transaction.write([{ key: builtIndexesValue.key, value: [] }]);
-        await rebuildDerivedValues(transaction, await this.values.listKeys());
+        const builtIndexNames = await transaction.read(builtIndexesValue);
+        if (DAY_INDEXES.every(({ name }) => builtIndexNames.includes(name))) return;
+        // With full storage this write fails at once, where the rebuild would fail after reading every day.
+        await transaction.write([putValue(builtIndexesValue, [])]);
+        await rebuildIndexes(transaction, await this.values.listKeys());
       });
     } catch (error) {
       // With full storage the diary must still open for reading. The next start tries again.

@@ -9,10 +9,14 @@ import { defineStoredValue, type StoredValue } from '../storage/storedValue';
 export const PARTITION_KEY_PREFIX = 'partition/';
 export const INDEX_KEY_PREFIX = 'index/';
 
-const partitionSchema = z.array(diaryRecordSchema.transform(parseRecordData));
+const recordSchema = diaryRecordSchema.transform(parseRecordData);
+const partitionSchema = z.array(recordSchema);
 
 export function getPartitionValue(partitionId: PartitionId): StoredValue<DiaryRecord[]> {
-  return defineStoredValue(PARTITION_KEY_PREFIX + partitionId, partitionSchema, []);
+  return {
+    ...defineStoredValue(PARTITION_KEY_PREFIX + partitionId, partitionSchema, []),
+    itemSchema: recordSchema,
+  };
 }
 
 export const LIBRARY_VALUES = LIBRARY_PARTITION_IDS.map(getPartitionValue);
@@ -24,7 +28,13 @@ export function getBucketValue<Value>(
   index: DayIndex<Value>,
   bucketKey: string,
 ): StoredValue<IndexBucket<Value>> {
-  if (!bucketSchemas.has(index)) bucketSchemas.set(index, z.record(z.string(), index.schema));
+  if (!bucketSchemas.has(index)) {
+    // Validation is most of the cost of loading a bucket, and a compiled schema is five times faster.
+    bucketSchemas.set(
+      index,
+      z.lazy(() => z.compile(z.record(z.string(), index.schema))),
+    );
+  }
   const schema = bucketSchemas.get(index) as z.ZodType<IndexBucket<Value>>;
   return defineStoredValue(`${INDEX_KEY_PREFIX}${index.name}/${bucketKey}`, schema, {});
 }
@@ -39,9 +49,3 @@ export const builtIndexesValue = defineStoredValue(`${INDEX_KEY_PREFIX}built`, s
 
 /** The partitions with changes that the server lacks, or null while no backup tracks changes. */
 export const syncQueueValue = defineStoredValue('syncQueue', stringListSchema.nullable(), null);
-
-/**
- * The partitions of a write that has begun and not finished. On iOS `multiSet` stores large values
- * one file at a time, so a killed app can leave a day newer than its indexes and the sync queue.
- */
-export const unfinishedWriteValue = defineStoredValue('unfinishedWrite', stringListSchema, []);

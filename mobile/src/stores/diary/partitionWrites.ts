@@ -2,7 +2,7 @@ import { DAY_INDEXES } from '@dayring/core/records/dayIndexes';
 import type { DiaryRecord } from '@dayring/core/records/diaryRecord';
 import { isDayPartition, type PartitionId } from '@dayring/core/records/partition';
 import { getMonth } from '@dayring/core/time/localDate';
-import { chunk, intersection, union, uniq, uniqBy } from 'es-toolkit';
+import { chunk, union, uniq, uniqBy } from 'es-toolkit';
 
 import {
   builtIndexesValue,
@@ -11,7 +11,6 @@ import {
   monthsValue,
   PARTITION_KEY_PREFIX,
   syncQueueValue,
-  unfinishedWriteValue,
 } from './diaryValues';
 import { type BucketChange, createBucketWrites, listBucketChanges } from './indexBuckets';
 import { putValue, type StoredValue, type ValueWrite } from '../storage/storedValue';
@@ -34,7 +33,7 @@ export function selectPartitionIds(keys: readonly string[]): PartitionId[] {
     .sort();
 }
 
-/** Stores the partitions, their index buckets and their sync queue entries in one `multiSet`. */
+/** Stores the partitions, their index buckets and their sync queue entries atomically. */
 export async function writePartitions(
   transaction: Transaction,
   updates: readonly PartitionUpdate[],
@@ -46,25 +45,18 @@ export async function writePartitions(
     .filter(({ partitionId }) => isDayPartition(partitionId))
     .flatMap((update) => listBucketChanges(update.partitionId, update.previousRecords, update.records));
 
-  const writes = [
+  await transaction.write([
     ...updates.map(({ partitionId, records }) => putValue(getPartitionValue(partitionId), records)),
     ...(await createBucketWrites(bucketChanges, transaction.readAll)),
     ...(await invalidateLedgerCheckpoint(transaction, bucketChanges)),
     ...(await extendList(transaction, monthsValue, partitionIds.filter(isDayPartition).map(getMonth))),
     ...(shouldQueue ? await extendList(transaction, syncQueueValue, partitionIds) : []),
-  ];
-
-  // An earlier write that failed stays marked until the next start repairs it.
-  const unfinishedIds = await transaction.read(unfinishedWriteValue);
-  await transaction.write([putValue(unfinishedWriteValue, union(unfinishedIds, partitionIds))]);
-  await transaction.write([...writes, putValue(unfinishedWriteValue, unfinishedIds)]);
+  ]);
 }
 
-/** Rebuilds every index from the days, and queues the partitions of an unfinished write. */
-export async function rebuildDerivedValues(transaction: Transaction, keys: readonly string[]): Promise<void> {
-  const partitionIds = selectPartitionIds(keys);
-  const unfinishedIds = intersection(await transaction.read(unfinishedWriteValue), partitionIds);
-  const dates = partitionIds.filter(isDayPartition);
+/** Rebuilds every index from the days. */
+export async function rebuildIndexes(transaction: Transaction, keys: readonly string[]): Promise<void> {
+  const dates = selectPartitionIds(keys).filter(isDayPartition);
   const bucketChanges: BucketChange[] = [];
   for (const dateBatch of chunk(dates, PARTITION_BATCH_SIZE)) {
     const days = await transaction.readAll(dateBatch.map(getPartitionValue));
@@ -77,10 +69,8 @@ export async function rebuildDerivedValues(transaction: Transaction, keys: reado
   const indexNames = DAY_INDEXES.map(({ name }) => name);
   const writes = [
     ...(await createBucketWrites(bucketChanges, async () => [])),
-    ...(await extendList(transaction, syncQueueValue, unfinishedIds)),
     putValue(monthsValue, uniq(dates.map(getMonth))),
     putValue(builtIndexesValue, indexNames),
-    putValue(unfinishedWriteValue, []),
   ];
   // `uniqBy` keeps the first write of a key, so only buckets that no day fills are emptied.
   await transaction.write(uniqBy([...writes, ...emptyBuckets], ({ key }) => key));

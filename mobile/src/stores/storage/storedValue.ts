@@ -6,6 +6,8 @@ export interface StoredValue<Value> {
   key: string;
   schema: z.ZodType<Value>;
   defaultValue: Value;
+  /** For a list whose readable items are kept when others are not. */
+  itemSchema?: z.ZodType;
 }
 
 export interface ValueWrite {
@@ -16,6 +18,7 @@ export interface ValueWrite {
 const FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), value: z.unknown() });
+const unknownListSchema = z.array(z.unknown());
 
 export function defineStoredValue<Value>(
   key: string,
@@ -37,4 +40,12 @@ export function serializeValue(value: unknown): string {
 export function parseValue<Value>(text: string, schema: z.ZodType<Value>): Value | undefined {
   const [error, value] = attempt(() => schema.parse(envelopeSchema.parse(JSON.parse(text)).value));
   return error === null ? (value as Value) : undefined;
+}
+
+/** Returns the items of the list in `text` that fit `itemSchema`, or undefined when it holds no list. */
+export function salvageItems(text: string, itemSchema: z.ZodType): unknown[] | undefined {
+  return parseValue(text, unknownListSchema)?.flatMap((item) => {
+    const [error, parsedItem] = attempt(() => itemSchema.parse(item));
+    return error === null ? [parsedItem] : [];
+  });
 }

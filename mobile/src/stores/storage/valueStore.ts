@@ -1,7 +1,14 @@
 import { Mutex } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
-import { parseValue, putValue, serializeValue, type StoredValue, type ValueWrite } from './storedValue';
+import {
+  parseValue,
+  putValue,
+  salvageItems,
+  serializeValue,
+  type StoredValue,
+  type ValueWrite,
+} from './storedValue';
 import type { Clock } from '../../services/clock/clock';
 import type { KeyValueStorage } from '../../services/storage/keyValueStorage';
 
@@ -15,30 +22,38 @@ export interface StoreDependencies {
 export interface Transaction {
   read<Value>(storedValue: StoredValue<Value>): Promise<Value>;
   readAll<Value>(storedValues: readonly StoredValue<Value>[]): Promise<Value[]>;
-  /** Stores `writes` in one `multiSet`. */
+  /** Stores all of `writes` or none. */
   write(writes: readonly ValueWrite[]): Promise<void>;
 }
 
 interface ValueStoreState {
   /** The values that have been loaded, by key. */
   cache: Record<string, unknown>;
-  /** The keys whose values were found unreadable since the app started. */
-  quarantinedKeys: string[];
 }
+
+/** Runs before the unreadable value of `key` is removed, so an interrupted quarantine runs it again. */
+type QuarantineHandler = (transaction: Transaction, key: string) => Promise<void>;
 
 /** One namespace of AsyncStorage, with validated values, serial transactions and an observable cache. */
 export class ValueStore {
-  readonly state = createStore<ValueStoreState>(() => ({ cache: {}, quarantinedKeys: [] }));
+  readonly state = createStore<ValueStoreState>(() => ({ cache: {} }));
 
   private readonly mutex = new Mutex();
   private readonly storage: KeyValueStorage;
   private readonly clock: StoreDependencies['clock'];
   private readonly keyPrefix: string;
+  private readonly onQuarantine: QuarantineHandler | undefined;
+  private readonly transaction: Transaction = {
+    read: async (storedValue) => this.resolveValue(storedValue, await this.readTexts([storedValue])),
+    readAll: (storedValues) => this.readValues(storedValues),
+    write: (writes) => this.writeValues(writes),
+  };
 
-  constructor({ storage, clock }: StoreDependencies, namespace: string) {
+  constructor({ storage, clock }: StoreDependencies, namespace: string, onQuarantine?: QuarantineHandler) {
     this.storage = storage;
     this.clock = clock;
     this.keyPrefix = `dayring/${namespace}/`;
+    this.onQuarantine = onQuarantine;
   }
 
   /** Returns the cached value, or undefined when it has not been loaded. */
@@ -76,14 +91,7 @@ export class ValueStore {
   async transact<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     await this.mutex.acquire();
     try {
-      return await operation({
-        read: async (storedValue) => this.resolveValue(storedValue, await this.readTexts([storedValue])),
-        readAll: async (storedValues) => {
-          const texts = await this.readTexts(storedValues);
-          return Promise.all(storedValues.map((storedValue) => this.resolveValue(storedValue, texts)));
-        },
-        write: (writes) => this.writeValues(writes),
-      });
+      return await operation(this.transaction);
     } finally {
       this.mutex.release();
     }
@@ -111,8 +119,16 @@ export class ValueStore {
     return this.transact(async () => {
       const keys = await this.listKeys();
       if (keys.length > 0) await this.storage.multiRemove(keys.map((key) => this.keyPrefix + key));
-      this.state.setState({ cache: {}, quarantinedKeys: [] });
+      this.state.setState({ cache: {} });
     });
+  }
+
+  private async readValues<Value>(storedValues: readonly StoredValue<Value>[]): Promise<Value[]> {
+    const texts = await this.readTexts(storedValues);
+    const values: Value[] = [];
+    // One at a time, since a quarantine reads and writes other values.
+    for (const storedValue of storedValues) values.push(await this.resolveValue(storedValue, texts));
+    return values;
   }
 
   private async readTexts(
@@ -135,18 +151,23 @@ export class ValueStore {
     if (text === null) return storedValue.defaultValue;
 
     const value = parseValue(text, storedValue.schema);
-    if (value !== undefined) return value;
-
-    await this.quarantineText(storedValue.key, text);
-    return storedValue.defaultValue;
+    return value === undefined ? this.quarantineText(storedValue, text) : value;
   }
 
-  private async quarantineText(key: string, text: string): Promise<void> {
+  /** Sets `text` aside, and returns the value that replaces it. */
+  private async quarantineText<Value>(
+    { key, itemSchema, defaultValue }: StoredValue<Value>,
+    text: string,
+  ): Promise<Value> {
     await this.storage.multiSet([
       [`${this.keyPrefix}${QUARANTINE_KEY_PREFIX}${key}/${this.clock.getNow()}`, text],
     ]);
-    await this.storage.multiRemove([this.keyPrefix + key]);
-    this.state.setState(({ quarantinedKeys }) => ({ quarantinedKeys: [...quarantinedKeys, key] }));
+    await this.onQuarantine?.(this.transaction, key);
+
+    const items = itemSchema && salvageItems(text, itemSchema);
+    if (items === undefined) await this.storage.multiRemove([this.keyPrefix + key]);
+    else await this.writeValues([{ key, value: items }]);
+    return (items as Value | undefined) ?? defaultValue;
   }
 
   private async writeValues(writes: readonly ValueWrite[]): Promise<void> {

@@ -75,6 +75,33 @@ describe('flush triggers', () => {
 });
 
 describe('failures', () => {
+  it('reports a server that stops before it commits, and uploads once it is back', async () => {
+    const backup = createBackupFixture();
+    const device = await backup.startDevice();
+    await device.diary.write([putWater('glass', DATE)]);
+    backup.error = new ApiError('needsConnection', 'The server stopped');
+    await device.engine.flush();
+    const { failure } = device.engine.state.getState();
+
+    backup.error = null;
+    await device.engine.flush();
+
+    expect([failure, backup.listServerIds()]).toEqual(['needsConnection', ['glass']]);
+  });
+
+  it('reports a server that stops after it commits, and doubles nothing once it is back', async () => {
+    const backup = createBackupFixture();
+    const device = await backup.startDevice();
+    await device.diary.write([putWater('glass', DATE)]);
+    backup.beforeNextReply = () => Promise.reject(new ApiError('needsConnection', 'The server stopped'));
+    await device.engine.flush();
+    const { failure } = device.engine.state.getState();
+
+    await device.engine.flush();
+
+    expect([failure, backup.listServerIds()]).toEqual(['needsConnection', ['glass']]);
+  });
+
   it('doubles the retry delay after each failure', async () => {
     const backup = createBackupFixture();
     const device = await backup.startDevice();

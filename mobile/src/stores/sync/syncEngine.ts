@@ -6,13 +6,14 @@ import { Mutex } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { type BackupClient, createBackupClient } from './backupClient';
-import { rewindCheckpoint, syncCheckpointValue } from './syncCheckpoint';
+import { syncCheckpointValue } from './syncCheckpoint';
 import { leaveGeneration, SyncPass } from './syncPass';
 import type { Api } from '../../services/api/api';
 import type { Clock } from '../../services/clock/clock';
 import type { Network } from '../../services/network/network';
 import type { DiaryStore } from '../diary/diaryStore';
-import { PARTITION_KEY_PREFIX, syncQueueValue } from '../diary/diaryValues';
+import { syncQueueValue } from '../diary/diaryValues';
+import { unreadableKeysValue } from '../diary/quarantine';
 
 /** Changes that are made within this time travel in one request. */
 export const CHANGE_FLUSH_DELAY_MS = 2000;
@@ -51,7 +52,7 @@ export class SyncEngine {
   private waitingFlush: Promise<void> | null = null;
   private isStopped = false;
   private failureCount = 0;
-  private quarantinedPartitionCount = 0;
+  private unreadableKeyCount = 0;
 
   private constructor(dependencies: SyncDependencies, diary: DiaryStore) {
     this.dependencies = dependencies;
@@ -145,15 +146,10 @@ export class SyncEngine {
   }
 
   private handleStoreChange(): void {
-    const { quarantinedKeys } = this.diary.values.state.getState();
-    const partitionCount = quarantinedKeys.filter((key) => key.startsWith(PARTITION_KEY_PREFIX)).length;
-    if (partitionCount > this.quarantinedPartitionCount) {
-      this.quarantinedPartitionCount = partitionCount;
-      this.diary.values.update(syncCheckpointValue, rewindCheckpoint).then(
-        () => this.flush(),
-        (error: unknown) => this.handleFailure(error),
-      );
-    }
+    // A quarantine rewinds the checkpoint, so the next pass downloads the lost partition.
+    const unreadableKeyCount = this.diary.values.get(unreadableKeysValue)?.length ?? 0;
+    if (unreadableKeyCount > this.unreadableKeyCount) void this.flush();
+    this.unreadableKeyCount = unreadableKeyCount;
     this.scheduleQueuedChanges();
   }
 

@@ -8,7 +8,7 @@ import { type BackupFixture, createBackupFixture, putWater } from '@dayring/dev/
 import { SIMULATED_UID } from '@dayring/dev/sync/simulatedDevice';
 import { describe, expect, it } from 'vitest';
 
-import { openAccountDiary } from './openAccountDiary';
+import { enterAccount } from './accountDiary';
 import { GUEST_OWNER_ID, openDiarySession } from '../diary/diarySession';
 
 const DATE = '2027-01-07';
@@ -23,11 +23,11 @@ async function openGuestSession(changes: RecordChange[]) {
 
 async function signInWithGuestChanges(backup: BackupFixture, changes: RecordChange[]) {
   const { storage, session } = await openGuestSession(changes);
-  await openAccountDiary(session, SIMULATED_UID);
+  await enterAccount(session, SIMULATED_UID);
   return backup.startDevice([], storage);
 }
 
-describe('openAccountDiary', () => {
+describe('signing in with a signed-out diary', () => {
   it('merges the signed-out records with the server copy', async () => {
     const backup = createBackupFixture();
     await backup.startDevice([putWater('account', DATE)]);
@@ -66,11 +66,11 @@ describe('openAccountDiary', () => {
 
   it("prefers the account's unsynced profile to a second onboarding on the same phone", async () => {
     const { session } = await openGuestSession(putProfileFields({ heightCm: 160 }));
-    await openAccountDiary(session, SIMULATED_UID);
+    await enterAccount(session, SIMULATED_UID);
     await session.activateDiary(await session.openDiary(GUEST_OWNER_ID));
     await session.state.getState().diary.write(putProfileFields({ heightCm: 190 }));
 
-    await openAccountDiary(session, SIMULATED_UID);
+    await enterAccount(session, SIMULATED_UID);
 
     expect(session.state.getState().diary.getLibraryRecords()).toMatchObject([{ data: { value: 160 } }]);
   });
@@ -78,7 +78,7 @@ describe('openAccountDiary', () => {
   it('leaves nothing in the signed-out diary', async () => {
     const { storage, session } = await openGuestSession([putWater('guest', DATE)]);
 
-    await openAccountDiary(session, SIMULATED_UID);
+    await enterAccount(session, SIMULATED_UID);
 
     expect([...storage.items.keys()].filter((key) => key.includes(`/${GUEST_OWNER_ID}/`))).toEqual([]);
   });
@@ -88,16 +88,35 @@ describe('openAccountDiary', () => {
     await session.openDiary(SIMULATED_UID);
     storage.isFull = true;
 
-    await expect(openAccountDiary(session, SIMULATED_UID)).rejects.toThrow('full');
+    await expect(enterAccount(session, SIMULATED_UID)).rejects.toThrow('full');
 
     expect(await session.state.getState().diary.readDay(DATE)).toMatchObject([{ id: 'guest' }]);
   });
 
+  it('takes along what is logged while the records are being copied', async () => {
+    const { storage, session } = await openGuestSession([putWater('before', DATE)]);
+    const guestDiary = session.state.getState().diary;
+    const { multiSet } = storage;
+    storage.multiSet = async (pairs) => {
+      await multiSet(pairs);
+      if (!pairs.some(([key]) => key.endsWith(`${SIMULATED_UID}/partition/${DATE}`))) return;
+      storage.multiSet = multiSet;
+      await guestDiary.write([putWater('during', DATE)]);
+    };
+
+    await enterAccount(session, SIMULATED_UID);
+
+    expect(await session.state.getState().diary.readDay(DATE)).toMatchObject([
+      { id: 'before' },
+      { id: 'during' },
+    ]);
+  });
+
   it("does not copy one account's records to another", async () => {
     const { session } = await openGuestSession([putWater('guest', DATE)]);
-    await openAccountDiary(session, 'first-user');
+    await enterAccount(session, 'first-user');
 
-    await openAccountDiary(session, 'second-user');
+    await enterAccount(session, 'second-user');
 
     expect(await session.state.getState().diary.listPartitionIds()).toEqual([]);
   });

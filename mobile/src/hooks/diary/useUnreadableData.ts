@@ -1,0 +1,34 @@
+import { isDayPartition } from '@dayring/core/records/partition';
+import type { LocalDate } from '@dayring/core/time/localDate';
+import { useTranslation } from 'react-i18next';
+
+import { useDiary } from '../../context/DiaryContext';
+import { selectPartitionIds } from '../../stores/diary/partitionWrites';
+import { unreadableKeysValue } from '../../stores/diary/quarantine';
+import { showToast } from '../app/showToast';
+import { useLocalValue } from '../app/useStoredValue';
+
+interface UnreadableData {
+  dates: LocalDate[];
+  /** Whether settings, own foods or the list of body photos are affected. */
+  hasUndatedData: boolean;
+  dismiss: () => Promise<void>;
+}
+
+/** Describes the user's data that has been quarantined, or returns null when there is none to report. */
+export function useUnreadableData(): UnreadableData | null {
+  const { t } = useTranslation();
+  const diary = useDiary();
+  const keys = useLocalValue(unreadableKeysValue) ?? [];
+  if (keys.length === 0) return null;
+
+  const dates = selectPartitionIds(keys).filter(isDayPartition);
+  return {
+    dates,
+    hasUndatedData: keys.length > dates.length,
+    dismiss: () =>
+      diary.values
+        .write(unreadableKeysValue, [])
+        .catch(() => showToast({ message: t('saveFailed'), isError: true })),
+  };
+}

@@ -9,6 +9,9 @@ import { test } from '../support/test';
 
 const BARCODE = '2000000000015';
 
+/** A list takes an earlier tap for the second half of a double tap. */
+const TAP_INTERVAL_MS = 500;
+
 /** Counts the taps and text entries that reach the page from now on. */
 async function startCountingActions({ page }: AppDriver) {
   const counter = await page.evaluateHandle(() => {
@@ -51,6 +54,7 @@ test('two searched foods with amounts take 5 actions', async ({ app }) => {
     .first()
     .click();
   await typeText(app, '2 eggs');
+  await app.page.waitForTimeout(TAP_INTERVAL_MS);
   await app
     .getButton(/^Log .*egg/i)
     .first()
@@ -68,6 +72,7 @@ test('two usual foods take 2 actions', async ({ app }) => {
   const firstLabel = await suggestions.first().getAttribute('aria-label');
   await suggestions.first().click();
   await expect(app.getButton(firstLabel!)).toBeHidden();
+  await app.page.waitForTimeout(TAP_INTERVAL_MS);
   await suggestions.first().click();
 
   await expectLunch(app, [{ createdVia: 'suggestion' }, { createdVia: 'suggestion' }]);

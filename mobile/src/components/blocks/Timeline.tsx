@@ -38,9 +38,9 @@ export function Timeline({ date, onPressBlock }: TimelineProps): ReactNode {
   );
   const canCheck = date <= today;
 
-  function pressRow(block: DayBlock | EventBlock): void {
-    if (block.kind !== 'calendar') onPressBlock(block);
-    else if (canCheck) void toggleCheck(block);
+  function pressRow(block: DayBlock | EventBlock): unknown {
+    if (block.kind !== 'calendar') return onPressBlock(block);
+    return canCheck && toggleCheck(block);
   }
 
   if (blocks === undefined) return <SkeletonList rowCount={5} />;

@@ -17,6 +17,7 @@ import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useCardSurface } from '../ui/useCardSurface';
+import { usePressGuard } from '../ui/usePressGuard';
 import { ListenButton } from '../voice/ListenButton';
 import { SpeechStatusCard } from '../voice/SpeechStatusCard';
 
@@ -26,6 +27,7 @@ export function Composer({ suggestions }: { suggestions: readonly Suggestion[] }
   const surface = useCardSurface();
   const isOnline = useIsOnline();
   const { sendMessage } = useSendMessage();
+  const guardPress = usePressGuard();
   const [text, setText] = useState('');
   const { length } = text.trim();
   const isTooLong = length > MAX_MESSAGE_LENGTH;
@@ -51,7 +53,7 @@ export function Composer({ suggestions }: { suggestions: readonly Suggestion[] }
             <Chip
               key={suggestion}
               label={t(`suggestions.${suggestion}`)}
-              onPress={() => sendMessage(t(`suggestions.${suggestion}`), 'chat')}
+              onPress={() => guardPress(() => sendMessage(t(`suggestions.${suggestion}`), 'chat'))}
             />
           ))}
         </ChipScroller>

@@ -8,6 +8,7 @@ import { useCurrentSlot } from '../../hooks/diary/useCurrentSlot';
 import { useEntryActions } from '../../hooks/diary/useEntryActions';
 import { useUsualFoods } from '../../hooks/food/usePersonalFoods';
 import { Chip, ChipScroller } from '../ui/Chip';
+import { usePressGuard } from '../ui/usePressGuard';
 
 /** What the user tends to eat at this hour. One tap logs the last amount. */
 export function UsualFoodChips(): ReactNode {
@@ -15,6 +16,7 @@ export function UsualFoodChips(): ReactNode {
   const { locale, formatAmount } = useFormat();
   const { date } = useSelectedDate();
   const { logFoods } = useEntryActions();
+  const guardPress = usePressGuard();
   const slot = useCurrentSlot();
   const usualFoods = useUsualFoods(date);
   if (usualFoods.length === 0) return null;
@@ -32,7 +34,7 @@ export function UsualFoodChips(): ReactNode {
             name: food.name[locale],
             amount: formatAmount(amount, food.isLiquid),
           })}
-          onPress={() => logFoods(date, [{ food, amount, slot, createdVia: 'suggestion' }])}
+          onPress={() => guardPress(() => logFoods(date, [{ food, amount, slot, createdVia: 'suggestion' }]))}
         />
       ))}
     </ChipScroller>

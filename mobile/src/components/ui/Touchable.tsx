@@ -1,7 +1,8 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
+import { type PressHandler, usePressGuard } from './usePressGuard';
 import { motion } from '../../constants/tokens';
 import { useServices } from '../../context/ServicesContext';
 
@@ -9,8 +10,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 const DISABLED_OPACITY = 0.35;
 
-/** While a returned promise is pending, further presses are ignored. */
-export type PressHandler = () => unknown;
+export type { PressHandler };
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress: PressHandler;
@@ -27,28 +27,23 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactNode {
   const { haptics } = useServices();
-  const isHandlingPress = useRef(false);
+  const guardPress = usePressGuard();
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: disabled ? DISABLED_OPACITY : 1 - 0.2 * pressProgress.get(),
     transform: [{ scale: 1 - 0.025 * pressProgress.get() }],
   }));
 
-  function handlePress(): void {
-    if (isHandlingPress.current) return;
+  function handlePress(): unknown {
     haptics.play('press');
-    const result = onPress();
-    if (result instanceof Promise) {
-      isHandlingPress.current = true;
-      void result.finally(() => (isHandlingPress.current = false));
-    }
+    return onPress();
   }
 
   return (
     <AnimatedPressable
       role={role}
       disabled={disabled}
-      onPress={handlePress}
+      onPress={() => guardPress(handlePress)}
       onPressIn={() => pressProgress.set(withSpring(1, motion.spring))}
       onPressOut={() => pressProgress.set(withSpring(0, motion.spring))}
       style={[style, pressStyle]}

@@ -10,11 +10,13 @@ import { useWaterActions } from '../../hooks/water/useWaterActions';
 import { IconButton } from '../ui/IconButton';
 import { ListGroup, ListRow } from '../ui/List';
 import { SkeletonList } from '../ui/Skeleton';
+import { usePressGuard } from '../ui/usePressGuard';
 
 export function WaterLogList({ date }: { date: LocalDate }): ReactNode {
   const { t } = useTranslation('water');
   const { formatMeasure, formatTime } = useFormat();
   const { deleteWater } = useWaterActions();
+  const guardPress = usePressGuard();
   const waterLogs = useDay(date, (records) => selectWaterLogs(records).reverse());
   if (waterLogs === undefined) return <SkeletonList rowCount={2} />;
 
@@ -37,7 +39,7 @@ export function WaterLogList({ date }: { date: LocalDate }): ReactNode {
                 icon="trash-outline"
                 variant="plain"
                 label={t('deleteAmount', { amount, time })}
-                onPress={() => deleteWater(record)}
+                onPress={() => guardPress(() => deleteWater(record))}
               />
             }
           />

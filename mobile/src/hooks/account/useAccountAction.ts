@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { useAccountUser } from './useAccount';
 import { useServices } from '../../context/ServicesContext';
@@ -21,6 +22,8 @@ export function useAccountAction<Input = void>(
   perform: (input: Input) => Promise<unknown>,
 ): AccountAction<Input> {
   const { haptics } = useServices();
+  // `mutation.isPending` changes only with the next render, which a double tap can precede.
+  const isRunning = useRef(false);
   const mutation = useMutation({
     mutationFn: perform,
     // The input can hold a password, which must not stay in the cache.
@@ -28,14 +31,21 @@ export function useAccountAction<Input = void>(
     onError(error) {
       if (!hasAuthErrorReason(error, 'cancelled')) haptics.play('error');
     },
+    onSettled() {
+      isRunning.current = false;
+    },
   });
 
+  function run(input: Input): void {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    mutation.mutate(input);
+  }
+
   return {
-    run(input) {
-      if (!mutation.isPending) mutation.mutate(input);
-    },
+    run,
     retry() {
-      if (mutation.isError) mutation.mutate(mutation.variables);
+      if (mutation.isError) run(mutation.variables);
     },
     reset() {
       if (!mutation.isPending) mutation.reset();

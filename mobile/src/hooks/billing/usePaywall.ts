@@ -2,6 +2,7 @@ import { hasErrorCode } from '@dayring/core/api/apiError';
 import { isSubscribed } from '@dayring/core/billing/entitlement';
 import type { Plan } from '@dayring/core/billing/plan';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { attemptAsync } from 'es-toolkit';
 
 import { PLAN_QUERY_KEY, useEntitlementClaim, useRefreshBilling, useVerification } from './useBillingStatus';
 import { useProAccess } from './useProAccess';
@@ -23,7 +24,8 @@ export interface Paywall {
   /** How the last action ended, when it did not end in a subscription. */
   message: PaywallMessage | null;
   hasActed: boolean;
-  runAction(action: StoreAction): void;
+  /** Resolves when the action has ended. A failure shows in `message`. */
+  runAction(action: StoreAction): Promise<unknown>;
   retry(): Promise<void>;
 }
 
@@ -68,7 +70,7 @@ export function usePaywall(): Paywall {
     runningAction: mutation.isPending ? mutation.variables : null,
     message: getMessage(),
     hasActed: !mutation.isIdle,
-    runAction: mutation.mutate,
+    runAction: (action) => attemptAsync(() => mutation.mutateAsync(action)),
     retry: refreshBilling,
   };
 }

@@ -3,6 +3,7 @@ import { findRecord } from '@dayring/core/records/diaryRecord';
 import { type CsvLabels, formatCsvHeader, formatCsvRows } from '@dayring/core/sync/diaryCsv';
 import { ownExerciseRecordType } from '@dayring/core/workouts/ownExercise';
 import { useMutation } from '@tanstack/react-query';
+import { attemptAsync } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { useDiary } from '../../context/DiaryContext';
@@ -11,7 +12,7 @@ import { showToast } from '../app/showToast';
 import { useToday } from '../app/useClock';
 import { useLocale } from '../app/useLocale';
 
-export function useDiaryExport(): { exportDiary: () => void; isExporting: boolean } {
+export function useDiaryExport(): { exportDiary: () => Promise<unknown>; isExporting: boolean } {
   const { t } = useTranslation(['sync', 'common']);
   const { fileSharing } = useServices();
   const diary = useDiary();
@@ -40,9 +41,9 @@ export function useDiaryExport(): { exportDiary: () => void; isExporting: boolea
     else await fileSharing.shareCsv(`dayring-${today}.csv`, formatCsvHeader(labels) + rows);
   }
 
-  const { mutate, isPending } = useMutation({
+  const { mutateAsync, isPending } = useMutation({
     mutationFn: shareDiary,
     onError: () => showToast({ message: t('export.failed'), isError: true }),
   });
-  return { exportDiary: () => mutate(), isExporting: isPending };
+  return { exportDiary: () => attemptAsync(() => mutateAsync()), isExporting: isPending };
 }

@@ -14,7 +14,8 @@ interface SetRowForm {
   error: { field: SetField; message: string } | null;
   changeText: (field: SetField, text: string) => void;
   endEditing: () => void;
-  toggleLogged: () => Promise<void>;
+  /** Resolves to whether the change was stored. */
+  toggleLogged: () => Promise<boolean>;
 }
 
 interface Draft {
@@ -57,17 +58,22 @@ export function useSetRowForm(
     if (isLogged && parsed.error === null) setDraft(null);
   }
 
-  async function toggleLogged(): Promise<void> {
+  async function toggleLogged(): Promise<boolean> {
     setIsErrorShown(parsed.error !== null);
     if (isLogged) {
       setDraft({ texts: formatFields(values), initialValues: values });
-      await actions.reopenSet(position);
-    } else if (parsed.values === null) {
+      return actions.reopenSet(position);
+    }
+    if (parsed.values === null) {
       haptics.play('error');
-    } else if (await actions.completeSet(position, parsed.values)) {
+      return false;
+    }
+    const isStored = await actions.completeSet(position, parsed.values);
+    if (isStored) {
       Keyboard.dismiss();
       setDraft(null);
     }
+    return isStored;
   }
 
   return {

@@ -12,6 +12,7 @@ import { ListGroup, ListRow } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { StateMessage } from '../../components/ui/StateMessage';
+import { type PressHandler, usePressGuard } from '../../components/ui/usePressGuard';
 import { FOOD_ART } from '../../constants/foodArt';
 import { useLibrary } from '../../hooks/diary/useRecords';
 import { useSave } from '../../hooks/diary/useSave';
@@ -26,6 +27,7 @@ const FACT_ART: Record<Fact['kind'], number> = {
 
 export function CoachMemoryScreen(): ReactNode {
   const { t } = useTranslation('coach');
+  const guardPress = usePressGuard();
   const facts = useLibrary(selectFacts);
   return (
     <Screen header={<ScreenHeader title={t('memory.title')} />}>
@@ -34,7 +36,7 @@ export function CoachMemoryScreen(): ReactNode {
       ) : (
         <ListGroup footnote={t('memory.footnote')}>
           {facts.map((fact) => (
-            <FactRow key={fact.id} fact={fact} />
+            <FactRow key={fact.id} fact={fact} guardPress={guardPress} />
           ))}
         </ListGroup>
       )}
@@ -42,7 +44,12 @@ export function CoachMemoryScreen(): ReactNode {
   );
 }
 
-function FactRow({ fact: { id, kind, subject } }: { fact: Fact }): ReactNode {
+interface FactRowProps {
+  fact: Fact;
+  guardPress: (handlePress: PressHandler) => void;
+}
+
+function FactRow({ fact: { id, kind, subject }, guardPress }: FactRowProps): ReactNode {
   const { t } = useTranslation(['coach', 'recipes']);
   const save = useSave();
   const [name, subtitle] =
@@ -60,7 +67,9 @@ function FactRow({ fact: { id, kind, subject } }: { fact: Fact }): ReactNode {
           variant="plain"
           icon="trash-outline"
           label={t('memory.forget', { name })}
-          onPress={() => save([deleteFact(id)], { undoMessage: t('memory.forgotten', { name }) })}
+          onPress={() =>
+            guardPress(() => save([deleteFact(id)], { undoMessage: t('memory.forgotten', { name }) }))
+          }
         />
       }
     />

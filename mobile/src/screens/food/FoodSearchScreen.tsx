@@ -17,6 +17,7 @@ import { HeaderBar } from '../../components/ui/ScreenHeader';
 import { SearchField } from '../../components/ui/SearchField';
 import { Column } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { usePressGuard } from '../../components/ui/usePressGuard';
 import { spacing } from '../../constants/tokens';
 import { useSelectedDate } from '../../context/SelectedDateContext';
 import { useToday } from '../../hooks/app/useClock';
@@ -35,6 +36,7 @@ export function FoodSearchScreen({
   const { logFoods } = useEntryActions();
   const today = useToday();
   const currentSlot = useCurrentSlot();
+  const guardPress = usePressGuard();
   const searchField = useRef<TextInput>(null);
 
   const [query, setQuery] = useState(route.params?.query ?? '');
@@ -54,10 +56,15 @@ export function FoodSearchScreen({
     searchField.current?.focus();
   }
 
-  async function logResult(result: FoodWithAmount): Promise<void> {
+  async function logResult(result: FoodWithAmount): Promise<boolean> {
     // The sheet explains an amount that is out of range.
-    if (!isInRange(result.amount.grams, GRAMS_RANGE)) return openResult(result);
-    if (await logFoods(date, [{ ...result, slot, createdVia: 'search' }])) prepareNextSearch();
+    if (!isInRange(result.amount.grams, GRAMS_RANGE)) {
+      openResult(result);
+      return false;
+    }
+    const isLogged = await logFoods(date, [{ ...result, slot, createdVia: 'search' }]);
+    if (isLogged) prepareNextSearch();
+    return isLogged;
   }
 
   const header = (
@@ -99,7 +106,11 @@ export function FoodSearchScreen({
         items={foodResults.results ?? []}
         keyExtractor={({ food }) => food.id}
         renderRow={(result) => (
-          <FoodResultRow {...result} onOpen={() => openResult(result)} onLog={() => logResult(result)} />
+          <FoodResultRow
+            {...result}
+            onOpen={() => openResult(result)}
+            onLog={() => guardPress(() => logResult(result))}
+          />
         )}
         ListEmptyComponent={<EmptyFoodResults {...foodResults} list={list} />}
       />

@@ -32,10 +32,9 @@ export interface FoodHistory {
 
 /** Groups the uses by food, the most recently used food first. */
 export function listFoodHistories(usesByDate: IndexBucket<FoodUse[]>): FoodHistory[] {
-  const uses = Object.entries(usesByDate).flatMap(([date, dayUses]) =>
-    dayUses.map((use) => ({ ...use, date })),
-  );
-  const latestUsesFirst = sortBy(uses, ['date']).reverse();
+  const latestUsesFirst = sortBy(Object.entries(usesByDate), [([date]) => date])
+    .flatMap(([date, dayUses]) => dayUses.map((use) => ({ ...use, date })))
+    .reverse();
   const usesByFoodId = groupBy(latestUsesFirst, ({ foodId }) => foodId);
 
   return uniqBy(latestUsesFirst, ({ foodId }) => foodId).map(({ foodId, amount }) => ({
@@ -60,8 +59,9 @@ export function rankUsualFoods(
 
   function scoreUse(use: FoodHistory['uses'][number]): number {
     const timeWeight = Math.max(0, 1 - Math.abs(use.minuteOfDay - minuteOfDay) / TIME_WINDOW_MINUTES);
-    const recencyWeight = 0.5 ** (Math.abs(countDaysBetween(use.date, date)) / RECENCY_HALF_LIFE_DAYS);
-    return (timeWeight + (use.slot === slot ? SAME_SLOT_WEIGHT : 0)) * recencyWeight;
+    const weight = timeWeight + (use.slot === slot ? SAME_SLOT_WEIGHT : 0);
+    if (weight === 0) return 0;
+    return weight * 0.5 ** (Math.abs(countDaysBetween(use.date, date)) / RECENCY_HALF_LIFE_DAYS);
   }
 
   const candidates = histories

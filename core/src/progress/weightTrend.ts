@@ -1,4 +1,4 @@
-import { medianBy, sortBy, sumBy } from 'es-toolkit';
+import { medianBy, sortBy } from 'es-toolkit';
 
 import { fitLine, type Point } from './fitLine';
 import type { IndexBucket } from '../records/dayIndex';
@@ -35,11 +35,13 @@ export function listWeighIns(weights: IndexBucket<number>): WeighIn[] {
 
 /** Drops a weight that is over 4% from the median of those around it, as a typing error is. */
 export function removeOutliers(weighIns: readonly WeighIn[]): WeighIn[] {
-  return weighIns.filter(({ date, kg }, index) => {
-    const neighbors = sliceAround(weighIns, index, OUTLIER_NEIGHBOR_COUNT).filter(
-      (neighbor) => Math.abs(countDaysBetween(date, neighbor.date)) <= OUTLIER_WINDOW_DAYS,
+  const points = weighIns.map(convertToPoint);
+  return weighIns.filter((weighIn, index) => {
+    const { x: centerX, y: kg } = convertToPoint(weighIn);
+    const neighbors = sliceAround(points, index, OUTLIER_NEIGHBOR_COUNT).filter(
+      ({ x }) => Math.abs(x - centerX) <= OUTLIER_WINDOW_DAYS,
     );
-    const medianKg = medianBy(neighbors, (neighbor) => neighbor.kg);
+    const medianKg = medianBy(neighbors, ({ y }) => y);
     return neighbors.length < 3 || Math.abs(kg - medianKg) <= OUTLIER_SHARE * medianKg;
   });
 }
@@ -82,19 +84,22 @@ export function convertToPoint({ date, kg }: WeighIn): Point {
   return { x: Date.parse(date) / MS_PER_DAY, y: kg };
 }
 
+/** Sums the weighted moments in one pass, since a chart of ten years fits thousands of points. */
 function evaluateLocalFit(points: readonly Point[], centerX: number): number {
-  const samples = points.map(({ x, y }) => ({
-    x: x - centerX,
-    y,
-    kernel: Math.exp(-0.5 * ((x - centerX) / KERNEL_SIGMA_DAYS) ** 2),
-  }));
-  const kernelTotal = sumBy(samples, ({ kernel }) => kernel);
-  const calculateMean = (getValue: (point: Point) => number): number =>
-    sumBy(samples, (sample) => sample.kernel * getValue(sample)) / kernelTotal;
+  let [kernelTotal, totalX, totalY, totalXX, totalXY] = [0, 0, 0, 0, 0];
+  for (const point of points) {
+    const x = point.x - centerX;
+    const kernel = Math.exp((-0.5 * x * x) / (KERNEL_SIGMA_DAYS * KERNEL_SIGMA_DAYS));
+    kernelTotal += kernel;
+    totalX += kernel * x;
+    totalY += kernel * point.y;
+    totalXX += kernel * x * x;
+    totalXY += kernel * x * point.y;
+  }
 
-  const meanX = calculateMean(({ x }) => x);
-  const meanY = calculateMean(({ y }) => y);
-  const covariance = calculateMean(({ x, y }) => (x - meanX) * (y - meanY));
-  const variance = calculateMean(({ x }) => (x - meanX) ** 2);
+  const meanX = totalX / kernelTotal;
+  const meanY = totalY / kernelTotal;
+  const covariance = totalXY / kernelTotal - meanX * meanY;
+  const variance = totalXX / kernelTotal - meanX * meanX;
   return meanY - (meanX * covariance) / (variance + SLOPE_RIDGE_DAYS_SQUARED);
 }

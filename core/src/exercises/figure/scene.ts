@@ -6,7 +6,7 @@ import { type Camera, createCamera, type Point, projectPoint } from './camera';
 import { createLayers, type Layer } from './layers';
 import { solveKeyframes } from './playback';
 import type { Skeleton } from './skeleton';
-import { projectBoxCorners, resolveSegment } from './traceShapes';
+import { projectBoxCorners, resolveSegment, traceShapes } from './traceShapes';
 
 export interface Bounds {
   left: number;
@@ -21,6 +21,13 @@ export interface Scene {
   layers: Layer[];
   bounds: Bounds;
   shadow: { cx: number; cy: number; rx: number; ry: number };
+}
+
+/** A still picture as SVG attributes, without its colours. */
+export interface TracedFigure {
+  viewBox: string;
+  shadow: Scene['shadow'];
+  paths: { material: Layer['material']; pathData: string }[];
 }
 
 const MARGIN_CM = 5;
@@ -94,6 +101,16 @@ export function createAnimatedScene(movement: Movement, muscles: readonly Muscle
 /** Creates a scene whose bounds fit the keyframe at `movement.stillIndex`. */
 export function createStillScene(movement: Movement, muscles: readonly Muscle[]): Scene {
   return createScene(movement, muscles, [solveKeyframes(movement.keyframes, movement.stillIndex)]);
+}
+
+export function traceStillFigure(movement: Movement, muscles: readonly Muscle[]): TracedFigure {
+  const { camera, layers, bounds, shadow } = createStillScene(movement, muscles);
+  const skeleton = solveKeyframes(movement.keyframes, movement.stillIndex);
+  const paths = layers.map(({ material, shapes }) => ({
+    material,
+    pathData: traceShapes(shapes, skeleton, camera),
+  }));
+  return { viewBox: formatViewBox(bounds), shadow, paths };
 }
 
 export function formatViewBox({ left, top, right, bottom }: Bounds): string {

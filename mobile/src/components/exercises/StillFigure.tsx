@@ -1,13 +1,10 @@
-import { getMovement } from '@dayring/catalog/exercises/exerciseLibrary';
-import type { Exercise } from '@dayring/core/exercises/exercise';
 import type { Palette } from '@dayring/core/exercises/figure/palette';
-import { solveKeyframes } from '@dayring/core/exercises/figure/playback';
-import { createStillScene, formatViewBox } from '@dayring/core/exercises/figure/scene';
-import { traceShapes } from '@dayring/core/exercises/figure/traceShapes';
 import type { ReactNode } from 'react';
 import Svg, { Ellipse, Path } from 'react-native-svg';
 
-export type FigureExercise = Pick<Exercise, 'movementId' | 'primaryMuscles'>;
+import { type FigureExercise, getStillFigure } from './getStillFigure';
+
+export type { FigureExercise };
 
 interface StillFigureProps {
   exercise: FigureExercise;
@@ -16,15 +13,13 @@ interface StillFigureProps {
 
 /** The exercise's most recognisable pose, filling its parent. */
 export function StillFigure({ exercise, palette }: StillFigureProps): ReactNode {
-  const movement = getMovement(exercise.movementId);
-  const { camera, layers, bounds, shadow } = createStillScene(movement, exercise.primaryMuscles);
-  const skeleton = solveKeyframes(movement.keyframes, movement.stillIndex);
+  const { viewBox, shadow, paths } = getStillFigure(exercise);
 
   return (
-    <Svg width="100%" height="100%" viewBox={formatViewBox(bounds)} testID="still-figure">
+    <Svg width="100%" height="100%" viewBox={viewBox} testID="still-figure">
       <Ellipse {...shadow} {...palette.shadow} />
-      {layers.map(({ shapes, material }, index) => (
-        <Path key={index} d={traceShapes(shapes, skeleton, camera)} {...palette[material]} />
+      {paths.map(({ pathData, material }, index) => (
+        <Path key={index} d={pathData} {...palette[material]} />
       ))}
     </Svg>
   );

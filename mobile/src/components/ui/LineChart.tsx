@@ -1,3 +1,4 @@
+import { traceCircle } from '@dayring/core/exercises/figure/svgPath';
 import { countDaysBetween, type LocalDate } from '@dayring/core/time/localDate';
 import { uniq } from 'es-toolkit';
 import { type ReactNode, useId, useState } from 'react';
@@ -14,6 +15,7 @@ import { useFormat } from '../../hooks/app/useFormat';
 const PLOT_HEIGHT = 132;
 /** Keeps the line's ends and the value labels inside the plot. */
 const PLOT_INSET = 9;
+const SAMPLE_RADIUS = 2.2;
 const MAX_MARKED_POINT_COUNT = 20;
 
 export interface ChartPoint {
@@ -60,6 +62,10 @@ export function LineChart({
   const getY = (value: number): number => scaleOffset(maxValue - value, maxValue - minValue, PLOT_HEIGHT);
 
   const linePath = `M${points.map(({ date, value }) => `${getX(date)} ${getY(value)}`).join('L')}`;
+  // One path, since ten years of samples would be thousands of native views.
+  const samplesPath = samples
+    ?.map(({ date, value }) => traceCircle({ x: getX(date), y: getY(value) }, SAMPLE_RADIUS))
+    .join('');
   const markedPoints =
     samples === undefined && points.length <= MAX_MARKED_POINT_COUNT ? points : [lastPoint];
   const endPoints = uniq([firstPoint, lastPoint]);
@@ -81,16 +87,7 @@ export function LineChart({
             <Path key={value} d={`M0 ${getY(value)}H${width}`} stroke={colors.border} />
           ))}
           <Path d={`${linePath}V${PLOT_HEIGHT}H${getX(firstPoint.date)}Z`} fill={`url(#${gradientId})`} />
-          {samples?.map(({ date, value }) => (
-            <Circle
-              key={date}
-              cx={getX(date)}
-              cy={getY(value)}
-              r={2.2}
-              fill={colors.textSecondary}
-              opacity={0.7}
-            />
-          ))}
+          {samplesPath && <Path d={samplesPath} fill={colors.textSecondary} opacity={0.7} />}
           <Path
             d={linePath}
             fill="none"

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { battleSchema } from './battle';
+import { battleStatusSchema } from './battle';
 import { clanSummarySchema } from './clan';
 import { duelSchema, ghostSchema } from './duel';
 import { createNameSchema, NICKNAME_LENGTH_RANGE } from './names';
@@ -23,7 +23,8 @@ const overviewSchema = z.object({
   /** The latest first. */
   duels: z.array(duelSchema),
   clan: clanSummarySchema.nullable(),
-  battle: battleSchema.nullable(),
+  /** Without scores, since those of a live battle cost a read for each player of both clans. */
+  battleStatus: battleStatusSchema.nullable(),
 });
 export type ArenaOverview = z.infer<typeof overviewSchema>;
 

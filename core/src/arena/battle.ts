@@ -33,7 +33,8 @@ export const battleSchema = z.object({
 });
 export type Battle = z.infer<typeof battleSchema>;
 
-export type BattleStatus = 'bye' | 'scheduled' | 'live' | 'win' | 'loss' | 'draw';
+export const battleStatusSchema = z.enum(['bye', 'scheduled', 'live', 'win', 'loss', 'draw']);
+export type BattleStatus = z.infer<typeof battleStatusSchema>;
 
 export function getBattleStatus({ state, clan, opponent }: Battle): BattleStatus {
   if (opponent === null) return 'bye';

@@ -10,6 +10,7 @@ import { disbandClan } from '../../src/arena/clans/founderActions';
 import { joinClan } from '../../src/arena/clans/membership';
 import { refreshClans } from '../../src/arena/clans/refreshClans';
 import { getBattles, getPlayers } from '../../src/arena/documents';
+import { getOverview } from '../../src/arena/getOverview';
 import { iterateQuery, readQuery } from '../../src/arena/readDocuments';
 
 const MONDAY = '2027-01-11';
@@ -43,6 +44,18 @@ async function playMonday(scores: Record<string, number>) {
     await arena.submitScores(nickname, { [MONDAY]: score });
   return arena;
 }
+
+it.each([
+  [START_TIME, 'live'],
+  [SETTLEMENT_TIME, 'win'],
+])('at %s shows the status "%s" in the overview', async (time, expectedStatus) => {
+  const arena = await playMonday({ Ann: 98, Bob: 98, Cat: 7 });
+  await advanceTo(arena, time);
+
+  const { overview } = await getOverview({ today: MONDAY }, arena.getContext('Ann'));
+
+  expect(overview?.battleStatus).toBe(expectedStatus);
+});
 
 it('pairs neighbours in strength and gives the weakest a bye', async () => {
   const scores = { Ann: 98, Bob: 28, Cat: 91, Dan: 7, Eve: 35 };

@@ -2,7 +2,9 @@ import type { RequestOf } from '@dayring/core/api/contract';
 import {
   type Battle,
   type BattleSide,
+  type BattleStatus,
   calculateMeanDayScore,
+  getBattleStatus,
   listElapsedDates,
 } from '@dayring/core/arena/battle';
 import type { listBattlesContract } from '@dayring/core/arena/clanContracts';
@@ -15,6 +17,7 @@ import type { CallContext } from '../../server/createCallable';
 import {
   type BattleDocument,
   type BattleSideDocument,
+  type ClanDocument,
   getBattles,
   getClans,
   getPlayers,
@@ -44,13 +47,29 @@ export async function listBattles(
   };
 }
 
-/** Returns the battle of the viewer's week, or else one that is not done. */
 export async function readCurrentBattle(firestore: Firestore, viewpoint: Viewpoint): Promise<Battle | null> {
-  const battles = await readLatestBattles(firestore, viewpoint.clanId, MAX_UNFINISHED_BATTLE_COUNT);
-  const battle =
-    battles.find(({ weekId }) => weekId === getWeekId(viewpoint.today)) ??
-    battles.find(({ state }) => state !== 'done');
+  const battle = await findCurrentBattle(firestore, viewpoint);
   return battle ? describeBattle(firestore, battle, viewpoint) : null;
+}
+
+/** Reads no roster: only the scores of a done battle decide a status, and its document holds them. */
+export async function readCurrentBattleStatus(
+  firestore: Firestore,
+  viewpoint: Viewpoint,
+): Promise<BattleStatus | null> {
+  const battle = await findCurrentBattle(firestore, viewpoint);
+  return battle ? getBattleStatus(createBattleView(battle, viewpoint, { players: [], clans: [] })) : null;
+}
+
+/** Returns the battle of the viewer's week, or else one that is not done. */
+async function findCurrentBattle(
+  firestore: Firestore,
+  { clanId, today }: Viewpoint,
+): Promise<BattleDocument | undefined> {
+  const battles = await readLatestBattles(firestore, clanId, MAX_UNFINISHED_BATTLE_COUNT);
+  return (
+    battles.find(({ weekId }) => weekId === getWeekId(today)) ?? battles.find(({ state }) => state !== 'done')
+  );
 }
 
 function readLatestBattles(firestore: Firestore, clanId: string, count: number): Promise<BattleDocument[]> {
@@ -63,13 +82,20 @@ function readLatestBattles(firestore: Firestore, clanId: string, count: number):
 async function describeBattle(
   firestore: Firestore,
   battle: BattleDocument,
-  { viewer, clanId, today }: Viewpoint,
+  viewpoint: Viewpoint,
 ): Promise<Battle> {
   const [players, clans] = await Promise.all([
     readByIds(getPlayers(firestore), battle.rosterIds),
     readByIds(getClans(firestore), battle.state === 'done' ? [] : battle.clanIds),
   ]);
+  return createBattleView(battle, viewpoint, { players, clans });
+}
 
+function createBattleView(
+  battle: BattleDocument,
+  { viewer, clanId, today }: Viewpoint,
+  { players, clans }: { players: PlayerDocument[]; clans: ClanDocument[] },
+): Battle {
   function describeSide(side: BattleSideDocument): BattleSide {
     const { name, emblem } = clans.find(({ id }) => id === side.clanId) ?? side;
     const roster = players.filter(({ uid }) => side.rosterIds.includes(uid));

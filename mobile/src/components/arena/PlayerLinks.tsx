@@ -1,5 +1,4 @@
 import type { ArenaOverview } from '@dayring/core/arena/arenaContracts';
-import { getBattleStatus } from '@dayring/core/arena/battle';
 import type { ClanSummary } from '@dayring/core/arena/clan';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -12,13 +11,11 @@ import { ListGroup, ListRow } from '../ui/List';
 export function PlayerLinks({ overview }: { overview: ArenaOverview }): ReactNode {
   const { t } = useTranslation('arena');
   const navigation = useNavigation();
-  const { clan, battle, friendCount, friendRequestCount } = overview;
+  const { clan, battleStatus, friendCount, friendRequestCount } = overview;
 
   function describeClan({ memberCount }: ClanSummary): string {
-    if (battle === null) return t('clan.memberCount', { count: memberCount });
-    const status = t(`battle.status.${getBattleStatus(battle)}`);
-    if (battle.opponent === null || battle.state === 'scheduled') return status;
-    return `${status} · ${t('scoreLine', { own: battle.clan.score, opponent: battle.opponent.score })}`;
+    const members = t('clan.memberCount', { count: memberCount });
+    return battleStatus === null ? members : `${t(`battle.status.${battleStatus}`)} · ${members}`;
   }
 
   function describeFriends(): string {

@@ -90,7 +90,8 @@ export interface NameDocument {
   holderId: string;
 }
 
-export type NameCollection = 'nicknames' | 'clanNames';
+export const NAME_COLLECTIONS = ['nicknames', 'clanNames'] as const;
+export type NameCollection = (typeof NAME_COLLECTIONS)[number];
 
 export function getPlayers(firestore: Firestore): CollectionReference<PlayerDocument> {
   return firestore.collection('players') as CollectionReference<PlayerDocument>;

@@ -74,8 +74,7 @@ export const account = {
   prompt: {
     arena: {
       title: 'Join the Arena',
-      message:
-        'Sign in for duels, clans and the weekly challenge. Your weight, meals and goals stay private.',
+      message: 'Sign in for duels, clans and leaderboards. Your weight, meals and goals stay private.',
     },
     coach: {
       title: 'Meet your coach',

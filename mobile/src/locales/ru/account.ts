@@ -15,7 +15,7 @@ export const account: RussianMessages<typeof english> = {
     returningMessage: 'Войдите так же, как раньше, и дневник вернётся.',
     apple: 'Продолжить с Apple',
     google: 'Продолжить с Google',
-    email: 'Продолжить с почтой',
+    email: 'Войти по почте',
     phone: 'Телефон',
     passkey: 'Ключ',
     privacy: 'Без рекламы, слежки и продажи данных.',
@@ -73,8 +73,8 @@ export const account: RussianMessages<typeof english> = {
   },
   prompt: {
     arena: {
-      title: 'Выходите на Арену',
-      message: 'Войдите, чтобы открыть дуэли, кланы и челлендж недели. Вес, еду и цели никто не увидит.',
+      title: 'Вход на Арену',
+      message: 'Войдите, чтобы открыть дуэли, кланы и рейтинги. Вес, еду и цели никто не увидит.',
     },
     coach: {
       title: 'Ваш личный тренер',

@@ -12,8 +12,8 @@ export const settings: RussianMessages<typeof english> = {
   },
   units: {
     title: 'Единицы',
-    metric: 'Метрические',
-    imperial: 'Имперские',
+    metric: 'Кг и см',
+    imperial: 'Фунты и футы',
   },
   appearance: {
     title: 'Оформление',
@@ -89,7 +89,7 @@ export const settings: RussianMessages<typeof english> = {
   },
   privacy: {
     title: 'Приватность',
-    headline: 'Ваш дневник — только ваш',
+    headline: 'Ваш дневник — ваш',
     summary: 'В Dayring нет рекламы, трекеров и аналитики. Мы не продаём ваши данные.',
     groups: {
       phone: 'Остаётся в телефоне',

@@ -80,7 +80,7 @@ export const settings = {
   },
   exactAlarms: {
     title: 'Reminders may come late',
-    message: 'Allow “Alarms & reminders” for Dayring, and they and the rest timer will arrive on time.',
+    message: 'Allow “Alarms & reminders” for Dayring to get reminders and the rest timer on time.',
   },
   privacy: {
     title: 'Privacy',

@@ -85,7 +85,8 @@ export const settings: RussianMessages<typeof english> = {
   },
   exactAlarms: {
     title: 'Напоминания могут опаздывать',
-    message: 'Разрешите Dayring «Будильники и напоминания» — тогда они и таймер отдыха сработают вовремя.',
+    message:
+      'Разрешите Dayring «Будильники и напоминания», чтобы уведомления и таймер отдыха срабатывали вовремя.',
   },
   privacy: {
     title: 'Приватность',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type AccountAction, useAccountAction } from './useAccountAction';
 import { useDiary, useDiarySession } from '../../context/DiaryContext';
 import { useServices } from '../../context/ServicesContext';
+import { revokeAppleGrant } from '../../services/auth/revokeAppleGrant';
 import { eraseAccount, leaveAccount } from '../../stores/account/accountDiary';
 import { showToast } from '../app/showToast';
 
@@ -17,7 +18,7 @@ export function useSignOut(): AccountAction {
 /** Deletes the account on the server, and only then on the phone. */
 export function useAccountDeletion(): AccountAction {
   const { t } = useTranslation('account');
-  const { api, auth, mediaStore } = useServices();
+  const { api, auth, identityProviders, mediaStore } = useServices();
   const session = useDiarySession();
   const { ownerId } = useDiary();
 
@@ -29,8 +30,9 @@ export function useAccountDeletion(): AccountAction {
   }
 
   return useAccountAction(async () => {
+    const appleGrant = await revokeAppleGrant({ auth, identityProviders });
     await api.call(deleteAccountContract, {}, { expectedUid: ownerId }).catch(handleFailure);
     await eraseAccount(session, auth, mediaStore);
-    showToast({ message: t('deletion.done') });
+    showToast({ message: t(appleGrant === 'remains' ? 'deletion.doneWithAppleGrant' : 'deletion.done') });
   });
 }

@@ -173,6 +173,30 @@ describe('AccountScreen', () => {
     expect(diary.getLibraryRecords()).not.toEqual([]);
   });
 
+  it('revokes the grant of an Apple account while the account still exists', async () => {
+    const { services } = await renderAccount();
+    jest.spyOn(services.auth, 'hasIdentity').mockReturnValue(true);
+    const revokeAppleToken = jest.spyOn(services.auth, 'revokeAppleToken');
+
+    await pressButton('Delete account');
+    await pressButton('Delete everything');
+
+    expect(revokeAppleToken).toHaveBeenCalledTimes(1);
+  });
+
+  it("deletes nothing when the user closes Apple's sheet", async () => {
+    const { services } = await renderAccount();
+    const deleteAccount = jest.fn(() => ({}));
+    services.api.setHandler(deleteAccountContract, deleteAccount);
+    jest.spyOn(services.auth, 'hasIdentity').mockReturnValue(true);
+    jest.spyOn(services.identityProviders, 'requestToken').mockRejectedValue(new AuthError('cancelled'));
+
+    await pressButton('Delete account');
+    await pressButton('Delete everything');
+
+    expect(deleteAccount).not.toHaveBeenCalled();
+  });
+
   it('finishes a deletion whose reply was lost', async () => {
     const { services, diary } = await renderAccount();
     await pressButton('Delete account');

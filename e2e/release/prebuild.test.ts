@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import type { ApplicationWithProviders } from '@dayring/mobile/plugins/withWidgets';
 import plist from '@expo/plist';
 import { difference } from 'es-toolkit';
 import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
@@ -265,6 +266,12 @@ describe('the Android project', () => {
 
   it("keeps the diary out of the system's backup", async () => {
     expect(getMainApplicationOrThrow(await readManifest()).$['android:allowBackup']).toBe('false');
+  });
+
+  it('removes the provider that gives widget pictures to any app', async () => {
+    const { provider }: ApplicationWithProviders = getMainApplicationOrThrow(await readManifest());
+
+    expect(listNames(provider).removed).toEqual(['RNWidgetImageProvider']);
   });
 
   it('has a receiver for each widget and no other', async () => {

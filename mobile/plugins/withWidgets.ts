@@ -2,15 +2,18 @@ import {
   AndroidConfig,
   type ConfigPlugin,
   IOSConfig,
+  withAndroidManifest,
   withPlugins,
   withStringsXml,
   withXcodeProject,
 } from 'expo/config-plugins';
 
+import { createManifestRemoval } from './createManifestRemoval';
 import { WIDGET_NAMES } from '../src/services/surfaces/surfaces';
 
 const IOS_TARGET_NAME = 'ExpoWidgetsTarget';
 const IOS_RESOURCE_FILES = ['ru.lproj/Localizable.strings', 'PrivacyInfo.xcprivacy'];
+const LIBRARY_IMAGE_PROVIDER = 'com.reactnativeandroidwidget.RNWidgetImageProvider';
 const SHARED_FAMILIES = ['systemSmall', 'accessoryCircular', 'accessoryRectangular', 'accessoryInline'];
 
 const WIDGETS = [
@@ -72,11 +75,28 @@ const withIosResources: ConfigPlugin = (config) =>
     return xcodeConfig;
   });
 
+/** Expo's type omits the `provider` elements. */
+export type ApplicationWithProviders = AndroidConfig.Manifest.ManifestApplication & {
+  provider?: { $: { 'android:name': string } }[];
+};
+
+/** The library's provider gives a widget's picture to any app. `WidgetImageProvider.kt` replaces it. */
+const withoutLibraryImageProvider: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifestConfig) => {
+    const { ensureToolsAvailable, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+    const application: ApplicationWithProviders = getMainApplicationOrThrow(
+      ensureToolsAvailable(manifestConfig.modResults),
+    );
+    application.provider = [...(application.provider ?? []), createManifestRemoval(LIBRARY_IMAGE_PROVIDER)];
+    return manifestConfig;
+  });
+
 const withWidgets: ConfigPlugin = (config) =>
   // Mods run in reverse order, so the first two see what the libraries have added.
   withPlugins(config, [
     withPickerStrings,
     withIosResources,
+    withoutLibraryImageProvider,
     [
       'expo-widgets',
       {

@@ -1,5 +1,7 @@
 import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
+import { createManifestRemoval } from './createManifestRemoval';
+
 const TRANSPORT_PACKAGE = 'com.google.android.datatransport.runtime';
 const TRANSPORT_SERVICES = [
   `${TRANSPORT_PACKAGE}.backends.TransportBackendDiscovery`,
@@ -18,10 +20,6 @@ const FIREBASE_SWITCHES = [
 /** Makes Google Play download its own scanner screen at installation. The app never opens that screen. */
 const SCANNER_DOWNLOAD_KEY = 'com.google.mlkit.vision.DEPENDENCIES';
 
-function createRemoval(name: string): { $: { 'android:name': string; 'tools:node': 'remove' } } {
-  return { $: { 'android:name': name, 'tools:node': 'remove' } };
-}
-
 /**
  * ML Kit, with which expo-camera scans barcodes on Android, reports usage to Google and has no switch
  * for it. It uploads through Google's data transport, so this removes that from the merged manifest.
@@ -32,9 +30,15 @@ const withoutTelemetry: ConfigPlugin = (config) =>
       AndroidConfig.Manifest;
     const application = getMainApplicationOrThrow(ensureToolsAvailable(manifestConfig.modResults));
 
-    application.service = [...(application.service ?? []), ...TRANSPORT_SERVICES.map(createRemoval)];
-    application.receiver = [...(application.receiver ?? []), ...TRANSPORT_RECEIVERS.map(createRemoval)];
-    application['meta-data'] = [...(application['meta-data'] ?? []), createRemoval(SCANNER_DOWNLOAD_KEY)];
+    application.service = [...(application.service ?? []), ...TRANSPORT_SERVICES.map(createManifestRemoval)];
+    application.receiver = [
+      ...(application.receiver ?? []),
+      ...TRANSPORT_RECEIVERS.map(createManifestRemoval),
+    ];
+    application['meta-data'] = [
+      ...(application['meta-data'] ?? []),
+      createManifestRemoval(SCANNER_DOWNLOAD_KEY),
+    ];
     for (const name of FIREBASE_SWITCHES) addMetaDataItemToMainApplication(application, name, 'false');
     return manifestConfig;
   });

@@ -12,9 +12,9 @@ import { putWater } from '../sync/backupFixture';
 
 /** A history crosses the end of a month, where a checkpoint is saved. */
 const FIRST_DAY_OFFSET = 25;
-const DAY_COUNT = 14;
+const DAY_COUNT = 40;
 const INITIAL_COINS = 900;
-const RUN_COUNT = 15;
+const RUN_COUNT = 25;
 
 const ACTIONS = {
   drinkGlass: ({ diary, getToday }) => diary.write([putWater(crypto.randomUUID(), getToday())]),

@@ -41,6 +41,8 @@ export function WheelPicker({
   }
 
   function selectOffset(offsetY: number): void {
+    // A browser reports the end of a scroll late, and with an offset of 0 if the wheel has been unmounted.
+    if (scrollView.current === null) return;
     const centeredValue = values[Math.round(offsetY / ROW_HEIGHT)];
     if (centeredValue === undefined || centeredValue === value) return;
     haptics.play('selection');

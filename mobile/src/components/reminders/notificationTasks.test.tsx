@@ -1,9 +1,11 @@
 import { languageSetting } from '@dayring/core/language/locale';
 import { putProfileFields } from '@dayring/core/profile/profile';
+import { putWeight } from '@dayring/core/profile/weightLog';
 import type { RecordChange } from '@dayring/core/records/diaryRecord';
 import { remindersOnSetting } from '@dayring/core/reminders/reminderSettings';
 import { putSetting } from '@dayring/core/settings/setting';
 import { PROFILE, putTestEntry } from '@dayring/core/test/fixtures';
+import { getTimestamp } from '@dayring/core/time/localDate';
 import { createRestTimer } from '@dayring/core/workouts/restTimer';
 import { act, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
@@ -69,6 +71,25 @@ it('shows a sent hint until the day is back on plan', async () => {
   await act(() => diary.write([putTestEntry()]));
 
   expect(screen.queryByRole('button', { name: 'Log a meal' })).toBeNull();
+});
+
+it.each([
+  [false, ['Water is running behind']],
+  [true, ['Time for some water']],
+])('sends one notification about water at 15:00 when remindersOn is %s', async (isOn, expectedTitles) => {
+  const { services } = await renderWithPermission(
+    <>
+      <HintsTask />
+      <RemindersTask />
+    </>,
+    [putSetting(remindersOnSetting, isOn), putWeight(TODAY, { kg: 70, loggedAt: 0 })],
+  );
+
+  const due = services.notifications
+    .listPending()
+    .filter(({ fireAt }) => fireAt === getTimestamp(TODAY, 15 * 60));
+
+  expect(due.map(({ title }) => title)).toEqual(expectedTitles);
 });
 
 it('offers the system settings when notifications are denied', async () => {

@@ -1,6 +1,7 @@
 import { type HintKind, isOffPlan } from '@dayring/core/hints/offPlan';
 import { type Hint, hintsOnSetting, planHints } from '@dayring/core/hints/planHints';
-import { addDays } from '@dayring/core/time/localDate';
+import { remindersOnSetting, waterRemindersSetting } from '@dayring/core/reminders/reminderSettings';
+import { addDays, getMinuteOfDay } from '@dayring/core/time/localDate';
 import { isEqual } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,14 @@ function useUpdateHintLog(): (getNext: (log: Hint[]) => Hint[]) => Promise<void>
       .catch(() => showToast({ message: t('saveFailed'), isError: true }));
 }
 
+/** Returns a test for a water hint that would arrive together with a reminder that says the same. */
+function useRepeatsReminder(): (hint: Hint) => boolean {
+  const areRemindersOn = useSettingValue(remindersOnSetting);
+  const water = useSettingValue(waterRemindersSetting);
+  return ({ kind, sentAt }) =>
+    kind === 'water' && areRemindersOn && water.isOn && water.minutesOfDay.includes(getMinuteOfDay(sentAt));
+}
+
 /**
  * Replans the hint log at each entry and whenever the wall clock changes, and returns the
  * notifications of its hints. Tomorrow is planned too, since the app may stay closed all day.
@@ -35,6 +44,7 @@ export function useHintNotifications(): LocalNotification[] | undefined {
   const log = useDeviceValue(hintLogValue);
   const updateLog = useUpdateHintLog();
   const describeHint = useDescribeHint();
+  const repeatsReminder = useRepeatsReminder();
   const minuteOfDay = useMinuteOfDay();
   const today = useToday();
   const tomorrow = addDays(today, 1);
@@ -56,7 +66,7 @@ export function useHintNotifications(): LocalNotification[] | undefined {
   if (log === undefined || days === undefined) return undefined;
   return days.flatMap(({ date, standing }) =>
     log
-      .filter((hint) => hint.date === date)
+      .filter((hint) => hint.date === date && !repeatsReminder(hint))
       .map(({ kind, sentAt }) => ({
         id: `hint-${date}`,
         fireAt: sentAt,

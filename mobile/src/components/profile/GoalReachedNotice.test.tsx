@@ -2,6 +2,7 @@ import { putWeight } from '@dayring/core/profile/weightLog';
 import { screen } from '@testing-library/react-native';
 
 import { GoalReachedNotice } from './GoalReachedNotice';
+import { TargetProposalNotice } from './TargetProposalNotice';
 import { renderScreen, TODAY } from '../../test/renderScreen';
 
 it.each([
@@ -19,3 +20,15 @@ it.each([
     expect(screen.queryAllByRole('button', { name: 'Choose a new goal' })).toHaveLength(expected);
   },
 );
+
+it.each([
+  [67, 1],
+  [64.9, 0],
+])('on the way to 65 kg, a weight of %d kg gets %i proposals of a lower target', async (kg, expected) => {
+  await renderScreen(<TargetProposalNotice />, {
+    profile: { goal: 'lose', startWeightKg: 70, targetsWeightKg: 70, goalWeightKg: 65 },
+    changes: [putWeight(TODAY, { kg, loggedAt: 0 })],
+  });
+
+  expect(screen.queryAllByText('Update your targets?')).toHaveLength(expected);
+});

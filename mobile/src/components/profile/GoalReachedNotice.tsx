@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/app/useFormat';
-import { useGoalProgress } from '../../hooks/profile/useGoalProgress';
+import { useIsGoalReached } from '../../hooks/profile/useGoalProgress';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { Notice } from '../ui/Notice';
 
@@ -14,14 +14,14 @@ export function GoalReachedNotice(): ReactNode {
   const { formatMeasure } = useFormat();
   const navigation = useNavigation();
   const { goal, goalWeightKg } = useProfile();
-  const progress = useGoalProgress();
-  if (goal === 'keep' || progress !== 1) return null;
+  const isGoalReached = useIsGoalReached();
+  if (!isGoalReached) return null;
 
   return (
     <Notice
       art={partyArt}
       title={t('goalReached.title', { weight: formatMeasure('bodyWeight', goalWeightKg) })}
-      message={t(`goalReached.${goal}`)}
+      message={t(goal === 'lose' ? 'goalReached.lose' : 'goalReached.gain')}
       action={{
         label: t('goalReached.action'),
         onPress: () => navigation.navigate('EditAnswer', { question: 'goal' }),

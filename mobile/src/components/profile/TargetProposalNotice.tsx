@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../hooks/app/useClock';
 import { useFormat } from '../../hooks/app/useFormat';
+import { useIsGoalReached } from '../../hooks/profile/useGoalProgress';
 import { useLatestWeightKg } from '../../hooks/profile/useLatestWeightKg';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useSaveProfile } from '../../hooks/profile/useSaveProfile';
@@ -18,9 +19,10 @@ export function TargetProposalNotice(): ReactNode {
   const saveProfile = useSaveProfile();
   const today = useToday();
   const weightKg = useLatestWeightKg(today);
+  const isGoalReached = useIsGoalReached();
 
   const targets = proposeTargets(profile, weightKg, today);
-  if (targets === null) return null;
+  if (targets === null || isGoalReached) return null;
 
   return (
     <Notice

@@ -13,3 +13,10 @@ export function useGoalProgress(): number | undefined {
     calculateGoalProgress(profile, calculateTrendWeightKg(weights) ?? profile.startWeightKg),
   );
 }
+
+/** A goal to keep the weight is never finished. */
+export function useIsGoalReached(): boolean {
+  const { goal } = useProfile();
+  const progress = useGoalProgress();
+  return goal !== 'keep' && progress === 1;
+}

@@ -35,6 +35,16 @@ const REMAINING_DAY_COUNTS: Record<FakeSubscriptionState, number> = { trial: 7, 
 
 const trialStartValue = defineStoredValue('trialStart', z.number(), Infinity);
 
+/** Returns `purchase` in the term that contains `now`. As on Android, no listener hears of a renewal. */
+function applyRenewals(purchase: FakePurchase, now: number): FakePurchase {
+  const { subscription } = purchase;
+  if (!subscription.willRenew || now < subscription.expiresAt) return purchase;
+  const termMs = REMAINING_DAY_COUNTS.active * MS_PER_DAY;
+  const termCount = Math.floor((now - subscription.expiresAt) / termMs) + 1;
+  const expiresAt = subscription.expiresAt + termCount * termMs;
+  return { ...purchase, subscription: { ...subscription, expiresAt, isFreePeriod: false } };
+}
+
 /** A store with one fixed plan. As on Android, a reinstall keeps the purchase and restarts the trial. */
 export function createFakeBilling(dependencies: StoreDependencies): FakeBilling {
   const { clock } = dependencies;
@@ -65,11 +75,6 @@ export function createFakeBilling(dependencies: StoreDependencies): FakeBilling 
       },
     };
     state.setState({ subscriptionState, purchase });
-  }
-
-  async function renewEndedTerm(): Promise<void> {
-    const subscription = state.getState().purchase?.subscription;
-    if (subscription?.willRenew && clock.getNow() >= subscription.expiresAt) await setSubscription('active');
   }
 
   return {
@@ -111,11 +116,10 @@ export function createFakeBilling(dependencies: StoreDependencies): FakeBilling 
 
     async getEntitlement() {
       await values.update(trialStartValue, (trialStart) => Math.min(trialStart, clock.getNow()));
-      await renewEndedTerm();
       const { purchase } = state.getState();
       return {
         trialStart: await values.read(trialStartValue),
-        receipt: purchase && createFakeReceipt(purchase),
+        receipt: purchase && createFakeReceipt(applyRenewals(purchase, clock.getNow())),
       };
     },
   };

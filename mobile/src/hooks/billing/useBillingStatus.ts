@@ -52,6 +52,8 @@ export function useVerification(): UseQueryResult<BillingStatus> {
     queryKey: [...VERIFICATION_QUERY_KEY, claim, uid],
     queryFn: shouldVerify ? ({ signal }) => verifyClaim(claim, signal) : skipToken,
     staleTime: MS_PER_HOUR,
+    // Verifying for another user moves the purchase, so an earlier user's answer must not be reused.
+    gcTime: 0,
   });
 }
 

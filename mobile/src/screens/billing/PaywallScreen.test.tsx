@@ -151,6 +151,18 @@ describe('the subscription in Settings', () => {
     expect(screen.getByText('Waiting for the store to confirm your renewal')).toBeOnTheScreen();
   });
 
+  it('returns to the account when its user signs in again after the session has expired', async () => {
+    const { services } = await renderBilling(<SubscriptionSettings />);
+    await applyChange(() => services.billing.setSubscription('active'));
+    await applyChange(() =>
+      services.auth.setUser({ ...FAKE_USER, uid: 'anonymous-user', isAnonymous: true }),
+    );
+
+    await applyChange(() => services.auth.setUser(FAKE_USER));
+
+    expect(screen.getByText('Renews on 6 February 2027')).toBeOnTheScreen();
+  });
+
   it("does not show one account's subscription to the next", async () => {
     const { services } = await renderBilling(<SubscriptionSettings />);
     await applyChange(() => services.billing.setSubscription('active'));

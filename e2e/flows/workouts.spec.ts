@@ -110,7 +110,7 @@ test('a past workout can be corrected and moved to another day', async ({ app })
   await app.press('Done');
   await app.press('Workout options');
   await app.press('Move to another day');
-  await app.press(/^Wed, 6 Jan/);
+  await app.choose(/^6 January 2027/);
 
   await app.expectText('Yesterday');
   expect(await readSets(app, '2027-01-06')).toMatchObject([{ weightKg: 60, reps: 10 }]);

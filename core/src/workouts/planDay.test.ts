@@ -1,6 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
-import { isPlannedRestDay, movePlanDay, putPlanDay, putWeekPlan, readPlanDay, readWeekPlan } from './planDay';
+import {
+  findNextTrainingWeekday,
+  isPlannedRestDay,
+  movePlanDay,
+  putPlanDay,
+  putWeekPlan,
+  readPlanDay,
+  readWeekPlan,
+} from './planDay';
 import type { Routine } from './routine';
 import type { RecordChange } from '../records/diaryRecord';
 import { applyChanges } from '../records/mergeRecords';
@@ -29,6 +37,14 @@ describe('the weekly plan', () => {
 
   it('has no planned rest day while it is empty', () => {
     expect(isPlannedRestDay([], TUESDAY)).toBe(false);
+  });
+
+  it('finds the next training day later in the week', () => {
+    expect(findNextTrainingWeekday(readWeekPlan(records), 2)).toBe(3);
+  });
+
+  it('finds the next training day in the following week', () => {
+    expect(findNextTrainingWeekday(readWeekPlan(records), 5)).toBe(1);
   });
 
   it('moves a day onto a rest day', () => {

@@ -31,6 +31,12 @@ export function countTrainingDays(plan: WeekPlan): number {
   return Object.keys(plan).length;
 }
 
+/** Returns the first training day after `weekday`, in this week or the next. */
+export function findNextTrainingWeekday(plan: WeekPlan, weekday: number): number | undefined {
+  const trainingWeekdays = ISO_WEEKDAYS.filter((candidate) => plan[candidate] !== undefined);
+  return trainingWeekdays.find((candidate) => candidate > weekday) ?? trainingWeekdays[0];
+}
+
 /** Without a plan, no day is a planned rest day. */
 export function isPlannedRestDay(libraryRecords: readonly DiaryRecord[], date: LocalDate): boolean {
   return countTrainingDays(readWeekPlan(libraryRecords)) > 0 && readPlanDay(libraryRecords, date) === null;

@@ -12,6 +12,7 @@ const DATE_PATTERNS = {
   weekday: { en: 'dddd', ru: 'dddd' },
   weekdayShort: { en: 'ddd', ru: 'dd' },
   month: { en: 'MMMM', ru: 'MMMM' },
+  monthShort: { en: 'MMM', ru: 'MMM' },
   monthYear: { en: 'MMMM YYYY', ru: 'MMMM YYYY' },
   dayMonth: { en: 'D MMM', ru: 'D MMM' },
   weekdayDayMonth: { en: 'ddd, D MMM', ru: 'dd, D MMM' },

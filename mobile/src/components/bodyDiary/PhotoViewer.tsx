@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BodyPhotoImage } from './BodyPhotoImage';
-import { PhotoDateSheet } from './PhotoDateSheet';
 import { radius, spacing } from '../../constants/tokens';
 import { useFormat } from '../../hooks/app/useFormat';
 import { useHardwareBack } from '../../hooks/app/useHardwareBack';
 import { useBodyPhotoActions, usePhotoWeightKg } from '../../hooks/bodyDiary/useBodyPhotos';
 import type { BodyPhoto } from '../../hooks/bodyDiary/useBodyPhotos';
+import { PastDateSheet } from '../diary/PastDateSheet';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
@@ -57,7 +57,8 @@ export function PhotoViewer({ photo, onClose }: { photo: BodyPhoto; onClose: () 
         style={styles.image}
       />
       {dialog === 'date' && (
-        <PhotoDateSheet
+        <PastDateSheet
+          title={t('changeDate')}
           date={photo.date}
           onSelect={(newDate) => changeDate(photo, newDate).then(closeDialog)}
           onClose={closeDialog}

@@ -1,4 +1,5 @@
 import type { Muscle } from '@dayring/core/exercises/exercise';
+import { MINUTES_PER_HOUR } from '@dayring/core/time/minuteOfDay';
 import { convertFromMetric, type DisplayUnit } from '@dayring/core/units/units';
 import { getLoadUnit } from '@dayring/core/workouts/load';
 import type { LibraryExercise } from '@dayring/core/workouts/ownExercise';
@@ -22,6 +23,7 @@ interface WorkoutFormatter {
   formatName: (exercise: LibraryExercise) => string;
   /** Formats a load with its unit, as in "62.5 kg". */
   formatLoad: (weightKg: number, maxFractionDigits?: number) => string;
+  /** Formats a duration as "45 min" or "2.5 h". */
   formatMinutes: (minutes: number) => string;
   /** Formats a set as "60 × 8", "12 reps" or "0:45". */
   formatSet: (values: SetValues) => string;
@@ -33,10 +35,11 @@ interface WorkoutFormatter {
   /** Formats the main equipment and muscles, as in "Barbell · Chest, shoulders". */
   describeExercise: (exercise: LibraryExercise) => string;
   describeRoutine: (routine: Routine) => string;
-  describeSummary: (summary: WorkoutSummary) => string;
+  describeSummary: (summary: WorkoutSummary, options?: { hasVolume: boolean }) => string;
 }
 
 const DESCRIBED_MUSCLE_COUNT = 2;
+const MIN_MINUTES_SHOWN_AS_HOURS = 120;
 
 /** Formats a duration as minutes and seconds, as in "1:24". */
 export function formatClock(totalSeconds: number): string {
@@ -54,7 +57,9 @@ export function useWorkoutFormat(): WorkoutFormatter {
   }
 
   function formatMinutes(minutes: number): string {
-    return t('minutes', { value: formatNumber(minutes) });
+    return minutes < MIN_MINUTES_SHOWN_AS_HOURS
+      ? t('minutes', { value: formatNumber(minutes) })
+      : t('hours', { value: formatNumber(minutes / MINUTES_PER_HOUR, 1) });
   }
 
   function formatMuscles(muscles: readonly Muscle[]): string {
@@ -82,17 +87,22 @@ export function useWorkoutFormat(): WorkoutFormatter {
       if (metric === 'durationSeconds') return formatClock(Math.round(value));
       return metric === 'reps' ? formatNumber(value) : formatLoad(value, metric === 'oneRepMaxKg' ? 1 : 2);
     },
-    describeExercise: ({ equipment, primaryMuscles, secondaryMuscles }) => {
+    describeExercise: ({ equipment, measure, primaryMuscles, secondaryMuscles }) => {
       const muscles = [...primaryMuscles, ...secondaryMuscles].slice(0, DESCRIBED_MUSCLE_COUNT);
-      return `${t(`equipment.${equipment[0] ?? 'bodyweight'}`)} · ${upperFirst(formatMuscles(muscles))}`;
+      // The user's own exercise can have a load and name no equipment.
+      const mainEquipment = equipment[0] ?? (measure === 'weightReps' ? null : 'bodyweight');
+      return compact([
+        mainEquipment && t(`equipment.${mainEquipment}`),
+        upperFirst(formatMuscles(muscles)),
+      ]).join(' · ');
     },
     describeRoutine: (routine) =>
       `${t('exerciseCount', { count: routine.exercises.length })} · ${formatMinutes(estimateDurationMinutes(routine))}`,
-    describeSummary: (summary) =>
+    describeSummary: (summary, { hasVolume } = { hasVolume: true }) =>
       compact([
         formatMinutes(getDurationMinutes(summary)),
         t('setCount', { count: summary.setCount }),
-        summary.volumeKg > 0 && formatLoad(summary.volumeKg, 0),
+        hasVolume && summary.volumeKg > 0 && formatLoad(summary.volumeKg, 0),
       ]).join(' · '),
   };
 }

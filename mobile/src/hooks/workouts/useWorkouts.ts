@@ -1,5 +1,5 @@
 import { getIsoWeekday, getMonth, type LocalMonth, MS_PER_MINUTE } from '@dayring/core/time/localDate';
-import { countTrainingDays, readWeekPlan, type WeekPlan } from '@dayring/core/workouts/planDay';
+import { findNextTrainingWeekday, readWeekPlan, type WeekPlan } from '@dayring/core/workouts/planDay';
 import type { Routine } from '@dayring/core/workouts/routine';
 import { readWorkout, type Workout, type WorkoutAddress } from '@dayring/core/workouts/workout';
 import {
@@ -18,7 +18,7 @@ import { useDay, useIndex, useLibrary } from '../diary/useRecords';
 export type TodayWorkout =
   | { status: 'active' | 'logged'; summary: WorkoutSummary }
   | { status: 'planned'; routine: Routine }
-  | { status: 'rest' }
+  | { status: 'rest'; nextWeekday: number }
   | { status: 'noPlan' };
 
 export function useWeekPlan(): WeekPlan {
@@ -59,5 +59,7 @@ export function useTodayWorkout(): TodayWorkout | undefined {
 
   const routine = plan[getIsoWeekday(today)];
   if (routine !== undefined) return { status: 'planned', routine };
-  return countTrainingDays(plan) > 0 ? { status: 'rest' } : { status: 'noPlan' };
+
+  const nextWeekday = findNextTrainingWeekday(plan, getIsoWeekday(today));
+  return nextWeekday === undefined ? { status: 'noPlan' } : { status: 'rest', nextWeekday };
 }

@@ -10,6 +10,9 @@ export const workoutExercises = {
     any: 'Any',
     emptyTitle: 'No such exercise',
     emptyMessage: 'Try another word or fewer filters, or add it as your own.',
+    starters: 'Learn the basics',
+    addTitle: 'Add exercises',
+    swapTitle: 'Swap exercise',
     addSelected: 'Add {{exercises}}',
   },
   detail: {

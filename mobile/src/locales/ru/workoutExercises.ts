@@ -9,9 +9,12 @@ export const workoutExercises: RussianMessages<typeof english> = {
     muscle: 'Мышца',
     equipment: 'Инвентарь',
     category: 'Тип',
-    any: 'Не важно',
+    any: 'Все',
     emptyTitle: 'Такого упражнения нет',
     emptyMessage: 'Измените запрос, уберите фильтры или добавьте своё.',
+    starters: 'Освойте базу',
+    addTitle: 'Что добавим?',
+    swapTitle: 'Чем заменить?',
     addSelected: 'Добавить {{exercises}}',
   },
   detail: {

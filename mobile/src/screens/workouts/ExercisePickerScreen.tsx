@@ -23,7 +23,7 @@ export function ExercisePickerScreen({
     const replaced = resolveExercise(replacedId);
     return (
       <ExerciseBrowser
-        title={t('routine.swap')}
+        title={t('library.swapTitle')}
         exercises={candidates}
         initialFilters={{ muscle: replaced.primaryMuscles[0] }}
         onPress={(substitute) => swapExercise(replaced, substitute)}
@@ -34,7 +34,7 @@ export function ExercisePickerScreen({
   const addLabel = t('library.addSelected', { exercises: t('exerciseCount', { count: selectedIds.length }) });
   return (
     <ExerciseBrowser
-      title={t('routine.add')}
+      title={t('library.addTitle')}
       exercises={candidates}
       selectedIds={selectedIds}
       onPress={({ id }) => setSelectedIds((ids) => xor(ids, [id]))}

@@ -8,6 +8,7 @@ import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { StateMessage } from '../../components/ui/StateMessage';
+import { MusclesCard } from '../../components/workouts/MusclesCard';
 import { PlanDayMenu } from '../../components/workouts/plan/PlanDayMenu';
 import { RoutineExercises } from '../../components/workouts/plan/RoutineExercises';
 import { useWeekdayName } from '../../hooks/workouts/useWeekdayName';
@@ -62,6 +63,7 @@ export function PlanDayScreen({ route }: StaticScreenProps<{ weekday: number }>)
         address={{ weekday }}
         onOpenExercise={({ exerciseId }) => navigation.navigate('Exercise', { exerciseId })}
       />
+      <MusclesCard exerciseIds={routine.exercises.map(({ exerciseId }) => exerciseId)} />
     </Screen>
   );
 }

@@ -1,18 +1,15 @@
 import type { WorkoutAddress } from '@dayring/core/workouts/workout';
 import { summarizeWorkout } from '@dayring/core/workouts/workoutSummary';
-import partyArt from '@lobehub/fluent-emoji-3d/assets/1f389.webp';
 import clipboardArt from '@lobehub/fluent-emoji-3d/assets/1f4cb.webp';
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/ui/Button';
-import { Confetti } from '../../components/ui/Confetti';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { Column } from '../../components/ui/Stack';
-import { StateMessage } from '../../components/ui/StateMessage';
+import { CompletionCard } from '../../components/workouts/history/CompletionCard';
 import { SummaryMenu } from '../../components/workouts/history/SummaryMenu';
 import { WorkoutResults } from '../../components/workouts/history/WorkoutResults';
 import { WorkoutTotals } from '../../components/workouts/history/WorkoutTotals';
@@ -48,16 +45,7 @@ export function WorkoutSummaryScreen({
             )
           }
         >
-          {isJustFinished && (
-            <Column>
-              <StateMessage
-                art={partyArt}
-                title={t('summary.complete')}
-                message={t('summary.completeMessage')}
-              />
-              <Confetti />
-            </Column>
-          )}
+          {isJustFinished && <CompletionCard />}
           <WorkoutTotals summaries={[summarizeWorkout(workout)]} />
           {workout.note !== '' && (
             <Notice art={clipboardArt} title={t('note.title')} message={workout.note} />

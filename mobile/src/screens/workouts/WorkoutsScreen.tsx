@@ -11,13 +11,16 @@ import { Screen } from '../../components/ui/Screen';
 import { Row } from '../../components/ui/Stack';
 import { Tile } from '../../components/ui/Tile';
 import { RecentWorkouts } from '../../components/workouts/history/RecentWorkouts';
+import { StarterExercises } from '../../components/workouts/library/StarterExercises';
 import { TodayCard } from '../../components/workouts/plan/TodayCard';
 import { WeekCard } from '../../components/workouts/plan/WeekCard';
 import { WeekPlanList } from '../../components/workouts/plan/WeekPlanList';
+import { useTodayWorkout } from '../../hooks/workouts/useWorkouts';
 
 export function WorkoutsScreen(): ReactNode {
   const { t } = useTranslation('workouts');
   const navigation = useNavigation();
+  const hasNoPlan = useTodayWorkout()?.status === 'noPlan';
   const historyButton = (
     <IconButton
       icon="calendar-outline"
@@ -48,6 +51,7 @@ export function WorkoutsScreen(): ReactNode {
       </Row>
       <WeekPlanList />
       <RecentWorkouts />
+      {hasNoPlan && <StarterExercises />}
     </Screen>
   );
 }

@@ -8,10 +8,10 @@ import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WorkoutDateSheet } from './WorkoutDateSheet';
 import { useSave } from '../../../hooks/diary/useSave';
 import { useEditWorkout, useOpenWorkout, useWorkoutExits } from '../../../hooks/workouts/useWorkoutActions';
 import { useActiveWorkout } from '../../../hooks/workouts/useWorkouts';
+import { PastDateSheet } from '../../diary/PastDateSheet';
 import { IconButton } from '../../ui/IconButton';
 import { type MenuItem, MenuSheet } from '../MenuSheet';
 import { WeekdaySheet } from '../plan/WeekdaySheet';
@@ -62,7 +62,12 @@ export function SummaryMenu({ workout }: { workout: Workout }): ReactNode {
         <MenuSheet title={t('session.options')} items={items} onClose={() => setOpenSheet(null)} />
       )}
       {openSheet === 'move' && (
-        <WorkoutDateSheet date={workout.date} onSelect={moveToDate} onClose={() => setOpenSheet(null)} />
+        <PastDateSheet
+          title={t('plan.move')}
+          date={workout.date}
+          onSelect={moveToDate}
+          onClose={() => setOpenSheet(null)}
+        />
       )}
       {openSheet === 'saveToPlan' && (
         <WeekdaySheet

@@ -11,6 +11,7 @@ import { Text } from '../../ui/Text';
 import { type PressHandler, Touchable } from '../../ui/Touchable';
 
 const CIRCLE_SIZE = 33;
+const MAX_DATE_FONT_SCALE = 1.2;
 
 interface TrainingDayProps {
   date: LocalDate;
@@ -22,15 +23,20 @@ interface TrainingDayProps {
 /** A date in a circle that is filled once a workout is logged, and outlined while one is planned. */
 export function TrainingDay({ date, status, hasWeekday, onPress }: TrainingDayProps): ReactNode {
   const { t } = useTranslation('workouts');
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { formatDate } = useFormat();
   const isToday = date === useToday();
   const circleStyles = {
-    logged: { backgroundColor: colors.primary },
-    planned: { borderWidth: 2, borderColor: colors.accent },
+    logged: { backgroundColor: colors.success },
+    planned: { borderWidth: 2, borderColor: colors.primary },
     rest: null,
   };
-  const textColors = { logged: 'onPrimary', planned: 'text', rest: 'textSecondary' } as const;
+  // Text is dark on green in every theme.
+  const textColors = {
+    logged: isDark ? 'background' : 'text',
+    planned: 'text',
+    rest: 'textSecondary',
+  } as const;
 
   const content = (
     <>
@@ -40,7 +46,7 @@ export function TrainingDay({ date, status, hasWeekday, onPress }: TrainingDayPr
         </Text>
       )}
       <View style={[styles.circle, circleStyles[status]]}>
-        <Text variant="captionStrong" color={textColors[status]}>
+        <Text variant="captionStrong" color={textColors[status]} maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}>
           {formatDate(date, 'day')}
         </Text>
       </View>

@@ -1,9 +1,8 @@
 import type { LibraryExercise } from '@dayring/core/workouts/ownExercise';
 import { selectExerciseSets, type Workout } from '@dayring/core/workouts/workout';
 import { useNavigation } from '@react-navigation/native';
-import { difference, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LoggedSetList } from './LoggedSetList';
@@ -12,35 +11,23 @@ import { radius, spacing } from '../../../constants/tokens';
 import { useTheme } from '../../../context/ThemeContext';
 import { useWorkoutRecords } from '../../../hooks/workouts/useBests';
 import { useExerciseResolver } from '../../../hooks/workouts/useExercises';
-import { MuscleMap } from '../../exercises/MuscleMap';
 import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
 import { ExerciseRow } from '../library/ExerciseRow';
+import { MusclesCard } from '../MusclesCard';
 
 /** What a workout consisted of: each exercise with its sets and records, and the muscles worked. */
 export function WorkoutResults({ workout }: { workout: Workout }): ReactNode {
-  const { t } = useTranslation('workouts');
   const resolveExercise = useExerciseResolver();
   const exercises = uniq([...workout.exercises, ...workout.sets].map(({ exerciseId }) => exerciseId))
     .filter((exerciseId) => selectExerciseSets(workout, exerciseId).length > 0)
     .map(resolveExercise);
-  const primaryMuscles = uniq(exercises.flatMap((exercise) => exercise.primaryMuscles));
-  const secondaryMuscles = difference(
-    uniq(exercises.flatMap((exercise) => exercise.secondaryMuscles)),
-    primaryMuscles,
-  );
 
   return (
     <>
       {exercises.map((exercise) => (
         <ExerciseResult key={exercise.id} workout={workout} exercise={exercise} />
       ))}
-      <Card gap="md">
-        <Text role="heading" variant="cardTitle">
-          {t('summary.muscles')}
-        </Text>
-        <MuscleMap primary={primaryMuscles} secondary={secondaryMuscles} />
-      </Card>
+      <MusclesCard exerciseIds={exercises.map(({ id }) => id)} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../../hooks/app/useFormat';
+import { useIsNarrowScreen } from '../../../hooks/app/useIsNarrowScreen';
 import { useWorkoutFormat } from '../../../hooks/workouts/useWorkoutFormat';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Stack';
@@ -13,6 +14,7 @@ export function WorkoutTotals({ summaries }: { summaries: readonly WorkoutSummar
   const { t } = useTranslation('workouts');
   const { formatNumber } = useFormat();
   const { formatMinutes, formatLoad } = useWorkoutFormat();
+  const isNarrow = useIsNarrowScreen();
   const totals = [
     { label: t('summary.duration'), text: formatMinutes(sumBy(summaries, getDurationMinutes)) },
     { label: t('summary.sets'), text: formatNumber(sumBy(summaries, ({ setCount }) => setCount)) },
@@ -30,7 +32,7 @@ export function WorkoutTotals({ summaries }: { summaries: readonly WorkoutSummar
       <Row gap="md" justify="space-around" wrap>
         {totals.map(({ label, text }) => (
           <Column key={label} accessible align="center">
-            <Text variant="heading">{text}</Text>
+            <Text variant={isNarrow ? 'cardTitle' : 'heading'}>{text}</Text>
             <Text variant="caption" color="textSecondary">
               {label}
             </Text>

@@ -5,19 +5,17 @@ import { useTranslation } from 'react-i18next';
 
 import { ExercisePicture } from './ExercisePicture';
 import { useLocale } from '../../../hooks/app/useLocale';
-import { useWorkoutFormat } from '../../../hooks/workouts/useWorkoutFormat';
-import { MuscleMap } from '../../exercises/MuscleMap';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { ListGroup, ListRow } from '../../ui/List';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { MusclesCard } from '../MusclesCard';
 
 export function ExerciseAbout({ exercise }: { exercise: LibraryExercise }): ReactNode {
   const { t } = useTranslation('workouts');
-  const { formatMuscles } = useWorkoutFormat();
   const locale = useLocale();
-  const { movementId, primaryMuscles, secondaryMuscles, equipment } = exercise;
+  const { movementId, equipment } = exercise;
   const equipmentText =
     equipment.map((item) => t(`equipment.${item}`)).join(' · ') || t('equipment.bodyweight');
 
@@ -39,20 +37,7 @@ export function ExerciseAbout({ exercise }: { exercise: LibraryExercise }): Reac
           ))}
         </Card>
       )}
-      <Card gap="md">
-        <Text role="heading" variant="cardTitle">
-          {t('detail.muscles')}
-        </Text>
-        <MuscleMap primary={primaryMuscles} secondary={secondaryMuscles} />
-        <Column gap="xxs">
-          <Text variant="bodyStrong">{t('detail.primary', { muscles: formatMuscles(primaryMuscles) })}</Text>
-          {secondaryMuscles.length > 0 && (
-            <Text color="textSecondary">
-              {t('detail.secondary', { muscles: formatMuscles(secondaryMuscles) })}
-            </Text>
-          )}
-        </Column>
-      </Card>
+      <MusclesCard exerciseIds={[exercise.id]} />
       <ListGroup>
         <ListRow icon="barbell-outline" title={t('library.equipment')} subtitle={equipmentText} />
         <ListRow

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ExerciseTile } from './ExercisePicture';
-import { spacing } from '../../../constants/tokens';
+import { sizes, spacing } from '../../../constants/tokens';
+import { useIsNarrowScreen } from '../../../hooks/app/useIsNarrowScreen';
 import { useWorkoutFormat } from '../../../hooks/workouts/useWorkoutFormat';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Stack';
@@ -14,6 +15,8 @@ interface ExerciseRowProps {
   exercise: LibraryExercise;
   /** Replaces the equipment and muscles. */
   subtitle?: string;
+  /** Makes room for two controls by leaving out the subtitle, and on a narrow screen the picture. */
+  isCompact?: boolean;
   /** Makes the row a checkbox. */
   isSelected?: boolean;
   onPress: PressHandler;
@@ -24,11 +27,13 @@ interface ExerciseRowProps {
 export function ExerciseRow({
   exercise,
   subtitle,
+  isCompact,
   isSelected,
   onPress,
   children,
 }: ExerciseRowProps): ReactNode {
   const { formatName, describeExercise } = useWorkoutFormat();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Row gap="xs">
       <Touchable
@@ -37,14 +42,14 @@ export function ExerciseRow({
         onPress={onPress}
         style={styles.row}
       >
-        <ExerciseTile exercise={exercise} />
+        {!(isCompact && isNarrow) && <ExerciseTile exercise={exercise} />}
         <Column grow>
-          <Text variant="bodyStrong" numberOfLines={3}>
-            {formatName(exercise)}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {subtitle ?? describeExercise(exercise)}
-          </Text>
+          <Text variant="bodyStrong">{formatName(exercise)}</Text>
+          {!isCompact && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle ?? describeExercise(exercise)}
+            </Text>
+          )}
         </Column>
         {isSelected !== undefined && (
           <Icon
@@ -60,5 +65,12 @@ export function ExerciseRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  row: {
+    flex: 1,
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
 });

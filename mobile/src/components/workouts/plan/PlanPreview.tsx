@@ -53,11 +53,11 @@ function DayPreview({ weekday, routine }: { weekday: number; routine: Routine })
           <Row key={exercise.id} gap="md">
             <ExerciseTile exercise={exercise} size={sizes.touchTarget} />
             <Column grow>
-              <Text>{formatName(exercise)}</Text>
+              <Text variant="bodyStrong">{formatName(exercise)}</Text>
+              <Text variant="caption" color="textSecondary" isTabular>
+                {planned.setCount} × {formatTargetRange(planned, exercise)}
+              </Text>
             </Column>
-            <Text variant="caption" color="textSecondary" isTabular>
-              {planned.setCount} × {formatTargetRange(planned, exercise)}
-            </Text>
           </Row>
         );
       })}

@@ -43,7 +43,12 @@ export function RoutineExercises({ address, onOpenExercise }: RoutineExercisesPr
 
     return (
       <Animated.View key={exercise.id} layout={LinearTransition.duration(motion.fastMs)}>
-        <ExerciseRow exercise={exercise} subtitle={subtitle} onPress={() => onOpenExercise(planned, index)}>
+        <ExerciseRow
+          exercise={exercise}
+          subtitle={subtitle}
+          isCompact={isReordering}
+          onPress={() => onOpenExercise(planned, index)}
+        >
           {isReordering ? (
             <>
               <IconButton

@@ -9,21 +9,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '../../../constants/tokens';
-import { useExerciseResolver } from '../../../hooks/workouts/useExercises';
+import { RoutineTiles } from './RoutineTiles';
+import { spacing } from '../../../constants/tokens';
 import { useOpenWorkout } from '../../../hooks/workouts/useWorkoutActions';
 import { useWorkoutFormat } from '../../../hooks/workouts/useWorkoutFormat';
 import { useTodayWorkout } from '../../../hooks/workouts/useWorkouts';
 import { Art } from '../../ui/Art';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { GradientCard } from '../../ui/GradientCard';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Skeleton } from '../../ui/Skeleton';
 import { Column, Row } from '../../ui/Stack';
 import type { StateMessageProps } from '../../ui/StateMessage';
 import { Text } from '../../ui/Text';
-import { ExerciseTile } from '../library/ExercisePicture';
-
-const MAX_TILE_COUNT = 7;
 
 /** The Workouts tab's main card: what to do today, and the button that does it. */
 export function TodayCard(): ReactNode {
@@ -32,16 +30,16 @@ export function TodayCard(): ReactNode {
   const { formatTitle, describeRoutine, describeSummary } = useWorkoutFormat();
   const today = useTodayWorkout();
   const openWorkout = useOpenWorkout();
-  const resolveExercise = useExerciseResolver();
   if (today === undefined) return <Skeleton height={220} />;
 
   const emptyWorkoutButton = (
     <Button
       isCompact
-      variant="secondary"
+      variant="plain"
       icon="add"
       label={t('today.startEmpty')}
       onPress={() => openWorkout(EMPTY_ROUTINE)}
+      style={styles.plainButton}
     />
   );
 
@@ -56,6 +54,10 @@ export function TodayCard(): ReactNode {
           title={formatTitle(summary)}
           message={progressText}
         >
+          <ProgressBar
+            progress={summary.setCount / Math.max(1, summary.plannedSetCount)}
+            label={progressText}
+          />
           <Button
             icon="play"
             label={t('today.resume')}
@@ -72,11 +74,7 @@ export function TodayCard(): ReactNode {
           title={formatTitle(today.routine)}
           message={describeRoutine(today.routine)}
         >
-          <Row gap="sm" wrap style={styles.tiles}>
-            {today.routine.exercises.slice(0, MAX_TILE_COUNT).map(({ exerciseId }) => (
-              <ExerciseTile key={exerciseId} exercise={resolveExercise(exerciseId)} />
-            ))}
-          </Row>
+          <RoutineTiles routine={today.routine} />
           <Button icon="play" label={t('today.start')} onPress={() => openWorkout(today.routine)} />
           {emptyWorkoutButton}
         </CardLayout>
@@ -99,6 +97,10 @@ export function TodayCard(): ReactNode {
     case 'rest':
       return (
         <CardLayout art={sleepArt} title={t('today.rest')} message={t('today.restMessage')}>
+          <Button
+            label={t('today.next')}
+            onPress={() => navigation.navigate('PlanDay', { weekday: today.nextWeekday })}
+          />
           {emptyWorkoutButton}
         </CardLayout>
       );
@@ -119,27 +121,23 @@ interface CardLayoutProps extends Pick<StateMessageProps, 'art' | 'title' | 'mes
 
 function CardLayout({ art, eyebrow, title, message, children }: CardLayoutProps): ReactNode {
   return (
-    <Card gap="md">
+    <GradientCard>
       <Row gap="md">
         <Column grow gap="xxs">
-          {eyebrow !== undefined && (
-            <Text variant="captionStrong" color="textSecondary">
-              {eyebrow}
-            </Text>
-          )}
-          <Text role="heading" variant="heading">
+          {eyebrow !== undefined && <Text variant="caption">{eyebrow}</Text>}
+          <Text role="heading" variant="heading" numberOfLines={3}>
             {title}
           </Text>
-          <Text color="textSecondary">{message}</Text>
+          <Text variant="caption">{message}</Text>
         </Column>
         <Art source={art} size={56} />
       </Row>
-      <Column gap="sm">{children}</Column>
-    </Card>
+      {children}
+    </GradientCard>
   );
 }
 
 const styles = StyleSheet.create({
-  // Tiles that do not fit wrap onto a line that is cut off.
-  tiles: { height: sizes.control, overflow: 'hidden', marginBottom: spacing.xs },
+  // A plain button has no box, so its own padding spaces it.
+  plainButton: { marginVertical: -spacing.sm },
 });

@@ -48,7 +48,7 @@ export function ExerciseLogger({
   return (
     <>
       <Card gap="sm">
-        <ExercisePicture exercise={exercise} height={isNarrow ? 110 : 176} />
+        <ExercisePicture exercise={exercise} height={isNarrow ? 110 : 164} />
         <Row gap="md">
           <Column grow>
             <Touchable onPress={() => navigation.navigate('Exercise', { exerciseId: exercise.id })}>

@@ -41,10 +41,10 @@ export function RecordCelebration({
 
   return (
     <Portal>
-      <View style={[styles.overlay, { paddingTop: insets.top + spacing.xs }]}>
+      <View style={[styles.overlay, { paddingTop: insets.top }]}>
         <Animated.View entering={FadeInUp}>
           <Card style={[styles.banner, { borderColor: colors.carbs }]}>
-            <RecordLabel record={record} artSize={40} />
+            <RecordLabel record={record} artSize={36} />
           </Card>
         </Animated.View>
       </View>
@@ -55,5 +55,5 @@ export function RecordCelebration({
 
 const styles = StyleSheet.create({
   overlay: { paddingHorizontal: spacing.md, pointerEvents: 'none' },
-  banner: { paddingVertical: spacing.md, borderWidth: 2 },
+  banner: { paddingVertical: spacing.sm, borderWidth: 2 },
 });

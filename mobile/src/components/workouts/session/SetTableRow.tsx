@@ -126,6 +126,7 @@ interface SetInputProps {
 function SetInput({ label, text, isMuted, hasError, onChangeText, onEndEditing }: SetInputProps): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const fullSizeVariant = useIsNarrowScreen() ? 'bodyStrong' : 'cardTitle';
   const outlineColor = isFocused ? colors.primary : colors.fill;
   const stateStyle = {
     backgroundColor: colors.fill,
@@ -137,7 +138,7 @@ function SetInput({ label, text, isMuted, hasError, onChangeText, onEndEditing }
     <BareInput
       label={label}
       value={text}
-      variant={text.length > FULL_SIZE_TEXT_LENGTH ? 'captionStrong' : 'cardTitle'}
+      variant={text.length > FULL_SIZE_TEXT_LENGTH ? 'captionStrong' : fullSizeVariant}
       placeholder="–"
       inputMode="decimal"
       selectTextOnFocus

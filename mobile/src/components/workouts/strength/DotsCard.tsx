@@ -5,13 +5,15 @@ import {
   type Lifter,
   listMissingLifts,
 } from '@dayring/core/workouts/strength/dots';
+import trophyArt from '@lobehub/fluent-emoji-3d/assets/1f3c6.webp';
 import { sum } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../../hooks/app/useFormat';
 import { useWorkoutFormat } from '../../../hooks/workouts/useWorkoutFormat';
-import { Card } from '../../ui/Card';
+import { Art } from '../../ui/Art';
+import { GradientCard } from '../../ui/GradientCard';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
@@ -24,15 +26,15 @@ export function DotsCard({ lifter, bestLifts }: { lifter: Lifter; bestLifts: Bes
   const totalKg = sum(Object.values(bestLifts));
 
   return (
-    <Card gap="lg">
-      <Column accessible align="center">
-        <Text variant="caption" color="textSecondary">
-          {t('strength.dots')}
-        </Text>
-        <Text variant="hero">
-          {isComplete ? formatNumber(calculateDots({ ...lifter, totalKg }), 2) : '—'}
-        </Text>
-        <Text color="textSecondary" align="center">
+    <GradientCard>
+      <Column accessible align="center" gap="xxs">
+        {isComplete ? (
+          <Text variant="hero">{formatNumber(calculateDots({ ...lifter, totalKg }), 2)}</Text>
+        ) : (
+          <Art source={trophyArt} size={56} />
+        )}
+        <Text variant="cardTitle">{t('strength.dots')}</Text>
+        <Text variant="caption" align="center">
           {isComplete
             ? t('strength.total', {
                 total: formatLoad(totalKg, 1),
@@ -47,12 +49,12 @@ export function DotsCard({ lifter, bestLifts }: { lifter: Lifter; bestLifts: Bes
         {DOTS_LIFTS.map((lift) => (
           <Column key={lift} grow accessible align="center">
             <Text variant="cardTitle">{bestLifts[lift] > 0 ? formatLoad(bestLifts[lift], 1) : '—'}</Text>
-            <Text variant="caption" color="textSecondary" align="center">
+            <Text variant="caption" align="center">
               {t(`strength.lifts.${lift}`)}
             </Text>
           </Column>
         ))}
       </Row>
-    </Card>
+    </GradientCard>
   );
 }

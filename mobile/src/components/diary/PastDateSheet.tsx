@@ -1,6 +1,5 @@
 import { getMonth, type LocalDate } from '@dayring/core/time/localDate';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { radius, sizes } from '../../constants/tokens';
@@ -12,21 +11,27 @@ import { Sheet, SheetBody } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-interface PhotoDateSheetProps {
+interface PastDateSheetProps {
+  title: string;
   date: LocalDate;
   onSelect: (date: LocalDate) => unknown;
   onClose: () => void;
 }
 
-export function PhotoDateSheet({ date: photoDate, onSelect, onClose }: PhotoDateSheetProps): ReactNode {
-  const { t } = useTranslation('bodyDiary');
+/** Picks today or an earlier date. */
+export function PastDateSheet({
+  title,
+  date: selectedDate,
+  onSelect,
+  onClose,
+}: PastDateSheetProps): ReactNode {
   const { formatDate } = useFormat();
   const { colors } = useTheme();
   const today = useToday();
-  const [month, setMonth] = useState(getMonth(photoDate));
+  const [month, setMonth] = useState(getMonth(selectedDate));
 
   function renderDay(date: LocalDate): ReactNode {
-    const isSelected = date === photoDate;
+    const isSelected = date === selectedDate;
     return (
       <Touchable
         role="radio"
@@ -44,7 +49,7 @@ export function PhotoDateSheet({ date: photoDate, onSelect, onClose }: PhotoDate
   }
 
   return (
-    <Sheet title={t('changeDate')} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <SheetBody>
         <MonthCalendar month={month} onMonthChange={setMonth} renderDay={renderDay} />
       </SheetBody>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ARENA_ART } from '../../constants/arenaArt';
+import type { ColorName } from '../../constants/themes';
 import { spacing } from '../../constants/tokens';
 import { AnimatedNumber } from '../ui/AnimatedNumber';
 import { Art, ArtTile } from '../ui/Art';
@@ -20,18 +21,20 @@ export interface Contender {
 interface MatchupProps {
   own: Contender;
   opponent: Contender;
-  /** Stacks each side, for the top of a screen. */
-  isLarge?: boolean;
+  /** "large" is for the top of a screen. "wide" gives each name half of the width, under its score. */
+  variant: 'compact' | 'wide' | 'large';
+  barColor?: ColorName;
 }
 
 /** The two sides of a duel or a battle, over a bar that shows the own side's share of the points. */
-export function Matchup({ own, opponent, isLarge }: MatchupProps): ReactNode {
+export function Matchup({ own, opponent, variant, barColor = 'accent' }: MatchupProps): ReactNode {
   const { t } = useTranslation('arena');
+  const Side = variant === 'wide' ? WideSide : CompactSide;
   const ownScore = own.score ?? 0;
   const totalScore = ownScore + (opponent.score ?? 0);
   return (
     <Column gap="md">
-      {isLarge ? (
+      {variant === 'large' ? (
         <Row align="flex-start">
           <LargeSide {...own} />
           <View style={styles.swords}>
@@ -41,15 +44,15 @@ export function Matchup({ own, opponent, isLarge }: MatchupProps): ReactNode {
         </Row>
       ) : (
         <Row gap="md" align="flex-start">
-          <CompactSide {...own} />
-          <CompactSide {...opponent} isMirrored />
+          <Side {...own} />
+          <Side {...opponent} isMirrored />
         </Row>
       )}
       {own.score !== null && (
         <ProgressBar
           progress={totalScore === 0 ? 0.5 : ownScore / totalScore}
           label={t('pointShare', { name: own.name })}
-          color="accent"
+          color={barColor}
           height={8}
         />
       )}
@@ -69,7 +72,25 @@ function LargeSide({ art, name, score }: Contender): ReactNode {
   );
 }
 
-function CompactSide({ art, name, score, isMirrored }: Contender & { isMirrored?: boolean }): ReactNode {
+interface SideProps extends Contender {
+  isMirrored?: boolean;
+}
+
+function WideSide({ art, name, score, isMirrored }: SideProps): ReactNode {
+  return (
+    <Column grow accessible gap="xs">
+      <Row gap="sm" style={isMirrored && styles.mirrored}>
+        <ArtTile source={art} />
+        {score !== null && <AnimatedNumber value={score} variant="title" />}
+      </Row>
+      <Text variant="captionStrong" align={isMirrored ? 'right' : undefined} numberOfLines={2}>
+        {name}
+      </Text>
+    </Column>
+  );
+}
+
+function CompactSide({ art, name, score, isMirrored }: SideProps): ReactNode {
   const align = isMirrored ? 'right' : undefined;
   return (
     <Row grow accessible gap="sm" align="flex-start" style={isMirrored && styles.mirrored}>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChallengeBanner } from './ChallengeBanner';
+import { useIsNarrowScreen } from '../../hooks/app/useIsNarrowScreen';
 import { useChallenge, useWeekBest } from '../../hooks/challenge/useChallenge';
 import { Art } from '../ui/Art';
 import { Button } from '../ui/Button';
@@ -16,14 +17,19 @@ export function ChallengeCard(): ReactNode {
   const navigation = useNavigation();
   const { weekId, movement, remainingDayCount } = useChallenge();
   const best = useWeekBest(weekId);
+  const isNarrow = useIsNarrowScreen();
+  const eyebrow = (
+    <Text variant="caption" color="textSecondary">
+      {t('title')} · {t('daysLeft', { count: remainingDayCount })}
+    </Text>
+  );
 
   return (
     <ChallengeBanner>
+      {isNarrow && eyebrow}
       <Row gap="sm">
         <Column grow gap="xxs">
-          <Text variant="caption" color="textSecondary">
-            {t('title')} · {t('daysLeft', { count: remainingDayCount })}
-          </Text>
+          {!isNarrow && eyebrow}
           <Text role="heading" variant="heading">
             {t(`movements.${movement}.title`)}
           </Text>

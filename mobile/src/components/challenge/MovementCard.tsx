@@ -19,7 +19,7 @@ export function MovementCard({ movement }: { movement: Movement }): ReactNode {
   const { t } = useTranslation('challenge');
   const isFocused = useIsFocused();
   return (
-    <Card gap="xs">
+    <Card gap="sm">
       <ExerciseAnimation exercise={DEMONSTRATIONS[movement]} height={168} isPlaying={isFocused} />
       <Text role="heading" variant="heading">
         {t(`movements.${movement}.title`)}

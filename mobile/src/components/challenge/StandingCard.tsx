@@ -8,9 +8,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StandingChart } from './StandingChart';
+import { StandingSignInRow } from './StandingSignInRow';
 import { useFormat } from '../../hooks/app/useFormat';
 import { type StandingFailure, useStanding } from '../../hooks/challenge/useStanding';
-import { SignInPrompt } from '../account/SignInPrompt';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { SkeletonList } from '../ui/Skeleton';
@@ -31,7 +31,7 @@ export function StandingCard({ weekId }: { weekId: WeekId }): ReactNode {
 
   switch (state.status) {
     case 'signedOut':
-      return <SignInPrompt feature="arena" isCompact />;
+      return <StandingSignInRow />;
     case 'loading':
       return <SkeletonList rowCount={2} />;
     case 'failed':

@@ -43,7 +43,7 @@ export const arena = {
     promptMessage: 'A nickname opens duels, clans and leaderboards.',
     choose: 'Choose a nickname',
     privacy:
-      'Other players can see only your nickname, points and tier. Your weight, meals and goals stay private. Your animal comes with your nickname.',
+      'Other players can see only your nickname, points and tier. Your weight, meals and goals stay private. Your avatar follows your nickname.',
   },
   nameErrors: {
     length: 'Use {{min}} to {{max}} characters.',
@@ -96,6 +96,7 @@ export const arena = {
     own: 'Your clan',
     open: 'Open clans this week',
     results: 'Results',
+    footnote: 'Points in this list update every hour.',
     emptyTitle: 'No open clans',
     emptyMessage: 'A clan takes up to 30 players and battles a rival every week.',
     noMatchTitle: 'No clans found',
@@ -181,6 +182,7 @@ export const arena = {
     offMessage:
       'Switch it on to join. It shows only your nickname, profile score and tier, and you can leave at any time.',
     ownRank: 'Your rank',
+    runnersUp: 'Runners-up',
     rowLabel: 'Rank {{rank}}: {{nickname}}, {{score}}, {{tier}}',
     aloneTitle: 'It’s only you so far',
     aloneMessage: 'Friends appear here when they switch this board on too.',
@@ -255,6 +257,8 @@ export const arena = {
     subtitle: 'Badges and coins',
     summary: '{{unlockedCount}} of {{totalCount}} earned',
     earned: 'Earned',
+    progress: 'Progress',
+    reward: 'Reward',
     claim_one: 'Collect {{count, number}} coin',
     claim_other: 'Collect {{count, number}} coins',
     claimed_one: '{{count}} new achievement',

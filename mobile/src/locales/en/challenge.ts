@@ -90,6 +90,7 @@ export const challenge = {
     leading: 'You are in the lead',
     toNextRank_one: '{{count}} more rep to move up',
     toNextRank_other: '{{count}} more reps to move up',
+    signedOut: { title: 'See how you rank', message: 'Sign in to join this week’s standing' },
     notEntered: 'Make an attempt to join them',
     empty: { title: 'No results yet', message: 'Make the first attempt of the week and take the lead.' },
     failures: {

@@ -53,7 +53,7 @@ export const challenge: RussianMessages<typeof english> = {
   },
   setup: {
     placePhone: 'Поставьте телефон вертикально',
-    privacy: { title: 'Без записи и отправки видео', message: 'Повторы считает сам телефон' },
+    privacy: { title: 'Видео не записывается', message: 'И не отправляется: повторы считает сам телефон' },
     countAloud: 'Считать вслух',
     openCamera: 'Открыть камеру',
   },
@@ -69,7 +69,7 @@ export const challenge: RussianMessages<typeof english> = {
     framingHint: 'Отсчёт начнётся, когда вас будет видно с головы до ног.',
     seconds: 'сек',
     paused: 'Пауза',
-    endsIn: 'Попытка завершится через {{seconds}}\u00A0с',
+    endsIn: 'Попытка завершится через\u00A0{{seconds}}\u00A0с',
     finish: 'Завершить',
     saveFailed: 'Не удалось сохранить результат. Освободите место на телефоне и повторите.',
     permission: {
@@ -108,10 +108,11 @@ export const challenge: RussianMessages<typeof english> = {
     players_other: '{{total}} участника',
     top: 'Лидер: {{repCount}}',
     leading: 'Вы впереди всех',
-    toNextRank_one: 'Ещё {{count}} повтор, и вы выше',
-    toNextRank_few: 'Ещё {{count}} повтора, и вы выше',
-    toNextRank_many: 'Ещё {{count}} повторов, и вы выше',
-    toNextRank_other: 'Ещё {{count}} повтора, и вы выше',
+    toNextRank_one: 'До места выше: {{count}} повтор',
+    toNextRank_few: 'До места выше: {{count}} повтора',
+    toNextRank_many: 'До места выше: {{count}} повторов',
+    toNextRank_other: 'До места выше: {{count}} повтора',
+    signedOut: { title: 'Узнайте своё место', message: 'Войдите, чтобы попасть в рейтинг недели' },
     notEntered: 'Сделайте первую попытку',
     empty: { title: 'Результатов пока нет', message: 'Сделайте первую попытку недели и станьте лидером.' },
     failures: {

@@ -10,6 +10,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SkeletonList } from '../../components/ui/Skeleton';
 import { ACHIEVEMENT_ART } from '../../constants/achievementArt';
+import { ARENA_ART } from '../../constants/arenaArt';
 import { useAchievements, useClaimAchievements } from '../../hooks/arena/useAchievements';
 
 export function AchievementsScreen(): ReactNode {
@@ -55,7 +56,7 @@ export function AchievementsScreen(): ReactNode {
       )}
       {lastClaimed && (
         <Celebration
-          art={ACHIEVEMENT_ART[lastClaimed.id]}
+          art={claimed.length === 1 ? ACHIEVEMENT_ART[lastClaimed.id] : ARENA_ART.medal}
           title={
             claimed.length === 1
               ? t(`achievements.names.${lastClaimed.id}`)

@@ -13,6 +13,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { ARENA_ART, EMBLEM_ART, getAvatarArt } from '../../constants/arenaArt';
+import { useIsNarrowScreen } from '../../hooks/app/useIsNarrowScreen';
 import { useArenaMutation } from '../../hooks/arena/useArenaMutation';
 import { useArenaQuery } from '../../hooks/arena/useArenaQuery';
 
@@ -66,9 +67,10 @@ function BlockedRow({
 }): ReactNode {
   const { t } = useTranslation('arena');
   const block = useArenaMutation(setBlockContract);
+  const isNarrow = useIsNarrowScreen();
   return (
     <ListRow
-      art={art}
+      art={isNarrow ? undefined : art}
       title={name}
       trailing={
         <Button

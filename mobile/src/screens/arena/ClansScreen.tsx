@@ -45,7 +45,11 @@ export function ClansScreen(): ReactNode {
           <>
             {isBrowsing && ownClan && <ClanList title={t('clans.own')} clans={[ownClan]} />}
             {clans.length > 0 ? (
-              <ClanList title={t(isBrowsing ? 'clans.open' : 'clans.results')} clans={clans} />
+              <ClanList
+                title={t(isBrowsing ? 'clans.open' : 'clans.results')}
+                footnote={t('clans.footnote')}
+                clans={clans}
+              />
             ) : (
               <StateMessage
                 art={isBrowsing ? ARENA_ART.shield : ARENA_ART.magnifier}
@@ -60,11 +64,17 @@ export function ClansScreen(): ReactNode {
   );
 }
 
-function ClanList({ title, clans }: { title: string; clans: ClanSummary[] }): ReactNode {
+interface ClanListProps {
+  title: string;
+  footnote?: string;
+  clans: ClanSummary[];
+}
+
+function ClanList({ title, footnote, clans }: ClanListProps): ReactNode {
   const { t } = useTranslation('arena');
   const navigation = useNavigation();
   return (
-    <ListGroup title={title}>
+    <ListGroup title={title} footnote={footnote}>
       {clans.map(({ id, name, emblem, memberCount, weekScore }) => (
         <ListRow
           key={id}

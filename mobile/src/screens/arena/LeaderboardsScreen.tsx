@@ -42,6 +42,14 @@ export function LeaderboardsScreen(): ReactNode {
                 onChange={(isOn) => toggle.run({ board, isOn })}
               />
             </ListGroup>
+            {board === 'friends' && leaderboard?.rows.length === 1 && (
+              <Notice
+                art={ARENA_ART.handshake}
+                title={t('leaderboards.aloneTitle')}
+                message={t('leaderboards.aloneMessage')}
+                action={{ label: t('friends.add'), onPress: () => navigation.navigate('Friends') }}
+              />
+            )}
             {leaderboard ? (
               <Standings leaderboard={leaderboard} />
             ) : (
@@ -49,14 +57,6 @@ export function LeaderboardsScreen(): ReactNode {
                 art={board === 'global' ? ARENA_ART.globe : ARENA_ART.handshake}
                 title={t(`leaderboards.${board}.offTitle`)}
                 message={t('leaderboards.offMessage')}
-              />
-            )}
-            {board === 'friends' && leaderboard?.rows.length === 1 && (
-              <Notice
-                art={ARENA_ART.handshake}
-                title={t('leaderboards.aloneTitle')}
-                message={t('leaderboards.aloneMessage')}
-                action={{ label: t('friends.add'), onPress: () => navigation.navigate('Friends') }}
               />
             )}
           </>

@@ -32,12 +32,13 @@ export function ChallengeResultScreen({ route }: StaticScreenProps<AttemptOutcom
       footer={
         <Row gap="sm">
           <Button
-            variant="secondary"
+            variant={repCount === 0 ? 'primary' : 'secondary'}
             label={t('result.goAgain')}
             onPress={startNextAttempt}
             style={styles.button}
           />
           <Button
+            variant={repCount === 0 ? 'secondary' : 'primary'}
             label={t('result.done')}
             onPress={() => navigation.dispatch(StackActions.popToTop())}
             style={styles.button}

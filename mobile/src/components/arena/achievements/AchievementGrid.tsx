@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { AchievementBadge } from './AchievementBadge';
 import { spacing } from '../../../constants/tokens';
 import { useFormat } from '../../../hooks/app/useFormat';
-import { ListGroup } from '../../ui/List';
+import { ListGroup, ListRow } from '../../ui/List';
 import { Sheet, SheetBody } from '../../ui/Sheet';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -32,11 +32,11 @@ export function AchievementGrid({ title, achievements }: AchievementGridProps): 
 
   return (
     <ListGroup title={title}>
-      <Row wrap align="flex-start">
+      <Row wrap align="stretch">
         {achievements.map((achievement) => (
           <Touchable key={achievement.id} onPress={() => setSelected(achievement)} style={styles.cell}>
             <AchievementBadge achievement={achievement} size={68} />
-            <Text variant="captionStrong" align="center">
+            <Text variant="captionStrong" align="center" style={styles.name}>
               {t(`achievements.names.${achievement.id}`)}
             </Text>
             <Text variant="micro" color={achievement.status === 'locked' ? 'textSecondary' : 'successText'}>
@@ -56,11 +56,19 @@ export function AchievementGrid({ title, achievements }: AchievementGridProps): 
               <Text color="textSecondary" align="center">
                 {t(`achievements.requirements.${selected.metric}`, { count: selected.threshold })}
               </Text>
-              <Row gap="lg">
-                <Text variant="bodyStrong">{describeProgress(selected)}</Text>
-                <CoinAmount coins={EARNING_COINS.achievement} isEarned={selected.status !== 'locked'} />
-              </Row>
             </Column>
+            <ListGroup>
+              <ListRow
+                title={t('achievements.progress')}
+                trailing={<Text variant="bodyStrong">{describeProgress(selected)}</Text>}
+              />
+              <ListRow
+                title={t('achievements.reward')}
+                trailing={
+                  <CoinAmount coins={EARNING_COINS.achievement} isEarned={selected.status !== 'locked'} />
+                }
+              />
+            </ListGroup>
           </SheetBody>
         </Sheet>
       )}
@@ -70,5 +78,7 @@ export function AchievementGrid({ title, achievements }: AchievementGridProps): 
 
 const styles = StyleSheet.create({
   cell: { width: '33.3%', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
-  details: { paddingVertical: spacing.lg },
+  // The name takes the spare height, so that the captions of a row line up.
+  name: { flexGrow: 1, paddingHorizontal: spacing.xxs },
+  details: { paddingVertical: spacing.sm },
 });

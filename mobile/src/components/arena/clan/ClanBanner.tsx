@@ -1,25 +1,25 @@
 import { MAX_CLAN_MEMBER_COUNT } from '@dayring/core/arena/clan';
 import type { ClanDetails } from '@dayring/core/arena/clanContracts';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EMBLEM_ART } from '../../../constants/arenaArt';
-import { radius, spacing } from '../../../constants/tokens';
-import { useTheme } from '../../../context/ThemeContext';
+import { spacing } from '../../../constants/tokens';
+import { useIsNarrowScreen } from '../../../hooks/app/useIsNarrowScreen';
 import { AnimatedNumber } from '../../ui/AnimatedNumber';
 import { Art } from '../../ui/Art';
+import { GradientCard } from '../../ui/GradientCard';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
 export function ClanBanner({ clan }: { clan: ClanDetails }): ReactNode {
   const { t } = useTranslation('arena');
-  const { gradient } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   return (
-    <LinearGradient colors={gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.banner}>
+    <GradientCard style={styles.banner}>
       <Art source={EMBLEM_ART[clan.emblem]} size={80} />
-      <Text role="heading" variant="title" align="center">
+      <Text role="heading" variant={isNarrow ? 'heading' : 'title'} align="center">
         {clan.isBlocked ? t('moderation.blockedClan') : clan.name}
       </Text>
       <Row align="flex-start" style={styles.figures}>
@@ -38,11 +38,11 @@ export function ClanBanner({ clan }: { clan: ClanDetails }): ReactNode {
           </Text>
         </Column>
       </Row>
-    </LinearGradient>
+    </GradientCard>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg, borderRadius: radius.card },
+  banner: { alignItems: 'center', gap: spacing.sm },
   figures: { alignSelf: 'stretch' },
 });

@@ -19,7 +19,7 @@ export function DuelMatchup({
   const { t } = useTranslation('arena');
   return (
     <Matchup
-      isLarge={isLarge}
+      variant={isLarge ? 'large' : 'compact'}
       own={{ art: getAvatarArt(nickname), name: t('you'), score: userScore }}
       opponent={{ art: ARENA_ART.ghost, name: t('duel.ghost'), score: ghost.ghostScore }}
     />

@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ARENA_ART, getAvatarArt } from '../../../constants/arenaArt';
+import { useIsNarrowScreen } from '../../../hooks/app/useIsNarrowScreen';
 import { useArenaMutation } from '../../../hooks/arena/useArenaMutation';
 import { IconButton } from '../../ui/IconButton';
 import { ListGroup, ListRow } from '../../ui/List';
@@ -26,6 +27,7 @@ export function FriendGroups({ friendList }: { friendList: FriendList }): ReactN
   const { t } = useTranslation('arena');
   const [selected, setSelected] = useState<SelectedFriend | null>(null);
   const acceptance = useArenaMutation(acceptFriendContract);
+  const isNarrow = useIsNarrowScreen();
   const groups = GROUPS.filter((group) => friendList[group].length > 0);
   if (groups.length === 0) {
     return (
@@ -44,7 +46,8 @@ export function FriendGroups({ friendList }: { friendList: FriendList }): ReactN
           {friendList[group].map(({ nickname }) => (
             <ListRow
               key={nickname}
-              art={getAvatarArt(nickname)}
+              // Beside two buttons, an avatar would break a long nickname in the middle of a word.
+              art={isNarrow && group === 'incomingRequests' ? undefined : getAvatarArt(nickname)}
               title={nickname}
               trailing={
                 <Row>

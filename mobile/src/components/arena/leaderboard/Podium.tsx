@@ -45,7 +45,13 @@ export function Podium({ leaderboard: { rows, ownRow }, onSelect }: PodiumProps)
               >
                 {rank === 1 && <Art source={ARENA_ART.crown} size={28} />}
                 <Art source={getAvatarArt(row.nickname)} size={rank === 1 ? 60 : 48} />
-                <Text variant="captionStrong" align="center" numberOfLines={2} style={styles.nickname}>
+                <Text
+                  variant="captionStrong"
+                  align="center"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={1}
+                  style={styles.nickname}
+                >
                   {row.nickname === ownRow.nickname ? t('you') : row.nickname}
                 </Text>
                 <Row gap="xs">

@@ -34,7 +34,7 @@ export function Standings({ leaderboard }: { leaderboard: Leaderboard }): ReactN
         <RankRow row={ownRow} rank={ownRank} onSelect={selectPlayer} />
       </ListGroup>
       {rows.length > PODIUM_ROW_COUNT && (
-        <ListGroup>
+        <ListGroup title={t('leaderboards.runnersUp')}>
           {rows.slice(PODIUM_ROW_COUNT).map((row) => (
             <RankRow
               key={row.nickname}

@@ -31,8 +31,8 @@ export function ProfileScoreCard(): ReactNode {
     >
       <Row gap="lg">
         <Ring progress={score.total / MAX_SCORE} size={ringSize} thickness={10}>
-          <AnimatedNumber value={score.total} variant="title" />
-          <Text variant="caption" color="textSecondary">
+          <AnimatedNumber value={score.total} variant="title" maxFontSizeMultiplier={1} />
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1}>
             {tierName}
           </Text>
         </Ring>

@@ -31,6 +31,7 @@ export function ScorePartBar({
           variant={isCompact ? 'caption' : 'bodyStrong'}
           color={isCompact ? 'textSecondary' : 'text'}
           numberOfLines={1}
+          adjustsFontSizeToFit
           style={styles.label}
         >
           {label}

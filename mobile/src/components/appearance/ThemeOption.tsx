@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { THEMES } from '../../constants/themes';
 import { radius, spacing } from '../../constants/tokens';
 import { ThemeProvider, useTheme } from '../../context/ThemeContext';
+import { useIsNarrowScreen } from '../../hooks/app/useIsNarrowScreen';
 import { Icon } from '../ui/Icon';
 import { Logo } from '../ui/Logo';
 import { Column, Row } from '../ui/Stack';
@@ -28,6 +29,7 @@ export function ThemeOption({ themeId, isOwned, isSelected, onPress }: ThemeOpti
   const activeColors = useTheme().colors;
   const { colors, gradient } = THEMES[themeId];
   const name = t(`appearance.themes.${themeId}`);
+  const isNarrow = useIsNarrowScreen();
   const price = THEME_PRICES[themeId];
   const borderColor = isSelected ? activeColors.primary : activeColors.border;
 
@@ -52,7 +54,7 @@ export function ThemeOption({ themeId, isOwned, isSelected, onPress }: ThemeOpti
           <View style={[styles.button, { backgroundColor: colors.primary }]} />
         </Row>
         <Row justify="space-between" wrap style={styles.caption}>
-          <Text variant="bodyStrong">{name}</Text>
+          <Text variant={isNarrow ? 'captionStrong' : 'bodyStrong'}>{name}</Text>
           {!isOwned && <CoinAmount coins={price} />}
           {isSelected && <Icon name="checkmark-circle" size={20} color="primary" />}
         </Row>

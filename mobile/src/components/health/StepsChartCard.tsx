@@ -2,7 +2,7 @@ import type { ActivityHistory } from '@dayring/core/health/activity';
 import type { LocalDate } from '@dayring/core/time/localDate';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/tokens';
 import { useSelectedDate } from '../../context/SelectedDateContext';
@@ -13,6 +13,7 @@ import { AnimatedNumber } from '../ui/AnimatedNumber';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 const CHART_HEIGHT = 132;
 const MIN_BAR_HEIGHT = 4;
@@ -56,7 +57,7 @@ export function StepsChartCard({
       <Column gap="sm">
         <Row>
           {dates.map((date) => (
-            <Pressable
+            <Touchable
               key={date}
               role="radio"
               aria-checked={date === shownDate}
@@ -72,7 +73,7 @@ export function StepsChartCard({
                   opacity: date === shownDate ? 1 : DIMMED_OPACITY,
                 }}
               />
-            </Pressable>
+            </Touchable>
           ))}
         </Row>
         <Row justify="space-between" aria-hidden>

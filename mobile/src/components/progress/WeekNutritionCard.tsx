@@ -68,9 +68,12 @@ function WeekFigures({ days, average }: WeekNutrition): ReactNode {
   const { formatKcal, formatGrams, formatNumber } = useFormat();
   if (average === null)
     return (
-      <Text variant="caption" color="textSecondary">
-        {t('week.empty')}
-      </Text>
+      <>
+        <Text variant="caption" color="textSecondary">
+          {t('week.empty')}
+        </Text>
+        <CalorieBars days={days} />
+      </>
     );
 
   const { eaten, targets, dayCount } = average;
@@ -86,7 +89,7 @@ function WeekFigures({ days, average }: WeekNutrition): ReactNode {
       <Row gap="md" align="flex-start">
         {MACRO_NAMES.map((name) => (
           <Column key={name} grow gap="xs">
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
               {t(`common:nutrients.${name}`)}
             </Text>
             <ProgressBar

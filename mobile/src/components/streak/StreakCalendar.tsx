@@ -30,6 +30,7 @@ const STATUS_ICONS: Record<DayStatus, { name: IconName; color: ColorName }> = {
   skipped: { name: 'airplane', color: 'text' },
   missed: { name: 'close', color: 'textSecondary' },
 };
+const MARK_SIZE = 13;
 const COMMON_STATUSES: DayStatus[] = ['successful', 'covered', 'missed'];
 
 export function StreakCalendar(): ReactNode {
@@ -94,7 +95,10 @@ function StreakDay({ date, statuses, isToday }: StreakDayProps): ReactNode {
       <Text variant="captionStrong" color={isToday || isInStreak(status) ? 'text' : 'textSecondary'}>
         {formatDate(date, 'day')}
       </Text>
-      {status && <Icon {...STATUS_ICONS[status]} size={13} />}
+      <View style={styles.mark}>
+        {status && <Icon {...STATUS_ICONS[status]} size={MARK_SIZE} />}
+        {!status && isToday && <Icon name="flame-outline" color="textSecondary" size={MARK_SIZE} />}
+      </View>
     </View>
   );
 }
@@ -103,7 +107,9 @@ const BAND_RADIUS = 14;
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs, paddingHorizontal: spacing.md },
-  day: { alignSelf: 'stretch', height: 42, alignItems: 'center', justifyContent: 'center' },
+  day: { alignSelf: 'stretch', minHeight: 42, alignItems: 'center', justifyContent: 'center' },
+  // Every day keeps room for a mark, so that the numbers of a week line up.
+  mark: { height: MARK_SIZE + 1 },
   bandStart: { borderTopLeftRadius: BAND_RADIUS, borderBottomLeftRadius: BAND_RADIUS },
   bandEnd: { borderTopRightRadius: BAND_RADIUS, borderBottomRightRadius: BAND_RADIUS },
   todayOutline: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: BAND_RADIUS },

@@ -1,4 +1,5 @@
 import { RESCUE_START_MINUTE, streakRescueSetting } from '@dayring/core/widgets/rescue';
+import bellArt from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
 import flameArt from '@lobehub/fluent-emoji-3d/assets/1f525.webp';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,7 @@ export function RescueSettings(): ReactNode {
       <SwitchRow art={flameArt} title={t('screen.rescueSwitch')} isOn={isOn} onChange={saveIsOn} />
       {isOn && status !== undefined && status !== 'granted' && (
         <ListRow
-          icon="notifications-outline"
+          art={bellArt}
           title={t('screen.allowNotifications')}
           subtitle={t('screen.allowNotificationsNote')}
           onPress={status === 'denied' ? openSystemSettings : request}

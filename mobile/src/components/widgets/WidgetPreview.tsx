@@ -23,8 +23,16 @@ export function WidgetPreview({ card }: { card: WidgetCard }): ReactNode {
       <Card>
         <Row gap={isNarrow ? 'md' : 'lg'}>
           <Ring progress={card.ringProgress} size={isNarrow ? 114 : 124} thickness={11} color="accent">
-            <Text variant="heading">{card.value}</Text>
-            <Text variant="micro" color="textSecondary">
+            <Text variant="heading" maxFontSizeMultiplier={1}>
+              {card.value}
+            </Text>
+            <Text
+              variant="micro"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={1}
+              style={styles.ringCaption}
+            >
               {card.caption}
             </Text>
           </Ring>
@@ -69,6 +77,7 @@ function Bar({ bar }: { bar: WidgetBar }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  ringCaption: { maxWidth: '60%' },
   smallWidget: { flex: 1, minHeight: 156, justifyContent: 'space-between' },
   narrowWidget: { padding: spacing.md },
 });

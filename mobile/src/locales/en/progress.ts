@@ -2,7 +2,7 @@ export const progress = {
   trend: {
     title: 'Weight trend',
     rate: '{{change}} a week',
-    empty: 'Log your weight on two days to see the trend.',
+    empty: 'Weigh in on two days to see it.',
     emptyRange: 'The chart needs two weigh-ins in this period.',
     ranges: { month: '30 days', quarter: '90 days', year: 'Year', all: 'All' },
     weight: 'Trend weight',

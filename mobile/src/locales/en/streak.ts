@@ -9,6 +9,7 @@ export const streak = {
   inARow_other: 'days in a row',
   todayDone: 'Today counts. See you tomorrow!',
   todayOpen: 'Log anything today to keep it going.',
+  todayAfterShield: 'A shield covered yesterday. Log anything today to keep it going.',
   todayFirst: 'Log anything today to start a streak.',
   best: 'Best streak',
   nextShield_one: 'Next shield in {{count, number}} day',

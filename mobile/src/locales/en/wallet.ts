@@ -3,12 +3,12 @@ export const wallet = {
   coinCount_one: '{{count, number}} coin',
   coinCount_other: '{{count, number}} coins',
   tileCaption: 'Themes and shields',
-  neverSold: 'Coins come from activity. They are never sold for money.',
+  neverSold: 'Earned by activity, and never sold for money.',
   overdrawn:
     'Two devices spent the same coins. Both purchases are yours, and your next coins cover the difference.',
   shop: 'Shop',
   items: {
-    shieldDetail: 'Covers the next day that you miss.',
+    shieldDetail: 'Covers your next missed day.',
     repairDetail: 'Covers {{date}} and brings your streak back.',
     repairUnavailable: 'On sale for 48 hours after a missed day ends a streak.',
     themes: 'Themes',

@@ -4,7 +4,7 @@ import type { RussianMessages } from '../russianMessages';
 export const blocks: RussianMessages<typeof english> = {
   title: 'Ваш день',
   plan: 'План дня',
-  progress: 'Выполнено {{done}} из {{total}}',
+  progress: 'Выполнено {{done}}\u00A0из\u00A0{{total}}',
   allDone: 'Всё выполнено. Отличный день!',
   editTip: 'Нажмите на блок, чтобы перенести или убрать его.',
   now: 'Сейчас',
@@ -49,7 +49,7 @@ export const blocks: RussianMessages<typeof english> = {
     none: 'Выкл.',
     offer: 'Показывать календарь',
     offerMessage: 'Планируйте еду и тренировки с учётом своих дел.',
-    permissionTitle: 'Ваши события в плане дня',
+    permissionTitle: 'Ваши события в\u00A0плане\u00A0дня',
     permissionMessage:
       'Dayring покажет события из выбранных календарей рядом с едой и тренировками. Они не покидают телефон.',
     footnote: 'События только читаются и не покидают телефон.',

@@ -6,7 +6,7 @@ export const bodyDiary: RussianMessages<typeof english> = {
   tileCaption: 'Только в телефоне',
   lock: {
     prompt: 'Откройте дневник тела',
-    unlock: 'Открыть',
+    unlock: 'Разблокировать',
     locked: { title: 'Это видите только вы', message: 'Откройте по лицу, отпечатку пальца или коду.' },
     failed: { title: 'Не удалось вас узнать', message: 'Фото остаются скрытыми. Попробуйте ещё раз.' },
     unavailable: {
@@ -30,7 +30,7 @@ export const bodyDiary: RussianMessages<typeof english> = {
     message: 'У Dayring нет другой копии, поэтому вернуть его не получится.',
   },
   comparison: {
-    title: 'Сравнение',
+    title: 'До и после',
     before: 'До',
     after: 'После',
     earlier: '{{side}}: более раннее фото',

@@ -15,7 +15,7 @@ export const health: RussianMessages<typeof english> = {
   period: 'Период',
   activeEnergy: '+{{kcal}} к норме дня',
   averageSteps: 'Шагов в день',
-  averageEnergy: 'Активных ккал в день',
+  averageEnergy: 'Активных ккал в\u00A0день',
   history: 'По дням',
   connect: {
     title: 'Пусть шаги идут в зачёт',
@@ -24,13 +24,13 @@ export const health: RussianMessages<typeof english> = {
     action: 'Подключить',
   },
   denied: {
-    title: 'Нет доступа к данным о здоровье',
+    title: 'Нет доступа к данным о\u00A0здоровье',
     message: 'Разрешите доступ для Dayring в приложении {{platform}}, чтобы видеть шаги и активную энергию.',
   },
   unavailable: {
-    title: 'Приложение {{platform}} недоступно',
+    title: 'Данные о здоровье недоступны',
     healthKit: 'Это устройство не передаёт данные о здоровье. Всё остальное в Dayring работает и без них.',
-    healthConnect: 'Установите или обновите его в Google Play и вернитесь сюда.',
+    healthConnect: 'Установите или обновите Health Connect в Google Play и вернитесь сюда.',
     action: 'Открыть Google Play',
   },
   empty: {
@@ -45,9 +45,9 @@ export const health: RussianMessages<typeof english> = {
   sedentary: {
     title: 'Не считайте активность дважды',
     message:
-      'В норму {{current}} уже заложены нагрузки, а теперь к ней добавляется активная энергия. С сидячим уровнем база составит {{proposed}}.',
-    accept: 'Выбрать сидячий',
-    decline: 'Оставить норму',
+      'В норму {{current}} уже заложены нагрузки, а теперь к ней добавляется активная энергия. Без нагрузок норма составит {{proposed}}.',
+    accept: 'Пересчитать',
+    decline: 'Оставить',
     saved: 'Теперь норма — {{target}} плюс активность',
   },
   settings: {
@@ -56,7 +56,7 @@ export const health: RussianMessages<typeof english> = {
     reads: 'Dayring читает',
     readsNote: 'Шаги и активная энергия не попадают в резервную копию.',
     energy: 'Активная энергия',
-    energyNote: 'Целиком добавляется к норме дня',
+    energyNote: 'Добавляется к норме дня',
     writes: 'Dayring сохраняет',
     writesNote: 'Каждая запись сохраняется один раз, а правки и удаления переносятся.',
     kinds: { weight: 'Вес', height: 'Рост', water: 'Вода' },

@@ -10,7 +10,7 @@ export const progress: RussianMessages<typeof english> = {
     ranges: { month: '30 дн.', quarter: '90 дн.', year: 'Год', all: 'Всё' },
     weight: 'Вес по тренду',
     goal: 'Цель {{weight}}',
-    forecast: { reached: 'Достигнута', offCourse: 'Не в этом темпе', unknown: 'Пока рано судить' },
+    forecast: { reached: 'Достигнута', offCourse: 'Нужен другой темп', unknown: 'Пока рано судить' },
   },
   week: {
     title: 'Калории и БЖУ',
@@ -26,7 +26,7 @@ export const progress: RussianMessages<typeof english> = {
     title: 'Расход энергии',
     perDay: '{{kcal}} в день',
     measuring: 'Собрано {{percent}}% данных',
-    hasProposal: '{{kcal}} в день · есть новая норма',
+    hasProposal: '{{kcal}} в день. Норму можно уточнить',
     unit: 'ккал в день, ±{{margin}}',
     intake: 'Вы едите',
     weightChange: 'Ваш вес',
@@ -48,6 +48,6 @@ export const progress: RussianMessages<typeof english> = {
     fitsTitle: 'Ваша норма подходит',
     fitsMessage: 'Судя по измерению, {{kcal}} в день менять не нужно.',
     method:
-      'Расход измерен по еде и изменению веса за период до шести недель. Дни, записанные не полностью, не учитываются.',
+      'Расход считается по еде и изменению веса за период до шести недель. Дни, записанные не полностью, не учитываются.',
   },
 };

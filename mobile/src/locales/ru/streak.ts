@@ -16,12 +16,13 @@ export const streak: RussianMessages<typeof english> = {
   inARow_other: 'дня подряд',
   todayDone: 'Сегодня засчитано. До завтра!',
   todayOpen: 'Сделайте любую запись, чтобы продолжить.',
+  todayAfterShield: 'Вчера серию спас щит. Сделайте любую запись, чтобы продолжить.',
   todayFirst: 'Сделайте любую запись, чтобы начать серию.',
   best: 'Лучшая серия',
-  nextShield_one: 'Новый щит через {{count, number}} день',
-  nextShield_few: 'Новый щит через {{count, number}} дня',
-  nextShield_many: 'Новый щит через {{count, number}} дней',
-  nextShield_other: 'Новый щит через {{count, number}} дня',
+  nextShield_one: 'До нового: {{count, number}}\u00A0день',
+  nextShield_few: 'До нового: {{count, number}}\u00A0дня',
+  nextShield_many: 'До нового: {{count, number}}\u00A0дней',
+  nextShield_other: 'До нового: {{count, number}}\u00A0дня',
   getShield: 'Купить щит',
   statuses: {
     successful: 'Есть запись',
@@ -41,8 +42,8 @@ export const streak: RussianMessages<typeof english> = {
     repairDetail: 'Если щита нет, серию можно вернуть за монеты в течение 48 часов.',
   },
   repair: {
-    title: 'Верните свою {{streak}}-дневную серию',
-    message: '{{date}} можно восстановить ещё {{hours}} ч.',
+    title: 'Верните {{streak}}-дневную серию',
+    message: 'Пропуск {{date}} можно закрыть в течение {{hours}}\u00A0ч.',
     action: 'Восстановить день',
   },
   celebration: {

@@ -14,11 +14,11 @@ export const wallet: RussianMessages<typeof english> = {
   shop: 'Магазин',
   items: {
     shieldDetail: 'Закроет следующий пропуск.',
-    repairDetail: 'Закроет {{date}} и вернёт вашу серию.',
-    repairUnavailable: 'Доступен 48 часов после пропуска, прервавшего серию.',
+    repairDetail: 'Закроет пропуск {{date}} и вернёт серию.',
+    repairUnavailable: 'В течение 48 часов после пропуска.',
     themes: 'Темы',
     themesOwned: 'Открыто {{owned}} из {{total}}',
-    themeDetail: 'Откройте один раз — и она ваша навсегда.',
+    themeDetail: 'Тема останется у вас навсегда.',
   },
   purchase: {
     buy_one: 'Купить за {{count, number}} монету',

@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ChoiceRow, ListGroup } from '../../components/ui/List';
 import { PermissionGate } from '../../components/ui/PermissionGate';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SkeletonList } from '../../components/ui/Skeleton';
+import { Column, Row } from '../../components/ui/Stack';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { BLOCK_ART } from '../../constants/blockArt';
+import { radius, spacing } from '../../constants/tokens';
+import { useTheme } from '../../context/ThemeContext';
 import { useCalendarList, useSelectedCalendarIds, useToggleCalendar } from '../../hooks/blocks/useCalendars';
 
 export function CalendarsScreen(): ReactNode {
@@ -29,6 +33,7 @@ export function CalendarsScreen(): ReactNode {
 function CalendarChoices(): ReactNode {
   const { t } = useTranslation(['blocks', 'common']);
   const { data: calendars, isPending, isError, refetch } = useCalendarList();
+  const { colors } = useTheme();
   const selectedIds = useSelectedCalendarIds();
   const toggleCalendar = useToggleCalendar();
 
@@ -46,16 +51,24 @@ function CalendarChoices(): ReactNode {
 
   return (
     <ListGroup footnote={t('calendars.footnote')}>
-      {calendars.map(({ id, title, accountName }) => (
-        <ChoiceRow
-          key={id}
-          isMultiple
-          title={title}
-          subtitle={accountName}
-          isSelected={selectedIds.includes(id)}
-          onPress={() => toggleCalendar(id)}
-        />
+      {calendars.map(({ id, title, accountName, color }) => (
+        <Row key={id} gap="md">
+          <View style={[styles.dot, { backgroundColor: color ?? colors.border }]} />
+          <Column grow>
+            <ChoiceRow
+              isMultiple
+              title={title}
+              subtitle={accountName}
+              isSelected={selectedIds.includes(id)}
+              onPress={() => toggleCalendar(id)}
+            />
+          </Column>
+        </Row>
       ))}
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  dot: { width: spacing.md, height: spacing.md, borderRadius: radius.round },
+});

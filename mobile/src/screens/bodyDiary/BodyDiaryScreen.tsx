@@ -16,14 +16,15 @@ export function BodyDiaryScreen(): ReactNode {
   if (status === 'unlocked') return <BodyPhotoGallery />;
 
   const settingsAction = { label: t('common:openSettings'), onPress: permissions.openSystemSettings };
+  const unlockAction = { label: t('lock.unlock'), onPress: unlock };
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <StateMessage
         art={lockArt}
         title={t(`lock.${status}.title`)}
         message={t(`lock.${status}.message`)}
-        action={{ label: t('lock.unlock'), onPress: unlock }}
-        secondaryAction={status === 'unavailable' ? settingsAction : undefined}
+        action={status === 'unavailable' ? settingsAction : unlockAction}
+        secondaryAction={status === 'unavailable' ? unlockAction : undefined}
       />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import type { Streak } from '@dayring/core/streak/replayStreak';
+import { addDays } from '@dayring/core/time/localDate';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,13 +12,16 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SkeletonList } from '../../components/ui/Skeleton';
 import { WALLET_ART } from '../../constants/walletArt';
+import { useToday } from '../../hooks/app/useClock';
 import { useLastDefined } from '../../hooks/app/useLastDefined';
-import { useRepairOffer, useStreak } from '../../hooks/streak/useStreak';
+import { useDayStatuses, useRepairOffer, useStreak } from '../../hooks/streak/useStreak';
 
 export function StreakScreen(): ReactNode {
   const { t } = useTranslation(['streak', 'common']);
   const streak = useLastDefined(useStreak());
   const repairOffer = useRepairOffer();
+  const yesterday = addDays(useToday(), -1);
+  const isYesterdayCovered = useDayStatuses([yesterday])?.[yesterday] === 'covered';
   const header = <ScreenHeader title={t('title')} />;
   if (streak === undefined)
     return (
@@ -32,7 +36,7 @@ export function StreakScreen(): ReactNode {
         art={WALLET_ART.daySuccess}
         value={streak.current}
         unit={t('inARow', { count: streak.current })}
-        message={t(getMessageKey(streak))}
+        message={t(getMessageKey(streak, isYesterdayCovered))}
       />
       {repairOffer && <RepairNotice {...repairOffer} />}
       <ShieldCard streak={streak} />
@@ -53,7 +57,11 @@ export function StreakScreen(): ReactNode {
   );
 }
 
-function getMessageKey({ current, isTodaySuccessful }: Streak): 'todayDone' | 'todayOpen' | 'todayFirst' {
+function getMessageKey(
+  { current, isTodaySuccessful }: Streak,
+  isYesterdayCovered: boolean,
+): 'todayDone' | 'todayAfterShield' | 'todayOpen' | 'todayFirst' {
   if (isTodaySuccessful) return 'todayDone';
+  if (isYesterdayCovered) return 'todayAfterShield';
   return current > 0 ? 'todayOpen' : 'todayFirst';
 }

@@ -1,8 +1,20 @@
-import { expect } from '@playwright/test';
+import { expect, type Route } from '@playwright/test';
 
 import { signUp } from '../support/account';
 import { chooseNickname, foundClan, pressRow, seedArena } from '../support/arena';
+import { scrollToEnd } from '../support/scrollToEnd';
 import { test } from '../support/test';
+
+const LONG_CLAN_NAME = 'Непобедимые тяжелоатлеты';
+const LONG_NICKNAME = 'Железобетонный Ёжик';
+
+async function lengthenNames(route: Route): Promise<void> {
+  const response = await route.fetch();
+  const body = (await response.text())
+    .replaceAll('Dawn Patrol', LONG_CLAN_NAME)
+    .replaceAll('Early Bird', LONG_NICKNAME);
+  await route.fulfill({ response, body });
+}
 
 test('Arena for a new player', async ({ app, capture, page }) => {
   await app.open();
@@ -10,6 +22,9 @@ test('Arena for a new player', async ({ app, capture, page }) => {
   await capture('arena-signed-out');
 
   await signUp(app);
+  await app.getButton(app.t('arena:nickname.choose')).waitFor();
+  await scrollToEnd(app);
+  await capture('arena-no-nickname');
   await app.press(app.t('arena:nickname.choose'));
   await app.press(app.t('save'));
   await capture('arena-nickname');
@@ -27,6 +42,18 @@ test('Arena for a new player', async ({ app, capture, page }) => {
   await app.press(app.t('close'));
   await app.goBack();
 
+  await pressRow(app, app.t('arena:leaderboards.subtitle'));
+  await app.choose(app.t('arena:leaderboards.friends.name'));
+  await app.expectText(app.t('arena:leaderboards.friends.offTitle'));
+  await page.getByRole('switch').click();
+  await app.expectText(app.t('arena:leaderboards.aloneTitle'));
+  await capture('arena-leaderboard-alone');
+  await app.goBack();
+  await app.press(app.t('arena:moderation.title'));
+  await app.expectText(app.t('arena:moderation.emptyTitle'));
+  await capture('arena-blocked-empty');
+  await app.goBack();
+
   await app.control(({ services }) => services.network.setOnline(false));
   await pressRow(app, app.t('arena:score.title'));
   await app.goBack();
@@ -36,7 +63,12 @@ test('Arena for a new player', async ({ app, capture, page }) => {
 
   await foundClan(app);
   await capture('arena-clan-new');
+  await app.press(app.t('arena:battle.history'));
+  await app.expectText(app.t('arena:battle.emptyTitle'));
+  await capture('arena-battles-empty');
+  await app.goBack();
   await app.press(app.t('arena:clan.menu'));
+  await capture('arena-clan-menu');
   await app.press(app.t('arena:clan.edit'));
   await capture('arena-clan-editor');
   await app.goBack();
@@ -47,6 +79,17 @@ test('Arena for a new player', async ({ app, capture, page }) => {
   await app.search('qqq');
   await app.expectText(app.t('arena:clans.noMatchTitle'));
   await capture('arena-clans-no-match');
+
+  await app.restart('/clan/ZZZZ2222');
+  await app.expectText(app.t('arena:clan.missingTitle'));
+  await capture('arena-clan-missing');
+  await page.route('**/arenaListClans', () => undefined);
+  await app.press(app.t('arena:clans.browse'));
+  await capture('arena-loading');
+  await page.route('**/arenaGetOverview', (route) => route.fulfill({ status: 500, json: {} }));
+  await app.restart('/duel');
+  await app.expectText(app.t('arena:unavailable'));
+  await capture('arena-unavailable');
 });
 
 test('Arena with sample players', async ({ app, capture, page }) => {
@@ -65,11 +108,16 @@ test('Arena with sample players', async ({ app, capture, page }) => {
   await capture('arena-duel-breakdown');
   await app.goBack();
   await capture('arena-tab');
+  await scrollToEnd(app);
+  await capture('arena-tab-end');
 
   await pressRow(app, app.t('arena:score.title'));
   await capture('arena-score');
   await pressRow(app, app.t('arena:achievements.title'));
   await capture('arena-achievements');
+  await pressRow(app, app.t('arena:achievements.names.streak30'));
+  await capture('arena-achievement');
+  await app.press(app.t('close'));
   await app.press(/^(Collect|Забрать) /);
   await capture('arena-achievements-claimed');
   await app.press(app.t('continue'));
@@ -88,11 +136,18 @@ test('Arena with sample players', async ({ app, capture, page }) => {
   await app.press(app.t('arena:clans.browse'));
   await app.expectText('Dawn Patrol');
   await capture('arena-clans');
+  await page.route('**/arenaGetClan', lengthenNames);
+  await pressRow(app, 'Dawn Patrol');
+  await app.expectText(LONG_CLAN_NAME);
+  await capture('arena-clan-long-names');
+  await page.unroute('**/arenaGetClan');
+  await app.goBack();
   await app.goBack();
   await app.goBack();
 
+  await page.route('**/arenaListFriends', lengthenNames);
   await pressRow(app, app.t('arena:friends.requestCount', { count: 1 }));
-  await app.expectText('Early Bird');
+  await app.expectText(LONG_NICKNAME);
   await capture('arena-friends');
   await app.goBack();
 

@@ -1,4 +1,8 @@
+import { dailyBlocksSetting } from '@dayring/core/blocks/dayPlan';
+import { putSetting } from '@dayring/core/settings/setting';
+
 import { openSettings } from '../support/openSettings';
+import { scrollToEnd } from '../support/scrollToEnd';
 import { test } from '../support/test';
 
 test('the timeline and steps', async ({ app, capture, page }) => {
@@ -45,9 +49,12 @@ test('a hint, and the settings of health, calendars and reminders', async ({ app
   await app.control(({ services }) => services.health.state.setState({ status: 'granted' }));
   await app.press(app.t('retry'));
   await capture('day-health-connected');
+  await scrollToEnd(app);
+  await capture('day-health-connected-end');
   await app.goBack();
 
   await openRow(app.t('blocks:calendars.title'));
+  await capture('day-calendars-intro');
   await app.press(app.t('continue'));
   await page.getByRole('checkbox', { name: 'Work' }).click();
   await capture('day-calendars');
@@ -59,4 +66,50 @@ test('a hint, and the settings of health, calendars and reminders', async ({ app
   await capture('day-reminders');
   await app.press(app.t('reminders:water.add'));
   await capture('day-reminders-time');
+  await app.control(({ services }) => services.permissions.setStatus('exactAlarms', 'denied'));
+  await app.restart();
+  await openSettings(app);
+  await openRow(app.t('reminders:title'));
+  await app.expectText(app.t('settings:exactAlarms.title'));
+  await capture('day-reminders-late');
+});
+
+test('an empty day, and denied or failing device services', async ({ app, capture, page }) => {
+  await app.open({
+    records: [putSetting(dailyBlocksSetting, [])],
+    beforeStart: () =>
+      app.control(({ services }) => {
+        services.permissions.setStatus('calendar', 'denied');
+        services.permissions.setStatus('notifications', 'denied');
+        services.health.state.setState({ status: 'unavailable' });
+      }),
+  });
+  await app.press(app.t('blocks:plan'));
+  await capture('day-timeline-empty');
+  await app.press(app.t('blocks:calendars.title'));
+  await app.expectText(app.t('permissionOff.calendar'));
+  await capture('day-calendars-denied');
+  await app.goBack();
+  await app.goBack();
+
+  await openSettings(app);
+  await page.getByRole('button', { name: app.t('reminders:title') }).click();
+  await app.expectText(app.t('permissionOff.notifications'));
+  await capture('day-reminders-denied');
+
+  await app.restart('/steps');
+  await app.press(app.t('health:connect.action'));
+  await app.expectText(app.t('health:unavailable.healthKit'));
+  await capture('day-health-unavailable');
+  await app.control(({ services }) => services.health.state.setState({ status: 'granted', activity: {} }));
+  await app.restart('/steps');
+  await app.press(app.t('health:sedentary.decline'));
+  await app.expectText(app.t('health:empty.title'));
+  await capture('day-steps-empty');
+  await app.control(({ services }) => {
+    services.health.state.setState({ isFailing: true });
+    services.clock.advance(600_000);
+  });
+  await app.expectText(app.t('health:failed.message'));
+  await capture('day-health-failed');
 });

@@ -2,16 +2,17 @@ import { addDays } from '@dayring/core/time/localDate';
 
 import { TODAY } from '../support/appDriver';
 import { getBodyPhotos, openBodyDiary, takeBodyPhoto } from '../support/bodyDiary';
+import { scrollToEnd } from '../support/scrollToEnd';
 import { setDate } from '../support/streak';
 import { test } from '../support/test';
 
-test('progress and the body diary', async ({ app, capture, page }) => {
+test('progress and the body diary', async ({ app, capture }) => {
   await app.open({ diary: 45 });
   await app.openTab('Me');
   await capture('progress');
   await app.choose(app.t('progress:trend.ranges.all'));
   await app.press(app.t('progress:week.previous'));
-  await page.mouse.wheel(0, 2000);
+  await scrollToEnd(app);
   await capture('progress-week');
   await app.press(new RegExp(app.t('progress:expenditure.title')));
   await capture('progress-expenditure');
@@ -30,6 +31,9 @@ test('progress and the body diary', async ({ app, capture, page }) => {
   await capture('body-diary-photo');
   await app.press(app.t('bodyDiary:changeDate'));
   await capture('body-diary-date');
+  await app.press(app.t('close'));
+  await app.press(app.t('delete'));
+  await capture('body-diary-deletion');
 });
 
 test('progress and the body diary at first use', async ({ app, capture }) => {
@@ -38,6 +42,8 @@ test('progress and the body diary at first use', async ({ app, capture }) => {
   });
   await app.openTab('Me');
   await capture('progress-empty');
+  await scrollToEnd(app);
+  await capture('progress-empty-end');
   await app.press(new RegExp(app.t('progress:expenditure.title')));
   await capture('progress-expenditure-pending');
   await app.goBack();

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { scrollToEnd } from '../support/scrollToEnd';
 import { createCoinRecords, getStreakTile, logPastDays } from '../support/streak';
 import { test } from '../support/test';
 
@@ -25,6 +26,8 @@ test('streak, wallet and appearance', async ({ app, capture, page }) => {
   await app.openTab('Me');
   await app.press(new RegExp(app.t('wallet:tileCaption')));
   await capture('wallet');
+  await scrollToEnd(app);
+  await capture('wallet-end');
   await app.press(app.t('wallet:history.title'));
   await capture('wallet-history');
   await app.goBack();
@@ -37,4 +40,26 @@ test('streak, wallet and appearance', async ({ app, capture, page }) => {
   await capture('appearance-icons');
   await app.choose(app.t('settings:appearance.themes.blossom'));
   await capture('appearance-shortfall');
+});
+
+test('a streak that a shield has kept', async ({ app, capture }) => {
+  await app.open({ beforeStart: () => logPastDays(app, range(2, 9)) });
+  await getStreakTile(app).click();
+  await app.expectText(app.t('streak:todayAfterShield'));
+  await capture('streak-shielded');
+});
+
+test('streak and wallet at first use', async ({ app, capture }) => {
+  await app.open();
+  await getStreakTile(app).click();
+  await capture('streak-empty');
+  await app.press(app.t('streak:getShield'));
+  await capture('streak-shield-shortfall');
+  await app.press(app.t('close'));
+  await app.goBack();
+
+  await app.openTab('Me');
+  await app.press(new RegExp(app.t('wallet:tileCaption')));
+  await app.press(app.t('wallet:history.title'));
+  await capture('wallet-history-empty');
 });

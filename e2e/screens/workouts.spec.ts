@@ -2,6 +2,7 @@ import { putWorkout } from '@dayring/core/workouts/editWorkout';
 import { putPlanDay } from '@dayring/core/workouts/planDay';
 import { createLoggedWorkout, createRoutine } from '@dayring/dev/workouts/workoutFixtures';
 
+import { scrollToEnd } from '../support/scrollToEnd';
 import { test } from '../support/test';
 import { fillSet, pressRow, THURSDAY, tickSet, toggleOption } from '../support/workouts';
 
@@ -20,9 +21,15 @@ test('Building and editing a plan', async ({ app, capture }) => {
   await app.press(t('workouts:setup.save'));
   await capture('workouts-plan-rest-day');
 
-  await pressRow(app, t('workouts:focus.fullBody'));
+  await pressRow(app, t('workouts:week.rest', { day: '' }));
+  await capture('workouts-plan-day-rest');
+  await app.goBack();
+  await app.press(t('workouts:today.next'));
   await capture('workouts-plan-day');
+  await scrollToEnd(app);
+  await capture('workouts-plan-day-end');
   await pressRow(app, t('workouts:routine.options', { name: '' }));
+  await capture('workouts-plan-exercise-menu');
   await app.press(t('workouts:target.title'));
   await app.fill(t('workouts:target.maxReps'), '2');
   await app.press(t('save'));
@@ -31,6 +38,7 @@ test('Building and editing a plan', async ({ app, capture }) => {
   await app.press(t('workouts:routine.reorder'));
   await capture('workouts-plan-reorder');
   await app.press(t('workouts:plan.dayOptions'));
+  await capture('workouts-plan-day-menu');
   await app.press(t('workouts:plan.move'));
   await capture('workouts-plan-move');
 });
@@ -65,6 +73,16 @@ test('Logging a workout', async ({ app, capture }) => {
   await tickSet(app, 2);
   await capture('workouts-log-error');
 
+  await app.press(t('workouts:note.title'));
+  await capture('workouts-log-note');
+  await app.press(t('close'));
+  await app.press(t('workouts:routine.swap'));
+  await capture('workouts-log-swap');
+  await app.goBack();
+  await app.goBack();
+  await capture('workouts-log-tab');
+  await app.press(t('workouts:today.resume'));
+
   await app.press(t('workouts:session.next'));
   await tickSet(app, 1);
   await capture('workouts-log-bodyweight');
@@ -80,6 +98,8 @@ test('Logging a workout', async ({ app, capture }) => {
   await capture('workouts-log-finish');
   await app.press(t('workouts:session.finish'));
   await capture('workouts-log-summary');
+  await app.press(t('done'));
+  await capture('workouts-log-tab-done');
 });
 
 test('History, records and strength', async ({ app, capture }) => {
@@ -87,6 +107,8 @@ test('History, records and strength', async ({ app, capture }) => {
   await app.open({ diary: 60 });
   await app.openTab('Workouts');
   await capture('workouts-history-tab');
+  await scrollToEnd(app);
+  await capture('workouts-history-tab-end');
   await pressRow(app, t('workouts:strength.tileCaption'));
   await capture('workouts-history-strength');
   await app.goBack();
@@ -97,6 +119,10 @@ test('History, records and strength', async ({ app, capture }) => {
   await capture('workouts-history-workout');
   await app.press(t('workouts:session.options'));
   await capture('workouts-history-menu');
+  await app.press(t('workouts:plan.move'));
+  await capture('workouts-history-move');
+  await app.press(t('close'));
+  await app.press(t('workouts:session.options'));
   await app.press(t('workouts:summary.editDetails'));
   await capture('workouts-history-details');
 
@@ -139,4 +165,32 @@ test('Empty states and own exercises', async ({ app, capture }) => {
     t('workouts:library.addSelected', { exercises: t('workouts:exerciseCount', { count: 1 }) }),
   );
   await capture('workouts-empty-own-logging');
+  await app.press(t('workouts:session.finish'));
+  await capture('workouts-empty-discard');
+  await app.press(t('workouts:session.keepGoing'));
+  await pressRow(app, 'Pendulum squat');
+  await app.choose(t('workouts:history.title'));
+  await capture('workouts-empty-exercise-sets');
+});
+
+test('Long names and heavy loads', async ({ app, capture }) => {
+  const { t } = app;
+  const name = 'Понедельничная тренировка на силу и выносливость всего тела';
+  const routine = createRoutine(
+    'deadlift',
+    'bench-press',
+    'back-squat',
+    'barbell-row',
+    'pull-up',
+    'plank',
+    'dumbbell-bench-press',
+  );
+  const previousWorkout = createLoggedWorkout('2027-01-04T18:00', { deadlift: [[227.75, 12]] });
+  await app.open({
+    records: [putPlanDay(THURSDAY, { ...routine, name }), ...putWorkout({ ...previousWorkout, name })],
+  });
+  await app.openTab('Workouts');
+  await capture('workouts-long-tab');
+  await app.press(t('workouts:today.start'));
+  await capture('workouts-long-logging');
 });

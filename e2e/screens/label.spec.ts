@@ -25,7 +25,7 @@ test('Label photo', async ({ app, capture, page }) => {
   await capture('label-amount');
   await app.press(app.t('photo:retake'));
 
-  await photographLabel(app, EUROPEAN_LABEL.slice(1, -1));
+  await photographLabel(app, EUROPEAN_LABEL.slice(1, -2));
   await capture('label-doubtful');
   await app.press(app.t('photo:retake'));
 

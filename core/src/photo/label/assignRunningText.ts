@@ -1,13 +1,14 @@
-import { minBy, takeWhile, uniq, windowed } from 'es-toolkit';
+import { compact, minBy, takeWhile, uniq, windowed } from 'es-toolkit';
 
 import {
   type Assignment,
+  CHECKED_KINDS,
   isHundredUnits,
   isRowKind,
   isUnitAllowed,
   MACRO_KINDS,
-  NUTRIENT_KINDS,
   type NutrientKind,
+  UNCHECKED_KINDS,
 } from './assignment';
 import { getHorizontalGap, getLineDistance, isOnSameLine } from './bounds';
 import { getFollowingTokens } from './readingOrder';
@@ -16,6 +17,7 @@ import { hasEnergyUnit, isQuantity, type Quantity, type Segment, type Token } fr
 /** Bounds the number of combinations when ingredients and claims repeat a nutrient's name. */
 const MAX_VALUES_PER_NUTRIENT = 3;
 const MAX_STACKED_DISTANCE_IN_LINES = 4;
+const MAX_UNCHECKED_DISTANCE_IN_LINES = 5;
 
 type ValueFinder = (name: Token, segments: readonly Segment[]) => Quantity | undefined;
 
@@ -68,6 +70,18 @@ function findWrappedFatParts(segments: readonly Segment[]): Token[] {
     .filter((token) => token.kind === 'fat');
 }
 
+/** Sugar and salt are named in the ingredients too, so only a value among those of `assignment` counts. */
+function findNearestValue(values: readonly Quantity[], assignment: Assignment): Quantity | undefined {
+  const getLineCount = (value: Quantity): number =>
+    Math.min(
+      ...compact(Object.values(assignment)).map((other) => Math.abs(other.y - value.y) / value.height),
+    );
+  return minBy(
+    values.filter((value) => getLineCount(value) <= MAX_UNCHECKED_DISTANCE_IN_LINES),
+    getLineCount,
+  );
+}
+
 function combineValues(segments: readonly Segment[], findValue: ValueFinder): Assignment[] {
   const wrappedFatParts = findWrappedFatParts(segments);
   const tokens = segments
@@ -84,12 +98,19 @@ function combineValues(segments: readonly Segment[], findValue: ValueFinder): As
   };
 
   let assignments: Assignment[] = [{}];
-  for (const kind of NUTRIENT_KINDS) {
+  for (const kind of CHECKED_KINDS) {
     const values = findValues(kind).slice(0, MAX_VALUES_PER_NUTRIENT);
     if (values.length === 0) continue;
     assignments = assignments.flatMap((assignment) =>
       values.map((value) => ({ ...assignment, [kind]: value })),
     );
+  }
+  for (const kind of UNCHECKED_KINDS) {
+    const weights = findValues(kind).filter((value) => value.unit !== null && !isHundredUnits(value));
+    assignments = assignments.map((assignment) => ({
+      ...assignment,
+      [kind]: findNearestValue(weights, assignment),
+    }));
   }
   return assignments;
 }

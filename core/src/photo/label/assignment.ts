@@ -1,7 +1,10 @@
 import type { Quantity, Token } from './tokenizeBox';
 import type { TermKind } from './vocabulary';
 
-export const NUTRIENT_KINDS = ['energy', 'protein', 'fat', 'carbs', 'fiber'] as const;
+/** The nutrients that take part in the energy check. */
+export const CHECKED_KINDS = ['energy', 'protein', 'fat', 'carbs', 'fiber'] as const;
+export const UNCHECKED_KINDS = ['sugar', 'salt', 'sodium'] as const;
+const NUTRIENT_KINDS = [...CHECKED_KINDS, ...UNCHECKED_KINDS] as const;
 export type NutrientKind = (typeof NUTRIENT_KINDS)[number];
 
 export const MACRO_KINDS: readonly Token['kind'][] = ['protein', 'fat', 'carbs'];
@@ -21,10 +24,16 @@ export function isRowKind(kind: string): boolean {
 export function isUnitAllowed(kind: TermKind, { unit }: Quantity): boolean {
   if (unit === null) return true;
   if (kind === 'energy') return unit === 'kcal' || unit === 'kj';
-  return unit === 'g' || (unit === 'other' && !isNutrientKind(kind));
+  if (unit === 'mg' && (kind === 'salt' || kind === 'sodium')) return true;
+  return unit === 'g' || ((unit === 'mg' || unit === 'other') && !isNutrientKind(kind));
 }
 
 /** Matches "100 g" and "100 ml", also with the "g" misread as a digit. */
 export function isHundredUnits({ value, unit, digits }: Quantity): boolean {
   return unit === null ? /^100[89]$/.test(digits) : value === 100 && (unit === 'g' || unit === 'ml');
+}
+
+/** Tells whether the weights of `assignment` end in "g", so that a number without it may have it as a digit. */
+export function hasLatinGramsUnit({ protein, fat, carbs, fiber }: Assignment): boolean {
+  return [protein, fat, carbs, fiber].some((quantity) => quantity?.unit === 'g' && quantity.isUnitLatin);
 }

@@ -1,6 +1,6 @@
 import { mapValues, maxBy, round } from 'es-toolkit';
 
-import { LABEL_FIELD_NAMES, type LabelFieldName, type LabelFields } from './labelReading';
+import { LABEL_FIELD_NAMES, type LabelFields, type ReadValue } from './labelReading';
 
 const TOLERANCE_RATIO = 0.06;
 const MIN_PROPORTIONAL_FIELD_COUNT = 3;
@@ -9,15 +9,14 @@ function getRoundingError(value: number): number {
   return Number.isInteger(value) || value === 0.5 ? 0.5 : 0.1;
 }
 
-function isProportional(
-  fields: LabelFields,
-  otherFields: LabelFields,
-  name: LabelFieldName,
+export function isProportional(
+  field: ReadValue | null,
+  otherField: ReadValue | null,
   ratio: number,
 ): boolean {
-  const value = fields[name]?.value;
-  const otherValue = otherFields[name]?.value;
-  if (value === undefined || otherValue === undefined) return false;
+  if (field === null || otherField === null) return false;
+  const { value } = field;
+  const otherValue = otherField.value;
   const tolerance = TOLERANCE_RATIO * value + getRoundingError(value) + ratio * getRoundingError(otherValue);
   return Math.abs(value - ratio * otherValue) <= tolerance;
 }
@@ -25,7 +24,7 @@ function isProportional(
 /** Returns the factor from `otherFields` to `fields`, or undefined unless both describe the same food. */
 export function findColumnRatio(fields: LabelFields, otherFields: LabelFields): number | undefined {
   const countProportionalFields = (ratio: number): number =>
-    LABEL_FIELD_NAMES.filter((name) => isProportional(fields, otherFields, name, ratio)).length;
+    LABEL_FIELD_NAMES.filter((name) => isProportional(fields[name], otherFields[name], ratio)).length;
   const ratios = LABEL_FIELD_NAMES.map(
     (name) => (fields[name]?.value ?? 0) / (otherFields[name]?.value ?? 0),
   ).filter(
@@ -41,7 +40,7 @@ export function crossCheckFields(fields: LabelFields, otherFields: LabelFields):
   if (ratio === undefined) return fields;
   return mapValues(fields, (field, name) => {
     const otherField = otherFields[name];
-    if (otherField === null || isProportional(fields, otherFields, name, ratio)) return field;
+    if (otherField === null || isProportional(field, otherField, ratio)) return field;
     return { value: field?.value ?? round(otherField.value * ratio, 1), isDoubtful: true };
   });
 }

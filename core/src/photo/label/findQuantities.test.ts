@@ -14,7 +14,7 @@ it.each([
   ['1 630 кдж', '1630', 'kj'],
   ['1,250 g', '1.250', 'g'],
   ['113cal', '113', 'kcal'],
-  ['160mg', '160', 'other'],
+  ['160mg', '160', 'mg'],
   ['12%', '12', 'percent'],
   ['trace', '0', null],
 ])('reads %j as %s with the unit %s', (text, digits, unit) => {

@@ -2,7 +2,7 @@ import { mapValues } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { isReadingCertain, labelReadingSchema } from './labelReading';
+import { isReadingCertain, labelReadingSchema, reconcileReadings } from './labelReading';
 import { parseLabelText } from './parseLabelText';
 import { layOutText } from './test/layOutText';
 
@@ -49,6 +49,10 @@ function parseText(text: string) {
 
 function parseValues(text: string) {
   return mapValues(parseText(text).fields, (field) => field?.value);
+}
+
+function parseDetails(text: string) {
+  return mapValues(parseText(text).details, (detail) => detail?.value);
 }
 
 describe('layouts', () => {
@@ -160,6 +164,52 @@ describe('Russian packs', () => {
   });
 });
 
+describe('fibre, sugar and sodium', () => {
+  it('converts the salt of the 100 g column to sodium', () => {
+    expect(parseDetails(EUROPEAN_TABLE)).toEqual({ sugarGrams: 17, sodiumMilligrams: 240 });
+  });
+
+  it('reads total sugars, not added sugars, from a US panel', () => {
+    const rows = 'Dietary Fiber 4g\nTotal Sugars 12g\nIncludes 10g Added Sugars\nSodium 160mg';
+
+    expect(parseDetails(US_PANEL.replace('Sugars 12g', rows))).toEqual({
+      fiberGrams: 4,
+      sugarGrams: 12,
+      sodiumMilligrams: 160,
+    });
+  });
+
+  it('reads them from a Russian sentence', () => {
+    const details = parseDetails(`
+На 100 г: белки 8,4 г, жиры 12 г, углеводы 61,5 г (в т.ч.
+сахара 17 г), пищевые волокна 5 г, соль 0,6 г. 388 ккал`);
+
+    expect(details).toEqual({ fiberGrams: 5, sugarGrams: 17, sodiumMilligrams: 240 });
+  });
+
+  it('takes no value for the sugar and salt among the ingredients', () => {
+    const details = parseDetails(`
+Состав: мука, сахар, эмульгатор Е322, соль.
+На 100 г: белки 8,4 г, жиры 12 г, углеводы 61,5 г. 388 ккал`);
+
+    expect(details).toEqual({});
+  });
+
+  it('drops sugars that exceed the carbohydrate', () => {
+    expect(parseText(ONE_COLUMN_TABLE.replace('17g', '77.0g')).details.sugarGrams).toBeNull();
+  });
+
+  it('flags sugars that the serving column contradicts', () => {
+    expect(parseText(EUROPEAN_TABLE.replace('17g', '47g')).details.sugarGrams?.isDoubtful).toBe(true);
+  });
+
+  it('flags salt that may have lost its decimal point', () => {
+    expect(
+      parseText(`${ONE_COLUMN_TABLE}\nSalt${' '.repeat(19)}12g`).details.sodiumMilligrams?.isDoubtful,
+    ).toBe(true);
+  });
+});
+
 describe('basis', () => {
   it('reports a serving with its weight', () => {
     expect(parseText(US_PANEL)).toMatchObject({ basis: 'serving', servingGrams: { value: 55 } });
@@ -188,6 +238,10 @@ describe('basis', () => {
 
   it('flags a serving that weighs less than its macros', () => {
     expect(parseText(US_PANEL.replace('(55g)', '(5g)')).servingGrams).toEqual({ value: 5, isDoubtful: true });
+  });
+
+  it('flags the basis when the serving weighs less than its macros', () => {
+    expect(parseText(US_PANEL.replace('(55g)', '(5g)')).isBasisDoubtful).toBe(true);
   });
 });
 
@@ -256,6 +310,14 @@ Carbohydrate    61.5 g     18.5 g`);
 
   it('flags a value that the serving column contradicts', () => {
     expect(parseText(EUROPEAN_TABLE.replace('8.4g', '3.4g')).fields.proteinGrams?.isDoubtful).toBe(true);
+  });
+
+  it('flags a value that the two scripts read differently', () => {
+    const misreading = parseText(ONE_COLUMN_TABLE.replace('8.4g', '6.4g'));
+
+    const reading = reconcileReadings(parseText(ONE_COLUMN_TABLE), misreading);
+
+    expect(reading?.fields.proteinGrams).toEqual({ value: 8.4, isDoubtful: true });
   });
 
   it('derives and flags an unreadable value from the serving column', () => {

@@ -5,7 +5,8 @@ import { MACRO_KINDS } from './assignment';
 import { assignRunningText } from './assignRunningText';
 import { crossCheckFields } from './compareColumns';
 import { findServingSize } from './findServingSize';
-import type { LabelBasis, LabelFields, LabelReading, ReadValue } from './labelReading';
+import type { LabelFields, LabelReading } from './labelReading';
+import { readDetails } from './readDetails';
 import { resolveAssignment, resolveColumn } from './resolveAssignment';
 import { selectBasis } from './selectBasis';
 import { straightenBoxes } from './straightenBoxes';
@@ -32,10 +33,8 @@ function removeFootnotes(segments: readonly Segment[]): Segment[] {
   return segments.filter((segment) => footnote === undefined || segment.y < footnote.y);
 }
 
-function readServingGrams(servingSize: Quantity, basis: LabelBasis, fields: LabelFields): ReadValue {
-  const macroGrams = sumBy(MACRO_NAMES, (name) => fields[name]?.value ?? 0);
-  const isLighterThanMacros = basis === 'serving' && servingSize.value + MACRO_ROUNDING_GRAMS < macroGrams;
-  return { value: servingSize.value, isDoubtful: isLighterThanMacros || !isLegible(servingSize) };
+function isLighterThanMacros(servingSize: Quantity, fields: LabelFields): boolean {
+  return servingSize.value + MACRO_ROUNDING_GRAMS < sumBy(MACRO_NAMES, (name) => fields[name]?.value ?? 0);
 }
 
 /** Reads energy and macros from the text of a photo, or returns null when it holds no nutrition facts. */
@@ -56,12 +55,18 @@ export function parseLabelText(boxes: readonly TextBox[]): LabelReading | null {
 
   const servingSize = findServingSize(segments, Math.min(...best.quantities.map((quantity) => quantity.y)));
   const { candidate, basis, isBasisDoubtful } = selectBasis({ tokens, best, columns, servingSize });
+  // Either the weight was misread, or the values are not those of a serving.
+  const isServingTooLight =
+    basis === 'serving' && servingSize !== undefined && isLighterThanMacros(servingSize, candidate.fields);
   return {
     basis,
-    isBasisDoubtful,
+    isBasisDoubtful: isBasisDoubtful || isServingTooLight,
     fields: columns.reduce((fields, column) => crossCheckFields(fields, column.fields), candidate.fields),
-    fiberGrams: candidate.fiberGrams,
-    servingGrams: servingSize === undefined ? null : readServingGrams(servingSize, basis, candidate.fields),
+    details: readDetails(candidate, columns, textCandidates),
+    servingGrams:
+      servingSize === undefined
+        ? null
+        : { value: servingSize.value, isDoubtful: isServingTooLight || !isLegible(servingSize) },
     isLiquid: basis === 'serving' ? servingSize?.unit === 'ml' : basis === '100ml',
   };
 }

@@ -1,6 +1,6 @@
 import { compact, mapValues, minBy, sum, sumBy } from 'es-toolkit';
 
-import type { Assignment } from './assignment';
+import { type Assignment, hasLatinGramsUnit } from './assignment';
 import { calculateEnergyDeviation, isEnergyConsistent } from './energyCheck';
 import type { LabelFieldName, LabelFields } from './labelReading';
 import { listEnergyOptions } from './readEnergy';
@@ -11,10 +11,10 @@ import { MACRO_NAMES, type Nutrients } from '../../food/nutrients';
 
 /** An assignment with its most plausible values. The lower its `cost`, the better it explains the label. */
 export interface Candidate {
+  assignment: Assignment;
   /** The printed numbers behind `fields`. */
   quantities: Quantity[];
   fields: LabelFields;
-  fiberGrams: number | null;
   cost: number;
 }
 
@@ -71,13 +71,9 @@ function listInterpretations(optionsByField: Record<LabelFieldName, ValueOption[
 }
 
 /** Chooses the interpretation of each number under which the energy best agrees with the macros. */
-export function resolveAssignment(
-  { energy, protein, fat, carbs, fiber }: Assignment,
-  allQuantities: readonly Quantity[],
-): Candidate {
-  const isUnitExpected = [protein, fat, carbs, fiber].some(
-    (quantity) => quantity?.unit === 'g' && quantity.isUnitLatin,
-  );
+export function resolveAssignment(assignment: Assignment, allQuantities: readonly Quantity[]): Candidate {
+  const { energy, protein, fat, carbs, fiber } = assignment;
+  const isUnitExpected = hasLatinGramsUnit(assignment);
   const listOptions = (quantity: Quantity | undefined): ValueOption[] =>
     quantity ? listGramsOptions(quantity, isUnitExpected) : [];
   const fiberGrams = listOptions(fiber)[0]?.value;
@@ -94,12 +90,12 @@ export function resolveAssignment(
   const hasPassedEnergyCheck = isComplete(best) && isEnergyConsistent(toNutrients(best, fiberGrams));
   const quantities = compact([energy, protein, fat, carbs]);
   return {
+    assignment,
     quantities,
     fields: mapValues(
       best,
       (option) => option && { value: option.value, isDoubtful: option.isDoubtful || !hasPassedEnergyCheck },
     ),
-    fiberGrams: fiberGrams ?? null,
     cost: calculateCost(best, fiberGrams) + COST_PER_LINE_OF_SPREAD * calculateSpreadInLines(quantities),
   };
 }

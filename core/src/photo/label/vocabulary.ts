@@ -18,6 +18,9 @@ export const TERMS = {
     ...['glucides', 'kohlenhydrate', 'koolhydraten', 'carboidrati', 'hidratos de carbono'],
   ],
   fiber: [...['fiber', 'fibre', 'волокна', 'клетчатка'], ...['ballaststoffe', 'vezels']],
+  sugar: [...['sugar', 'сахар'], ...['sucre', 'zucker', 'suiker', 'zuccheri', 'azucares']],
+  salt: [...['salt', 'соль', 'соли'], ...['sel', 'sal', 'zout']],
+  sodium: [...['sodium', 'натрий'], ...['natrium', 'sodio']],
   /** Beside one of these, a word for fat does not mean the total. */
   fatPart: [
     ...['saturate', 'unsaturate', 'sat fat', 'trans', 'fatty acids', 'omega', 'from fat', 'fat cal'],
@@ -35,10 +38,19 @@ export const TERMS = {
   ],
   /** Rows that are not read, but whose values must not be taken for a neighbouring row's. */
   otherNutrient: [
-    ...['sugar', 'includes', 'other carbohydrate', 'starch', 'polyols', 'lactose', 'soluble', 'gluten'],
-    ...['salt', 'sodium', 'cholesterol', 'potassium', 'calcium', 'iron', 'vitamin'],
-    ...['сахар', 'крахмал', 'лактоза', 'соль', 'натрий', 'холестерин', 'кальций', 'витамин'],
-    ...['sucre', 'zucker', 'suiker', 'zuccheri', 'azucares', 'sel', 'sal', 'zout'],
+    ...[
+      'added sugar',
+      'sugar alcohol',
+      'includes',
+      'other carbohydrate',
+      'starch',
+      'polyols',
+      'lactose',
+      'soluble',
+      'gluten',
+    ],
+    ...['cholesterol', 'potassium', 'calcium', 'iron', 'vitamin'],
+    ...['сахароза', 'крахмал', 'лактоза', 'холестерин', 'кальций', 'витамин'],
   ],
   servingSize: ['serving size', 'serv size', 'serve size', 'size', 'размер порции', 'масса порции'],
   serving: ['serving', 'per serve', 'portion', 'per pack', 'порция', 'порцию', 'порции'],
@@ -56,7 +68,8 @@ export type TermKind = keyof typeof TERMS;
 export const UNIT_PATTERNS = [
   ['percent', /^%/],
   ['kcal', /^(k[ce]a|k?cal|к{1,2}а[лп]|кка)/],
-  ['other', /^(m\s?g|mcg|[up]g|kg|oz|fl|cup|t[bs]|мг|мкг|кг|шт)/],
+  ['mg', /^(m\s?[gq9]|мг)/],
+  ['other', /^(mcg|[up]g|kg|oz|fl|cup|t[bs]|мкг|кг|шт)/],
   ['kj', /^(k|кд|к.ж)/],
   ['ml', /^(m[li]|мл|см)/],
   ['g', /^[gqг]/],

@@ -1,4 +1,3 @@
-import { LABEL_FIELD_NAMES } from '@dayring/core/photo/label/labelReading';
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +15,7 @@ import { Text } from '../ui/Text';
 export function LabelHeading({ photo, figures }: { photo: Photo; figures: LabelFigures }): ReactNode {
   const { t } = useTranslation('label');
   const [isPhotoOpen, setIsPhotoOpen] = useState(false);
-  const warningCount = ([...LABEL_FIELD_NAMES, 'servingGrams'] as const).filter(
+  const warningCount = ([...figures.nutrientNames, 'servingGrams'] as const).filter(
     (name) => figures.getWarning(name) !== null,
   ).length;
 

@@ -17,11 +17,18 @@ const READING: LabelReading = {
   basis: '100g',
   isBasisDoubtful: false,
   fields: FIELDS,
-  fiberGrams: null,
+  details: { fiberGrams: null, sugarGrams: null, sodiumMilligrams: null },
   servingGrams: null,
   isLiquid: false,
 };
 const PER_SERVING = { basis: 'serving', servingGrams: { value: 50, isDoubtful: false } } as const;
+const WITH_DETAILS = {
+  details: {
+    fiberGrams: null,
+    sugarGrams: { value: 12, isDoubtful: false },
+    sodiumMilligrams: { value: 240, isDoubtful: true },
+  },
+};
 const DOUBTFUL_FAT = { fields: { ...FIELDS, fatGrams: { value: 8, isDoubtful: true } } };
 
 async function enterText(label: string, text: string) {
@@ -79,6 +86,24 @@ it('converts a serving to 100 g and keeps it as a portion', async () => {
     per100: { kcal: 400, fatGrams: 16 },
     portions: [{ unit: 'serving', grams: 50 }],
   });
+});
+
+it('saves the details that were read, and leaves the others unknown', async () => {
+  const { saveFood } = await renderResult({ ...PER_SERVING, ...WITH_DETAILS });
+
+  const { food } = await saveFood();
+
+  expect(food?.per100).toMatchObject({ sugarGrams: 24, sodiumMilligrams: 480 });
+  expect(food?.per100).not.toHaveProperty('fiberGrams');
+});
+
+it('saves without a detail that the user cleared', async () => {
+  const { saveFood } = await renderResult(WITH_DETAILS);
+  await enterText('Sodium, Per 100 g', '');
+
+  const { food } = await saveFood();
+
+  expect(food?.per100).toEqual({ kcal: 200, proteinGrams: 5, carbsGrams: 27, fatGrams: 8, sugarGrams: 12 });
 });
 
 it('updates the serving column when the 100 g column is edited', async () => {

@@ -1,5 +1,5 @@
+import type { Nutrients } from '@dayring/core/food/nutrients';
 import type { LabelColumn } from '@dayring/core/photo/label/convertLabelValue';
-import type { LabelFieldName } from '@dayring/core/photo/label/labelReading';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,13 +14,23 @@ import { LegendLabel } from '../ui/LegendLabel';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
+const LEGENDS = {
+  kcal: { color: 'text', unitKey: 'units.kcal' },
+  proteinGrams: { color: MACRO_APPEARANCE.proteinGrams.color, unitKey: 'label:grams' },
+  carbsGrams: { color: MACRO_APPEARANCE.carbsGrams.color, unitKey: 'label:grams' },
+  fatGrams: { color: MACRO_APPEARANCE.fatGrams.color, unitKey: 'label:grams' },
+  fiberGrams: { color: 'textSecondary', unitKey: 'label:grams' },
+  sugarGrams: { color: 'textSecondary', unitKey: 'label:grams' },
+  sodiumMilligrams: { color: 'textSecondary', unitKey: 'units.mg' },
+} as const;
+
 export interface ColumnHeading {
   column: LabelColumn;
   title: string;
 }
 
 interface LabelValueRowProps {
-  name: LabelFieldName;
+  name: keyof Nutrients;
   headings: ColumnHeading[];
   form: LabelForm;
   figures: LabelFigures;
@@ -49,10 +59,7 @@ export function LabelValueRow({ name, headings, form, figures }: LabelValueRowPr
         <Column grow>
           <Text variant="bodyStrong">{t(`nutrients.${name}`)}</Text>
           {warning === null ? (
-            <LegendLabel
-              color={name === 'kcal' ? 'text' : MACRO_APPEARANCE[name].color}
-              label={t(name === 'kcal' ? 'units.kcal' : 'label:grams')}
-            />
+            <LegendLabel color={LEGENDS[name].color} label={t(LEGENDS[name].unitKey)} />
           ) : (
             <LabelHint message={t(`label:warnings.${warning}`)} />
           )}

@@ -1,9 +1,5 @@
-import {
-  LABEL_BASES,
-  LABEL_FIELD_NAMES,
-  type LabelBasis,
-  type LabelReading,
-} from '@dayring/core/photo/label/labelReading';
+import { LABEL_BASES, type LabelBasis, type LabelReading } from '@dayring/core/photo/label/labelReading';
+import { round } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -68,9 +64,14 @@ export function LabelValues({ form, reading, figures }: LabelSectionProps): Reac
             ))}
           </Row>
         )}
-        {LABEL_FIELD_NAMES.map((name) => (
+        {figures.nutrientNames.map((name) => (
           <LabelValueRow key={name} name={name} headings={headings} form={form} figures={figures} />
         ))}
+        {figures.printedSaltGrams !== null && (
+          <Text variant="caption" color="textSecondary" align="right">
+            {t('saltEquivalent', { grams: round(figures.printedSaltGrams, 2), basis: t(`bases.${basis}`) })}
+          </Text>
+        )}
         <FieldError message={nutrientsError} />
         {figures.hasEnergyMismatch && nutrientsError === undefined && (
           <LabelHint message={t('energyMismatch')} />

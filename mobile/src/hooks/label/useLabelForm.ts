@@ -2,7 +2,7 @@ import { MEAL_SLOTS, type MealSlot } from '@dayring/core/diary/mealSlot';
 import { GRAMS_RANGE } from '@dayring/core/food/amount';
 import type { Food } from '@dayring/core/food/food';
 import { FOOD_ART_NAMES, type FoodArtName } from '@dayring/core/food/foodArt';
-import { scaleNutrients } from '@dayring/core/food/nutrients';
+import { type Nutrients, nutrientsSchema, scaleNutrients } from '@dayring/core/food/nutrients';
 import { NUTRIENT_RANGES } from '@dayring/core/food/ownFood';
 import {
   convertLabelValue,
@@ -10,20 +10,19 @@ import {
   type LabelColumn,
 } from '@dayring/core/photo/label/convertLabelValue';
 import {
-  LABEL_FIELD_NAMES,
   type LabelBasis,
-  type LabelFieldName,
   type LabelReading,
+  listShownNutrients,
 } from '@dayring/core/photo/label/labelReading';
 import { DISPLAY_UNITS, type DisplayUnit } from '@dayring/core/units/units';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { mapValues } from 'es-toolkit';
+import { isUndefined, mapValues, omitBy } from 'es-toolkit';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useFormat } from '../app/useFormat';
-import { useNumberSchema } from '../app/useNumberSchema';
+import { allowEmpty, useNumberSchema } from '../app/useNumberSchema';
 import { useCurrentSlot } from '../diary/useCurrentSlot';
 import { useNutrientsSchema } from '../food/useNutrientsSchema';
 
@@ -33,9 +32,9 @@ export interface LabelFormValues {
   basis: LabelBasis;
   servingGrams: string;
   /** Each value keeps the text of the column in which it was read or last typed. The other column is derived. */
-  nutrients: Record<LabelFieldName, { text: string; column: LabelColumn }>;
+  nutrients: Record<keyof Nutrients, { text: string; column: LabelColumn }>;
   /** What the user has been asked to check and has not yet touched. */
-  doubtfulNames: (LabelFieldName | 'basis' | 'servingGrams')[];
+  doubtfulNames: (keyof Nutrients | 'basis' | 'servingGrams')[];
   /** What was eaten, in the unit of `useEatenUnit`. */
   amount: string;
   slot: MealSlot;
@@ -70,11 +69,17 @@ function useLabelSchema(reading: LabelReading): z.ZodType<LabelFormOutput, Label
   const baseSchema = z.object({
     name: z.string().trim().min(1, t('editor.nameRequired')),
     art: z.enum(FOOD_ART_NAMES),
-    nutrients: z.object(
-      mapValues(reading.fields, (_field, name) =>
+    nutrients: z.object({
+      ...mapValues(reading.fields, (_field, name) =>
         z.object({ text: createNumberSchema(NUTRIENT_RANGES[name]), column: z.enum(LABEL_COLUMNS) }),
       ),
-    ),
+      ...mapValues(reading.details, (_detail, name) =>
+        z.object({
+          text: allowEmpty(createNumberSchema(NUTRIENT_RANGES[name])),
+          column: z.enum(LABEL_COLUMNS),
+        }),
+      ),
+    }),
     doubtfulNames: z.custom<LabelFormValues['doubtfulNames']>(),
     amount: createNumberSchema(GRAMS_RANGE, { unit: useEatenUnit(reading) }),
     slot: z.enum(MEAL_SLOTS),
@@ -90,9 +95,10 @@ function useLabelSchema(reading: LabelReading): z.ZodType<LabelFormOutput, Label
     ])
     .transform(({ name, art, basis, servingGrams, nutrients, amount, slot }, context): LabelFormOutput => {
       const printedGrams = basis === 'serving' ? servingGrams : 100;
-      const printed = mapValues(nutrients, ({ text: value, column }) =>
-        convertLabelValue(value, column, 'printed', printedGrams),
+      const values = mapValues(nutrients, ({ text: value, column }) =>
+        value === undefined ? undefined : convertLabelValue(value, column, 'printed', printedGrams),
       );
+      const printed = nutrientsSchema.parse(omitBy(values, isUndefined));
       checkNutrients(printed, printedGrams, context);
       return {
         foodFields: {
@@ -114,11 +120,12 @@ export function useLabelForm(reading: LabelReading): LabelForm {
   const schema = useLabelSchema(reading);
   const slot = useCurrentSlot();
 
-  const { basis, fields } = reading;
+  const { basis } = reading;
+  const values = { ...reading.fields, ...reading.details };
   // The form shows the serving only when the values depend on it, so a doubtful one is otherwise dropped.
   const serving = basis === 'serving' || !reading.servingGrams?.isDoubtful ? reading.servingGrams : null;
-  const doubtfulNames: LabelFormValues['doubtfulNames'] = LABEL_FIELD_NAMES.filter(
-    (name) => fields[name]?.isDoubtful,
+  const doubtfulNames: LabelFormValues['doubtfulNames'] = listShownNutrients(reading).filter(
+    (name) => values[name]?.isDoubtful,
   );
   if (reading.isBasisDoubtful) doubtfulNames.push('basis');
   if (serving?.isDoubtful) doubtfulNames.push('servingGrams');
@@ -130,7 +137,7 @@ export function useLabelForm(reading: LabelReading): LabelForm {
       art: 'plate',
       basis,
       servingGrams: formatInput(serving?.value),
-      nutrients: mapValues(fields, (field) => ({
+      nutrients: mapValues(values, (field) => ({
         text: formatInput(field?.value),
         column: 'printed' as const,
       })),

@@ -10,6 +10,7 @@ export const label = {
   basisDoubtful: 'Check what amount the label’s values are for.',
   grams: 'grams',
   millilitres: 'millilitres',
+  saltEquivalent: '{{basis}}: {{grams, number}} g of salt',
   warnings: { doubtful: 'Check this', missing: 'Fill this in' },
   servingMissing: 'How many grams is one serving?',
   energyMismatch: 'The calories don’t match the protein, carbs and fat. Compare them with the pack.',

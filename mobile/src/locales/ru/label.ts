@@ -15,6 +15,7 @@ export const label: RussianMessages<typeof english> = {
   basisDoubtful: 'Проверьте, на какое количество указаны значения.',
   grams: 'граммы',
   millilitres: 'миллилитры',
+  saltEquivalent: '{{basis}}: {{grams, number}} г соли',
   warnings: { doubtful: 'Сверьте', missing: 'Введите' },
   servingMissing: 'Сколько граммов в одной порции?',
   energyMismatch: 'Калории не сходятся с белками, жирами и углеводами. Сверьте их с упаковкой.',

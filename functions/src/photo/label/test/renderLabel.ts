@@ -27,6 +27,14 @@ export const EUROPEAN_LABEL: LabelRow[] = [
   ['Carbohydrate', '61.5 g', '18.5 g'],
   ['of which sugars', '17 g', '5.1 g'],
   ['Protein', '8.4 g', '2.5 g'],
+  ['Salt', '0.6 g', '0.2 g'],
+];
+
+export const RUSSIAN_LABEL: LabelRow[] = [
+  ['Пищевая ценность на 100 г продукта:'],
+  ['белки – 8,4 г; жиры – 12 г; углеводы –'],
+  ['61,5 г, в т.ч. сахара – 17 г. Энергетическая'],
+  ['ценность: 1630 кДж / 388 ккал.'],
 ];
 
 /** Renders `rows` as a JPEG photo of a pack, turned clockwise by `degrees`. */

@@ -9,15 +9,15 @@ import { isInRange } from '../../units/numberRange';
 
 describe('estimateGrams', () => {
   it('gives the typical portion for the area that it covers', () => {
-    expect(estimateGrams('rice', 100, true)).toBe(140);
+    expect(estimateGrams('rice', 108, true)).toBe(140);
   });
 
   it('gives nearly twice the weight for twice the area', () => {
-    expect(estimateGrams('rice', 200, true)).toBe(250);
+    expect(estimateGrams('rice', 216, true)).toBe(260);
   });
 
   it('stays closer to the typical portion without a plate for scale', () => {
-    expect(estimateGrams('rice', 200, false)).toBe(220);
+    expect(estimateGrams('rice', 216, false)).toBe(220);
   });
 
   it('weighs leaves less than meat of the same area', () => {

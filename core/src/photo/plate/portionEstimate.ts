@@ -5,7 +5,7 @@ import { GRAMS_RANGE, type PortionUnit } from '../../food/amount';
 import type { Food } from '../../food/food';
 
 // Exponents of the measured weight in a geometric mean with the typical portion.
-const AREA_WEIGHT_WITH_PLATE_SCALE = 0.85;
+const AREA_WEIGHT_WITH_PLATE_SCALE = 0.9;
 const AREA_WEIGHT_WITHOUT_PLATE_SCALE = 0.65;
 
 const PORTION_SIZE_FACTORS = { small: 2 / 3, medium: 1, large: 1.4 };

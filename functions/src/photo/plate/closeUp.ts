@@ -1,9 +1,9 @@
 import { clamp } from 'es-toolkit';
 import sharp from 'sharp';
 
-import { findFoodRegions } from './foodRegions';
 import type { PlateCell, PlateModel } from './plateModel';
-import type { Point } from './plateRim';
+import type { Outline, Point } from './plateOutline';
+import { findRegionsOnPlate, type PlateSurface } from './plateSurface';
 import type { RgbImage } from '../imageGuard';
 
 const MAX_CLOSE_UP_AREA_SHARE = 0.7;
@@ -26,11 +26,12 @@ export interface FoodView {
 export async function segmentCloseUp(
   model: PlateModel,
   photo: RgbImage,
+  surface: PlateSurface,
   foodPoints: readonly Point[],
-  plateCorners: readonly Point[],
+  rim: Outline,
 ): Promise<FoodView | null> {
-  const [left, width] = calculateCropSpan(foodPoints, plateCorners, 'x', photo.width);
-  const [top, height] = calculateCropSpan(foodPoints, plateCorners, 'y', photo.height);
+  const [left, width] = calculateCropSpan(foodPoints, 2 * rim.radiusX, 'x', photo.width);
+  const [top, height] = calculateCropSpan(foodPoints, 2 * rim.radiusY, 'y', photo.height);
   const areaShare = (width * height) / (photo.width * photo.height);
   if (areaShare > MAX_CLOSE_UP_AREA_SHARE) return null;
 
@@ -39,7 +40,8 @@ export async function segmentCloseUp(
     .raw()
     .toBuffer();
   const { cells } = await model.segmentPhoto({ pixels, width, height });
-  const regions = findFoodRegions(
+  const regions = findRegionsOnPlate(
+    surface,
     cells.map((cell) => ({
       ...cell,
       x: (left + cell.x * width) / photo.width,
@@ -51,15 +53,12 @@ export async function segmentCloseUp(
 
 function calculateCropSpan(
   foodPoints: readonly Point[],
-  plateCorners: readonly Point[],
+  plateExtent: number,
   axis: keyof Point,
   pixelCount: number,
 ): [start: number, length: number] {
   const food = measureSpan(foodPoints, axis);
-  const share = Math.max(
-    food.extent * (1 + 2 * MARGIN_RATIO),
-    MIN_PLATE_EXTENT_SHARE * measureSpan(plateCorners, axis).extent,
-  );
+  const share = Math.max(food.extent * (1 + 2 * MARGIN_RATIO), MIN_PLATE_EXTENT_SHARE * plateExtent);
   const length = Math.min(Math.ceil(share * pixelCount), pixelCount);
   return [clamp(Math.round(food.center * pixelCount - length / 2), 0, pixelCount - length), length];
 }

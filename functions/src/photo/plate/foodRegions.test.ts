@@ -1,19 +1,8 @@
-import { PLATE_CLASSES, type PlateClass } from '@dayring/core/photo/plate/plateClasses';
-import { range, sum } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { findFoodRegions, findPin, rankClasses } from './foodRegions';
 import type { PlateCell } from './plateModel';
-
-function createCells(count: number, probabilities: Partial<Record<PlateClass, number>>): PlateCell[] {
-  return range(count).map(() => ({
-    x: 0.5,
-    y: 0.5,
-    backgroundProbability: 1 - sum(Object.values(probabilities)),
-    classProbabilities: Float32Array.from(PLATE_CLASSES, (plateClass) => probabilities[plateClass] ?? 0),
-    embedding: new Float32Array(),
-  }));
-}
+import { createCells } from './test/createCells';
 
 function listRegions(...cellGroups: PlateCell[][]) {
   return findFoodRegions(cellGroups.flat()).map((region) => `${rankClasses(region)[0]} ${region.length}`);

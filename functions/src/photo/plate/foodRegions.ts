@@ -2,7 +2,7 @@ import { PLATE_CLASSES, type PlateClass } from '@dayring/core/photo/plate/plateC
 import { groupBy, maxBy, sortBy, sumBy } from 'es-toolkit';
 
 import type { PlateCell } from './plateModel';
-import type { Point } from './plateRim';
+import type { Point } from './plateOutline';
 
 const MAX_BACKGROUND_PROBABILITY = 0.5;
 const MIN_REGION_PHOTO_SHARE = 0.006;
@@ -11,9 +11,13 @@ const MAX_REGION_COUNT = 8;
 const MIN_MERGE_OVERLAP = 0.7;
 const PIN_NEIGHBORHOOD_RADIUS = 0.12;
 
+export function isFoodCell(cell: PlateCell): boolean {
+  return cell.backgroundProbability < MAX_BACKGROUND_PROBABILITY;
+}
+
 /** Groups the food cells of a photo into one region for each food, largest first. */
 export function findFoodRegions(cells: readonly PlateCell[]): PlateCell[][] {
-  const foodCells = cells.filter((cell) => cell.backgroundProbability < MAX_BACKGROUND_PROBABILITY);
+  const foodCells = cells.filter(isFoodCell);
   const cellsByClass = groupBy(foodCells, ({ classProbabilities }) =>
     classProbabilities.indexOf(Math.max(...classProbabilities)),
   );

@@ -1,16 +1,25 @@
 import type { PlateClass } from '@dayring/core/photo/plate/plateClasses';
+import { clamp } from 'es-toolkit';
 
+import type { Color } from './color';
 import { createEdgeField } from './edgeField';
-import { findPlateRim, type Point } from './plateRim';
+import { calculateOutlineArea, type Outline, type Point, scaleOutline } from './plateOutline';
+import { findPlateRim } from './plateRim';
 import type { RgbImage } from '../imageGuard';
 
-const DINNER_PLATE_DIAMETER_CM = 25;
-const SMALL_PLATE_DIAMETER_CM = 20;
-const BOWL_DIAMETER_CM = 16;
+const DINNER_PLATE_WIDTH_CM = 25;
+const SMALL_PLATE_WIDTH_CM = 20;
+const BOWL_WIDTH_CM = 16;
 // A dinner plate has a wide empty rim, so a fuller vessel is a smaller one.
 const MAX_DINNER_PLATE_FILL_SHARE = 0.75;
-// Without a visible rim the photo is usually a close-up of about 25 by 19 cm.
-const ASSUMED_PHOTO_AREA_SQUARE_CM = 480;
+// People shoot from similar distances, so a plate that fills little of the photo is likely a small one.
+const TYPICAL_PLATE_SHARE = 0.58;
+const PLATE_SHARE_EXPONENT = 0.4;
+const MIN_SIZE_FACTOR = 0.65;
+const MAX_SIZE_FACTOR = 1.15;
+// Without a rim, the more of the photo the food fills, the closer the camera was.
+const TABLE_VIEW_AREA_SQUARE_CM = 900;
+const CLOSE_UP_AREA_SQUARE_CM = 350;
 const MAX_FOOD_POINT_COUNT = 100;
 
 export interface FoodLayout {
@@ -24,31 +33,42 @@ export interface FoodLayout {
 export interface PhotoScale {
   /** The area of the table that the whole photo shows. */
   photoAreaSquareCm: number;
-  /** Two opposite corners of the plate's bounding box, as shares of the photo. Null without a plate. */
-  plateCorners: Point[] | null;
+  /** As shares of the photo's width and height. Null without a plate. */
+  rim: Outline | null;
 }
 
 /** Measures the photo against its plate. A tilted camera shrinks plate and food alike, so tilt cancels. */
-export async function measurePhotoScale(photo: RgbImage, food: FoodLayout): Promise<PhotoScale> {
-  const edges = await createEdgeField(photo);
+export async function measurePhotoScale(
+  photo: RgbImage,
+  plateColor: Color,
+  food: FoodLayout,
+): Promise<PhotoScale> {
+  const edges = await createEdgeField(photo, plateColor, food.points);
   const sampleInterval = Math.ceil(food.points.length / MAX_FOOD_POINT_COUNT);
   const points = food.points.filter((_, index) => index % sampleInterval === 0);
-  const rim = findPlateRim(
+  const pixelRim = findPlateRim(
     edges,
     points.map(({ x, y }) => ({ x: x * edges.width, y: y * edges.height })),
   );
-  if (rim === null) return { photoAreaSquareCm: ASSUMED_PHOTO_AREA_SQUARE_CM, plateCorners: null };
+  if (pixelRim === null) return { photoAreaSquareCm: estimateAreaWithoutRim(food.areaShare), rim: null };
 
-  const plateCorners = [-1, 1].map((sign) => ({
-    x: (rim.centerX + sign * rim.radiusX) / edges.width,
-    y: (rim.centerY + sign * rim.radiusY) / edges.height,
-  }));
-  const plateShare = (Math.PI * rim.radiusX * rim.radiusY) / (edges.width * edges.height);
-  const radiusCm = estimateDiameterCm(food.largestClass, food.areaShare / plateShare) / 2;
-  return { photoAreaSquareCm: (Math.PI * radiusCm ** 2) / plateShare, plateCorners };
+  const rim = scaleOutline(pixelRim, 1 / edges.width, 1 / edges.height);
+  const plateShare = calculateOutlineArea(rim);
+  // The width of a square plate is measured between its sides, where its radius is smallest.
+  const radiusCm = estimateWidthCm(food.largestClass, food.areaShare / plateShare) / 2 / (1 - rim.squareness);
+  const sizeFactor = clamp(
+    (plateShare / TYPICAL_PLATE_SHARE) ** PLATE_SHARE_EXPONENT,
+    MIN_SIZE_FACTOR,
+    MAX_SIZE_FACTOR,
+  );
+  return { photoAreaSquareCm: (sizeFactor * Math.PI * radiusCm ** 2) / plateShare, rim };
 }
 
-function estimateDiameterCm(largestClass: PlateClass, fillShare: number): number {
-  if (largestClass === 'soup') return BOWL_DIAMETER_CM;
-  return fillShare > MAX_DINNER_PLATE_FILL_SHARE ? SMALL_PLATE_DIAMETER_CM : DINNER_PLATE_DIAMETER_CM;
+function estimateWidthCm(largestClass: PlateClass, fillShare: number): number {
+  if (largestClass === 'soup') return BOWL_WIDTH_CM;
+  return fillShare > MAX_DINNER_PLATE_FILL_SHARE ? SMALL_PLATE_WIDTH_CM : DINNER_PLATE_WIDTH_CM;
+}
+
+function estimateAreaWithoutRim(foodShare: number): number {
+  return (1 - foodShare) * TABLE_VIEW_AREA_SQUARE_CM + foodShare * CLOSE_UP_AREA_SQUARE_CM;
 }

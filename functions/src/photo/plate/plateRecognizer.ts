@@ -4,9 +4,11 @@ import type { PlateRecognition, PlateRegion } from '@dayring/core/photo/plate/pl
 import { uniq } from 'es-toolkit';
 
 import { type FoodView, segmentCloseUp } from './closeUp';
-import { averageVectors, findFoodRegions, findPin, rankClasses } from './foodRegions';
+import { averageVectors, findPin, rankClasses } from './foodRegions';
+import { removePhantomDrinks } from './phantomDrinks';
 import { measurePhotoScale } from './photoScale';
 import { loadPlateModel, PLATE_MODEL_VERSION, type PlateCell, type PlateModel } from './plateModel';
+import { findRegionsOnPlate, measurePlateSurface } from './plateSurface';
 import { decodePhoto } from '../imageGuard';
 
 const DECODED_SIDE_PIXELS = 768;
@@ -29,31 +31,36 @@ export async function loadPlateRecognizer(modelDirectory: string): Promise<Plate
 async function recognizePlate(model: PlateModel, photoBytes: Buffer): Promise<PlateRecognition> {
   const photo = await decodePhoto(photoBytes, DECODED_SIDE_PIXELS);
   const { cells, foodSceneProbability } = await model.segmentPhoto(photo);
-  const wholePhoto: FoodView = { regions: findFoodRegions(cells), cellAreaShare: 1 / cells.length };
-  const [largestClass] = listSuggestedClasses(wholePhoto);
+  const surface = await measurePlateSurface(photo, cells);
+  const wholePhoto: FoodView = {
+    regions: findRegionsOnPlate(surface, cells),
+    cellAreaShare: 1 / cells.length,
+  };
+  const [largestClass] = listSuggestedClasses(wholePhoto.regions);
   if (largestClass === undefined) return NO_FOOD;
 
   const foodCells = wholePhoto.regions.flat();
-  const { photoAreaSquareCm, plateCorners } = await measurePhotoScale(photo, {
+  const { photoAreaSquareCm, rim } = await measurePhotoScale(photo, surface.color, {
     points: foodCells,
     areaShare: foodCells.length * wholePhoto.cellAreaShare,
     largestClass,
   });
-  const hasPlateScale = plateCorners !== null;
+  const hasPlateScale = rim !== null;
   const minProbability = hasPlateScale ? MIN_FOOD_SCENE_PROBABILITY_ON_PLATE : MIN_FOOD_SCENE_PROBABILITY;
   if (foodSceneProbability < minProbability) return NO_FOOD;
 
-  const closeUp = hasPlateScale ? await segmentCloseUp(model, photo, foodCells, plateCorners) : null;
+  const closeUp = hasPlateScale ? await segmentCloseUp(model, photo, surface, foodCells, rim) : null;
   const view = closeUp ?? wholePhoto;
+  const regions = hasPlateScale ? removePhantomDrinks(view.regions, rim, view.cellAreaShare) : view.regions;
   return {
-    regions: view.regions.map((region) => describeRegion(region, view.cellAreaShare, photoAreaSquareCm)),
-    suggestedClasses: listSuggestedClasses(view),
+    regions: regions.map((region) => describeRegion(region, view.cellAreaShare, photoAreaSquareCm)),
+    suggestedClasses: listSuggestedClasses(regions),
     hasPlateScale,
   };
 }
 
 /** Returns the class of the largest region, then the likeliest classes over all the food. */
-function listSuggestedClasses({ regions }: FoodView): PlateClass[] {
+function listSuggestedClasses(regions: readonly PlateCell[][]): PlateClass[] {
   const [largestRegion] = regions;
   if (largestRegion === undefined) return [];
   return uniq([...rankClasses(largestRegion).slice(0, 1), ...rankClasses(regions.flat())]).slice(

@@ -1,128 +1,189 @@
-import { maxBy, meanBy, range, sortBy } from 'es-toolkit';
+import { compact, maxBy, meanBy, range, sortBy } from 'es-toolkit';
 
-import { type EdgeField, measureAlignment } from './edgeField';
+import type { EdgeField } from './edgeField';
+import {
+  calculateOutlineArea,
+  CORNER_COUNT,
+  isInsideOutline,
+  type Outline,
+  type OutlineSample,
+  type OutlineShape,
+  type Point,
+  sampleOutline,
+} from './plateOutline';
 
-export interface Point {
-  x: number;
-  y: number;
-}
-
-/** Axis-aligned, as a round plate appears to a camera that is tilted but not rolled. */
-export interface Ellipse {
-  centerX: number;
-  centerY: number;
-  radiusX: number;
-  radiusY: number;
-}
-
-interface ScoredEllipse extends Ellipse {
+interface ScoredOutline {
+  outline: Outline;
   score: number;
 }
 
-const SAMPLE_COUNT = 64;
-const SAMPLE_DIRECTIONS = range(SAMPLE_COUNT).map((index) => {
-  const angle = (2 * Math.PI * index) / SAMPLE_COUNT;
-  return { cosine: Math.cos(angle), sine: Math.sin(angle) };
-});
-const SEED_DIRECTIONS = SAMPLE_DIRECTIONS.filter((_, index) => index % 4 === 2);
-
-const ASPECT_RATIOS = [1, 0.92, 0.84, 0.76, 0.68, 0.6, 0.52];
-const MIN_ASPECT_RATIO = 0.45;
-const MAX_ASPECT_RATIO = 1.08;
-const SEARCH_STEP_PIXELS = 3;
-const CENTER_OFFSETS = range(-27, 28, SEARCH_STEP_PIXELS);
 const MIN_RADIUS_SHARE = 0.22;
 const MAX_RADIUS_SHARE = 0.7;
-const REFINED_CANDIDATE_COUNT = 120;
-const MIN_SEED_SCORE = 0.25;
-const MIN_RIM_SCORE = 0.61;
-const EDGE_WIDTH_PIXELS = 2;
-const MIN_VISIBLE_SHARE = 0.6;
-const MIN_ENCLOSED_FOOD_SHARE = 0.85;
-// The well of a plate and the outline of the food are ellipses too, so the largest good one wins.
-const OUTER_RIM_SCORE_RATIO = 0.85;
+const MIN_ASPECT_RATIO = 0.45;
+const MAX_ASPECT_RATIO = 1.08;
+const MAX_SQUARENESS = 0.11;
 
-/** Finds the outer rim of the round plate or bowl that holds `foodPoints`, in the pixels of `edges`. */
-export function findPlateRim(edges: EdgeField, foodPoints: readonly Point[]): Ellipse | null {
-  const candidates = sortBy(listSeeds(edges, foodPoints), [(seed) => -seed.score])
-    .slice(0, REFINED_CANDIDATE_COUNT)
-    .map((seed) => refineEllipse(edges, seed))
-    .filter((ellipse) => ellipse.score >= MIN_RIM_SCORE && enclosesFood(ellipse, foodPoints));
-  const bestScore = Math.max(...candidates.map((ellipse) => ellipse.score));
-  const rims = candidates.filter((ellipse) => ellipse.score >= OUTER_RIM_SCORE_RATIO * bestScore);
-  const outerRadiusSum = Math.max(...rims.map(({ radiusX, radiusY }) => radiusX + radiusY));
-  const outerRims = rims.filter(
-    ({ radiusX, radiusY }) => radiusX + radiusY >= outerRadiusSum - 2 * EDGE_WIDTH_PIXELS,
+const SEED_STEP_PIXELS = 3;
+const SEED_CENTER_OFFSETS = range(-27, 28, SEED_STEP_PIXELS);
+const SEED_ASPECT_RATIOS = [1, 0.92, 0.84, 0.76, 0.68, 0.6, 0.52];
+const SEED_CORNER_ANGLE_COUNT = 6;
+const SEED_CORNERS = [
+  { squareness: 0, cornerAngle: Math.PI / CORNER_COUNT },
+  ...range(SEED_CORNER_ANGLE_COUNT).map((index) => ({
+    squareness: 0.07,
+    cornerAngle: (2 * Math.PI * index) / (CORNER_COUNT * SEED_CORNER_ANGLE_COUNT),
+  })),
+];
+const SEED_SAMPLE_INTERVAL = 2;
+const SEED_COUNT_PER_RADIUS = 3;
+
+const MIN_RIM_SCORE = 0.4;
+// A part outside the photo counts against an outline, but less than a visible part without an edge.
+const HIDDEN_SAMPLE_WEIGHT = 0.35;
+const MIN_ENCLOSED_FOOD_SHARE = 0.85;
+const TILTED_SQUARE_PENALTY = 10;
+const OUTER_RIM_SCORE_RATIO = 0.75;
+const MIN_RIM_TO_WELL_RATIO = 1.08;
+const SHAPE_TOLERANCE = 0.1;
+const SQUARENESS_TOLERANCE = 0.025;
+
+/** Finds the outer rim of the plate or bowl that holds `foodPoints`, in the pixels of `edges`. */
+export function findPlateRim(edges: EdgeField, foodPoints: readonly Point[]): Outline | null {
+  const centers = listSeedCenters(foodPoints);
+  // Each size keeps its best seeds, so that one strong outline does not displace the others.
+  const seeds = listSeedRadii(edges).flatMap((radius) => {
+    const placements = listSeedShapes(radius).map((shape) => placeShape(edges, shape, centers, foodPoints));
+    return sortBy(compact(placements), [(seed) => -seed.score]).slice(0, SEED_COUNT_PER_RADIUS);
+  });
+  const candidates = seeds
+    .map((seed) => refineOutline(edges, scoreOutline(edges, seed.outline)))
+    .filter(({ outline, score }) => score >= MIN_RIM_SCORE && enclosesFood(outline, foodPoints));
+
+  const best = maxBy(candidates, ({ score }) => score);
+  if (best === undefined) return null;
+
+  // The best outline may be the well of the plate. A tray or a mat is larger too, but has another shape.
+  const outerRims = candidates.filter(
+    ({ outline, score }) =>
+      score >= OUTER_RIM_SCORE_RATIO * best.score && isEnlargement(outline, best.outline),
   );
-  return maxBy(outerRims, (ellipse) => ellipse.score) ?? null;
+  return (maxBy(outerRims, ({ outline }) => calculateOutlineArea(outline)) ?? best).outline;
 }
 
-/** Scores a coarse grid of ellipses around the centre of the food, and keeps the promising ones. */
-function listSeeds(edges: EdgeField, foodPoints: readonly Point[]): ScoredEllipse[] {
+function isEnlargement(outer: Outline, inner: Outline): boolean {
+  const scaleX = outer.radiusX / inner.radiusX;
+  const scaleY = outer.radiusY / inner.radiusY;
+  const centerDistance = Math.hypot(outer.centerX - inner.centerX, outer.centerY - inner.centerY);
+  return (
+    scaleX >= MIN_RIM_TO_WELL_RATIO &&
+    Math.abs(scaleY / scaleX - 1) <= SHAPE_TOLERANCE &&
+    centerDistance <= SHAPE_TOLERANCE * outer.radiusX &&
+    Math.abs(outer.squareness - inner.squareness) <= SQUARENESS_TOLERANCE
+  );
+}
+
+function listSeedCenters(foodPoints: readonly Point[]): Point[] {
   const foodX = meanBy(foodPoints, (point) => point.x);
   const foodY = meanBy(foodPoints, (point) => point.y);
-  const centers = CENTER_OFFSETS.flatMap((offsetY) =>
-    CENTER_OFFSETS.map((offsetX) => ({ centerX: foodX + offsetX, centerY: foodY + offsetY })),
+  return SEED_CENTER_OFFSETS.flatMap((offsetY) =>
+    SEED_CENTER_OFFSETS.map((offsetX) => ({ x: foodX + offsetX, y: foodY + offsetY })),
   );
-  const minRadius = Math.round(MIN_RADIUS_SHARE * Math.min(edges.width, edges.height));
-  const seeds: ScoredEllipse[] = [];
-  for (const radiusX of range(minRadius, MAX_RADIUS_SHARE * edges.width, SEARCH_STEP_PIXELS)) {
-    for (const aspectRatio of ASPECT_RATIOS) {
-      for (const { centerX, centerY } of centers) {
-        const ellipse = { centerX, centerY, radiusX, radiusY: radiusX * aspectRatio };
-        if (scoreEllipse(edges, ellipse, SEED_DIRECTIONS) < MIN_SEED_SCORE) continue;
-        const score = scoreEllipse(edges, ellipse);
-        if (score >= MIN_SEED_SCORE && enclosesFood(ellipse, foodPoints)) seeds.push({ ...ellipse, score });
-      }
-    }
-  }
-  return seeds;
 }
 
-/** Moves one side of the ellipse at a time, for as long as its score rises. */
-function refineEllipse(edges: EdgeField, start: ScoredEllipse): ScoredEllipse {
-  const { centerX, centerY, radiusX, radiusY } = start;
-  const neighbors = [-0.5, 0.5]
-    .flatMap((shift) =>
-      [-0.5, 0.5].flatMap((growth) => [
-        { centerX: centerX + shift, centerY, radiusX: radiusX + growth, radiusY },
-        { centerX, centerY: centerY + shift, radiusX, radiusY: radiusY + growth },
-      ]),
-    )
-    .filter(hasPlausibleAspectRatio)
-    .map((ellipse) => ({ ...ellipse, score: scoreEllipse(edges, ellipse) }));
-  const best = maxBy(neighbors, (ellipse) => ellipse.score);
-  return best !== undefined && best.score > start.score ? refineEllipse(edges, best) : start;
+function listSeedRadii({ width, height }: EdgeField): number[] {
+  const minRadius = Math.round(MIN_RADIUS_SHARE * Math.min(width, height));
+  return range(minRadius, MAX_RADIUS_SHARE * width, SEED_STEP_PIXELS);
+}
+
+function listSeedShapes(radiusX: number): OutlineShape[] {
+  return SEED_ASPECT_RATIOS.flatMap((aspectRatio) =>
+    SEED_CORNERS.map((corners) => ({ radiusX, radiusY: radiusX * aspectRatio, ...corners })),
+  );
+}
+
+/** Returns `shape` at the centre where it scores best while it encloses the food. */
+function placeShape(
+  edges: EdgeField,
+  shape: OutlineShape,
+  centers: readonly Point[],
+  foodPoints: readonly Point[],
+): ScoredOutline | undefined {
+  const samples = sampleOutline(shape).filter((_, index) => index % SEED_SAMPLE_INTERVAL === 0);
+  const shapeWeight = calculateShapeWeight(shape);
+  let best: ScoredOutline | undefined;
+  for (const { x, y } of centers) {
+    const score = shapeWeight * scoreSamples(edges, samples, x, y);
+    if (score <= (best?.score ?? MIN_RIM_SCORE / 2)) continue;
+    const outline = { centerX: x, centerY: y, ...shape };
+    if (enclosesFood(outline, foodPoints)) best = { outline, score };
+  }
+  return best;
+}
+
+/** Takes the small change that raises the score most, for as long as one does. */
+function refineOutline(edges: EdgeField, start: ScoredOutline): ScoredOutline {
+  const neighbors = listNeighbors(start.outline).filter(isPlausible);
+  const best = maxBy(
+    neighbors.map((outline) => scoreOutline(edges, outline)),
+    ({ score }) => score,
+  );
+  return best !== undefined && best.score > start.score ? refineOutline(edges, best) : start;
+}
+
+/** Moves one side of `outline` by a pixel, or its corners by about as much. */
+function listNeighbors(outline: Outline): Outline[] {
+  const { centerX, centerY, radiusX, radiusY, squareness, cornerAngle } = outline;
+  return [-0.5, 0.5].flatMap((step) => [
+    { ...outline, centerX: centerX + step, radiusX: radiusX + step },
+    { ...outline, centerX: centerX - step, radiusX: radiusX + step },
+    { ...outline, centerY: centerY + step, radiusY: radiusY + step },
+    { ...outline, centerY: centerY - step, radiusY: radiusY + step },
+    { ...outline, squareness: squareness + step / radiusX },
+    { ...outline, cornerAngle: cornerAngle + (CORNER_COUNT * step) / radiusX },
+  ]);
+}
+
+function scoreOutline(edges: EdgeField, outline: Outline): ScoredOutline {
+  const alignment = scoreSamples(edges, sampleOutline(outline), outline.centerX, outline.centerY);
+  return { outline, score: alignment * calculateShapeWeight(outline) };
 }
 
 /** Returns about 1 when edges follow the whole outline, and about 0 on flat areas and on texture. */
-function scoreEllipse(
-  edges: EdgeField,
-  { centerX, centerY, radiusX, radiusY }: Ellipse,
-  directions = SAMPLE_DIRECTIONS,
+function scoreSamples(
+  { width, height, cosines, sines }: EdgeField,
+  samples: readonly OutlineSample[],
+  centerX: number,
+  centerY: number,
 ): number {
   let alignmentSum = 0;
   let visibleCount = 0;
-  for (const { cosine, sine } of directions) {
-    const x = Math.floor(centerX + radiusX * cosine);
-    const y = Math.floor(centerY + radiusY * sine);
-    if (x < 0 || y < 0 || x >= edges.width || y >= edges.height) continue;
-    alignmentSum += measureAlignment(edges, y * edges.width + x, radiusY * cosine, radiusX * sine);
+  for (const sample of samples) {
+    const x = Math.floor(centerX + sample.x);
+    const y = Math.floor(centerY + sample.y);
+    if (x < 0 || y < 0 || x >= width || y >= height) continue;
+    const index = y * width + x;
+    alignmentSum += (cosines[index] ?? 0) * sample.cosine + (sines[index] ?? 0) * sample.sine;
     visibleCount += 1;
   }
-  return alignmentSum / Math.max(visibleCount, MIN_VISIBLE_SHARE * directions.length);
+  return alignmentSum / (visibleCount + HIDDEN_SAMPLE_WEIGHT * (samples.length - visibleCount));
 }
 
-function hasPlausibleAspectRatio({ radiusX, radiusY }: Ellipse): boolean {
-  return radiusY >= MIN_ASPECT_RATIO * radiusX && radiusY <= MAX_ASPECT_RATIO * radiusX;
+/** A square plate seen at an angle is rare, and its shape would fit the stripes of many a table. */
+function calculateShapeWeight({ radiusX, radiusY, squareness }: OutlineShape): number {
+  return 1 - TILTED_SQUARE_PENALTY * squareness * Math.abs(1 - radiusY / radiusX);
 }
 
-function enclosesFood(
-  { centerX, centerY, radiusX, radiusY }: Ellipse,
-  foodPoints: readonly Point[],
-): boolean {
-  const enclosedPoints = foodPoints.filter(
-    ({ x, y }) => ((x - centerX) / radiusX) ** 2 + ((y - centerY) / radiusY) ** 2 <= 1,
+function isPlausible({ radiusX, radiusY, squareness }: Outline): boolean {
+  const aspectRatio = radiusY / radiusX;
+  return (
+    aspectRatio >= MIN_ASPECT_RATIO &&
+    aspectRatio <= MAX_ASPECT_RATIO &&
+    squareness >= 0 &&
+    squareness <= MAX_SQUARENESS
   );
+}
+
+function enclosesFood(outline: Outline, foodPoints: readonly Point[]): boolean {
+  const enclosedPoints = foodPoints.filter((point) => isInsideOutline(outline, point));
   return enclosedPoints.length >= MIN_ENCLOSED_FOOD_SHARE * foodPoints.length;
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import type { PlateRecognition } from './plateContract';
-import { type ProposalContext, proposeDishes } from './proposeDishes';
+import { estimateChoiceGrams, type ProposalContext, proposeDishes } from './proposeDishes';
 import { createCorrection, createFood, createRegion, SOUP_EMBEDDING } from './test/fixtures';
 
 const OWN_FOOD_ID = 'own-soup';
@@ -55,6 +55,24 @@ describe('choices', () => {
     const { suggestedFoods } = await proposePlate();
 
     expect(suggestedFoods.map(({ id }) => id)).toEqual(['white-bread']);
+  });
+});
+
+describe('estimateChoiceGrams', () => {
+  it('keeps the weight for a dish of the same kind', async () => {
+    const dish = await proposeSoup();
+
+    expect(estimateChoiceGrams(dish, createFood('borscht'))).toBe(dish.grams);
+  });
+
+  it('weighs the same area again for a food of another kind', async () => {
+    expect(estimateChoiceGrams(await proposeSoup(), createFood('lettuce'))).toBe(40);
+  });
+
+  it('does not overrule a weight that the user corrected before', async () => {
+    const dish = await proposeSoup({ corrections: [createCorrection()] });
+
+    expect(estimateChoiceGrams(dish, createFood('lettuce'))).toBeNull();
   });
 });
 

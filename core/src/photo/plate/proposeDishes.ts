@@ -1,7 +1,7 @@
 import { compact, difference, sortBy, uniq, uniqBy } from 'es-toolkit';
 
 import { CLASS_FOOD_IDS } from './classFoods';
-import type { PlateClass } from './plateClasses';
+import { PLATE_CLASSES, type PlateClass } from './plateClasses';
 import type { PlateRecognition, PlateRegion } from './plateContract';
 import { findCorrection, type PlateCorrection, scaleCorrectedGrams } from './plateCorrection';
 import { estimateGrams } from './portionEstimate';
@@ -106,6 +106,21 @@ export async function proposeDishes(
   );
   const suggestedFoods = uniq(unlistedClasses.map(getUsualFood));
   return { dishes, suggestedFoods, hasPlateScale };
+}
+
+/**
+ * Estimates the weight of a region again, for a food that the user chose: a heap of leaves and a
+ * heap of rice cover the same area. Returns null for a corrected dish, and for a food of no class.
+ */
+export function estimateChoiceGrams(
+  { region, measuredAreaSquareCm, correctionId }: DishProposal,
+  food: Food,
+): number | null {
+  const foodClass = [region.plateClass, ...region.alternativeClasses, ...PLATE_CLASSES].find((plateClass) =>
+    CLASS_FOOD_IDS[plateClass].includes(food.id),
+  );
+  if (foodClass === undefined || correctionId !== null) return null;
+  return estimateGrams(foodClass, region.areaSquareCm, measuredAreaSquareCm !== null);
 }
 
 function applyCorrection(

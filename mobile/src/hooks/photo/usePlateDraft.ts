@@ -1,7 +1,7 @@
 import { GRAMS_RANGE } from '@dayring/core/food/amount';
 import type { Food } from '@dayring/core/food/food';
 import { getStandardPortionGrams } from '@dayring/core/photo/plate/portionEstimate';
-import type { DishProposal } from '@dayring/core/photo/plate/proposeDishes';
+import { type DishProposal, estimateChoiceGrams } from '@dayring/core/photo/plate/proposeDishes';
 import type { Measure } from '@dayring/core/units/units';
 import { useState } from 'react';
 
@@ -22,6 +22,8 @@ export interface DraftDish extends AmountField {
   /** Null for a dish that the user added. */
   proposal: DishProposal | null;
   isRemoved: boolean;
+  /** A weight that the user set stays when the food changes. */
+  isAmountEdited: boolean;
 }
 
 export interface PlateDraft {
@@ -55,6 +57,7 @@ export function usePlateDraft(proposals: readonly DishProposal[]): PlateDraft {
       food: proposal.food,
       proposal,
       isRemoved: false,
+      isAmountEdited: false,
       ...createAmountField(proposal.food, proposal.grams),
     })),
   );
@@ -74,16 +77,29 @@ export function usePlateDraft(proposals: readonly DishProposal[]): PlateDraft {
     addDish: (food) => {
       const id = allDishes.length;
       const amountField = createAmountField(food, getStandardPortionGrams(food));
-      setAllDishes([...allDishes, { id, food, proposal: null, isRemoved: false, ...amountField }]);
+      setAllDishes([
+        ...allDishes,
+        { id, food, proposal: null, isRemoved: false, isAmountEdited: false, ...amountField },
+      ]);
       setSelectedId(id);
     },
-    setFood: (dish, food) =>
-      updateDish(dish, { food, ...createAmountField(food, dish.grams ?? getStandardPortionGrams(food)) }),
-    setGrams: (dish, grams) => updateDish(dish, createAmountField(dish.food, grams)),
+    setFood: (dish, food) => {
+      const estimatedGrams =
+        dish.proposal && !dish.isAmountEdited ? estimateChoiceGrams(dish.proposal, food) : null;
+      const grams = estimatedGrams ?? dish.grams ?? getStandardPortionGrams(food);
+      updateDish(dish, { food, ...createAmountField(food, grams) });
+    },
+    setGrams: (dish, grams) =>
+      updateDish(dish, { ...createAmountField(dish.food, grams), isAmountEdited: true }),
     setAmountText: (dish, amountText) => {
       const schema = createNumberSchema(GRAMS_RANGE, { unit: units[getAmountMeasure(dish.food)] });
       const { data, error } = schema.safeParse(amountText);
-      updateDish(dish, { amountText, grams: data ?? null, amountError: error?.issues[0]?.message });
+      updateDish(dish, {
+        amountText,
+        grams: data ?? null,
+        amountError: error?.issues[0]?.message,
+        isAmountEdited: true,
+      });
     },
     setRemoved: (dish, isRemoved) => updateDish(dish, { isRemoved }),
   };

@@ -7,7 +7,7 @@ export const photo = {
   searchInstead: 'Search instead',
   yourPhoto: 'Your photo',
   privacy: 'Our server reads the photo and never keeps it.',
-  cameraDenied: 'Allow the camera in your phone’s settings, or use a photo that you already have.',
+  cameraDenied: 'Allow the camera in your phone’s settings, or choose a photo from your library.',
   pickFailed: 'We couldn’t open that photo. Try another one.',
   kinds: {
     plate: {
@@ -15,8 +15,8 @@ export const photo = {
       title: 'Plate photo',
       processing: 'Looking at your plate…',
       tips: {
-        frame: 'Show the whole plate. Its rim is our ruler.',
-        angle: 'Shoot from above, so that no food is hidden.',
+        frame: 'Fill the frame with the whole plate.',
+        angle: 'Shoot from above, so no food is hidden.',
         light: 'Daylight or a bright room works best.',
       },
       nothingFound: {
@@ -77,7 +77,7 @@ export const photo = {
     removeDish: 'Remove {{name}}',
     removed: 'Removed {{name}}',
     portion: 'Portion',
-    sizes: { small: 'Small {{amount}}', medium: 'Medium {{amount}}', large: 'Large {{amount}}' },
+    sizes: { small: 'Small', medium: 'Medium', large: 'Large' },
     addDish: 'Add something we missed',
     addDishTitle: 'What did we miss?',
     chooseDishTitle: 'What is it?',

@@ -9,7 +9,7 @@ export const photo: RussianMessages<typeof english> = {
   tryAnother: 'Другое фото',
   searchInstead: 'Найти по названию',
   yourPhoto: 'Ваше фото',
-  privacy: 'Наш сервер распознаёт фото и не хранит его.',
+  privacy: 'Сервер прочтёт фото и не сохранит.',
   cameraDenied: 'Разрешите доступ к камере в настройках телефона или выберите готовое фото.',
   pickFailed: 'Не удалось открыть это фото. Попробуйте другое.',
   kinds: {
@@ -18,7 +18,7 @@ export const photo: RussianMessages<typeof english> = {
       title: 'Фото блюда',
       processing: 'Смотрим, что на тарелке…',
       tips: {
-        frame: 'Покажите всю тарелку: по ней мы оценим порцию.',
+        frame: 'Снимите всю тарелку крупным планом.',
         angle: 'Снимайте сверху, чтобы была видна вся еда.',
         light: 'Лучше всего при ярком свете.',
       },
@@ -76,7 +76,7 @@ export const photo: RussianMessages<typeof english> = {
     removeDish: 'Убрать: {{name}}',
     removed: 'Убрано: {{name}}',
     portion: 'Порция',
-    sizes: { small: 'Мало {{amount}}', medium: 'Средне {{amount}}', large: 'Много {{amount}}' },
+    sizes: { small: 'Мало', medium: 'Средне', large: 'Много' },
     addDish: 'Добавить ещё',
     addDishTitle: 'Что мы пропустили?',
     chooseDishTitle: 'Что это?',

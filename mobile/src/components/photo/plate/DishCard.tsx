@@ -44,7 +44,7 @@ export function DishCard({ dish, draft }: { dish: DraftDish; draft: PlateDraft }
   }
 
   return (
-    <Card gap="xs" style={styles.card}>
+    <Card gap="sm" style={styles.card}>
       <Row gap="sm">
         <Touchable
           aria-label={t('plate.changeDish', { name, caption })}

@@ -1,14 +1,13 @@
 import type { Food } from '@dayring/core/food/food';
-import { listPortionPresets } from '@dayring/core/photo/plate/portionEstimate';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EstimateForm } from './EstimateForm';
+import { PortionPresets } from './PortionPresets';
 import { showToast } from '../../../hooks/app/showToast';
-import { useFormat } from '../../../hooks/app/useFormat';
-import { type DraftDish, getAmountMeasure, type PlateDraft } from '../../../hooks/photo/usePlateDraft';
+import { useLocale } from '../../../hooks/app/useLocale';
+import type { DraftDish, PlateDraft } from '../../../hooks/photo/usePlateDraft';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
 import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/Stack';
@@ -16,7 +15,7 @@ import { Row } from '../../ui/Stack';
 /** The portion presets and other controls of the selected dish. */
 export function DishOptions({ dish, draft }: { dish: DraftDish; draft: PlateDraft }): ReactNode {
   const { t } = useTranslation(['photo', 'common']);
-  const { locale, formatMeasureValue } = useFormat();
+  const locale = useLocale();
   const [isEditingEstimate, setIsEditingEstimate] = useState(false);
   const name = dish.food.name[locale];
 
@@ -35,19 +34,8 @@ export function DishOptions({ dish, draft }: { dish: DraftDish; draft: PlateDraf
 
   return (
     <>
-      <Row align="flex-end">
-        <Row grow wrap gap="xs" role="radiogroup" aria-label={t('plate.portion')}>
-          {listPortionPresets(dish.food).map(({ size, grams }) => (
-            <Chip
-              key={size}
-              label={t(`plate.sizes.${size}`, {
-                amount: formatMeasureValue(getAmountMeasure(dish.food), grams),
-              })}
-              isSelected={dish.grams === grams}
-              onPress={() => draft.setGrams(dish, grams)}
-            />
-          ))}
-        </Row>
+      <Row gap="xs">
+        <PortionPresets dish={dish} draft={draft} />
         <IconButton
           icon="trash-outline"
           variant="plain"

@@ -13,6 +13,8 @@ export async function loadOnnxModel(modelPath: string): Promise<OnnxModel> {
   const runtime = await import('onnxruntime-node');
   const session = await runtime.InferenceSession.create(modelPath, {
     intraOpNumThreads: THREAD_COUNT,
+    // A pattern is kept for each input shape, and nearly every photo and text line has its own.
+    enableMemPattern: false,
     // Each session has its own threads, and idle ones would spin on the core that the next model needs.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
   });

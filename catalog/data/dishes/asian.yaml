@@ -589,7 +589,7 @@
   popularity: 52
 - id: chicken-curry
   name: { en: Chicken curry, ru: Карри с курицей }
-  aliases: { en: [curry], ru: [карри] }
+  aliases: { en: [curry, chicken gravy curry, chicken karahi], ru: [карри] }
   ingredients:
     chicken-thigh-raw: 700
     onion: 260
@@ -675,7 +675,7 @@
   popularity: 22
 - id: lamb-curry
   name: { en: Lamb curry, ru: Карри с бараниной }
-  aliases: { en: [rogan josh], ru: [] }
+  aliases: { en: [rogan josh, mutton curry, goat curry], ru: [] }
   ingredients:
     lamb-lean-raw: 700
     onion: 260
@@ -772,7 +772,7 @@
   popularity: 30
 - id: dal
   name: { en: Dal, ru: Дал }
-  aliases: { en: [dhal, daal, lentil curry], ru: [чечевичное карри] }
+  aliases: { en: [dhal, daal, lentil curry, dal curry, dal stew, dal tadka, dal fry], ru: [чечевичное карри] }
   ingredients:
     red-lentils-dry: 280
     onion: 150
@@ -821,7 +821,7 @@
   popularity: 12
 - id: biryani
   name: { en: Chicken biryani, ru: Бирьяни с курицей }
-  aliases: { en: [biryani], ru: [бирьяни] }
+  aliases: { en: [biryani, mutton biryani, lamb biryani, vegetable biryani], ru: [бирьяни] }
   ingredients:
     white-rice-dry: 420
     chicken-thigh-raw: 620
@@ -867,3 +867,214 @@
   portions: { serving: 180 }
   art: rice
   popularity: 18
+- id: sticky-rice-steamed
+  name: { en: 'Sticky rice, steamed', ru: Рис клейкий на пару }
+  aliases: { en: [sticky rice, glutinous rice, steamed sticky rice, khao niao], ru: [клейкий рис] }
+  ingredients: { sticky-rice-dry: 100, water: 60 }
+  yieldGrams: 160
+  portions: { serving: 120, cup: 170 }
+  art: riceBall
+  popularity: 20
+- id: mango-sticky-rice
+  name: { en: Mango sticky rice, ru: Клейкий рис с манго }
+  aliases: { en: [], ru: [] }
+  ingredients: { sticky-rice-steamed: 110, coconut-milk-canned: 60, sugar: 15, mango: 120 }
+  yieldGrams: 305
+  portions: { serving: 300 }
+  art: mango
+  popularity: 8
+- id: coconut-rice
+  name: { en: Coconut rice, ru: Рис на кокосовом молоке }
+  aliases: { en: [coconut milk rice, nasi lemak, nasi uduk], ru: [] }
+  ingredients: { white-rice-dry: 300, coconut-milk-canned: 200, salt: 4, water: 350 }
+  yieldGrams: 780
+  portions: { serving: 220, cup: 170 }
+  art: rice
+  popularity: 12
+- id: rice-congee-plain
+  name: { en: Rice congee, ru: Конджи рисовая }
+  aliases: { en: [rice porridge, rice gruel, lugaw, jook], ru: [] }
+  ingredients: { white-rice-dry: 100, salt: 3, water: 900 }
+  yieldGrams: 800
+  portions: { bowl: 300 }
+  art: bowl
+  popularity: 8
+- id: fried-noodles
+  name: { en: Fried noodles, ru: Лапша жареная }
+  aliases:
+    { en: [mee goreng, hokkien noodles, hokkien mee, pancit, fried instant noodles, fried spaghetti], ru: [] }
+  ingredients:
+    egg-noodles-cooked: 450
+    cabbage: 100
+    egg-raw: 50
+    soy-sauce: 30
+    sunflower-oil: 35
+    sugar: 8
+  yieldGrams: 630
+  portions: { serving: 300 }
+  art: noodles
+  popularity: 16
+- id: fried-rice-noodles
+  name: { en: Fried rice noodles, ru: Лапша рисовая жареная }
+  aliases: { en: [char kway teow, pad see ew, bihon, singapore noodles], ru: [] }
+  ingredients:
+    rice-noodles-cooked: 450
+    bean-sprouts: 100
+    egg-raw: 60
+    shrimp-raw: 60
+    soy-sauce: 30
+    sunflower-oil: 40
+  yieldGrams: 690
+  portions: { serving: 300 }
+  art: noodles
+  popularity: 12
+- id: rice-noodle-soup
+  name: { en: Rice noodle soup, ru: Суп с рисовой лапшой }
+  aliases: { en: [kao soi, khao soi, khao piak, bun bo], ru: [] }
+  ingredients:
+    rice-noodles-cooked: 200
+    chicken-breast-cooked: 50
+    bean-sprouts: 30
+    chicken-broth-packaged: 320
+  yieldGrams: 600
+  portions: { bowl: 600 }
+  art: noodles
+  popularity: 10
+- id: laksa
+  name: { en: Laksa, ru: Лакса }
+  aliases: { en: [curry noodle soup], ru: [] }
+  ingredients:
+    rice-noodles-cooked: 200
+    coconut-milk-canned: 100
+    shrimp-cooked: 50
+    tofu-fried: 25
+    curry-paste: 25
+    chicken-broth-packaged: 220
+  yieldGrams: 600
+  portions: { bowl: 600 }
+  art: noodles
+  popularity: 8
+- id: satay
+  name: { en: Chicken satay, ru: Сатэ из курицы }
+  aliases: { en: [satay, sate], ru: [] }
+  ingredients: { chicken-thigh-raw: 500, sugar: 35, soy-sauce: 25, sunflower-oil: 15 }
+  yieldGrams: 420
+  portions: { piece: 25, serving: 125 }
+  art: skewer
+  popularity: 10
+- id: rendang
+  name: { en: Beef rendang, ru: Ренданг }
+  aliases: { en: [rendang], ru: [] }
+  ingredients: { beef-stewing-raw: 700, coconut-milk-canned: 400, curry-paste: 80, onion: 100, sugar: 15 }
+  yieldGrams: 800
+  portions: { serving: 180 }
+  art: curry
+  popularity: 6
+- id: curry-puff
+  name: { en: Curry puff, ru: Пирожок с карри }
+  aliases: { en: [currypuff, karipap], ru: [] }
+  ingredients: { shortcrust-dough: 200, potato-bhaji: 200, sunflower-oil: 20 }
+  yieldGrams: 380
+  portions: { piece: 45 }
+  art: dumpling
+  popularity: 5
+- id: roti-canai
+  name: { en: Roti canai, ru: Роти чанай }
+  aliases: { en: [roti prata, parotta, malawach, msemen, mlawi], ru: [] }
+  ingredients: { wheat-flour: 300, ghee: 60, sugar: 10, salt: 5, water: 170 }
+  yieldGrams: 480
+  portions: { piece: 85 }
+  art: flatbread
+  popularity: 6
+- id: sambal
+  name: { en: Sambal, ru: Самбал }
+  aliases: { en: [chili paste, harissa], ru: [харисса] }
+  ingredients: { chili-pepper: 200, shallot: 80, sunflower-oil: 35, sugar: 20, salt: 8 }
+  yieldGrams: 270
+  portions: { spoon: 15, teaspoon: 5 }
+  art: jar
+  popularity: 8
+- id: papaya-salad
+  name: { en: Green papaya salad, ru: Салат из зелёной папайи }
+  aliases: { en: [papaya salad, som tam], ru: [сом там] }
+  ingredients:
+    papaya: 200
+    tomato: 60
+    green-beans-raw: 30
+    peanuts: 15
+    fish-sauce: 20
+    lime-juice: 20
+    sugar: 12
+  yieldGrams: 355
+  portions: { serving: 200 }
+  art: salad
+  popularity: 6
+- id: banana-fritters
+  name: { en: Banana fritters, ru: Бананы в кляре }
+  aliases: { en: [fried banana, battered banana, pisang goreng, turon], ru: [жареный банан] }
+  ingredients: { banana: 400, rice-flour: 90, sugar: 20, sunflower-oil: 55, water: 90 }
+  yieldGrams: 520
+  portions: { piece: 60 }
+  art: banana
+  popularity: 6
+- id: adobo
+  name: { en: Chicken adobo, ru: Адобо из курицы }
+  aliases: { en: [adobo], ru: [] }
+  ingredients:
+    chicken-thigh-raw: 800
+    soy-sauce: 70
+    vinegar: 70
+    garlic: 20
+    sunflower-oil: 25
+    sugar: 10
+  yieldGrams: 750
+  portions: { serving: 200 }
+  art: stew
+  popularity: 10
+- id: sinigang
+  name: { en: Sinigang, ru: Синиганг }
+  aliases: { en: [], ru: [] }
+  ingredients:
+    pork-ribs-raw: 400
+    tomato: 150
+    daikon: 150
+    water-spinach: 120
+    tamarind: 30
+    fish-sauce: 25
+    water: 1200
+  yieldGrams: 1800
+  portions: { bowl: 350 }
+  art: stew
+  popularity: 4
+- id: steamed-bun
+  name: { en: Steamed bun, ru: Пампушка на пару }
+  aliases: { en: [mantou, pau], ru: [маньтоу] }
+  ingredients: { wheat-flour: 300, sugar: 20, sunflower-oil: 8, dry-yeast: 4, water: 165 }
+  yieldGrams: 490
+  portions: { piece: 70 }
+  art: dumpling
+  popularity: 6
+- id: tteokbokki
+  name: { en: Tteokbokki, ru: Токпокки }
+  aliases: { en: [], ru: [] }
+  ingredients: { rice-flour: 200, sugar: 25, sambal: 40, fish-cutlet: 80, water: 400 }
+  yieldGrams: 650
+  portions: { serving: 280 }
+  art: panDish
+  popularity: 8
+- id: sago-cooked
+  name: { en: 'Tapioca pearls, cooked', ru: Саго варёное }
+  aliases: { en: [cooked sago, sabudana], ru: [] }
+  ingredients: { tapioca-pearls-dry: 100, water: 300 }
+  yieldGrams: 380
+  portions: { serving: 150 }
+  art: bowl
+  popularity: 4
+- id: leafy-greens
+  name: { en: 'Leafy greens, cooked', ru: Зелень листовая варёная }
+  aliases: { en: [leafy greens, leafy vegetables, greens], ru: [] }
+  ingredients: { spinach-cooked: 50, kale-cooked: 25, amaranth-leaves: 25 }
+  yieldGrams: 100
+  portions: { serving: 100, cup: 150 }
+  art: leafyGreen
+  popularity: 14

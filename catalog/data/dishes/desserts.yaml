@@ -261,3 +261,72 @@
   portions: { serving: 180 }
   art: strawberry
   popularity: 14
+- id: croissant-almond
+  name: { en: Almond croissant, ru: Круассан миндальный }
+  aliases: { en: [], ru: [] }
+  ingredients: { croissant: 60, almond-flour: 15, sugar: 12, butter: 8 }
+  yieldGrams: 95
+  portions: { piece: 95 }
+  art: croissant
+  popularity: 24
+- id: guava-paste
+  name: { en: Guava paste, ru: Паста из гуавы }
+  aliases: { en: [goiabada, quince paste, membrillo], ru: [] }
+  ingredients: { guava: 500, sugar: 450 }
+  yieldGrams: 700
+  portions: { slice: 30 }
+  art: candy
+  popularity: 4
+- id: ginataan
+  name: { en: Sweet coconut soup, ru: Суп кокосовый сладкий }
+  aliases: { en: [ginataan, bubur cha cha, cendol], ru: [] }
+  ingredients:
+    sweet-potato-boiled: 200
+    sago-cooked: 150
+    coconut-milk-canned: 250
+    sugar: 90
+    water: 350
+  yieldGrams: 1000
+  portions: { bowl: 250 }
+  art: custard
+  popularity: 3
+- id: rice-cake-steamed
+  name: { en: Steamed rice cake, ru: Пирожное рисовое на пару }
+  aliases: { en: [puto, kuih, mochi, suman, khanom], ru: [моти] }
+  ingredients: { rice-flour: 200, sugar: 110, coconut-milk-canned: 100, water: 170 }
+  yieldGrams: 560
+  portions: { piece: 40 }
+  art: mooncake
+  popularity: 10
+- id: semolina-halwa
+  name: { en: Semolina halwa, ru: Халва манная }
+  aliases: { en: [sheera, kesari, suji halwa, basbousa], ru: [] }
+  ingredients: { semolina-dry: 170, sugar: 170, ghee: 80, water: 450 }
+  yieldGrams: 780
+  portions: { serving: 100 }
+  art: cake
+  popularity: 5
+- id: makroud
+  name: { en: Date pastry, ru: Пирожное с финиками }
+  aliases: { en: [makroud, makroudh, maamoul], ru: [] }
+  ingredients: { semolina-dry: 300, dates: 200, sunflower-oil: 120, honey: 100, water: 90 }
+  yieldGrams: 730
+  portions: { piece: 35 }
+  art: cookie
+  popularity: 4
+- id: mince-pie
+  name: { en: Mince pie, ru: Пирожок рождественский с сухофруктами }
+  aliases: { en: [], ru: [] }
+  ingredients: { shortcrust-dough: 32, mixed-dried-fruit: 16, brown-sugar: 7, butter: 2, apple: 5 }
+  yieldGrams: 58
+  portions: { piece: 58 }
+  art: pie
+  popularity: 8
+- id: jaffa-cake
+  name: { en: Jaffa cake, ru: Печенье с апельсиновым желе }
+  aliases: { en: [], ru: [] }
+  ingredients: { cake-sponge: 6, orange-marmalade: 4.5, chocolate-dark-50: 2 }
+  yieldGrams: 12
+  portions: { piece: 12 }
+  art: cookie
+  popularity: 12

@@ -210,7 +210,7 @@
   popularity: 82
 - id: tea-milk
   name: { en: Tea with milk, ru: Чай с молоком }
-  aliases: { en: [milk tea, cuppa], ru: [] }
+  aliases: { en: [cuppa], ru: [] }
   ingredients: { tea-black: 220, milk-2: 30 }
   yieldGrams: 250
   portions: { cup: 250 }
@@ -501,3 +501,39 @@
   liquid: true
   art: cocktail
   popularity: 16
+- id: latte-coconut
+  name: { en: Latte with coconut milk, ru: Латте на кокосовом молоке }
+  aliases: { en: [coconut latte], ru: [] }
+  ingredients: { espresso: 40, coconut-drink: 290 }
+  yieldGrams: 330
+  portions: { cup: 330 }
+  liquid: true
+  art: coffee
+  popularity: 16
+- id: sugarcane-juice
+  name: { en: Sugarcane juice, ru: Сок сахарного тростника }
+  aliases: { en: [sugar cane juice, cane juice], ru: [] }
+  ingredients: { sugar: 18, water: 82 }
+  yieldGrams: 100
+  portions: { glass: 250 }
+  liquid: true
+  art: juice
+  popularity: 5
+- id: malted-drink
+  name: { en: Malted chocolate drink, ru: Напиток солодовый шоколадный }
+  aliases: { en: [milo drink, prepared malted chocolate drink powder], ru: [] }
+  ingredients: { malted-drink-powder: 25, milk-whole: 60, water: 165 }
+  yieldGrams: 250
+  portions: { cup: 250 }
+  liquid: true
+  art: milk
+  popularity: 8
+- id: boza
+  name: { en: Boza, ru: Буза }
+  aliases: { en: [], ru: [] }
+  ingredients: { millet-flour: 70, sugar: 90, water: 900 }
+  yieldGrams: 1000
+  portions: { glass: 250 }
+  liquid: true
+  art: milk
+  popularity: 2

@@ -578,7 +578,7 @@
   popularity: 36
 - id: meat-pie
   name: { en: Meat pie, ru: Пирог с мясом }
-  aliases: { en: [], ru: [кулебяка, мясной пирог] }
+  aliases: { en: [meat pastry, meat turnover, pastel], ru: [кулебяка, мясной пирог] }
   ingredients:
     wheat-flour: 500
     milk-2-5: 260
@@ -720,7 +720,7 @@
   popularity: 18
 - id: spanakopita
   name: { en: Spanakopita, ru: Спанакопита }
-  aliases: { en: [spinach pie, borek], ru: [бурек] }
+  aliases: { en: [spinach pie, borek, cheese pastry, banitsa, cheese pie], ru: [бурек] }
   ingredients:
     filo-dough: 250
     spinach-frozen: 550
@@ -734,7 +734,7 @@
   popularity: 14
 - id: samosa
   name: { en: Vegetable samosa, ru: Самоса с овощами }
-  aliases: { en: [samosa], ru: [] }
+  aliases: { en: [samosa, vegetable pastry], ru: [] }
   ingredients:
     wheat-flour: 250
     water: 110

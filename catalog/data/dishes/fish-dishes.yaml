@@ -222,3 +222,11 @@
   portions: { serving: 300 }
   art: pasta
   popularity: 28
+- id: mackerel-smoked-fillet
+  name: { en: 'Mackerel, smoked', ru: Скумбрия копчёная }
+  aliases: { en: [smoked mackerel], ru: [скумбрия горячего копчения, скумбрия холодного копчения] }
+  ingredients: { mackerel-raw: 100, salt: 1.5 }
+  yieldGrams: 80
+  portions: { serving: 100, piece: 250 }
+  art: fish
+  popularity: 34

@@ -184,7 +184,7 @@
   popularity: 18
 - id: golubtsy
   name: { en: Cabbage rolls, ru: Голубцы }
-  aliases: { en: [golubtsy, stuffed cabbage], ru: [голубец] }
+  aliases: { en: [golubtsy, stuffed cabbage, sarmale, sarma], ru: [голубец] }
   ingredients:
     cabbage: 800
     beef-ground-raw: 250
@@ -322,7 +322,7 @@
   popularity: 38
 - id: beef-stew
   name: { en: Beef stew, ru: Жаркое из говядины }
-  aliases: { en: [beef casserole], ru: [жаркое, жаркое по-домашнему] }
+  aliases: { en: [beef casserole, stew, meat stew], ru: [жаркое, жаркое по-домашнему] }
   ingredients:
     beef-raw: 600
     potato-raw: 800
@@ -471,7 +471,7 @@
   popularity: 34
 - id: chicken-schnitzel
   name: { en: Chicken schnitzel, ru: Шницель куриный }
-  aliases: { en: [breaded chicken, chicken katsu], ru: [курица в панировке] }
+  aliases: { en: [breaded chicken, chicken katsu, chicken milanesa], ru: [курица в панировке] }
   ingredients:
     chicken-breast-raw: 500
     egg-raw: 80
@@ -813,7 +813,7 @@
   popularity: 26
 - id: chicken-rice
   name: { en: Chicken and rice, ru: Рис с курицей }
-  aliases: { en: [], ru: [курица с рисом] }
+  aliases: { en: [rice with chicken, chicken with rice], ru: [курица с рисом] }
   ingredients:
     white-rice-cooked: 180
     chicken-breast-cooked: 120
@@ -1062,7 +1062,7 @@
   popularity: 24
 - id: chili-con-carne
   name: { en: Chili con carne, ru: Чили кон карне }
-  aliases: { en: [chili, chilli con carne, beef chili], ru: [] }
+  aliases: { en: [chili, chilli con carne, beef chili, picadillo], ru: [] }
   ingredients:
     beef-ground-raw: 500
     kidney-beans-canned: 480
@@ -1119,3 +1119,71 @@
   portions: { serving: 190, piece: 32 }
   art: poultry
   popularity: 34
+- id: steak-and-chips
+  name: { en: Steak and chips, ru: Стейк с картофелем фри }
+  aliases: { en: [steak frites], ru: [] }
+  ingredients: { steak-sirloin: 180, oven-chips: 180 }
+  yieldGrams: 360
+  portions: { serving: 360 }
+  art: steak
+  popularity: 20
+- id: egg-and-chips
+  name: { en: Egg and chips, ru: Яичница с картофелем фри }
+  aliases: { en: [], ru: [] }
+  ingredients: { egg-fried: 92, oven-chips: 180 }
+  yieldGrams: 272
+  portions: { serving: 272 }
+  art: friedEgg
+  popularity: 12
+- id: rice-meat
+  name: { en: Rice with meat, ru: Рис с мясом }
+  aliases: { en: [rice with beef, rice with pork, rice with lamb, rice with sausage, rice with fish], ru: [] }
+  ingredients: { white-rice-cooked: 550, beef-braised: 220, onion-fried: 60, sunflower-oil: 20 }
+  yieldGrams: 850
+  portions: { serving: 300 }
+  art: rice
+  popularity: 20
+- id: pasta-meat
+  name: { en: Pasta with meat, ru: Макароны с мясом }
+  aliases:
+    {
+      en: [macaroni with meat, macaroni with beef, pasta with beef, pasta with lamb, macaroni with lamb],
+      ru: [],
+    }
+  ingredients: { pasta-cooked: 550, beef-braised: 200, tomato-sauce: 200, olive-oil: 25 }
+  yieldGrams: 950
+  portions: { serving: 320 }
+  art: pasta
+  popularity: 20
+- id: sausage-egg-chips
+  name: { en: 'Sausage, egg and chips', ru: Колбаски с яичницей и картофелем фри }
+  aliases: { en: [], ru: [] }
+  ingredients: { sausage-pork: 96, egg-fried: 46, oven-chips: 180 }
+  yieldGrams: 322
+  portions: { serving: 322 }
+  art: plate
+  popularity: 10
+- id: larb
+  name: { en: Larb, ru: Лааб }
+  aliases: { en: [laab, larb salad], ru: [] }
+  ingredients: { pork-ground-raw: 450, shallot: 60, lime-juice: 40, fish-sauce: 30, rice-flour: 15, mint: 15 }
+  yieldGrams: 480
+  portions: { serving: 160 }
+  art: salad
+  popularity: 4
+- id: scotch-egg
+  name: { en: Scotch egg, ru: Яйцо по-шотландски }
+  aliases: { en: [], ru: [] }
+  ingredients: { egg-boiled: 50, sausage-pork-raw: 55, breadcrumbs: 15, sunflower-oil: 6 }
+  yieldGrams: 115
+  portions: { piece: 115 }
+  art: egg
+  popularity: 10
+- id: pork-pie
+  name: { en: Pork pie, ru: Пирог со свининой английский }
+  aliases: { en: [], ru: [] }
+  ingredients: { pork-ground-raw: 70, shortcrust-dough: 75 }
+  yieldGrams: 135
+  portions: { piece: 135 }
+  art: pie
+  popularity: 8

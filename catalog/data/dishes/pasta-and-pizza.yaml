@@ -71,7 +71,11 @@
   popularity: 32
 - id: pasta-chicken
   name: { en: Creamy chicken pasta, ru: Паста с курицей в сливочном соусе }
-  aliases: { en: [chicken alfredo, chicken pasta], ru: [макароны с курицей, паста с курицей] }
+  aliases:
+    {
+      en: [chicken alfredo, chicken pasta, macaroni with chicken, pasta with chicken, macaroni with turkey],
+      ru: [макароны с курицей, паста с курицей],
+    }
   ingredients:
     pasta-cooked: 800
     chicken-breast-raw: 450
@@ -216,7 +220,7 @@
   popularity: 22
 - id: ravioli
   name: { en: Ravioli with ricotta and spinach, ru: Равиоли с рикоттой и шпинатом }
-  aliases: { en: [ravioli, tortellini], ru: [равиоли, тортеллини] }
+  aliases: { en: [ravioli, tortellini, filled pasta, stuffed pasta, cappelletti], ru: [равиоли, тортеллини] }
   ingredients:
     wheat-flour: 300
     egg-raw: 180
@@ -390,3 +394,24 @@
   portions: { slice: 90, piece: 560 }
   art: pizza
   popularity: 30
+- id: pasta-vegetables
+  name: { en: Pasta with vegetables, ru: Макароны с овощами }
+  aliases: { en: [pasta primavera, macaroni with vegetables], ru: [] }
+  ingredients:
+    pasta-cooked: 500
+    zucchini-cooked: 150
+    bell-pepper-sauteed: 100
+    tomatoes-cooked: 150
+    olive-oil: 25
+  yieldGrams: 900
+  portions: { serving: 300 }
+  art: pasta
+  popularity: 20
+- id: bolognese-sauce
+  name: { en: Bolognese sauce, ru: Соус болоньезе }
+  aliases: { en: [meat sauce, ragu], ru: [] }
+  ingredients: { beef-ground-raw: 500, tomatoes-canned: 600, onion: 150, carrot: 80, olive-oil: 20, salt: 7 }
+  yieldGrams: 1050
+  portions: { serving: 150, cup: 245 }
+  art: jar
+  popularity: 24

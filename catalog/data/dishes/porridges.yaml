@@ -1,6 +1,6 @@
 - id: oatmeal-milk
   name: { en: Oatmeal with milk, ru: Каша овсяная на молоке }
-  aliases: { en: [porridge with milk], ru: [каша, овсянка на молоке] }
+  aliases: { en: [porridge with milk, cooked oats with milk], ru: [каша, овсянка на молоке] }
   ingredients:
     oats-dry: 50
     milk-2-5: 220
@@ -223,3 +223,20 @@
   portions: { bowl: 300 }
   art: bowl
   popularity: 12
+- id: milk-reconstituted
+  name: { en: Milk from powder, ru: Молоко восстановленное }
+  aliases: { en: [reconstituted milk, prepared milk powder], ru: [] }
+  ingredients: { milk-powder-whole: 30, water: 210 }
+  yieldGrams: 240
+  portions: { glass: 250, cup: 240 }
+  liquid: true
+  art: milk
+  popularity: 3
+- id: baby-cereal-prepared
+  name: { en: 'Baby cereal, prepared', ru: Каша детская готовая }
+  aliases: { en: [], ru: [] }
+  ingredients: { baby-cereal-dry: 25, water: 125 }
+  yieldGrams: 150
+  portions: { bowl: 150 }
+  art: babyBottle
+  popularity: 6

@@ -93,7 +93,7 @@
   popularity: 56
 - id: caesar-chicken
   name: { en: Caesar salad with chicken, ru: Салат «Цезарь» с курицей }
-  aliases: { en: [caesar salad, chicken caesar], ru: [цезарь, салат цезарь] }
+  aliases: { en: [caesar salad, chicken caesar, chicken caesar salad], ru: [цезарь, салат цезарь] }
   ingredients:
     romaine-lettuce: 110
     chicken-breast-grilled: 90
@@ -642,7 +642,7 @@
   popularity: 16
 - id: fruit-salad
   name: { en: Fruit salad, ru: Салат фруктовый }
-  aliases: { en: [mixed fruit], ru: [фруктовая нарезка] }
+  aliases: { en: [mixed fruit, fresh fruit], ru: [фруктовая нарезка] }
   ingredients:
     apple: 150
     banana: 120

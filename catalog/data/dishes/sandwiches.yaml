@@ -1,6 +1,6 @@
 - id: sandwich-ham-cheese
   name: { en: Ham and cheese sandwich, ru: Сэндвич с ветчиной и сыром }
-  aliases: { en: [sandwich], ru: [сэндвич, сендвич] }
+  aliases: { en: [sandwich, ham and cheese toastie], ru: [сэндвич, сендвич] }
   ingredients:
     white-bread: 60
     ham: 50
@@ -63,7 +63,7 @@
   popularity: 58
 - id: sandwich-tuna
   name: { en: Tuna sandwich, ru: Сэндвич с тунцом }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [tuna salad sandwich, tuna mayo sandwich], ru: [] }
   ingredients: { white-bread: 60, tuna-salad: 100, lettuce: 10 }
   yieldGrams: 170
   portions: { piece: 170 }
@@ -391,7 +391,7 @@
   popularity: 20
 - id: shawarma
   name: { en: Chicken shawarma, ru: Шаурма с курицей }
-  aliases: { en: [shawarma], ru: [шаурма, шаверма, шава] }
+  aliases: { en: [shawarma, shawarma wrap, chicken shawarma wrap], ru: [шаурма, шаверма, шава] }
   ingredients:
     lavash: 80
     chicken-thigh-skinless: 120
@@ -452,7 +452,7 @@
   popularity: 24
 - id: chicken-wrap
   name: { en: Chicken wrap, ru: Ролл с курицей }
-  aliases: { en: [], ru: [лаваш с курицей, тортилья с курицей] }
+  aliases: { en: [wrap], ru: [лаваш с курицей, тортилья с курицей] }
   ingredients:
     flour-tortilla: 65
     chicken-breast-grilled: 90

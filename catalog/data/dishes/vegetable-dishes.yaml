@@ -1,6 +1,6 @@
 - id: mashed-potatoes
   name: { en: Mashed potatoes, ru: Пюре картофельное }
-  aliases: { en: [mash, potato puree], ru: [пюре, пюрешка, толчёная картошка] }
+  aliases: { en: [mash, potato puree, instant mash], ru: [пюре, пюрешка, толчёная картошка] }
   ingredients:
     potato-boiled: 1000
     milk-2-5: 230
@@ -133,7 +133,7 @@
   popularity: 46
 - id: sweet-potato-fries
   name: { en: Sweet potato fries, ru: Батат фри }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [fried sweet potato], ru: [] }
   ingredients:
     sweet-potato-raw: 700
     sunflower-oil: 40
@@ -178,7 +178,7 @@
   popularity: 58
 - id: grilled-vegetables
   name: { en: Grilled vegetables, ru: Овощи гриль }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [mechouia], ru: [] }
   ingredients:
     zucchini: 300
     eggplant: 280
@@ -586,3 +586,11 @@
   portions: { serving: 150 }
   art: rice
   popularity: 20
+- id: ajvar
+  name: { en: Ajvar, ru: Айвар }
+  aliases: { en: [lyutenitsa, ljutenica, zacusca], ru: [лютеница] }
+  ingredients: { bell-pepper: 1000, eggplant: 300, tomato-paste: 80, sunflower-oil: 70, sugar: 20, salt: 10 }
+  yieldGrams: 800
+  portions: { spoon: 18 }
+  art: jar
+  popularity: 5

@@ -21,7 +21,7 @@
   popularity: 44
 - id: beer-strong
   name: { en: Strong beer, ru: Пиво крепкое }
-  aliases: { en: [ipa, craft beer, stout], ru: [крафтовое пиво, тёмное пиво] }
+  aliases: { en: [ipa, craft beer, stout, guinness], ru: [крафтовое пиво, тёмное пиво] }
   usda: '14251'
   alcoholGrams: 7.7
   portions: { bottle: 500, can: 355, glass: 500 }

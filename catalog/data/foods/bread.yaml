@@ -46,6 +46,7 @@
 
 - id: rye-bread
   name: { en: Rye bread, ru: Хлеб ржаной }
+  aliases: { en: [rye], ru: [] }
   usda: '18060'
   portions: { slice: 32 }
   art: bread
@@ -235,6 +236,7 @@
 
 - id: cornbread
   name: { en: Cornbread, ru: Хлеб кукурузный }
+  aliases: { en: [corn bread], ru: [] }
   usda: '18024'
   portions: { piece: 65 }
   art: bread
@@ -290,7 +292,7 @@
 
 - id: pita
   name: { en: Pita, ru: Пита }
-  aliases: { en: [pitta bread, flatbread], ru: [лепёшка] }
+  aliases: { en: [pitta bread, flatbread, tabouna, khobz, arabic bread], ru: [лепёшка] }
   usda: '18041'
   portions: { piece: 60 }
   art: flatbread
@@ -342,7 +344,7 @@
 
 - id: flour-tortilla
   name: { en: Flour tortilla, ru: Тортилья пшеничная }
-  aliases: { en: [tortilla, wrap], ru: [тортилья] }
+  aliases: { en: [tortilla, tortilla wrap], ru: [тортилья] }
   usda: '18364'
   portions: { piece: 49 }
   art: flatbread
@@ -438,7 +440,7 @@
 
 - id: bread-roll
   name: { en: Bread roll, ru: Булочка пшеничная }
-  aliases: { en: [dinner roll, roll, bap], ru: [] }
+  aliases: { en: [dinner roll, roll, bap, bun, pandesal, pao frances, bolillo], ru: [] }
   usda: '18342'
   portions: { piece: 43 }
   art: bread
@@ -474,7 +476,7 @@
 
 - id: burger-bun
   name: { en: Burger bun, ru: Булочка для бургера }
-  aliases: { en: [hamburger bun, hot dog bun], ru: [булочка для хот-дога] }
+  aliases: { en: [hamburger bun, hot dog bun, hamburger roll], ru: [булочка для хот-дога] }
   usda: '18350'
   portions: { piece: 50 }
   art: bread

@@ -1,6 +1,6 @@
 - id: corn-flakes
   name: { en: Corn flakes, ru: Кукурузные хлопья }
-  aliases: { en: [cornflakes, cereal], ru: [хлопья, сухой завтрак] }
+  aliases: { en: [cornflakes, cereal, breakfast cereal, maize flakes], ru: [хлопья, сухой завтрак] }
   usda: '08020'
   portions: { serving: 30, cup: 28, bowl: 40 }
   art: bowl
@@ -159,7 +159,7 @@
 
 - id: instant-oats-dry
   name: { en: 'Instant oats, dry', ru: Овсянка быстрого приготовления }
-  aliases: { en: [instant oatmeal], ru: [овсянка в пакетике] }
+  aliases: { en: [instant oats], ru: [овсянка в пакетике] }
   usda: '08122'
   portions: { pack: 28 }
   art: bowl

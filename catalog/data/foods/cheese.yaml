@@ -33,7 +33,7 @@
   popularity: 30
 - id: gouda
   name: { en: Gouda cheese, ru: Сыр гауда }
-  aliases: { en: [gouda], ru: [гауда] }
+  aliases: { en: [gouda, kashkaval, cascaval], ru: [гауда] }
   usda: '01022'
   portions: { slice: 20, serving: 30 }
   art: cheese
@@ -82,7 +82,7 @@
   popularity: 22
 - id: parmesan
   name: { en: Parmesan cheese, ru: Сыр пармезан }
-  aliases: { en: [parmesan, parmigiano, grana padano], ru: [пармезан] }
+  aliases: { en: [parmesan, parmigiano, grana padano, grana], ru: [пармезан] }
   usda: '01033'
   portions: { spoon: 5, serving: 30 }
   art: cheese
@@ -147,7 +147,7 @@
   popularity: 64
 - id: brynza
   name: { en: Brynza, ru: Брынза }
-  aliases: { en: [bryndza, brined cheese], ru: [] }
+  aliases: { en: [bryndza, brined cheese, white cheese, sirene, telemea], ru: [] }
   per100: { kcal: 202, proteinGrams: 11.9, fatGrams: 15.5, carbsGrams: 2.6 }
   source: 'Open Food Facts, brynza: median of 4 products sold in Russia'
   portions: { serving: 30, slice: 20 }
@@ -349,7 +349,7 @@
   popularity: 6
 - id: cheese-processed
   name: { en: Processed cheese, ru: Сыр плавленый }
-  aliases: { en: [], ru: [плавленый сырок] }
+  aliases: { en: [cheese spread], ru: [плавленый сырок] }
   per100: { kcal: 248, proteinGrams: 11, fatGrams: 20, carbsGrams: 5.4 }
   source: 'Open Food Facts, processed cheese: median of 69 products sold in Russia'
   portions: { serving: 30, spoon: 20, piece: 90 }

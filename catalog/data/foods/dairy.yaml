@@ -38,7 +38,7 @@
   popularity: 62
 - id: milk-1
   name: { en: 'Milk, 1%', ru: Молоко 1% }
-  aliases: { en: [low-fat milk], ru: [нежирное молоко] }
+  aliases: { en: [low-fat milk, lowfat milk], ru: [нежирное молоко] }
   usda: '01082'
   portions: { glass: 250, cup: 244, spoon: 15 }
   liquid: true
@@ -270,7 +270,8 @@
   popularity: 8
 - id: yogurt-drink
   name: { en: Drinking yogurt, ru: Йогурт питьевой }
-  aliases: { en: [yogurt drink, yoghurt drink], ru: [] }
+  aliases:
+    { en: [yogurt drink, yoghurt drink, probiotic drink, yakult, actimel, fermented milk drink], ru: [] }
   per100: { kcal: 69, proteinGrams: 3.2, fatGrams: 2, carbsGrams: 11 }
   source: 'Open Food Facts, drinking yogurt: median of 41 products sold in Russia'
   portions: { bottle: 270, glass: 250 }
@@ -378,7 +379,7 @@
   popularity: 56
 - id: milk-condensed-boiled
   name: { en: Dulce de leche, ru: Сгущёнка варёная }
-  aliases: { en: [boiled condensed milk], ru: [варёнка] }
+  aliases: { en: [boiled condensed milk, manjar, arequipe, cajeta], ru: [варёнка] }
   usda: '01225'
   portions: { spoon: 20, teaspoon: 8 }
   art: jar
@@ -386,7 +387,11 @@
   popularity: 34
 - id: milk-powder-whole
   name: { en: 'Milk powder, whole', ru: Молоко сухое цельное }
-  aliases: { en: [milk powder, dried milk], ru: [сухое молоко] }
+  aliases:
+    {
+      en: [milk powder, dried milk, powdered milk, full-fat milk powder, full-fat powdered milk],
+      ru: [сухое молоко],
+    }
   usda: '01090'
   portions: { spoon: 8, cup: 128 }
   art: jar
@@ -394,7 +399,12 @@
   popularity: 14
 - id: milk-powder-skim
   name: { en: 'Milk powder, skim', ru: Молоко сухое обезжиренное }
-  aliases: { en: [nonfat dry milk], ru: [] }
+  aliases:
+    {
+      en:
+        [nonfat dry milk, low-fat milk powder, skim powdered milk, non-fat milk powder, fat-free milk powder],
+      ru: [],
+    }
   usda: '01091'
   portions: { spoon: 8, cup: 120 }
   art: jar
@@ -444,7 +454,7 @@
   popularity: 74
 - id: smetana-25
   name: { en: 'Sour cream, 25%', ru: Сметана 25% }
-  aliases: { en: [smetana 25%, creme fraiche], ru: [жирная сметана] }
+  aliases: { en: [smetana 25%], ru: [жирная сметана] }
   per100: { kcal: 247, proteinGrams: 2.4, fatGrams: 25, carbsGrams: 3.1 }
   source: 'Open Food Facts, smetana with 25% fat: median of 3 products sold in Russia'
   portions: { spoon: 20, teaspoon: 8 }
@@ -502,7 +512,7 @@
   popularity: 32
 - id: tvorog-5
   name: { en: 'Tvorog, 5%', ru: Творог 5% }
-  aliases: { en: [tvorog, farmer's cheese, curd cheese], ru: [творог] }
+  aliases: { en: [tvorog, farmer's cheese, curd cheese], ru: [творог, 'творожок 5%'] }
   per100: { kcal: 120, proteinGrams: 16, fatGrams: 5, carbsGrams: 3 }
   source: 'Open Food Facts, tvorog with 5% fat: median of 155 products sold in Russia'
   portions: { serving: 150, pack: 180, spoon: 25 }
@@ -529,7 +539,7 @@
   popularity: 70
 - id: tvorog-0
   name: { en: 'Tvorog, fat-free', ru: Творог обезжиренный }
-  aliases: { en: [], ru: [творог 0%] }
+  aliases: { en: [non-fat curd], ru: [творог 0%] }
   per100: { kcal: 81, proteinGrams: 17.3, fatGrams: 0.2, carbsGrams: 3.3 }
   source: 'Open Food Facts, tvorog with up to 0.6% fat: median of 55 products sold in Russia'
   portions: { serving: 150, pack: 180, spoon: 25 }
@@ -606,7 +616,7 @@
   popularity: 20
 - id: yogurt-plain
   name: { en: 'Yogurt, plain', ru: Йогурт натуральный }
-  aliases: { en: [yogurt, yoghurt, natural yogurt, dahi], ru: [йогурт, йогурт без добавок] }
+  aliases: { en: [yogurt, yoghurt, natural yogurt, dahi, curd], ru: [йогурт, йогурт без добавок] }
   usda: '01116'
   portions: { serving: 150, cup: 245, spoon: 15 }
   art: bowl
@@ -614,7 +624,7 @@
   popularity: 90
 - id: yogurt-low-fat
   name: { en: 'Yogurt, low-fat', ru: Йогурт нежирный }
-  aliases: { en: [low-fat yoghurt], ru: [] }
+  aliases: { en: [low-fat yoghurt, semi-skimmed yogurt], ru: [] }
   usda: '01117'
   portions: { serving: 150, cup: 245, spoon: 15 }
   art: bowl
@@ -641,7 +651,17 @@
   aliases:
     {
       en:
-        [strawberry yogurt, peach yogurt, fruit yoghurt, flavored yogurt, flavoured yogurt, sweetened yogurt],
+        [
+          strawberry yogurt,
+          peach yogurt,
+          fruit yoghurt,
+          flavored yogurt,
+          flavoured yogurt,
+          sweetened yogurt,
+          yogurt with fruit,
+          danonino,
+          petits filous,
+        ],
       ru: [клубничный йогурт, сладкий йогурт],
     }
   usda: '01121'
@@ -659,7 +679,7 @@
   popularity: 22
 - id: yogurt-greek
   name: { en: Greek yogurt, ru: Йогурт греческий }
-  aliases: { en: [greek yoghurt, low-fat greek yogurt, greek yogurt 2%], ru: [] }
+  aliases: { en: [greek yoghurt, low-fat greek yogurt, greek yogurt 2%, strained yogurt], ru: [] }
   usda: '01287'
   portions: { serving: 170, cup: 245, spoon: 18 }
   art: bowl
@@ -715,3 +735,11 @@
   art: bowl
   diet: vegan
   popularity: 18
+- id: creme-fraiche
+  name: { en: Crème fraîche, ru: Крем-фреш }
+  aliases: { en: [], ru: [] }
+  usda: '01052'
+  portions: { spoon: 15, teaspoon: 5 }
+  art: jar
+  diet: vegetarian
+  popularity: 26

@@ -32,7 +32,7 @@
   popularity: 32
 - id: ham
   name: { en: Ham, ru: Ветчина }
-  aliases: { en: [sliced ham], ru: [ветчинка] }
+  aliases: { en: [sliced ham, jamon cocido], ru: [ветчинка] }
   usda: '07029'
   portions: { slice: 28, serving: 56 }
   art: bacon
@@ -329,7 +329,7 @@
   popularity: 16
 - id: blood-sausage
   name: { en: Black pudding, ru: Колбаса кровяная }
-  aliases: { en: [blood sausage], ru: [кровянка] }
+  aliases: { en: [blood sausage, morcilla], ru: [кровянка] }
   usda: '07005'
   portions: { slice: 25 }
   art: hotDog
@@ -387,7 +387,11 @@
   popularity: 26
 - id: sausage-pork
   name: { en: 'Pork sausage, fried', ru: Колбаски свиные жареные }
-  aliases: { en: [pork sausage, sausage, banger, breakfast sausage], ru: [колбаски свиные, купаты] }
+  aliases:
+    {
+      en: [pork sausage, sausage, banger, breakfast sausage, wurst, longganisa],
+      ru: [колбаски свиные, купаты],
+    }
   usda: '07064'
   portions: { piece: 48 }
   art: hotDog

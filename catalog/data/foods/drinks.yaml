@@ -1,6 +1,10 @@
 - id: water
   name: { en: Water, ru: Вода }
-  aliases: { en: [still water, tap water], ru: [водичка, питьевая вода] }
+  aliases:
+    {
+      en: [still water, tap water, drinking water, bottled water, spring water],
+      ru: [водичка, питьевая вода],
+    }
   usda: '14411'
   portions: { glass: 250, bottle: 500, cup: 240 }
   liquid: true
@@ -36,7 +40,7 @@
   popularity: 32
 - id: tea-black
   name: { en: 'Tea, black', ru: Чай чёрный }
-  aliases: { en: [tea, unsweetened tea, earl grey], ru: [чай, чаёк, чай без сахара] }
+  aliases: { en: [tea, unsweetened tea, earl grey, tea leaves], ru: [чай, чаёк, чай без сахара] }
   usda: '14355'
   portions: { cup: 250, glass: 200 }
   liquid: true
@@ -108,7 +112,11 @@
   popularity: 18
 - id: coffee-black
   name: { en: 'Coffee, black', ru: Кофе чёрный }
-  aliases: { en: [coffee, filter coffee, brewed coffee, cold brew], ru: [кофе, кофеёк, кофе без сахара] }
+  aliases:
+    {
+      en: [coffee, filter coffee, brewed coffee, cold brew, boiled coffee, coffee beans, turkish coffee],
+      ru: [кофе, кофеёк, кофе без сахара],
+    }
   usda: '14209'
   portions: { cup: 240 }
   liquid: true
@@ -117,7 +125,7 @@
   popularity: 98
 - id: espresso
   name: { en: Espresso, ru: Эспрессо }
-  aliases: { en: [], ru: [экспрессо] }
+  aliases: { en: [espresso coffee], ru: [экспрессо] }
   usda: '14210'
   portions: { shot: 30, cup: 60 }
   liquid: true
@@ -135,7 +143,7 @@
   popularity: 56
 - id: coffee-instant-powder
   name: { en: Instant coffee granules, ru: Кофе растворимый в гранулах }
-  aliases: { en: [coffee powder], ru: [] }
+  aliases: { en: [coffee powder, soluble coffee, dry instant coffee], ru: [] }
   usda: '14214'
   portions: { teaspoon: 2 }
   art: coffee
@@ -179,7 +187,11 @@
   popularity: 6
 - id: hot-chocolate
   name: { en: Hot chocolate, ru: Какао на молоке }
-  aliases: { en: [hot cocoa], ru: [какао, горячий шоколад] }
+  aliases:
+    {
+      en: [hot cocoa, cocoa with milk, prepared cocoa powder, drinking chocolate],
+      ru: [какао, горячий шоколад],
+    }
   usda: '01105'
   portions: { cup: 250 }
   liquid: true
@@ -205,7 +217,7 @@
   popularity: 14
 - id: orange-juice
   name: { en: Orange juice, ru: Сок апельсиновый }
-  aliases: { en: [juice, oj], ru: [] }
+  aliases: { en: [juice, oj, fruit juice], ru: [] }
   usda: '09209'
   portions: { glass: 250, cup: 248, pack: 200 }
   liquid: true
@@ -376,7 +388,7 @@
   popularity: 10
 - id: fruit-punch
   name: { en: Fruit punch, ru: Напиток сокосодержащий }
-  aliases: { en: [juice drink, fruit drink], ru: [] }
+  aliases: { en: [juice drink, fruit drink, fruit juice drink], ru: [] }
   usda: '14267'
   portions: { glass: 250, cup: 248, pack: 200 }
   liquid: true
@@ -430,7 +442,8 @@
   popularity: 44
 - id: orange-soda
   name: { en: Orange soda, ru: Газировка апельсиновая }
-  aliases: { en: [fanta], ru: [фанта, миринда] }
+  aliases:
+    { en: [fanta, orange soft drink, fruit soft drink, fruit soda, mirinda, guarana], ru: [фанта, миринда] }
   usda: '14150'
   portions: { can: 330, glass: 250, bottle: 500 }
   liquid: true
@@ -484,7 +497,8 @@
   popularity: 22
 - id: soda-sugar-free
   name: { en: 'Fruit soda, sugar-free', ru: Газировка без сахара }
-  aliases: { en: [sprite zero, light soft drink, diet soft drink], ru: [] }
+  aliases:
+    { en: [sprite zero, light soft drink, diet soft drink, soft drink without sugar, zero soda], ru: [] }
   usda: '14143'
   portions: { can: 330, glass: 250, bottle: 500 }
   liquid: true

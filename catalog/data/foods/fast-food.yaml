@@ -104,7 +104,7 @@
   popularity: 20
 - id: croissant-sandwich
   name: { en: Ham and egg croissant, ru: Круассан с ветчиной и сыром }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [croissant sandwich], ru: [] }
   usda: '21013'
   portions: { piece: 155 }
   art: croissant
@@ -112,7 +112,7 @@
   popularity: 24
 - id: hot-dog
   name: { en: Hot dog, ru: Хот-дог }
-  aliases: { en: [hotdog], ru: [хотдог] }
+  aliases: { en: [hotdog, frankfurter sandwich, sausage sandwich], ru: [хотдог] }
   usda: '21118'
   portions: { piece: 98 }
   art: hotDog
@@ -136,7 +136,7 @@
   popularity: 14
 - id: french-fries
   name: { en: French fries, ru: Картофель фри }
-  aliases: { en: [fries, chip shop chips], ru: [картошка фри, фри] }
+  aliases: { en: [fries, chip shop chips, shoestring potatoes], ru: [картошка фри, фри] }
   usda: '21138'
   portions: { serving: 117 }
   art: fries
@@ -192,7 +192,7 @@
   popularity: 16
 - id: fried-chicken-drumstick
   name: { en: Breaded chicken drumstick, ru: Куриная ножка в панировке }
-  aliases: { en: [kfc chicken], ru: [] }
+  aliases: { en: [kfc chicken, fried chicken drumstick, fried chicken leg], ru: [] }
   usda: '21470'
   portions: { piece: 75 }
   art: poultry
@@ -224,7 +224,7 @@
   popularity: 68
 - id: pizza-supreme
   name: { en: 'Pizza, meat and vegetable', ru: Пицца с мясом и овощами }
-  aliases: { en: [supreme pizza], ru: [] }
+  aliases: { en: [supreme pizza, pizza with meat], ru: [] }
   usda: '21304'
   portions: { slice: 136 }
   art: pizza
@@ -256,7 +256,7 @@
   popularity: 24
 - id: sub-turkey
   name: { en: Turkey sub, ru: Саб с индейкой }
-  aliases: { en: [subway], ru: [сабвей] }
+  aliases: { en: [subway, subway turkey sandwich, subway sandwich], ru: [сабвей] }
   usda: '21155'
   portions: { piece: 184 }
   art: sandwich
@@ -264,7 +264,7 @@
   popularity: 26
 - id: sub-cold-cut
   name: { en: Cold cut sub, ru: Саб с колбасой }
-  aliases: { en: [italian sub, hoagie], ru: [] }
+  aliases: { en: [italian sub, hoagie, sub, footlong], ru: [] }
   usda: '21124'
   portions: { piece: 196 }
   art: sandwich
@@ -400,7 +400,7 @@
   popularity: 12
 - id: spring-roll
   name: { en: 'Spring roll, fried', ru: Спринг-ролл жареный }
-  aliases: { en: [spring roll, egg roll], ru: [спринг-ролл] }
+  aliases: { en: [spring roll, egg roll, lumpia], ru: [спринг-ролл] }
   usda: '36601'
   portions: { piece: 89 }
   art: takeout

@@ -192,7 +192,7 @@
   name: { en: 'White fish, baked', ru: Рыба белая запечённая }
   aliases:
     {
-      en: [white fish, fish, fish fillet, hake, whiting],
+      en: [white fish, fish, fish fillet, hake, whiting, bream, mojarra, grouper, parrotfish, snakehead],
       ru: [рыба белая, рыба, рыбка, рыбное филе, хек, отварная рыба],
     }
   usda: '15133'
@@ -274,7 +274,7 @@
   popularity: 22
 - id: mackerel-cooked
   name: { en: 'Mackerel, baked', ru: Скумбрия запечённая }
-  aliases: { en: [mackerel], ru: [скумбрия, макрель] }
+  aliases: { en: [mackerel, scad, horse mackerel, bonito, galunggong], ru: [скумбрия, макрель] }
   usda: '15047'
   portions: { serving: 150 }
   art: fish
@@ -373,7 +373,7 @@
   popularity: 42
 - id: sardines-tomato
   name: { en: Sardines in tomato sauce, ru: Сардины в томате }
-  aliases: { en: [pilchards], ru: [] }
+  aliases: { en: [pilchards, canned sardines in tomato sauce], ru: [] }
   usda: '15089'
   portions: { serving: 90, piece: 38 }
   art: cannedFood
@@ -649,7 +649,7 @@
   popularity: 14
 - id: fish-sticks
   name: { en: Fish fingers, ru: Рыбные палочки }
-  aliases: { en: [fish sticks], ru: [] }
+  aliases: { en: [fish sticks, cod fingers, codfish fingers], ru: [] }
   usda: '15027'
   portions: { piece: 28 }
   art: fish
@@ -657,7 +657,7 @@
   popularity: 38
 - id: fish-battered
   name: { en: Fish in batter, ru: Рыба в кляре }
-  aliases: { en: [battered fish, breaded fish], ru: [] }
+  aliases: { en: [battered fish, breaded fish, fish and batter], ru: [] }
   usda: '36033'
   portions: { piece: 150 }
   art: fish

@@ -70,7 +70,7 @@
 
 - id: cornmeal
   name: { en: Cornmeal, ru: Мука кукурузная }
-  aliases: { en: [maize meal], ru: [] }
+  aliases: { en: [maize meal, milled maize, ground maize], ru: [] }
   usda: '20022'
   portions: { spoon: 10, cup: 157 }
   art: corn
@@ -141,7 +141,7 @@
 
 - id: cornstarch
   name: { en: Cornstarch, ru: Крахмал кукурузный }
-  aliases: { en: [cornflour, starch], ru: [крахмал] }
+  aliases: { en: [cornflour, starch, maize starch, corn starch], ru: [крахмал] }
   usda: '20027'
   portions: { spoon: 8, teaspoon: 3 }
   art: corn
@@ -258,7 +258,7 @@
 
 - id: baking-chocolate
   name: { en: Baking chocolate, ru: Какао тёртое }
-  aliases: { en: [unsweetened chocolate, cocoa mass], ru: [] }
+  aliases: { en: [unsweetened chocolate, cocoa mass, cocoa beans, cacao nibs], ru: [] }
   usda: '19078'
   portions: { piece: 29 }
   art: chocolate
@@ -267,7 +267,7 @@
 
 - id: gelatin
   name: { en: Gelatin, ru: Желатин }
-  aliases: { en: [gelatine], ru: [] }
+  aliases: { en: [gelatine, gelatin powder, gelatin sheet], ru: [] }
   usda: '19177'
   portions: { pack: 7, teaspoon: 3 }
   art: jar
@@ -329,7 +329,7 @@
 
 - id: pizza-dough
   name: { en: Pizza dough, ru: Тесто для пиццы }
-  aliases: { en: [yeast dough], ru: [дрожжевое тесто, тесто] }
+  aliases: { en: [yeast dough, dough], ru: [дрожжевое тесто, тесто] }
   per100:
     {
       kcal: 228,

@@ -241,6 +241,7 @@
 
 - id: plum
   name: { en: Plum, ru: Слива }
+  aliases: { en: [plumcot, pluot], ru: [] }
   usda: '09279'
   portions: { piece: 66, cup: 165 }
   art: peach
@@ -364,7 +365,7 @@
 
 - id: passion-fruit
   name: { en: Passion fruit, ru: Маракуйя }
-  aliases: { en: [passionfruit], ru: [] }
+  aliases: { en: [passionfruit, granadilla, maracuja], ru: [] }
   usda: '09231'
   portions: { piece: 18 }
   art: mango
@@ -391,6 +392,7 @@
 
 - id: longan
   name: { en: Longan, ru: Лонган }
+  aliases: { en: [langsat, rambutan], ru: [] }
   usda: '09172'
   portions: { handful: 50, piece: 3 }
   art: grapes
@@ -476,7 +478,7 @@
 
 - id: plantain-cooked
   name: { en: 'Plantain, cooked', ru: Плантан варёный }
-  aliases: { en: [plantain], ru: [плантан] }
+  aliases: { en: [plantain, green banana, unripe banana, cooking banana, matoke], ru: [плантан] }
   usda: '09278'
   portions: { cup: 154 }
   art: banana

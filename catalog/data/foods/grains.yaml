@@ -111,8 +111,8 @@
   popularity: 22
 
 - id: sticky-rice-cooked
-  name: { en: 'Sticky rice, cooked', ru: Рис клейкий варёный }
-  aliases: { en: [glutinous rice], ru: [] }
+  name: { en: 'Sticky rice, boiled', ru: Рис клейкий варёный }
+  aliases: { en: [], ru: [] }
   usda: '20055'
   portions: { cup: 174 }
   art: riceBall
@@ -138,7 +138,7 @@
 
 - id: oats-dry
   name: { en: 'Oats, dry', ru: Овсяные хлопья }
-  aliases: { en: [oats, rolled oats, porridge oats, quick oats], ru: [геркулес, сухая овсянка] }
+  aliases: { en: [oats, rolled oats, porridge oats, quick oats, dry oatmeal], ru: [геркулес, сухая овсянка] }
   usda: '08120'
   portions: { serving: 40, spoon: 10, cup: 81 }
   art: grain
@@ -147,7 +147,11 @@
 
 - id: oatmeal-with-water
   name: { en: Oatmeal with water, ru: Овсянка на воде }
-  aliases: { en: [oatmeal, porridge, cooked oats], ru: [овсянка, овсяная каша, геркулесовая каша] }
+  aliases:
+    {
+      en: [oatmeal, porridge, cooked oats, instant oatmeal, cooked instant oats],
+      ru: [овсянка, овсяная каша, геркулесовая каша],
+    }
   usda: '08121'
   portions: { bowl: 250, cup: 234, spoon: 25 }
   art: bowl
@@ -349,7 +353,7 @@
 
 - id: polenta-cooked
   name: { en: 'Polenta, cooked', ru: Кукурузная каша на воде }
-  aliases: { en: [polenta, grits, mamaliga], ru: [полента, мамалыга] }
+  aliases: { en: [polenta, grits, mamaliga, corn grits, cooked cornmeal], ru: [полента, мамалыга] }
   usda: '08164'
   portions: { bowl: 250, cup: 233 }
   art: bowl
@@ -407,7 +411,7 @@
 
 - id: tapioca-pearls-dry
   name: { en: 'Tapioca pearls, dry', ru: Тапиока }
-  aliases: { en: [sago], ru: [саго] }
+  aliases: { en: [sago, dry sago], ru: [саго] }
   usda: '20068'
   portions: { spoon: 10, cup: 152 }
   art: grain

@@ -323,7 +323,7 @@
 
 - id: bean-sprouts
   name: { en: Bean sprouts, ru: Ростки маша }
-  aliases: { en: [beansprouts], ru: [проростки] }
+  aliases: { en: [beansprouts, soybean sprouts, mung bean sprouts], ru: [проростки] }
   usda: '11043'
   portions: { cup: 104, handful: 30 }
   art: seedling

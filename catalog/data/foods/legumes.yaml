@@ -1,6 +1,6 @@
 - id: lentils-cooked
   name: { en: 'Lentils, cooked', ru: Чечевица варёная }
-  aliases: { en: [lentils], ru: [чечевица, отварная чечевица] }
+  aliases: { en: [lentils, cooked red lentils, cooked green lentils], ru: [чечевица, отварная чечевица] }
   usda: '16070'
   portions: { serving: 150, cup: 198, spoon: 20 }
   art: beans
@@ -53,7 +53,8 @@
 
 - id: kidney-beans-cooked
   name: { en: 'Kidney beans, cooked', ru: Фасоль красная варёная }
-  aliases: { en: [beans, kidney beans, red beans, mixed beans, legumes], ru: [фасоль, красная фасоль] }
+  aliases:
+    { en: [beans, kidney beans, red beans, mixed beans, legumes, cooked beans], ru: [фасоль, красная фасоль] }
   usda: '16033'
   portions: { serving: 150, cup: 177, spoon: 20 }
   art: beans
@@ -243,7 +244,7 @@
 
 - id: split-peas-dry
   name: { en: 'Split peas, dry', ru: Горох сухой }
-  aliases: { en: [], ru: [колотый горох] }
+  aliases: { en: [dry peas, dry green peas], ru: [колотый горох] }
   usda: '16085'
   portions: { serving: 60, cup: 197 }
   art: peas
@@ -386,7 +387,7 @@
 
 - id: soy-mince-dry
   name: { en: 'Soy mince, dry', ru: Соевое мясо сухое }
-  aliases: { en: [tvp, textured vegetable protein, soya chunks], ru: [соевое мясо] }
+  aliases: { en: [tvp, textured vegetable protein, soya chunks, soy meat], ru: [соевое мясо] }
   usda: '16106'
   portions: { serving: 30, cup: 88 }
   art: beans
@@ -474,3 +475,11 @@
   art: bacon
   diet: vegetarian
   popularity: 6
+- id: pigeon-peas-dry
+  name: { en: 'Pigeon peas, dry', ru: Голубиный горох сухой }
+  aliases: { en: [], ru: [] }
+  usda: '16101'
+  portions: { serving: 50, cup: 205 }
+  art: beans
+  diet: vegan
+  popularity: 3

@@ -1,6 +1,6 @@
 - id: beef-cooked
   name: { en: 'Beef, cooked', ru: Говядина готовая }
-  aliases: { en: [beef, meat], ru: [говядина, мясо] }
+  aliases: { en: [beef, meat, cow meat, ox meat, buffalo meat, bovine meat], ru: [говядина, мясо] }
   usda: '13361'
   portions: { serving: 100, slice: 30 }
   art: steak
@@ -64,7 +64,11 @@
   popularity: 24
 - id: steak-sirloin
   name: { en: 'Beef steak, sirloin', ru: Стейк из говядины }
-  aliases: { en: [beef steak, steak, grilled steak, rump steak, sirloin], ru: [стейк, жареная говядина] }
+  aliases:
+    {
+      en: [beef steak, steak, grilled steak, rump steak, sirloin, sirloin steak],
+      ru: [стейк, жареная говядина],
+    }
   usda: '13451'
   portions: { piece: 200, serving: 100 }
   art: steak
@@ -72,7 +76,7 @@
   popularity: 76
 - id: steak-sirloin-raw
   name: { en: 'Sirloin steak, raw', ru: Стейк из говядины сырой }
-  aliases: { en: [sirloin steak], ru: [] }
+  aliases: { en: [], ru: [] }
   usda: '13929'
   portions: { piece: 250 }
   art: steak
@@ -172,7 +176,7 @@
   popularity: 20
 - id: beef-ground-cooked
   name: { en: 'Ground beef, cooked', ru: Фарш говяжий жареный }
-  aliases: { en: [ground beef, minced beef, beef mince, mince], ru: [] }
+  aliases: { en: [ground beef, minced beef, beef mince, mince, ground meat, minced meat], ru: [] }
   usda: '23570'
   portions: { serving: 100 }
   art: steak
@@ -220,7 +224,8 @@
   popularity: 44
 - id: beef-patty
   name: { en: 'Beef patty, grilled', ru: Бифштекс рубленый }
-  aliases: { en: [beef patty, burger patty], ru: [бифштекс, котлета для бургера] }
+  aliases:
+    { en: [beef patty, burger patty, raw burger, hamburger patty], ru: [бифштекс, котлета для бургера] }
   usda: '23568'
   portions: { piece: 85 }
   art: steak
@@ -276,7 +281,7 @@
   popularity: 32
 - id: pork-roast
   name: { en: Roast pork, ru: Свинина запечённая }
-  aliases: { en: [pork loin], ru: [] }
+  aliases: { en: [pork loin, lechon], ru: [] }
   usda: '10023'
   portions: { serving: 100, slice: 30 }
   art: steak
@@ -388,7 +393,7 @@
   popularity: 20
 - id: pork-ground-raw
   name: { en: 'Ground pork, raw', ru: Фарш свиной сырой }
-  aliases: { en: [ground pork, pork mince], ru: [фарш свиной] }
+  aliases: { en: [raw pork mince], ru: [фарш свиной] }
   usda: '10219'
   portions: { serving: 100 }
   art: steak
@@ -396,7 +401,7 @@
   popularity: 34
 - id: pork-ground-cooked
   name: { en: 'Ground pork, cooked', ru: Фарш свиной жареный }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [ground pork, pork mince], ru: [] }
   usda: '10220'
   portions: { serving: 100 }
   art: steak
@@ -412,7 +417,7 @@
   popularity: 32
 - id: lamb-cooked
   name: { en: 'Lamb, cooked', ru: Баранина готовая }
-  aliases: { en: [lamb, mutton], ru: [баранина, ягнятина] }
+  aliases: { en: [lamb, mutton, sheep meat], ru: [баранина, ягнятина] }
   usda: '17002'
   portions: { serving: 100 }
   art: meatOnBone

@@ -9,7 +9,7 @@
 
 - id: sunflower-oil
   name: { en: Sunflower oil, ru: Масло подсолнечное }
-  aliases: { en: [], ru: [растительное масло, постное масло] }
+  aliases: { en: [sunflowerseed oil], ru: [растительное масло, постное масло] }
   usda: '04506'
   portions: { spoon: 13.6, teaspoon: 4.5 }
   art: sunflower
@@ -18,7 +18,7 @@
 
 - id: canola-oil
   name: { en: Canola oil, ru: Масло рапсовое }
-  aliases: { en: [oil, vegetable oil, cooking oil, rapeseed oil], ru: [] }
+  aliases: { en: [oil, vegetable oil, cooking oil, rapeseed oil, vegetable fat], ru: [] }
   usda: '04582'
   portions: { spoon: 14, teaspoon: 4.5 }
   art: pouringLiquid
@@ -166,3 +166,19 @@
   art: butter
   diet: omni
   popularity: 14
+- id: safflower-oil
+  name: { en: Safflower oil, ru: Масло сафлоровое }
+  aliases: { en: [], ru: [] }
+  usda: '04511'
+  portions: { spoon: 14, teaspoon: 4.5 }
+  art: pouringLiquid
+  diet: vegan
+  popularity: 5
+- id: beef-tallow
+  name: { en: Beef tallow, ru: Жир говяжий }
+  aliases: { en: [tallow, dripping, animal fat], ru: [] }
+  usda: '04001'
+  portions: { spoon: 13 }
+  art: butter
+  diet: omni
+  popularity: 5

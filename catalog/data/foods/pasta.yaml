@@ -1,7 +1,10 @@
 - id: pasta-cooked
   name: { en: 'Pasta, cooked', ru: Макароны варёные }
   aliases:
-    { en: [pasta, macaroni, penne, fusilli], ru: [макароны, паста, рожки, отварные макароны, макарошки] }
+    {
+      en: [pasta, macaroni, penne, fusilli, wheat pasta],
+      ru: [макароны, паста, рожки, отварные макароны, макарошки],
+    }
   usda: '20121'
   portions: { serving: 200, cup: 140, spoon: 25 }
   art: pasta
@@ -10,7 +13,7 @@
 
 - id: pasta-dry
   name: { en: 'Pasta, dry', ru: Макароны сухие }
-  aliases: { en: [uncooked pasta, dry spaghetti], ru: [макаронные изделия, сухие спагетти] }
+  aliases: { en: [uncooked pasta, dry spaghetti, dry macaroni], ru: [макаронные изделия, сухие спагетти] }
   usda: '20120'
   portions: { serving: 80, cup: 100 }
   art: pasta
@@ -54,7 +57,7 @@
 
 - id: fresh-pasta-cooked
   name: { en: 'Fresh pasta, cooked', ru: Паста свежая варёная }
-  aliases: { en: [tagliatelle, fettuccine], ru: [тальятелле, феттучине] }
+  aliases: { en: [tagliatelle, fettuccine, fresh pasta, egg pasta], ru: [тальятелле, феттучине] }
   usda: '20094'
   portions: { serving: 200 }
   art: pasta
@@ -160,7 +163,7 @@
 
 - id: rice-noodles-cooked
   name: { en: 'Rice noodles, cooked', ru: Лапша рисовая варёная }
-  aliases: { en: [rice noodles], ru: [рисовая лапша] }
+  aliases: { en: [rice noodles, rice vermicelli], ru: [рисовая лапша] }
   usda: '20134'
   portions: { serving: 180, cup: 176 }
   art: noodles
@@ -212,7 +215,7 @@
 
 - id: glass-noodles-cooked
   name: { en: 'Glass noodles, cooked', ru: Фунчоза варёная }
-  aliases: { en: [glass noodles, cellophane noodles], ru: [фунчоза, стеклянная лапша] }
+  aliases: { en: [glass noodles, cellophane noodles, mung bean noodles], ru: [фунчоза, стеклянная лапша] }
   per100:
     {
       kcal: 84,

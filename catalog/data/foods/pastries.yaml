@@ -56,7 +56,7 @@
   popularity: 44
 - id: cookie-sandwich-vanilla
   name: { en: Vanilla sandwich cookie, ru: Печенье с ванильным кремом }
-  aliases: { en: [custard cream], ru: [] }
+  aliases: { en: [custard cream, filled cookie, cream biscuit, filled biscuit], ru: [] }
   usda: '18210'
   portions: { piece: 12 }
   art: cookie
@@ -72,7 +72,7 @@
   popularity: 32
 - id: graham-cracker
   name: { en: Graham cracker, ru: Печенье цельнозерновое }
-  aliases: { en: [digestive biscuit], ru: [] }
+  aliases: { en: [digestive biscuit, digestive], ru: [] }
   usda: '18173'
   portions: { piece: 14 }
   art: cookie
@@ -145,7 +145,7 @@
   popularity: 24
 - id: wafer
   name: { en: Cream wafers, ru: Вафли с начинкой }
-  aliases: { en: [wafer], ru: [вафли, вафелька] }
+  aliases: { en: [wafer, wafer cookie, wafer biscuit], ru: [вафли, вафелька] }
   usda: '18209'
   portions: { piece: 18 }
   art: waffle
@@ -188,7 +188,7 @@
   popularity: 28
 - id: sweet-rusk
   name: { en: Sweet rusks, ru: Сухари сдобные }
-  aliases: { en: [rusk], ru: [сухари, ванильные сухари, сухари с изюмом] }
+  aliases: { en: [rusk, zwieback], ru: [сухари, ванильные сухари, сухари с изюмом] }
   per100: { kcal: 410, proteinGrams: 9.1, fatGrams: 9.4, carbsGrams: 74.2 }
   source: 'Open Food Facts, sweet rusk: median of 14 products sold in Russia'
   portions: { piece: 15 }
@@ -257,7 +257,8 @@
   popularity: 38
 - id: danish-fruit
   name: { en: 'Danish pastry, fruit', ru: Слойка с фруктами }
-  aliases: { en: [danish pastry, pastry, danish], ru: [слойка, слойка с яблоком, слойка с вишней] }
+  aliases:
+    { en: [danish pastry, pastry, danish, sweet pastry], ru: [слойка, слойка с яблоком, слойка с вишней] }
   usda: '18246'
   portions: { piece: 70 }
   art: croissant
@@ -557,7 +558,7 @@
   popularity: 28
 - id: cake-pound
   name: { en: Pound cake, ru: Кекс }
-  aliases: { en: [madeira cake, loaf cake], ru: [кексик] }
+  aliases: { en: [madeira cake, loaf cake, plain cake, corn cake], ru: [кексик] }
   usda: '18120'
   portions: { slice: 50 }
   art: cake

@@ -2,8 +2,8 @@
   name: { en: 'Chicken breast, cooked', ru: Куриная грудка запечённая }
   aliases:
     {
-      en: [chicken, chicken breast, chicken fillet, baked chicken breast],
-      ru: [куриная грудка, куриное филе, грудка],
+      en: [chicken, chicken breast, chicken fillet, baked chicken breast, poultry, fowl],
+      ru: [куриная грудка, куриное филе, грудка, курогрудь],
     }
   usda: '05064'
   portions: { serving: 150, piece: 172, cup: 140 }
@@ -20,7 +20,7 @@
   popularity: 86
 - id: chicken-breast-grilled
   name: { en: 'Chicken breast, grilled', ru: Куриная грудка на гриле }
-  aliases: { en: [grilled chicken], ru: [] }
+  aliases: { en: [grilled chicken, air-fried chicken], ru: [] }
   usda: '05747'
   portions: { serving: 150, piece: 180 }
   art: poultry
@@ -36,7 +36,7 @@
   popularity: 66
 - id: chicken-breast-raw
   name: { en: 'Chicken breast, raw', ru: Куриная грудка сырая }
-  aliases: { en: [], ru: [сырое куриное филе] }
+  aliases: { en: [raw chicken, raw chicken fillet], ru: [сырое куриное филе] }
   usda: '05062'
   portions: { serving: 150, piece: 230 }
   art: poultry
@@ -164,7 +164,7 @@
   popularity: 36
 - id: chicken-drumstick-raw
   name: { en: 'Chicken drumstick, raw', ru: Куриная голень сырая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [raw chicken leg], ru: [] }
   usda: '05066'
   portions: { piece: 100 }
   art: poultry
@@ -180,7 +180,7 @@
   popularity: 46
 - id: chicken-wing
   name: { en: 'Chicken wings, roasted', ru: Куриные крылья запечённые }
-  aliases: { en: [wings, chicken wings], ru: [куриные крылья, крылышки, куриные крылышки] }
+  aliases: { en: [wings, chicken wings], ru: [куриные крылья, крылышки, куриные крылышки, крылья] }
   usda: '05103'
   portions: { piece: 35, serving: 150 }
   art: poultry
@@ -212,7 +212,7 @@
   popularity: 16
 - id: chicken-ground-raw
   name: { en: 'Ground chicken, raw', ru: Фарш куриный сырой }
-  aliases: { en: [ground chicken, chicken mince], ru: [фарш куриный] }
+  aliases: { en: [raw chicken mince], ru: [фарш куриный] }
   usda: '05332'
   portions: { serving: 100 }
   art: poultry
@@ -220,7 +220,7 @@
   popularity: 42
 - id: chicken-ground-cooked
   name: { en: 'Ground chicken, cooked', ru: Фарш куриный жареный }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [ground chicken, chicken mince], ru: [] }
   usda: '05333'
   portions: { serving: 100 }
   art: poultry
@@ -244,7 +244,7 @@
   popularity: 72
 - id: turkey-breast-raw
   name: { en: 'Turkey breast, raw', ru: Филе индейки сырое }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [raw turkey], ru: [] }
   usda: '05219'
   portions: { serving: 150 }
   art: poultry

@@ -36,7 +36,7 @@
 
 - id: stevia
   name: { en: Stevia, ru: Стевия }
-  aliases: { en: [sweetener], ru: [подсластитель, сахарозаменитель, сахзам] }
+  aliases: { en: [sweetener, sucralose, aspartame, saccharin], ru: [подсластитель, сахарозаменитель, сахзам] }
   usda: '19918'
   # USDA lists 100 g of carbohydrates and no energy.
   polyolGrams: 100
@@ -129,7 +129,7 @@
   name: { en: Jam, ru: Варенье }
   aliases:
     {
-      en: [preserves, strawberry jam, raspberry jam],
+      en: [preserves, strawberry jam, raspberry jam, fruit jam, fruit jelly, fruit preserves, confiture],
       ru: [джем, конфитюр, клубничное варенье, малиновое варенье],
     }
   usda: '19297'
@@ -149,7 +149,7 @@
 
 - id: reduced-sugar-jam
   name: { en: Reduced-sugar jam, ru: Джем низкокалорийный }
-  aliases: { en: [light jam], ru: [] }
+  aliases: { en: [light jam, diet jam], ru: [] }
   usda: '43344'
   portions: { spoon: 18, teaspoon: 6 }
   art: jar
@@ -570,6 +570,7 @@
 
 - id: tomato-sauce
   name: { en: Tomato sauce, ru: Томатный соус }
+  aliases: { en: [sauce], ru: [] }
   usda: '11549'
   portions: { serving: 60, spoon: 15, cup: 245 }
   art: tomato

@@ -1,6 +1,6 @@
 - id: potato-chips
   name: { en: Potato chips, ru: Чипсы картофельные }
-  aliases: { en: [chips, crisps, lays], ru: [чипсы, чипсики, лейс] }
+  aliases: { en: [chips, crisps, lays, walkers], ru: [чипсы, чипсики, лейс] }
   usda: '19411'
   portions: { serving: 30, handful: 15, pack: 80 }
   art: potato
@@ -64,7 +64,7 @@
   popularity: 32
 - id: cheese-puffs
   name: { en: Cheese puffs, ru: Кукурузные снеки с сыром }
-  aliases: { en: [cheetos], ru: [читос] }
+  aliases: { en: [cheetos, corn curls, corn puffs, kurkure, wotsits], ru: [читос] }
   usda: '19008'
   portions: { serving: 30, handful: 15, pack: 80 }
   art: corn
@@ -170,7 +170,7 @@
   popularity: 14
 - id: crackers
   name: { en: Crackers, ru: Крекеры }
-  aliases: { en: [ritz], ru: [] }
+  aliases: { en: [ritz, cheese biscuits], ru: [] }
   usda: '18229'
   portions: { serving: 30, piece: 4 }
   art: cracker
@@ -178,7 +178,7 @@
   popularity: 52
 - id: crackers-saltine
   name: { en: Saltine crackers, ru: Крекеры солёные }
-  aliases: { en: [soda crackers, cream crackers, saltines], ru: [] }
+  aliases: { en: [soda crackers, cream crackers, saltines, salted crackers], ru: [] }
   usda: '18228'
   portions: { serving: 15, piece: 3 }
   art: cracker
@@ -234,7 +234,7 @@
   popularity: 16
 - id: pretzels
   name: { en: Pretzels, ru: Крендельки солёные }
-  aliases: { en: [pretzel sticks], ru: [солёная соломка] }
+  aliases: { en: [pretzel sticks, salt sticks, salty sticks], ru: [солёная соломка] }
   usda: '19047'
   portions: { serving: 30, handful: 20 }
   art: pretzel
@@ -298,7 +298,7 @@
   popularity: 8
 - id: beef-jerky
   name: { en: Beef jerky, ru: Мясо вяленое }
-  aliases: { en: [jerky, biltong], ru: [джерки, мясные чипсы] }
+  aliases: { en: [jerky, biltong, dried meat, charqui], ru: [джерки, мясные чипсы] }
   usda: '19002'
   portions: { serving: 28, piece: 20 }
   art: bacon
@@ -314,7 +314,7 @@
   popularity: 16
 - id: pork-rinds
   name: { en: Pork rinds, ru: Шкварки }
-  aliases: { en: [pork scratchings], ru: [] }
+  aliases: { en: [pork scratchings, pork skin, crackling, chicharron], ru: [] }
   usda: '19041'
   portions: { serving: 28 }
   art: bacon

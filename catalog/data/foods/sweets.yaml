@@ -1,6 +1,6 @@
 - id: chocolate-milk
   name: { en: Milk chocolate, ru: Шоколад молочный }
-  aliases: { en: [chocolate, chocolate bar], ru: [шоколад, шоколадка] }
+  aliases: { en: [chocolate, chocolate bar, dairy milk, chocolate confectionery], ru: [шоколад, шоколадка] }
   usda: '19120'
   portions: { serving: 25, piece: 5, pack: 90 }
   art: chocolate
@@ -488,7 +488,7 @@
   popularity: 24
 - id: sorbet
   name: { en: Sorbet, ru: Сорбет }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [water ice, fruit ice], ru: [] }
   per100:
     {
       kcal: 110,
@@ -530,7 +530,7 @@
   popularity: 28
 - id: pudding-vanilla
   name: { en: 'Pudding, vanilla', ru: Пудинг ванильный }
-  aliases: { en: [pudding], ru: [пудинг] }
+  aliases: { en: [pudding, blancmange], ru: [пудинг] }
   usda: '19201'
   portions: { serving: 110 }
   art: custard
@@ -538,7 +538,7 @@
   popularity: 29
 - id: rice-pudding
   name: { en: Rice pudding, ru: Пудинг рисовый }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [arroz con leche], ru: [] }
   usda: '19193'
   portions: { serving: 110 }
   art: custard
@@ -570,7 +570,7 @@
   popularity: 20
 - id: gelatin-dessert
   name: { en: Jelly dessert, ru: Желе }
-  aliases: { en: [jello], ru: [] }
+  aliases: { en: [jello, gelatin dessert, prepared gelatin, jelly, grass jelly], ru: [] }
   usda: '19173'
   portions: { serving: 135 }
   art: custard

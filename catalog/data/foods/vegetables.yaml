@@ -656,7 +656,7 @@
 
 - id: butternut-squash-baked
   name: { en: 'Butternut squash, baked', ru: Тыква мускатная запечённая }
-  aliases: { en: [butternut squash, squash], ru: [баттернат] }
+  aliases: { en: [butternut squash, squash, calabaza, kabocha], ru: [баттернат] }
   usda: '11486'
   portions: { cup: 205 }
   art: melon
@@ -849,7 +849,8 @@
 
 - id: corn-on-the-cob
   name: { en: Corn on the cob, ru: Кукуруза варёная }
-  aliases: { en: [boiled corn, maize, boiled maize], ru: [початок кукурузы] }
+  aliases:
+    { en: [boiled corn, maize, boiled maize, roasted corn, grilled corn, corncob], ru: [початок кукурузы] }
   usda: '11168'
   portions: { piece: 103, cup: 149 }
   art: corn
@@ -1040,6 +1041,7 @@
 
 - id: taro-cooked
   name: { en: 'Taro, cooked', ru: Таро варёный }
+  aliases: { en: [taro, cocoyam, dasheen, eddoe, malanga], ru: [] }
   usda: '11519'
   portions: { cup: 132 }
   art: sweetPotato
@@ -1048,6 +1050,7 @@
 
 - id: jicama
   name: { en: Jicama, ru: Хикама }
+  aliases: { en: [yam bean, yambean], ru: [] }
   usda: '11603'
   portions: { cup: 130 }
   art: potato

@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 
 import axios from 'axios';
-import { range } from 'es-toolkit';
+import { attemptAsync, range } from 'es-toolkit';
 import { context } from 'esbuild';
 import { execa } from 'execa';
 
@@ -22,6 +22,7 @@ const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/.emulator-data');
 
 // The Functions emulator starts a process for each concurrent request, up to this count.
 const FUNCTION_PROCESS_COUNT = 4;
+const PROBE_TIMEOUT_MS = 30_000;
 
 interface EmulatorsOptions {
   /** The interface of the Auth and Functions emulators. A phone needs `0.0.0.0`. */
@@ -32,6 +33,12 @@ interface EmulatorsOptions {
   shouldWatch?: boolean;
   /** Stops the emulators, also while they are starting. */
   signal?: AbortSignal;
+}
+
+/** Returns whether this project's gateway answers on the configured loopback port. */
+export async function areEmulatorsRunning(): Promise<boolean> {
+  const [, response] = await attemptAsync(() => axios.get(getFunctionsUrl(), { timeout: PROBE_TIMEOUT_MS }));
+  return Array.isArray(response?.data?.jobNames);
 }
 
 /** Starts the Auth, Firestore and Functions emulators, and resolves when the functions are warm. */

@@ -11,6 +11,7 @@ import {
   SELECT_IMPORTED_FOODS,
 } from './search/catalogRows';
 import { findMatches, type FoodMatch, type SearchOptions } from './search/findMatches';
+import { findNames, type NameMatch, type NameOptions } from './search/findNames';
 
 /** The read-only food and recipe catalogue. The phone, the browser preview and the server share this code. */
 export interface FoodCatalog {
@@ -18,6 +19,8 @@ export interface FoodCatalog {
   searchFoods(query: string, options: SearchOptions): Promise<Food[]>;
   /** Finds the foods that a finished `phrase` names, best first. "ham" does not match "hamburger" here. */
   matchFoods(phrase: string, options: SearchOptions): Promise<FoodMatch[]>;
+  /** Finds the personal, everyday and generic names within a longer description. Each has the word at `requiredIndex`. */
+  findNames(words: readonly string[], requiredIndex: number, options: NameOptions): Promise<NameMatch[]>;
   /** Returns the foods in the order of `ids`, and leaves out the ids that the catalogue lacks. */
   getFoods(ids: readonly string[]): Promise<Food[]>;
   /** Returns null when `code` is invalid or unknown. The food's `barcode` is the normalized `code`. */
@@ -36,6 +39,8 @@ export function createFoodCatalog(database: CatalogDatabase): FoodCatalog {
     },
 
     matchFoods: (phrase, options) => findMatches(database, phrase, 'finished', options),
+
+    findNames: (words, requiredIndex, options) => findNames(database, words, requiredIndex, options),
 
     async getFoods(ids) {
       const importedNumbers = ids.flatMap((id) => IMPORTED_FOOD_ID.exec(id)?.[1] ?? []).map(Number);

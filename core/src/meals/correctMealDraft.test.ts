@@ -43,6 +43,24 @@ describe('correctMealDraft', () => {
     expect(describeLines(await correctText(text))).toBe('white-rice-cooked 200, egg-boiled 100, cheddar 30');
   });
 
+  it.each(['walnuts 20 g', '20 g of walnuts', '20 g', 'add 20g walnuts', 'change the walnuts to 20 g'])(
+    'gives a part its missing amount on "%s"',
+    async (text) => {
+      const draft = await correctText(text, '50g of bread with walnuts and 200g of milk');
+
+      expect(describeLines(draft)).toBe('white-bread 50, milk-whole 200, walnuts 20');
+      expect(draft?.unresolvedParts).toEqual([]);
+    },
+  );
+
+  it('replaces an amount that was out of range', async () => {
+    expect(describeLines(await correctText('make it 600 g', '6 kg of rice'))).toBe('white-rice-cooked 600');
+  });
+
+  it('removes an unresolved part', async () => {
+    expect((await correctText('no zorblax', 'a banana and 50g of zorblax'))?.unresolvedParts).toEqual([]);
+  });
+
   it('applies several corrections', async () => {
     expect(describeLines(await correctText('rice 150, no eggs'))).toBe('white-rice-cooked 150');
   });

@@ -1,9 +1,9 @@
-import { intersection, maxBy } from 'es-toolkit';
+import { intersection, isSubset, maxBy } from 'es-toolkit';
 
 import { createMealDraft } from './createMealDraft';
 import type { MealItem } from './groupItems';
 import type { MealContext } from './mealContext';
-import type { DraftLine, MealDraft } from './mealDraft';
+import type { DraftLine, MealDraft, UnresolvedPart } from './mealDraft';
 import { joinWords } from './nameWord';
 import { type Correction, parseCorrections, readConjunction } from './parseCorrections';
 import { interpretTrailingQuantity } from './parseFoodQuery';
@@ -57,6 +57,56 @@ function findTargetLine(lines: readonly DraftLine[], target: readonly Token[]): 
     findNamedLine(lines, joinTokens(target)) ??
     lines.find(({ amount }) => amount.grams === value || amount.count?.quantity === value)
   );
+}
+
+/** Returns the unresolved part that has every word of `text`. */
+function findNamedPart(parts: readonly UnresolvedPart[], text: string): UnresolvedPart | undefined {
+  const stems = listStems(text);
+  return parts.find((part) => stems.length > 0 && isSubset(listStems(part.text), stems));
+}
+
+function removePart(draft: MealDraft, part: UnresolvedPart): MealDraft {
+  return { ...draft, unresolvedParts: draft.unresolvedParts.filter((other) => other !== part) };
+}
+
+function appendDraft(draft: MealDraft, { lines, unresolvedParts }: MealDraft): MealDraft {
+  return {
+    ...draft,
+    lines: [...draft.lines, ...lines],
+    unresolvedParts: [...draft.unresolvedParts, ...unresolvedParts],
+  };
+}
+
+/**
+ * Turns a part that lacks a usable amount into a line: by its name in "walnuts 20 g", or the first such part
+ * for a bare "20 g". Returns null when `correction` gives no amount for any of them.
+ */
+async function fillPart(
+  draft: MealDraft,
+  correction: Correction,
+  context: MealContext,
+): Promise<MealDraft | null> {
+  if (correction.kind === 'remove') return null;
+  const meal = parseMeal(joinTokens(correction.tokens), context.locale, context.today);
+  const [item, ...otherItems] = meal?.items ?? [];
+  const quantity = item?.leadingQuantity ?? item?.trailingQuantity ?? null;
+  if (meal === null || item === undefined || quantity === null || otherItems.length > 0) return null;
+
+  const parts = draft.unresolvedParts.filter(
+    ({ reason }) => reason === 'missingAmount' || reason === 'amountOutOfRange',
+  );
+  const target = correction.kind === 'change' ? joinTokens(correction.target ?? []) : '';
+  const name = target || joinWords(item.words);
+  // "Make it 150" is about a line, unless there is none.
+  const isBareAmount =
+    name === '' && correction.kind === 'change' && (!correction.isExplicit || draft.lines.length === 0);
+  const part = isBareAmount ? parts[0] : findNamedPart(parts, name);
+  const partWords = part === undefined ? [] : (parseItem(part.text, context)?.words ?? []);
+  if (part === undefined || partWords.length === 0) return null;
+
+  const amountText = joinTokens(meal.tokens.slice(quantity.start, quantity.end));
+  const filledDraft = await createMealDraft(`${amountText} ${joinWords(partWords)}`, context);
+  return filledDraft === null ? null : appendDraft(removePart(draft, part), filledDraft);
 }
 
 function replaceLine(draft: MealDraft, line: DraftLine, newLines: readonly DraftLine[]): MealDraft {
@@ -137,6 +187,8 @@ async function applyRemoval(
   target: readonly Token[],
   context: MealContext,
 ): Promise<MealDraft | null> {
+  const part = findNamedPart(draft.unresolvedParts, joinTokens(target));
+  if (part !== undefined) return removePart(draft, part);
   const line = findTargetLine(draft.lines, target);
   if (line === undefined) return null;
 
@@ -161,15 +213,12 @@ async function applyCorrection(
   correction: Correction,
   context: MealContext,
 ): Promise<MealDraft | null> {
+  const filledDraft = await fillPart(draft, correction, context);
+  if (filledDraft !== null) return filledDraft;
   if (correction.kind === 'change') return applyChange(draft, correction, context);
   if (correction.kind === 'remove') return applyRemoval(draft, correction.target, context);
   const addition = await createMealDraft(joinTokens(correction.tokens), context);
-  if (addition === null) return null;
-  return {
-    ...draft,
-    lines: [...draft.lines, ...addition.lines],
-    unresolvedParts: [...draft.unresolvedParts, ...addition.unresolvedParts],
-  };
+  return addition === null ? null : appendDraft(draft, addition);
 }
 
 function moveDraft(draft: MealDraft, date: LocalDate | undefined, slot: MealSlot | undefined): MealDraft {

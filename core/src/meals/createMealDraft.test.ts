@@ -47,22 +47,101 @@ describe('amounts', () => {
     expect(describeLines(await draftText(text))).toBe('omelette 165');
   });
 
+  it('reads a number without a unit in a list of weights as grams', async () => {
+    expect(describeLines(await draftText('40g of ham, 12.5 of butter'))).toBe('ham 40, butter 12.5');
+  });
+
+  it.each([
+    ['a 239 g burger with cheese', 'burger-large 218, cheddar 21'],
+    ['a salad with olive oil that weighs 327 g', 'garden-salad 300, olive-oil 27'],
+    ['овощное рагу с курицей 350 г', 'vegetable-stew 200, chicken-roasted 150'],
+  ])('shares the one weight of "%s" among its foods', async (text, expectedLines) => {
+    expect(describeLines(await draftText(text))).toBe(expectedLines);
+  });
+
+  it('leaves a small weight after an addition to the addition', async () => {
+    expect(describeLines(await draftText('an apple with cheddar 30g'))).toBe('apple 182, cheddar 30');
+  });
+});
+
+describe('raw, dry and cooked', () => {
+  it.each([
+    ['raw chicken', 'chicken-breast-raw'],
+    ['80 g of raw basmati rice', 'white-rice-dry'],
+    ['salmon 200 g (raw)', 'salmon-raw'],
+    ['рис 80 г в сухом виде', 'white-rice-dry'],
+    ['тушёная говядина', 'beef-braised'],
+    ['40 г варёной гречки', 'buckwheat-cooked'],
+  ])('follows the state that "%s" names', async (text, expectedId) => {
+    expect(await listFoodIds(text)).toBe(expectedId);
+  });
+
   it('takes a small weight of a staple as dry', async () => {
     expect(await listFoodIds('40 г гречки')).toBe('buckwheat-dry');
   });
 
-  it('keeps a small weight of a staple that is called cooked', async () => {
-    expect(await listFoodIds('40 г варёной гречки')).toBe('buckwheat-cooked');
+  it('takes a small weight of a porridge as that of its grain alone', async () => {
+    expect(await listFoodIds('60 г овсянки с молоком')).toBe('oats-dry, milk-2-5');
+  });
+
+  it('takes a large weight of a dry staple as cooked', async () => {
+    expect(await listFoodIds('300 g of oats')).toBe('oatmeal-with-water');
+  });
+
+  it('takes a staple as dry when the meat beside it is weighed raw', async () => {
+    expect(await listFoodIds('200 g raw chicken, 80 g rice')).toBe('chicken-breast-raw, white-rice-dry');
+  });
+
+  it('does not take raw fruit as dried', async () => {
+    expect(await listFoodIds('100 g of raw banana')).toBe('banana');
+  });
+});
+
+describe('descriptions', () => {
+  it.each([
+    ['200 g of boiled drinking water', 'water'],
+    ['200 g of semi-skimmed cow milk', 'milk-2'],
+    ['20 g of instant full-fat milk powder', 'milk-powder-whole'],
+    ['60 g of tortilla made from yellow maize', 'corn-tortilla'],
+    ['200 g of a lychee flavored beverage', 'fruit-punch'],
+    ['100 g of boiled cassava without fat or oil', 'cassava'],
+    ['100 g of baked local seabream', 'sea-bream-cooked'],
+  ])('finds the food of "%s"', async (text, expectedId) => {
+    expect(await listFoodIds(text)).toBe(expectedId);
+  });
+
+  it('finds a generic food that has one more noun than any everyday food', async () => {
+    const draft = await draftText('200 g of chilled acerola juice');
+
+    expect(draft?.lines[0]?.food.name.en).toBe('Acerola juice, raw');
+  });
+
+  it('does not take an unknown food for its ingredient', async () => {
+    expect((await draftText('200 g of zorblax made with oil'))?.lines).toEqual([]);
+  });
+
+  it('does not turn a food and its addition into another food', async () => {
+    expect(await listFoodIds('200 g of milk with oats and 100 g of apple')).toBe('milk-whole, apple');
   });
 });
 
 describe('foods', () => {
   it.each([
     ['mac and cheese and a coke', 'mac-and-cheese, cola'],
+    ['chicken and mushroom salad', 'chicken-mushroom-salad'],
     ['fish and chips', 'fish-and-chips'],
     ['бутерброд с колбасой и сыром и чай', 'buterbrod-sausage-cheese, tea-black'],
   ])('keeps the dish in "%s" whole', async (text, expectedIds) => {
     expect(await listFoodIds(text)).toBe(expectedIds);
+  });
+
+  it.each([
+    'subway turkey sandwich',
+    'burger king whopper',
+    'chicken avocado sandwich',
+    'a ham sandwich on rye',
+  ])('makes one line of "%s"', async (text) => {
+    expect((await draftText(text))?.lines).toHaveLength(1);
   });
 
   it.each([
@@ -164,6 +243,8 @@ describe('other messages', () => {
     '',
     'hello',
     'thanks mate',
+    'sweet',
+    'something sweet',
     'how many calories in a banana',
     'pizza?',
     "I don't eat fish",

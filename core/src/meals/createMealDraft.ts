@@ -4,18 +4,42 @@ import { createFoodMatcher } from './foodMatcher';
 import type { MealItem } from './groupItems';
 import type { MealContext } from './mealContext';
 import { type DraftLine, MAX_DRAFT_LINE_COUNT, type MealDraft } from './mealDraft';
+import { joinWords, listMainWords, listStates, listTokens } from './nameWord';
 import { type ParsedMeal, parseMeal } from './parseMeal';
 import { resolveItem } from './resolveItem';
 import { isWeight } from './scanMeal';
+import { ENGLISH_MEALS } from './vocabulary/english';
+import { RUSSIAN_MEALS } from './vocabulary/russian';
 import { getDefaultSlot } from '../diary/mealSlot';
 import { splitWords } from '../language/normalizeText';
+import { createPhraseSkipper } from '../language/phraseReader';
 import type { Occasion } from '../language/readOccasion';
 
-const MIN_WEIGHT_COUNT_OF_WEIGHED_MEAL = 3;
+const MIN_WEIGHT_COUNT_OF_WEIGHED_MEAL = 2;
+const MIN_WEIGHT_COUNT_WITHOUT_PORTIONS = 3;
 const MAX_PLAIN_NAME_WORD_COUNT = 6;
 
-function isWeighedInProse({ leadingQuantity }: MealItem): boolean {
-  return leadingQuantity !== null && leadingQuantity.value.isPartitive && isWeight(leadingQuantity.value);
+const skipRawIngredient = createPhraseSkipper(ENGLISH_MEALS.rawIngredients, RUSSIAN_MEALS.rawIngredients);
+const skipCookingIngredient = createPhraseSkipper(
+  ENGLISH_MEALS.cookingIngredients,
+  RUSSIAN_MEALS.cookingIngredients,
+);
+
+function isWeighedInProse({ leadingQuantity, trailingQuantity }: MealItem): boolean {
+  return [leadingQuantity, trailingQuantity].some(
+    (span) => span !== null && isWeight(span.value) && (span.value.isPartitive || span.value.isTotal),
+  );
+}
+
+/** Whether `item` is a weight that is taken only before cooking: "200 g of raw chicken" or "3 g of salt". */
+function isWeighedIngredient({ words, leadingQuantity, trailingQuantity }: MealItem): boolean {
+  if (![leadingQuantity, trailingQuantity].some((span) => isWeight(span?.value ?? null))) return false;
+  const tokens = listTokens(listMainWords(words));
+  const isRaw = listStates(joinWords(words)).includes('raw');
+  return (
+    skipCookingIngredient(tokens, tokens.length - 1) === tokens.length ||
+    (isRaw && tokens.some((_, index) => skipRawIngredient(tokens, index) > index))
+  );
 }
 
 /**
@@ -24,7 +48,7 @@ function isWeighedInProse({ leadingQuantity }: MealItem): boolean {
  * ingredients of a weighed food ("100 g of puree made from peas and carrots").
  */
 function canAssumePortions(items: readonly MealItem[], index: number): boolean {
-  if (items.filter(isWeighedInProse).length >= MIN_WEIGHT_COUNT_OF_WEIGHED_MEAL) return false;
+  if (items.filter(isWeighedInProse).length >= MIN_WEIGHT_COUNT_WITHOUT_PORTIONS) return false;
   const weighedItem = items.slice(0, index + 1).findLast(isWeighedInProse);
   if (weighedItem === undefined) return true;
   return (
@@ -40,7 +64,7 @@ function isConvincing({ foodText, food, isApproximate }: DraftLine): boolean {
   const resemblesName = intersection(initials, listInitials(`${food.name.en} ${food.name.ru}`)).length > 0;
   return (
     !isApproximate ||
-    (food.group === 'everyday' && resemblesName && initials.length <= MAX_PLAIN_NAME_WORD_COUNT)
+    (food.group !== 'branded' && resemblesName && initials.length <= MAX_PLAIN_NAME_WORD_COUNT)
   );
 }
 
@@ -80,6 +104,8 @@ export async function createMealDraft(text: string, context: MealContext): Promi
   const draftOccasion = completeOccasion(firstItem);
   const draft: MealDraft = { ...draftOccasion, lines: [], unresolvedParts: [] };
   const matcher = createFoodMatcher(context);
+  const isWeighedMeal = meal.items.filter(isWeighedInProse).length >= MIN_WEIGHT_COUNT_OF_WEIGHED_MEAL;
+  const listsIngredients = meal.items.some(isWeighedIngredient);
 
   for (const [index, item] of meal.items.entries()) {
     const occasion = completeOccasion(item);
@@ -88,7 +114,9 @@ export async function createMealDraft(text: string, context: MealContext): Promi
     const results = await resolveItem(item, {
       tokens: meal.tokens,
       matcher,
+      isWeighedMeal,
       assumesPortions,
+      listsIngredients,
       remainingLineCount,
     });
     for (const result of results) {

@@ -1,9 +1,10 @@
 import { memoize } from 'es-toolkit';
 
 import type { MealContext } from './mealContext';
-import { joinWords, listTokens, type NameWord } from './nameWord';
+import { joinWords, listStates, listTokens, type NameWord } from './nameWord';
 import { RUSSIAN_DIMINUTIVE_SUFFIXES } from './vocabulary/russian';
 import { type FoodMatch, MIN_COMPLETE_MATCH_QUALITY } from '../food/search/findMatches';
+import type { NameMatch } from '../food/search/findNames';
 import { foldCase, splitWords } from '../language/normalizeText';
 import { stemWord } from '../language/stemWord';
 
@@ -22,6 +23,8 @@ export interface FoodMatcher {
   matchEveryday(words: readonly NameWord[]): Promise<FoodMatch[]>;
   /** Returns the foods of the whole catalogue that have every word. */
   matchAll(words: readonly NameWord[]): Promise<FoodMatch[]>;
+  /** Returns the names that consist of some of `texts`, and have the one at `requiredIndex`. */
+  findNames(texts: readonly string[], requiredIndex: number): Promise<NameMatch[]>;
   isExhausted(): boolean;
 }
 
@@ -44,7 +47,14 @@ export function isDescribed(words: readonly NameWord[], { food, quality }: FoodM
 
 /** The search negates only the word after "without", so the rest of such a list is left out. */
 function createQuery(words: readonly NameWord[]): string {
-  const shortenedWords = words.map((word) => ({ ...word, linkText: word.linkText.split(' ', 2).join(' ') }));
+  // "В сыром виде" would find a dish with cheese.
+  const namingWords = words.filter(
+    ({ link, linkText }) => link !== 'qualifier' || listStates(linkText).length === 0,
+  );
+  const shortenedWords = namingWords.map((word) => ({
+    ...word,
+    linkText: word.linkText.split(' ', 2).join(' '),
+  }));
   return foldCase(joinWords(shortenedWords));
 }
 
@@ -87,6 +97,8 @@ export function createFoodMatcher({ catalog, locale, personalFoods }: MealContex
     matchEveryday: async (words) =>
       lookUpEveryday(createQuery(await Promise.all(words.map(replaceDiminutive)))),
     matchAll: (words) => lookUpAll(createQuery(words)),
+    findNames: async (texts, requiredIndex) =>
+      ++lookupCount > MAX_LOOKUP_COUNT ? [] : catalog.findNames(texts, requiredIndex, { personalFoods }),
     isExhausted: () => lookupCount > MAX_LOOKUP_COUNT,
   };
 }

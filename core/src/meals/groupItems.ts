@@ -1,4 +1,4 @@
-import type { NameWord } from './nameWord';
+import { isModifier, type NameWord } from './nameWord';
 import { interpretTrailingQuantity } from './parseFoodQuery';
 import { isWeight, type MealElement, type MealQuantity } from './scanMeal';
 import type { Link } from './vocabulary/mealGrammar';
@@ -32,7 +32,8 @@ function mergeQuantities(
   const { isPartitive } = second;
   if (isWeight(second) && !isWeight(first)) {
     const isProduct = second.isFactor || first.unit === null;
-    return { ...second, value: isProduct ? first.value * second.value : second.value, isFactor: false };
+    const value = isProduct ? first.value * second.value : second.value;
+    return { ...second, value, isFactor: false };
   }
   if (second.isFactor) return { ...first, value: first.value * second.value };
   const isRedundant = second.notation === 'implied' && (first.isPartitive || !followsWord);
@@ -96,7 +97,7 @@ function splitPhrases(tokens: readonly Token[], elements: readonly MealElement[]
 /** Whether the amount at `index`, which follows the words of `item`, is theirs and not the next words'. */
 function isTrailing(phrase: Phrase, index: number, quantity: MealQuantity, item: MealItem): boolean {
   const isWrittenAfterNames = isWeight(interpretTrailingQuantity(quantity)) || quantity.unit === 'piece';
-  if (quantity.isFactor) return true;
+  if (quantity.isFactor || (quantity.isTotal && !quantity.isPartitive)) return true;
   if (quantity.isPartitive || isWeight(item.leadingQuantity?.value ?? null)) return false;
 
   const linkIndex = phrase.findIndex(
@@ -142,6 +143,24 @@ function addQuantity(
   items.push({ words: [], leadingQuantity: quantity, trailingQuantity: null, start: quantity.start });
 }
 
+/** Joins words that name no food to the food before them, or else after them: "chicken 200 g (raw)". */
+function mergeModifiers(items: readonly MealItem[]): MealItem[] {
+  const isModifierItem = ({ words, leadingQuantity, trailingQuantity }: MealItem): boolean =>
+    leadingQuantity === null &&
+    trailingQuantity === null &&
+    words.every((word) => word.tokens.length > 0 && isModifier(word));
+
+  const firstIndex = items.findIndex((item) => !isModifierItem(item));
+  const firstItem = items[firstIndex];
+  if (firstItem === undefined) return [...items];
+  const mergedItems = [{ ...firstItem, words: items.slice(0, firstIndex + 1).flatMap((item) => item.words) }];
+  for (const item of items.slice(firstIndex + 1)) {
+    if (isModifierItem(item)) mergedItems.at(-1)?.words.push(...item.words);
+    else mergedItems.push(item);
+  }
+  return mergedItems;
+}
+
 /** Gives each amount to the words before or after it. An amount that has no words is an item without any. */
 export function groupItems(tokens: readonly Token[], elements: readonly MealElement[]): MealItem[] {
   const items: MealItem[] = [];
@@ -151,5 +170,5 @@ export function groupItems(tokens: readonly Token[], elements: readonly MealElem
       else addQuantity(items, part, phrase, index);
     }
   }
-  return items;
+  return mergeModifiers(items);
 }

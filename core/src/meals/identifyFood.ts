@@ -1,9 +1,10 @@
 import { uniqBy } from 'es-toolkit';
 
+import { findClosestFoods } from './findClosestFoods';
 import { type FoodMatcher, isDescribed, isName, isSpelledCorrectly } from './foodMatcher';
-import { listHeads, matchSubset } from './matchSubset';
 import type { DraftLine } from './mealDraft';
-import type { NameWord } from './nameWord';
+import { isModifier, isVague, listMainWords, type NameWord } from './nameWord';
+import type { Food } from '../food/food';
 import type { FoodMatch } from '../food/search/findMatches';
 import { splitWords } from '../language/normalizeText';
 
@@ -13,102 +14,84 @@ const MAX_ALTERNATIVE_COUNT = 4;
 /** Leaves room among the alternatives for another kind of match. */
 const MAX_LEADING_MATCH_COUNT = 3;
 const MAX_FOOD_WORD_COUNT = 24;
-const MAX_KCAL_DIFFERENCE_PER_100 = 80;
+/** How far energy may be from the closest food's: for a food of that `kind`, and for a product with only the `name` to go by. */
+const KCAL_TOLERANCES = { kind: { ratio: 0.8, kcal: 60 }, name: { ratio: 0.3, kcal: 10 } };
 
-function namesBrand(words: readonly NameWord[], { food }: FoodMatch): boolean {
-  const texts = words.map((word) => word.tokens[0]?.text);
-  return (
-    words.length > 1 &&
-    food.brand !== undefined &&
-    splitWords(food.brand).every((text) => texts.includes(text))
-  );
+function listFoods(matches: readonly { food: Food }[]): Food[] {
+  return matches.map((match) => match.food);
 }
 
-/** A packaged food whose energy is far from its everyday kind's is sold dry or concentrated, or is mislabelled. */
-function hasPlausibleEnergy({ food }: FoodMatch, everydayMatch: FoodMatch | undefined): boolean {
-  if (food.group !== 'branded' || everydayMatch === undefined) return true;
-  return Math.abs(food.per100.kcal - everydayMatch.food.per100.kcal) <= MAX_KCAL_DIFFERENCE_PER_100;
-}
-
-/** Gives a product without portions those of its everyday kind, so that it can be counted. */
-function addPortions(match: FoodMatch, everydayMatch: FoodMatch | undefined): FoodMatch {
-  if (match.food.portions.length > 0 || everydayMatch === undefined) return match;
-  return { ...match, food: { ...match.food, portions: everydayMatch.food.portions } };
-}
-
-function createIdentification(matches: readonly FoodMatch[], isApproximate: boolean): Identification | null {
-  const [food, ...others] = uniqBy(
-    matches.map((match) => match.food),
-    ({ id }) => id,
-  );
+function createIdentification(foods: readonly Food[], isApproximate: boolean): Identification | null {
+  const [food, ...others] = uniqBy(foods, ({ id }) => id);
   return food === undefined
     ? null
     : { food, alternatives: others.slice(0, MAX_ALTERNATIVE_COUNT), isApproximate };
 }
 
-function markApproximate(identification: Identification | null): Identification | null {
-  return identification === null ? null : { ...identification, isApproximate: true };
+function namesBrand(words: readonly NameWord[], { brand }: Food): boolean {
+  const texts = words.map((word) => word.tokens[0]?.text);
+  return words.length > 1 && brand !== undefined && splitWords(brand).every((text) => texts.includes(text));
 }
 
-/** Identifies a food such as "tuna in olive oil" or "chicken and avocado wrap", whose whole text is not a name. */
-async function identifyLinkedFood(
-  leftWords: readonly NameWord[],
-  rightWords: readonly NameWord[],
-  matcher: FoodMatcher,
-): Promise<Identification | null> {
-  const link = rightWords[0]?.link;
-  if (link === 'qualifier') return identifyFood(leftWords, matcher);
-
-  // Adjectives in a row describe one food, as they would without the link.
-  if (link === 'and' || link === 'comma') {
-    const identification = await identifyFood(
-      [...leftWords, ...rightWords.map((word) => ({ ...word, link: null, linkText: '' }))],
-      matcher,
-    );
-    return markApproximate(identification);
-  }
-
-  const shortenedMatches = await matcher.matchEveryday([...leftWords, ...rightWords.slice(-1)]);
-  if (shortenedMatches.some((match) => isDescribed(leftWords, match)))
-    return createIdentification(shortenedMatches, true);
-
-  const left = await identifyFood(leftWords, matcher);
-  if (left !== null) return markApproximate(left);
-  // Only an everyday food counts here, since "went to McDonald's" names none.
-  const right = await identifyFood(rightWords, matcher);
-  return right?.food.group === 'everyday' ? markApproximate(right) : null;
+function hasSimilarEnergy(
+  food: Food,
+  other: Food,
+  { ratio, kcal }: { ratio: number; kcal: number },
+): boolean {
+  return Math.abs(food.per100.kcal - other.per100.kcal) <= kcal + ratio * other.per100.kcal;
 }
 
-/** Identifies unlinked `words` that no everyday food has all of: as a product, or else by some of them. */
-async function identifyRareFood(
+/** A product whose energy is far from its everyday kind's is sold dry or concentrated, or is another food. */
+function isProductOf(words: readonly NameWord[], match: FoodMatch, closestFood: Food | undefined): boolean {
+  const hasBrand = namesBrand(words, match.food);
+  if (!isName(match) && !(hasBrand && isDescribed(words, match))) return false;
+  if (match.food.group !== 'branded' || closestFood === undefined) return true;
+  return hasSimilarEnergy(match.food, closestFood, KCAL_TOLERANCES[hasBrand ? 'kind' : 'name']);
+}
+
+/** Gives a product without portions those of its everyday kind, so that it can be counted. */
+function addPortions(food: Food, closestFood: Food | undefined): Food {
+  return food.portions.length > 0 || closestFood === undefined
+    ? food
+    : { ...food, portions: closestFood.portions };
+}
+
+/** Whether a name may lack `word` and still be the food. A compound such as "sugar-free" is worth a search of the products. */
+function isMinor(word: NameWord): boolean {
+  return word.tokens.length === 1 && (isModifier(word) || isVague(word));
+}
+
+/** Identifies `words` that are no everyday name: as a product, or else as the closest food. */
+async function identifyDescription(
   words: readonly NameWord[],
+  everydayMatches: readonly FoodMatch[],
   matcher: FoodMatcher,
 ): Promise<Identification | null> {
-  const allMatches = await matcher.matchAll(words);
-  const subsetMatches = await matchSubset(words, matcher);
-  const [everydayMatch] = subsetMatches;
-  const productMatches = allMatches
-    .filter(
-      (match) => namesBrand(words, match) || (isName(match) && hasPlausibleEnergy(match, everydayMatch)),
-    )
+  const closestFoods = await findClosestFoods(words, matcher);
+  const [closest] = closestFoods;
+  const mainWords = listMainWords(words);
+  const leadingFoods = listFoods(closestFoods).slice(0, MAX_LEADING_MATCH_COUNT);
+  const describedFoods = listFoods(everydayMatches.filter((match) => isDescribed(words, match))).filter(
+    (food) => closest === undefined || hasSimilarEnergy(food, closest.food, KCAL_TOLERANCES.kind),
+  );
+  if (closest?.isExact === true) return createIdentification([...leadingFoods, ...describedFoods], false);
+  const hasEveryNoun =
+    closest !== undefined && mainWords.every((word) => isMinor(word) || closest.matchedWords.includes(word));
+  if (describedFoods.length > 0 || hasEveryNoun)
+    return createIdentification([...describedFoods, ...leadingFoods], true);
+
+  const allMatches = await matcher.matchAll(mainWords);
+  const products = allMatches
+    .filter((match) => isProductOf(mainWords, match, closest?.food))
     .slice(0, MAX_LEADING_MATCH_COUNT)
-    .map((match) => addPortions(match, everydayMatch));
-  if (productMatches.length > 0) return createIdentification([...productMatches, ...subsetMatches], false);
-  if (everydayMatch !== undefined) {
-    return createIdentification([...subsetMatches.slice(0, MAX_LEADING_MATCH_COUNT), ...allMatches], true);
-  }
+    .map(({ food }) => addPortions(food, closest?.food));
+  if (products.length > 0)
+    return createIdentification([...products, ...leadingFoods], mainWords.length < words.length);
 
-  const describedMatches = allMatches.filter(
-    (match) => isDescribed(words, match) || (words.length > 1 && match.food.group !== 'branded'),
+  const describedProducts = allMatches.filter(
+    (match) => isDescribed(mainWords, match) || (mainWords.length > 1 && match.food.group !== 'branded'),
   );
-  if (describedMatches.length > 0 || words.length === 1) return createIdentification(describedMatches, true);
-
-  const leastLikelyHead = listHeads(words).at(-1);
-  const identification = await identifyFood(
-    words.filter((word) => word !== leastLikelyHead),
-    matcher,
-  );
-  return identification?.food.group === 'branded' ? null : markApproximate(identification);
+  return createIdentification([...leadingFoods, ...listFoods(describedProducts)], true);
 }
 
 /** Returns the food that `words` describe, or null when none of them names a food. */
@@ -118,14 +101,21 @@ export async function identifyFood(
 ): Promise<Identification | null> {
   if (matcher.isExhausted() || words.length > MAX_FOOD_WORD_COUNT) return null;
   if (words.every((word) => word.tokens[0]?.kind !== 'word')) return null;
+  // "Sweet" is not sweets.
+  if (words.length === 1 && words.every(isModifier)) return null;
+
   const everydayMatches = await matcher.matchEveryday(words);
   if (everydayMatches.some(isName)) {
     const isMisspelled = words.length === 1 && !everydayMatches.some(isSpelledCorrectly);
-    return createIdentification(everydayMatches, isMisspelled);
+    return createIdentification(listFoods(everydayMatches), isMisspelled);
   }
-
-  const linkIndex = words.findLastIndex((word) => word.link !== null);
-  if (linkIndex > 0) return identifyLinkedFood(words.slice(0, linkIndex), words.slice(linkIndex), matcher);
-  const describedMatches = everydayMatches.filter((match) => isDescribed(words, match));
-  return createIdentification(describedMatches, true) ?? identifyRareFood(words, matcher);
+  const unqualifiedWords = words.filter((word) => word.link !== 'qualifier');
+  if (unqualifiedWords.length < words.length) return identifyFood(unqualifiedWords, matcher);
+  // "A drink" or "something sweet" could be anything.
+  if (words.every((word) => isModifier(word) || isVague(word))) {
+    return words.length === 1
+      ? null
+      : createIdentification(listFoods(await findClosestFoods(words, matcher)), true);
+  }
+  return identifyDescription(words, everydayMatches, matcher);
 }

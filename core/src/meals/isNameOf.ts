@@ -1,10 +1,13 @@
 import { isEqual } from 'es-toolkit';
 
+import { MAX_DRY_SHARES_OF_PORTION } from './adjustState';
 import { isName } from './foodMatcher';
 import { isRussian, isRussianAdjective, listTokens, type NameWord } from './nameWord';
 import { readFunctionWord } from './scanMeal';
-import { ENGLISH_FILLED_DISHES, ENGLISH_MEALS } from './vocabulary/english';
+import { ENGLISH_COMPOUND_HEADS, ENGLISH_MEALS } from './vocabulary/english';
 import { RUSSIAN_MEALS } from './vocabulary/russian';
+import { getDefaultAmount } from '../food/amount';
+import type { Food } from '../food/food';
 import type { FoodMatch } from '../food/search/findMatches';
 import { createPhraseSkipper } from '../language/phraseReader';
 import { findSpans } from '../language/reader';
@@ -13,7 +16,7 @@ import { type Token, tokenize } from '../language/tokenize';
 /** A match of this quality or more has its words in the order of the name. */
 const MIN_ORDERED_NAME_QUALITY = 0.93;
 
-export const skipFilledDish = createPhraseSkipper(ENGLISH_FILLED_DISHES);
+export const skipCompoundHead = createPhraseSkipper(ENGLISH_COMPOUND_HEADS);
 const skipSideDish = createPhraseSkipper(ENGLISH_MEALS.sideDishes, RUSSIAN_MEALS.sideDishes);
 const skipTopping = createPhraseSkipper(ENGLISH_MEALS.toppings, RUSSIAN_MEALS.toppings);
 const skipFixedDish = createPhraseSkipper(ENGLISH_MEALS.fixedDishes, RUSSIAN_MEALS.fixedDishes);
@@ -39,27 +42,36 @@ function isServedSeparately(words: readonly NameWord[], secondIndex: number): bo
   return listTokens(words.slice(secondIndex)).some((_, index, tokens) => skipTopping(tokens, index) > index);
 }
 
+/** The weight in "60 г овсянки с молоком" is too small for a porridge, and is that of the oats alone. */
+function isServingOf({ art, portions }: Food, grams: number): boolean {
+  return art !== 'bowl' || grams > MAX_DRY_SHARES_OF_PORTION.porridge * getDefaultAmount(portions).grams;
+}
+
 /**
  * Whether `words` mean the one food of `match`. The search ignores links and word order, so it also offers
- * chicken salad for "chicken and salad". When `isWeighed`, "rice with chicken" is one dish, since the weight is of both.
+ * chicken salad for "chicken and salad". With a stated weight in `grams`, "rice with chicken" is one dish,
+ * since the weight is of both.
  */
-export function isNameOf(words: readonly NameWord[], match: FoodMatch, isWeighed: boolean): boolean {
+export function isNameOf(words: readonly NameWord[], match: FoodMatch, grams: number | null): boolean {
   const links = words.slice(1).map((word) => word.link);
   if (!isName(match) || links.includes('comma')) return false;
   const tokens = listTokens(words);
   const name = match.food.name[isRussian(words) ? 'ru' : 'en'];
-  const endsWithFilledDish = skipFilledDish(tokens, tokens.length - 1) === tokens.length;
+  const endsWithDish = skipCompoundHead(tokens, tokens.length - 1) === tokens.length;
 
   const secondIndex = links.findIndex((link) => link === 'and' || link === 'with') + 1;
   if (secondIndex === 0) {
-    const isDictatedList = countNouns(words) > 1 && hasLink(name) && !endsWithFilledDish;
+    const isDictatedList = countNouns(words) > 1 && hasLink(name) && !endsWithDish;
     return !isDictatedList || !isServedSeparately(words, 1);
   }
 
   const isCombination = Object.values(match.food.name).some(hasLink);
   if (!isCombination || isEqual(listStems(tokens), listStems(tokenize(name, 'en')))) return false;
-  if (links.includes('with')) return isWeighed || !isServedSeparately(words, secondIndex);
-  if (endsWithFilledDish || words.length > 2)
-    return endsWithFilledDish || !isServedSeparately(words, secondIndex);
+  if (links.includes('with')) {
+    return grams === null ? !isServedSeparately(words, secondIndex) : isServingOf(match.food, grams);
+  }
+  const isLastWordAlone = secondIndex === words.length - 1;
+  if (endsWithDish && !isLastWordAlone) return true;
+  if (words.length > 2) return !isServedSeparately(words, secondIndex);
   return match.quality >= MIN_ORDERED_NAME_QUALITY && !isServedSeparately(words, secondIndex);
 }

@@ -5,7 +5,7 @@ import type { LocalDate } from '../time/localDate';
 
 export interface MealContext {
   locale: Locale;
-  catalog: Pick<FoodCatalog, 'matchFoods'>;
+  catalog: Pick<FoodCatalog, 'matchFoods' | 'findNames'>;
   /** The user's own and logged foods. They win among equally good matches. */
   personalFoods: readonly PersonalFood[];
   today: LocalDate;

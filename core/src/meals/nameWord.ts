@@ -1,7 +1,11 @@
-import type { Link } from './vocabulary/mealGrammar';
+import { ENGLISH_MEALS, ENGLISH_VAGUE_HEADS } from './vocabulary/english';
+import type { FoodState, Link } from './vocabulary/mealGrammar';
+import { RUSSIAN_MEALS } from './vocabulary/russian';
 import { isRussianWord } from '../language/normalizeText';
+import { createPhraseReader, createPhraseSkipper } from '../language/phraseReader';
+import { findSpans } from '../language/reader';
 import { hasRussianAdjectiveEnding } from '../language/stemWord';
-import type { Token } from '../language/tokenize';
+import { type Token, tokenize } from '../language/tokenize';
 
 /** A word that may be part of a food's name, with what joins it to the word before. */
 export interface NameWord {
@@ -10,6 +14,29 @@ export interface NameWord {
   tokens: Token[];
   link: Link | null;
   linkText: string;
+}
+
+const readState = createPhraseReader([ENGLISH_MEALS.states, RUSSIAN_MEALS.states]);
+const skipVagueHead = createPhraseSkipper(ENGLISH_VAGUE_HEADS);
+const skipAlternative = createPhraseSkipper(ENGLISH_MEALS.alternatives, RUSSIAN_MEALS.alternatives);
+const skipModifier = createPhraseSkipper(ENGLISH_MEALS.modifiers, RUSSIAN_MEALS.modifiers);
+
+/** Whether `word` says how a food is, and not what it is: "boiled", "low-fat" or "2%". */
+export function isModifier({ tokens }: NameWord): boolean {
+  return tokens.length !== 1 || tokens[0]?.kind !== 'word' || skipModifier(tokens, 0) > 0;
+}
+
+export function listStates(text: string): FoodState[] {
+  return findSpans(tokenize(text, 'en'), readState).map((span) => span.value);
+}
+
+export function createNameWords(name: string): NameWord[] {
+  return tokenize(name, 'en').map((token) => ({
+    text: token.source,
+    tokens: [token],
+    link: null,
+    linkText: '',
+  }));
 }
 
 export function listTokens(words: readonly NameWord[]): Token[] {
@@ -22,6 +49,21 @@ export function joinWords(words: readonly NameWord[]): string {
     .filter((text) => text !== '')
     .join(' ')
     .replaceAll(' ,', ',');
+}
+
+export function isVague(word: NameWord): boolean {
+  return skipVagueHead(word.tokens, 0) > 0;
+}
+
+/** Returns the words before the first clause, such as "made from maize" or "with butter". */
+export function listMainWords(words: readonly NameWord[]): NameWord[] {
+  const clauseIndex = words.findIndex(
+    ({ link, linkText }, index) =>
+      index > 0 &&
+      (link === 'with' || link === 'description') &&
+      skipAlternative(tokenize(linkText, 'en'), 0) === 0,
+  );
+  return words.slice(0, clauseIndex < 0 ? words.length : clauseIndex);
 }
 
 export function isRussian(words: readonly NameWord[]): boolean {

@@ -56,6 +56,21 @@ describe('resolveAmount', () => {
     expect(amount?.count).toEqual({ unit: 'slice', quantity: 3 });
   });
 
+  it('takes "a pizza" as a whole one', () => {
+    const amount = resolveText('a', { art: 'pizza', portions: [{ unit: 'slice', grams: 100 }] });
+
+    expect(amount?.count).toEqual({ unit: 'slice', quantity: 6 });
+  });
+
+  it('takes half of a food with tiny pieces as half of its pack', () => {
+    const portions: Food['portions'] = [
+      { unit: 'piece', grams: 5 },
+      { unit: 'pack', grams: 90 },
+    ];
+
+    expect(resolveText('half a', { portions })?.grams).toBe(45);
+  });
+
   it.each(['1 g', '5 kg'])('accepts %s', (text) => {
     expect(resolveText(text)).not.toBeNull();
   });

@@ -60,6 +60,10 @@ const DENSITY_UNITS: readonly PortionUnit[] = ['cup', 'glass', 'spoon', 'teaspoo
 /** A bare number below this is always a count. From it on, it counts only pieces of a plausible total weight. */
 const MIN_BARE_GRAMS = 5;
 const MAX_BARE_COUNT = 50;
+/** "A pizza" is a whole one, and "pizza 3" is three slices. */
+const MAX_WHOLE_PIZZA_COUNT = 2;
+/** Nobody eats half of a piece lighter than this: "half a chocolate" is half the bar. */
+const MIN_DIVIDED_PIECE_GRAMS = 10;
 const MAX_COUNTED_GRAMS = 1500;
 
 function findPortion(food: Food, units: readonly PortionUnit[]): Portion | undefined {
@@ -102,6 +106,9 @@ function interpretBareNumber(food: Food, { value, notation }: Quantity): Amount 
   if (food.isLiquid && notation === 'digits' && value < 1) return createGramsAmount(value * GRAMS_PER_UNIT.l);
 
   const piece = findPortion(food, ['piece', 'slice']);
+  const pack = findPortion(food, ['pack']);
+  if (value < 1 && pack !== undefined && (piece?.grams ?? 0) < MIN_DIVIDED_PIECE_GRAMS)
+    return createPortionAmount(pack, value);
   if (value < MIN_BARE_GRAMS) {
     const portion = (value === 1 ? findPortion(food, ['piece']) : piece) ?? food.portions[0];
     return portion === undefined
@@ -118,7 +125,9 @@ export function calculateAmount(food: Food, quantity: Quantity): Amount {
   if (isMeasureUnit(unit)) return createGramsAmount(round(value * GRAMS_PER_UNIT[unit], 2));
 
   // "Half a pizza" is of the whole, but "half a toast" is of one slice.
-  const isOfWhole = unit === 'whole' || (unit === null && value < 1 && food.art !== 'bread');
+  const isFraction = unit === null && value < 1 && food.art !== 'bread';
+  const countsPizzas = unit === null && food.art === 'pizza' && value <= MAX_WHOLE_PIZZA_COUNT;
+  const isOfWhole = unit === 'whole' || isFraction || countsPizzas;
   const amount =
     (isOfWhole ? sliceWholeFood(food, value) : null) ??
     (unit === null ? interpretBareNumber(food, quantity) : measureAmount(food, unit, value));

@@ -1,14 +1,16 @@
+import { sumBy } from 'es-toolkit';
+
+import { adjustState } from './adjustState';
 import type { FoodMatcher } from './foodMatcher';
 import type { MealItem } from './groupItems';
-import { identifyFood } from './identifyFood';
+import { type Identification, identifyFood } from './identifyFood';
+import { type FoodPart, listFoodParts } from './listFoodParts';
 import type { DraftLine, UnresolvedPart } from './mealDraft';
-import { joinWords, type NameWord } from './nameWord';
+import { joinWords } from './nameWord';
 import { interpretTrailingQuantity } from './parseFoodQuery';
-import { preferDryFood } from './preferDryFood';
 import { resolveAmount } from './resolveAmount';
-import { isWeight, type MealQuantity } from './scanMeal';
-import { type Segment, splitNames } from './splitNames';
-import { type Amount, createGramsAmount, getDefaultAmount } from '../food/amount';
+import { isWeight } from './scanMeal';
+import { type Amount, createGramsAmount, getDefaultAmount, GRAMS_RANGE } from '../food/amount';
 import type { Food } from '../food/food';
 import type { Span } from '../language/reader';
 import type { Quantity } from '../language/readQuantity';
@@ -17,83 +19,112 @@ import { joinTokens, type Token } from '../language/tokenize';
 export interface ItemContext {
   tokens: readonly Token[];
   matcher: FoodMatcher;
+  /** Whether the message gives several weights in prose. */
+  isWeighedMeal: boolean;
+  /** Whether the message lists what went into the pot. */
+  listsIngredients: boolean;
   /** Whether a food without an amount gets its usual portion. */
   assumesPortions: boolean;
   /** How many more lines the draft has room for. */
   remainingLineCount: number;
 }
 
+type PartResult = DraftLine | UnresolvedPart;
+
 /** How much milk "americano with milk" has. */
 const DRINK_ADDITION_ML = 30;
 
+function isLine(result: PartResult | undefined): result is DraftLine {
+  return result !== undefined && 'food' in result;
+}
+
 /** Returns the one amount that a food's two quantities give: "2 eggs (100 g)" or "2 котлеты по 80 г". */
-function combineQuantities(
-  leading: MealQuantity | undefined,
-  trailing: MealQuantity | undefined,
-): Quantity | null {
+function combineQuantities({ leadingQuantity, trailingQuantity }: FoodPart): Quantity | null {
+  const leading = leadingQuantity?.value;
+  const trailing = trailingQuantity?.value;
   if (trailing === undefined) return leading ?? null;
-  const trailingQuantity = interpretTrailingQuantity(trailing) ?? trailing;
-  if (leading === undefined) return trailingQuantity;
-  const quantity = isWeight(trailingQuantity) && !isWeight(leading) ? trailingQuantity : leading;
+  const interpreted = interpretTrailingQuantity(trailing) ?? trailing;
+  if (leading === undefined) return interpreted;
+  const quantity = isWeight(interpreted) && !isWeight(leading) ? interpreted : leading;
   return trailing.isFactor ? { ...quantity, value: leading.value * trailing.value } : quantity;
 }
 
-function getUsualAmount(food: Food, words: readonly NameWord[], previousFood: Food | undefined): Amount {
-  const isAddedToDrink = words[0]?.link === 'with' && food.isLiquid && previousFood?.isLiquid === true;
+function getUsualAmount(food: Food, { words }: FoodPart, previous: PartResult | undefined): Amount {
+  const isAddedToDrink =
+    words[0]?.link === 'with' && food.isLiquid && isLine(previous) && previous.food.isLiquid;
   return isAddedToDrink ? createGramsAmount(DRINK_ADDITION_ML) : getDefaultAmount(food.portions);
 }
 
-/** What follows "200 g of" is one food up to the first link after a name: "breaded and fried chicken meat". */
-function joinNounPhrase(segments: readonly Segment[]): NameWord[][] {
-  const names = segments.map((segment) => segment.words);
-  const nextFoodIndex = segments.findIndex(
-    ({ words: [word] }, index) =>
-      index > 0 && word?.link !== null && segments.slice(0, index).some((segment) => segment.isName),
+/** Whether any amount for `part` would be a guess that someone who weighs food does not want. */
+function needsAmount(part: FoodPart, { isApproximate }: Identification, context: ItemContext): boolean {
+  const quantity = combineQuantities(part);
+  if (quantity !== null) {
+    const isArticle = quantity.notation === 'implied' && quantity.unit === null;
+    return isArticle && isApproximate && context.isWeighedMeal;
+  }
+  if (part.relation === 'withinWeight') return false;
+  return (
+    !context.assumesPortions ||
+    part.relation === 'possiblyWithinWeight' ||
+    (part.relation === 'afterWeight' && isApproximate)
   );
-  const end = nextFoodIndex < 0 ? names.length : nextFoodIndex;
-  return [names.slice(0, end).flat(), ...names.slice(end)];
+}
+
+function getPartText(
+  { words, leadingQuantity, trailingQuantity }: FoodPart,
+  tokens: readonly Token[],
+): string {
+  const getText = (span: Span<unknown> | null): string =>
+    span === null ? '' : joinTokens(tokens.slice(span.start, span.end));
+  return [getText(leadingQuantity), joinWords(words), getText(trailingQuantity)].join(' ').trim();
+}
+
+async function resolvePart(
+  part: FoodPart,
+  previous: PartResult | undefined,
+  context: ItemContext,
+): Promise<PartResult> {
+  const { tokens, matcher, listsIngredients } = context;
+  const text = getPartText(part, tokens);
+  const quantity = combineQuantities(part);
+  const identification = await identifyFood(part.words, matcher);
+  if (matcher.isExhausted()) return { text, reason: 'tooManyFoods' };
+  if (identification === null) return { text, reason: 'unknownFood' };
+  if (needsAmount(part, identification, context)) return { text, reason: 'missingAmount' };
+
+  const choice = await adjustState(identification, part.words, { quantity, listsIngredients }, matcher);
+  const amount =
+    quantity === null ? getUsualAmount(choice.food, part, previous) : resolveAmount(choice.food, quantity);
+  return amount === null
+    ? { text, reason: 'amountOutOfRange' }
+    : { foodText: joinWords(part.words), ...choice, amount };
+}
+
+/** Divides the weight of the first of `results` among its lines, in the ratio of their usual portions. */
+function shareWeight(results: readonly PartResult[]): PartResult[] {
+  const [dish] = results;
+  const lines = results.filter(isLine);
+  if (!isLine(dish) || lines.length === 1) return [...results];
+  const getUsualGrams = ({ food }: DraftLine): number => getDefaultAmount(food.portions).grams;
+  const scale = dish.amount.grams / sumBy(lines, getUsualGrams);
+  return results.map((result) => {
+    if (!isLine(result)) return result;
+    const grams = Math.max(GRAMS_RANGE.min, Math.round(scale * getUsualGrams(result)));
+    return { ...result, amount: createGramsAmount(grams), isApproximate: true };
+  });
 }
 
 /** Returns a line or an unresolved part for each food of `item`. */
-export async function resolveItem(
-  { words, leadingQuantity, trailingQuantity }: MealItem,
-  { tokens, matcher, assumesPortions, remainingLineCount }: ItemContext,
-): Promise<(DraftLine | UnresolvedPart)[]> {
-  const isWeighed = [leadingQuantity, trailingQuantity].some((span) => isWeight(span?.value ?? null));
-  const segments = await splitNames(words, matcher, isWeighed);
-  const isNounPhrase = isWeighed && (leadingQuantity?.value.isPartitive === true || !assumesPortions);
-  const names =
-    isNounPhrase || words.length === 0 ? joinNounPhrase(segments) : segments.map((segment) => segment.words);
-  const getText = (span: Span<unknown> | null): string =>
-    span === null ? '' : joinTokens(tokens.slice(span.start, span.end));
-
-  const results: (DraftLine | UnresolvedPart)[] = [];
-  let previousFood: Food | undefined;
-  for (const [index, nameWords] of names.entries()) {
-    const leading = index === 0 ? leadingQuantity : null;
-    const trailing = index === names.length - 1 ? trailingQuantity : null;
-    const quantity = combineQuantities(leading?.value, trailing?.value);
-    const foodText = joinWords(nameWords);
-    const text = [getText(leading), foodText, getText(trailing)].join(' ').trim();
-    const identification = await identifyFood(nameWords, matcher);
-
-    if (index >= remainingLineCount || matcher.isExhausted()) {
-      results.push({ text, reason: 'tooManyFoods' });
-    } else if (identification === null) {
-      results.push({ text, reason: 'unknownFood' });
-    } else if (quantity === null) {
-      const amount = getUsualAmount(identification.food, nameWords, previousFood);
-      const isGuess = !assumesPortions || (isNounPhrase && identification.isApproximate);
-      results.push(isGuess ? { text, reason: 'missingAmount' } : { foodText, ...identification, amount });
-    } else {
-      const amount = resolveAmount(identification.food, quantity);
-      const choice =
-        amount !== null && isWeight(quantity)
-          ? await preferDryFood(identification, nameWords, amount.grams, matcher)
-          : identification;
-      results.push(amount === null ? { text, reason: 'amountOutOfRange' } : { foodText, ...choice, amount });
-    }
-    previousFood = identification?.food;
+export async function resolveItem(item: MealItem, context: ItemContext): Promise<PartResult[]> {
+  const parts = await listFoodParts(item, context.matcher, context.isWeighedMeal);
+  const results: PartResult[] = [];
+  for (const [index, part] of parts.entries()) {
+    results.push(
+      index < context.remainingLineCount
+        ? await resolvePart(part, results.at(-1), context)
+        : { text: getPartText(part, context.tokens), reason: 'tooManyFoods' },
+    );
   }
-  return results;
+  const dishIndex = parts.findIndex((part) => part.relation === 'withinWeight') - 1;
+  return dishIndex < 0 ? results : [...results.slice(0, dishIndex), ...shareWeight(results.slice(dishIndex))];
 }

@@ -1,4 +1,4 @@
-import { ENGLISH_COMPOUND_ADJECTIVES, ENGLISH_MEALS } from './vocabulary/english';
+import { ENGLISH_COMPOUND_ADJECTIVES, ENGLISH_MEALS, ENGLISH_VERB_LOOKALIKES } from './vocabulary/english';
 import type { FunctionWord } from './vocabulary/mealGrammar';
 import { RUSSIAN_MEALS } from './vocabulary/russian';
 import { isRussianWord } from '../language/normalizeText';
@@ -6,6 +6,7 @@ import { createPhraseReader, createPhraseSkipper } from '../language/phraseReade
 import type { Reader, Span } from '../language/reader';
 import { readNumber, skipArticle } from '../language/readNumber';
 import {
+  GRAMS_PER_UNIT,
   isCodeNumber,
   isMeasureUnit,
   type Quantity,
@@ -19,6 +20,8 @@ export interface MealQuantity extends Quantity {
   isPartitive: boolean;
   /** Whether it multiplies the other quantity of its food: "по 80 г", "30 g each" or "x2". */
   isFactor: boolean;
+  /** Whether it weighs a dish together with what the dish comes with: "a 300 g burger with cheese", "weighing 300 g". */
+  isTotal: boolean;
 }
 
 /** A `remark` is a number of something other than food: "300 kcal". */
@@ -33,23 +36,35 @@ export const readFunctionWord = createPhraseReader([
 ]);
 const skipFactorPrefix = createPhraseSkipper(ENGLISH_MEALS.perItemPrefixes, RUSSIAN_MEALS.perItemPrefixes);
 const skipFactorSuffix = createPhraseSkipper(ENGLISH_MEALS.perItemSuffixes, RUSSIAN_MEALS.perItemSuffixes);
+const skipTotalPrefix = createPhraseSkipper(ENGLISH_MEALS.totalPrefixes, RUSSIAN_MEALS.totalPrefixes);
+export const skipChain = createPhraseSkipper(ENGLISH_MEALS.chains, RUSSIAN_MEALS.chains);
 const skipClockPrefix = createPhraseSkipper(ENGLISH_MEALS.clockPrefixes, RUSSIAN_MEALS.clockPrefixes);
 const skipClockSuffix = createPhraseSkipper(ENGLISH_MEALS.clockSuffixes, RUSSIAN_MEALS.clockSuffixes);
 const skipOtherUnit = createPhraseSkipper(ENGLISH_MEALS.otherUnits, RUSSIAN_MEALS.otherUnits);
 const skipAdditive = createPhraseSkipper(ENGLISH_MEALS.additives, RUSSIAN_MEALS.additives);
 const skipCompoundAdjective = createPhraseSkipper(ENGLISH_COMPOUND_ADJECTIVES);
+const skipVerbLookalike = createPhraseSkipper(ENGLISH_VERB_LOOKALIKES);
 const skipEggDish = createPhraseSkipper(ENGLISH_MEALS.eggDishes, RUSSIAN_MEALS.eggDishes);
 const skipEgg = createPhraseSkipper(ENGLISH_MEALS.egg, RUSSIAN_MEALS.egg);
 
 /** What one egg weighs in a dish, with its share of milk or fat. */
 const DISH_GRAMS_PER_EGG = 55;
+/** "1.5 bananas" is a count, and "23.5 tomatoes" is not. */
+const MAX_DECIMAL_COUNT = 5;
 /** The syntax of `Vocabulary` cannot express these. */
 const SEPARATOR_SYMBOLS = [',', '\n', '?'];
-const NAME_KINDS: readonly Meaning['kind'][] = ['word', 'comma'];
+const NAME_KINDS: readonly Meaning['kind'][] = ['word', 'comma', 'filler'];
+const DISH_KINDS: readonly Meaning['kind'][] = [...NAME_KINDS, 'with', 'and'];
 
 /** Whether `quantity` is a stated weight or volume. */
 export function isWeight(quantity: Quantity | null): boolean {
-  return quantity !== null && isMeasureUnit(quantity.unit) && quantity.notation !== 'implied';
+  return getStatedGrams(quantity) !== null;
+}
+
+/** Returns the grams of a stated weight or volume, or null for any other `quantity`. */
+export function getStatedGrams(quantity: Quantity | null): number | null {
+  if (quantity === null || !isMeasureUnit(quantity.unit) || quantity.notation === 'implied') return null;
+  return quantity.value * GRAMS_PER_UNIT[quantity.unit];
 }
 
 /** Reads "at 8 pm", "в 9 утра" or "13:30". */
@@ -112,16 +127,34 @@ const readEggCount: Reader<Meaning> = (tokens, start) => {
     notation: 'words',
     isPartitive: false,
     isFactor: followsDish,
+    isTotal: false,
   };
   return { value: { kind: 'quantity', quantity }, start, end };
 };
 
-/** Whether only words have followed a weight such as "200 g of". */
-function isInWeighedName(previousElements: readonly MealElement[]): boolean {
+/** Whether only elements of `kinds` have followed a weight such as "200 g of". */
+function followsWeight(previousElements: readonly MealElement[], kinds: readonly Meaning['kind'][]): boolean {
   const opening = previousElements.findLast(({ value }) =>
-    value.kind === 'quantity' ? value.quantity.notation !== 'implied' : !NAME_KINDS.includes(value.kind),
+    value.kind === 'quantity' ? value.quantity.notation !== 'implied' : !kinds.includes(value.kind),
   )?.value;
   return opening?.kind === 'quantity' && opening.quantity.isPartitive && isWeight(opening.quantity);
+}
+
+/** Whether a bare number continues a list of weights: "40 g of ham, 2.5 of butter". */
+function omitsGrams(
+  tokens: readonly Token[],
+  { value, start, end }: Span<Quantity>,
+  previousElements: readonly MealElement[],
+): boolean {
+  const previous = previousElements.findLast((element) => element.value.kind === 'quantity')?.value;
+  const followsGrams =
+    previous?.kind === 'quantity' && previous.quantity.unit === 'g' && previous.quantity.isPartitive;
+  const isDecimal = tokens[start]?.text.includes('.') === true && value.value > MAX_DECIMAL_COUNT;
+  return (
+    followsGrams &&
+    value.notation === 'digits' &&
+    (isDecimal || (tokens[end - 1]?.text === 'of' && value.value > 1))
+  );
 }
 
 function readMealQuantity(
@@ -130,7 +163,8 @@ function readMealQuantity(
   previousElements: readonly MealElement[],
 ): MealElement | null {
   const afterPrefix = skipFactorPrefix(tokens, start);
-  const span = readQuantity(tokens, afterPrefix);
+  const afterTotalPrefix = skipTotalPrefix(tokens, afterPrefix);
+  const span = readQuantity(tokens, afterTotalPrefix);
   if (span === null) return null;
   const followsWord = previousElements.at(-1)?.value.kind === 'word';
   if (followsWord && continuesName(tokens, span)) return null;
@@ -138,12 +172,19 @@ function readMealQuantity(
   // The bare number in "20 g of type 500 flour" is part of the name.
   const isBareNumber = span.end === start + 1 && tokens[start]?.kind === 'number';
   const precedesPlural = tokens[span.end]?.text !== tokens[span.end]?.stem;
-  if (followsWord && isInWeighedName(previousElements) && isBareNumber && !precedesPlural) return null;
+  if (followsWord && followsWeight(previousElements, NAME_KINDS) && isBareNumber && !precedesPlural)
+    return null;
 
   const end = skipFactorSuffix(tokens, span.end);
   const hasArticle = tokens[start + 1]?.kind === 'number' && skipArticle(tokens, start) > start;
   const isPartitive = tokens[end - 1]?.text === 'of' || hasArticle;
-  const quantity = { ...span.value, isPartitive, isFactor: afterPrefix > start || end > span.end };
+  const quantity = {
+    ...span.value,
+    unit: span.value.unit ?? (omitsGrams(tokens, span, previousElements) ? 'g' : null),
+    isPartitive,
+    isFactor: afterPrefix > start || end > span.end,
+    isTotal: afterTotalPrefix > afterPrefix || hasArticle,
+  };
   // "2x eggs" has the sign after the count.
   const afterSign = skipFactorPrefix(tokens, end);
   return {
@@ -159,10 +200,22 @@ function readElement(
   previousElements: readonly MealElement[],
 ): MealElement {
   if (SEPARATOR_SYMBOLS.includes(tokens[start]?.text ?? '')) {
-    const isLink = tokens[start]?.text === ',' && isInWeighedName(previousElements);
+    const isLink = tokens[start]?.text === ',' && followsWeight(previousElements, DISH_KINDS);
     return { value: { kind: isLink ? 'comma' : 'separator' }, start, end: start + 1 };
   }
   if (isCodeNumber(tokens, start + 1)) return { value: { kind: 'word' }, start, end: start + 2 };
+
+  const compoundEnd = skipCompoundAdjective(tokens, start);
+  if (compoundEnd > start) return { value: { kind: 'word' }, start, end: compoundEnd };
+  if (skipVerbLookalike(tokens, start) > start && previousElements.at(-1)?.value.kind !== 'filler')
+    return { value: { kind: 'word' }, start, end: start + 1 };
+  // The restaurant in "KFC 2 wings" is not a food of its own.
+  const chainEnd = skipChain(tokens, start);
+  if (chainEnd > start) {
+    const precedesCount =
+      readNumber(tokens, chainEnd) !== null && previousElements.at(-1)?.value.kind !== 'word';
+    return { value: { kind: precedesCount ? 'filler' : 'word' }, start, end: chainEnd };
+  }
 
   const numeric =
     readClockTime(tokens, start) ??
@@ -175,9 +228,7 @@ function readElement(
     return { value: { kind: 'qualifier' }, start, end: skipExcluded(tokens, functionWord.end) };
   }
   const kind = tokens[start]?.kind === 'symbol' ? 'filler' : 'word';
-  return (
-    numeric ?? { value: { kind }, start, end: Math.max(start + 1, skipCompoundAdjective(tokens, start)) }
-  );
+  return numeric ?? { value: { kind }, start, end: start + 1 };
 }
 
 /** Gives every token a meaning. Each of `occasions`, which name a day or a slot, becomes a separator. */

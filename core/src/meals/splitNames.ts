@@ -1,7 +1,8 @@
 import type { FoodMatcher } from './foodMatcher';
-import { isNameOf, skipFilledDish } from './isNameOf';
-import { isRussian, isRussianAdjective, listTokens, type NameWord } from './nameWord';
-import { ENGLISH_COMPOUND_HEADS, ENGLISH_FILLINGS } from './vocabulary/english';
+import { isNameOf, skipCompoundHead } from './isNameOf';
+import { isModifier, isRussian, isRussianAdjective, listTokens, type NameWord } from './nameWord';
+import { skipChain } from './scanMeal';
+import { ENGLISH_FILLED_DISHES, ENGLISH_FILLINGS } from './vocabulary/english';
 import { createPhraseSkipper } from '../language/phraseReader';
 
 export interface Segment {
@@ -14,14 +15,14 @@ const MAX_NAME_WORD_COUNT = 6;
 /** Subtracted for each name, so that one long name beats two short ones of slightly better quality. */
 const SEGMENT_PENALTY = 0.3;
 
-const skipCompoundHead = createPhraseSkipper(ENGLISH_COMPOUND_HEADS);
+const skipFilledDish = createPhraseSkipper(ENGLISH_FILLED_DISHES);
 const skipFilling = createPhraseSkipper(ENGLISH_FILLINGS);
 
 /** Covers as many of `words` as possible with names, by dynamic programming over the end index. */
 async function findSegments(
   words: readonly NameWord[],
   matcher: FoodMatcher,
-  isWeighed: boolean,
+  grams: number | null,
 ): Promise<Segment[]> {
   const bestByEnd: { score: number; segments: Segment[] }[] = [{ score: 0, segments: [] }];
 
@@ -38,10 +39,11 @@ async function findSegments(
     if (word.tokens.length === 0) continue;
     for (let end = start + 1; end <= Math.min(words.length, start + MAX_NAME_WORD_COUNT); end++) {
       const nameWords = words.slice(start, end);
+      if (nameWords.every(isModifier)) continue;
       const matches = await matcher.matchEveryday(nameWords);
       // One unknown word may still begin a name that is usually written without the space.
       if (matches.length === 0 && nameWords.length > 1) break;
-      const match = matches.find((candidate) => isNameOf(nameWords, candidate, isWeighed));
+      const match = matches.find((candidate) => isNameOf(nameWords, candidate, grams));
       if (match === undefined) continue;
       offerSegment(
         start,
@@ -60,7 +62,14 @@ function continuesFood(previous: Segment, next: Segment, following: Segment | un
 
   const lastToken = previous.words.at(-1)?.tokens.at(-1);
   const nextTokens = listTokens(next.words);
-  if (lastToken === undefined || link === 'with') return false;
+  if (lastToken === undefined) return false;
+  // The bread of "a ham sandwich on rye" is part of the sandwich.
+  if (link === 'with')
+    return (
+      next.words[0]?.linkText === 'on' && previous.words.some((word) => word.tokens[0]?.stem === 'sandwich')
+    );
+  const previousTokens = listTokens(previous.words);
+  if (link === null && skipChain(previousTokens, 0) === previousTokens.length) return true;
   if (link === 'and') {
     const [, headWord] = [...next.words, ...(following?.words ?? [])];
     return (
@@ -76,12 +85,15 @@ function continuesFood(previous: Segment, next: Segment, following: Segment | un
   }
   if (!previous.isName) return true;
   if (!next.isName) return !precedesName;
-  const isModifier = lastToken.text === lastToken.stem && skipCompoundHead([lastToken], 0) === 0;
+  const isFlavor = lastToken.text === lastToken.stem && skipCompoundHead([lastToken], 0) === 0;
+  // "Chicken avocado sandwich" and "ham egg and cheese sandwich" are one food.
+  const fillingTokens = [lastToken, ...nextTokens, ...listTokens(following?.words ?? [])];
+  const dishIndex = fillingTokens.findIndex((token) => skipFilling([token], 0) === 0);
   const listsFillings =
-    following?.words[0]?.link === 'and' &&
-    [lastToken, ...nextTokens].every((token) => skipFilling([token], 0) > 0) &&
-    skipFilledDish(listTokens(following.words), 1) > 1;
-  return listsFillings || (isModifier && skipCompoundHead(nextTokens, 0) > 0);
+    dishIndex > 1 &&
+    skipFilledDish(fillingTokens, dishIndex) > dishIndex &&
+    following?.words[0]?.link !== 'with';
+  return listsFillings || (isFlavor && skipCompoundHead(nextTokens, 0) > 0);
 }
 
 /** Russian puts a brand after the food, where an unknown food could also stand: "йогурт активиа". */
@@ -95,9 +107,9 @@ async function isBrandOf(previous: Segment, next: Segment, matcher: FoodMatcher)
 export async function splitNames(
   words: readonly NameWord[],
   matcher: FoodMatcher,
-  isWeighed: boolean,
+  grams: number | null,
 ): Promise<Segment[]> {
-  const segments = await findSegments(words, matcher, isWeighed);
+  const segments = await findSegments(words, matcher, grams);
   const foods: Segment[] = [];
   for (const [index, segment] of segments.entries()) {
     const previous = foods.at(-1);

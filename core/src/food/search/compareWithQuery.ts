@@ -18,7 +18,7 @@ export interface Comparison {
   isComplete: boolean;
 }
 
-interface WordMatch {
+export interface WordMatch {
   wordIndex: number;
   strength: number;
 }
@@ -26,7 +26,7 @@ interface WordMatch {
 /** The match of each term, by the term's index. */
 type Alignment = (WordMatch | undefined)[];
 
-function getMatchStrength(term: QueryTerm, word: string, stem: string): number {
+export function getMatchStrength(term: QueryTerm, word: string, stem: string): number {
   if (word === term.word) return MATCH_STRENGTHS.exact;
   const stemStrength = term.strengthsByStem.get(stem);
   if (stemStrength !== undefined) return stemStrength;

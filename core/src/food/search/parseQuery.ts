@@ -32,7 +32,7 @@ export interface QueryTerm {
   weight: number;
 }
 
-function createTerm(word: string, prefix: string | null, weight: number): QueryTerm {
+export function createTerm(word: string, prefix: string | null, weight: number): QueryTerm {
   const stem = stemWord(word);
   const strengthsByStem = new Map(
     listRelatedStems(stem).map((related) => [related, MATCH_STRENGTHS.related]),

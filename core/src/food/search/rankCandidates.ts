@@ -39,10 +39,23 @@ export interface Candidate {
   getFood(): Food;
 }
 
+export function calculatePopularityBonus(popularity: number): number {
+  return BONUS_PER_POPULARITY_POINT * popularity;
+}
+
+function calculateUseBonus(useCount: number, mode: QueryMode): number {
+  return (MAX_USE_BONUS[mode] * useCount) / (useCount + USE_COUNT_FOR_HALF_BONUS);
+}
+
+/** Puts a personal food ahead of any everyday food that matches a finished phrase equally well. */
+export function calculatePersonalBonus(useCount: number): number {
+  return MAX_POPULARITY_BONUS + calculateUseBonus(useCount, 'finished');
+}
+
 export function rankEverydayRow(terms: readonly QueryTerm[], row: EverydayFoodRow): Candidate {
   const comparison = compareWithQuery(terms, JSON.parse(row.phrases));
   const tierScore = comparison.isComplete ? TIER_SCORES.everyday : TIER_SCORES.partial;
-  const score = tierScore + comparison.similarity + BONUS_PER_POPULARITY_POINT * row.popularity;
+  const score = tierScore + comparison.similarity + calculatePopularityBonus(row.popularity);
   return { id: row.id, comparison, score, getFood: () => decodeEverydayFood(row) };
 }
 
@@ -67,11 +80,10 @@ export function rankPersonalFood(
   mode: QueryMode,
 ): Candidate {
   const tierScore = mode === 'typing' ? TIER_SCORES.personal : TIER_SCORES.everyday + MAX_POPULARITY_BONUS;
-  const useBonus = (MAX_USE_BONUS[mode] * useCount) / (useCount + USE_COUNT_FOR_HALF_BONUS);
   return {
     id: food.id,
     comparison,
-    score: tierScore + comparison.similarity + useBonus,
+    score: tierScore + comparison.similarity + calculateUseBonus(useCount, mode),
     getFood: () => food,
   };
 }

@@ -1,3 +1,4 @@
+import { NEGATION_MARK } from './phrase';
 import { isRussianWord } from '../../language/normalizeText';
 import { stemWord } from '../../language/stemWord';
 
@@ -9,6 +10,7 @@ function stemWords(words: string): string[] {
 const SYNONYM_GROUPS = [
   'cooked boiled steamed',
   'cooked baked roasted roast grilled broiled',
+  'cooked prepared',
   'raw uncooked',
   'dry dried',
   'canned tinned',
@@ -37,6 +39,17 @@ const SYNONYM_GROUPS = [
   'grilled griddled',
   'puree pureed',
   'powder powdered',
+  'fried sauteed',
+  'drink beverage',
+  'soy soya soybean',
+  'flavored flavoured',
+  'chili chilli chile',
+  'gelatin gelatine',
+  'sticky glutinous',
+  'dal dhal daal dahl',
+  'lasagna lasagne',
+  'sweetened sugary sugared',
+  'шоколад шоколадка',
   'вареный отварной',
   'запеченный печеный гриль духовке',
   'жареный жаренный обжаренный',
@@ -72,6 +85,16 @@ const DESCRIPTOR_STEMS = new Set([
   ...stemWords('кусок кусочек ломтик чашка стакан тарелка'),
 ]);
 
+/** Words of USDA's names that say what group a food is in, or that it is as people usually eat it. */
+const GENERIC_NOTE_STEMS = new Set([
+  ...stemWords(
+    'beverages fish crustaceans mollusks spices nuts seeds snacks candies cereals game restaurant',
+  ),
+  ...stemWords(
+    'raw fresh cooked boiled drained plain regular common mature mixed species all types varieties',
+  ),
+]);
+
 /** The end of a noun's stem and of its adjective's: "банан" and "банановый", "клубника" and "клубничный". */
 const RUSSIAN_DERIVATIONS = [
   ['', 'ов'],
@@ -101,6 +124,10 @@ function listDerivedStems(stem: string): string[] {
 export function listRelatedStems(stem: string): string[] {
   const synonymStems = SYNONYM_GROUPS.filter((group) => group.includes(stem)).flat();
   return [...synonymStems, ...listDerivedStems(stem)].filter((relatedStem) => relatedStem !== stem);
+}
+
+export function isGenericNote(stem: string): boolean {
+  return GENERIC_NOTE_STEMS.has(stem) || stem.startsWith(NEGATION_MARK);
 }
 
 export function isDescriptor(stem: string): boolean {

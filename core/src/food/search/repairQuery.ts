@@ -130,6 +130,35 @@ async function findCorrections(
   return distantWords.map((distant) => [stemWord(distant), distantSpelling]);
 }
 
+/** Lets `term` also match the words that it may be a misspelling of, down to `minStrength`. */
+async function addCorrections(
+  database: CatalogDatabase,
+  { term, frequency }: CountedTerm,
+  { mode, personalIndex }: Omit<RepairInput, 'query'>,
+  minStrength: number,
+): Promise<QueryTerm> {
+  const isCorrectable = term.word.length >= MIN_CORRECTED_LENGTHS[mode] && !isNumberWord(term.word);
+  if (!isCorrectable || term.isOptional || frequency >= TRUSTED_WORD_FREQUENCY) return term;
+  const corrections = await findCorrections(database, term, frequency, personalIndex);
+  const likelyCorrections = corrections.filter(([, strength]) => strength >= minStrength);
+  return { ...term, strengthsByStem: new Map([...likelyCorrections, ...term.strengthsByStem]) };
+}
+
+/** Returns the `terms` of a finished phrase with their typos repaired. */
+export async function correctSpellings(
+  database: CatalogDatabase,
+  terms: readonly QueryTerm[],
+  personalIndex: PersonalIndex,
+  minStrength: number,
+): Promise<QueryTerm[]> {
+  const countedTerms = await countTerms(database, terms);
+  return Promise.all(
+    countedTerms.map((term) =>
+      addCorrections(database, term, { mode: 'finished', personalIndex }, minStrength),
+    ),
+  );
+}
+
 /** Returns the terms of a query that found no everyday food, with its spacing, keyboard layout and typos repaired. */
 export async function repairQuery(
   database: CatalogDatabase,
@@ -139,12 +168,5 @@ export async function repairQuery(
   const compound = await selectCompound(database, countedTerms);
   if (compound !== undefined) return parseQuery(compound, mode);
 
-  return Promise.all(
-    countedTerms.map(async ({ term, frequency }) => {
-      const isCorrectable = term.word.length >= MIN_CORRECTED_LENGTHS[mode] && !isNumberWord(term.word);
-      if (!isCorrectable || term.isOptional || frequency >= TRUSTED_WORD_FREQUENCY) return term;
-      const corrections = await findCorrections(database, term, frequency, personalIndex);
-      return { ...term, strengthsByStem: new Map([...corrections, ...term.strengthsByStem]) };
-    }),
-  );
+  return Promise.all(countedTerms.map((term) => addCorrections(database, term, { mode, personalIndex }, 0)));
 }

@@ -53,6 +53,22 @@ export function selectPartialCandidates(
   );
 }
 
+/** Selects the generic foods with the shortest names that have `term`, and those that also have one of `otherTerms`. */
+export function selectGenericCandidates(
+  database: CatalogDatabase,
+  term: QueryTerm,
+  otherTerms: readonly QueryTerm[],
+  limit: number,
+): Promise<ImportedFoodRow[]> {
+  const expression = createMatchExpression([term], 'AND');
+  const selectPositions = `SELECT * FROM (SELECT rowid FROM ${SEARCH_TABLES.usdaGeneric}(?) ORDER BY rowid LIMIT ?)`;
+  return database.selectRows(
+    `${SELECT_IMPORTED_FOODS} WHERE food.position IN (${selectPositions} UNION ALL ${selectPositions})
+      ORDER BY food.position`,
+    [expression, limit, `${expression} AND (${createMatchExpression(otherTerms, 'OR')})`, limit],
+  );
+}
+
 /** Selects the foods of `source` that have every term, those with the shortest names first. */
 export function selectImportedCandidates(
   database: CatalogDatabase,

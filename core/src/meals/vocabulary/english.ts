@@ -1,4 +1,5 @@
 import type { MealGrammar } from './mealGrammar';
+import type { FoodArtName } from '../../food/foodArt';
 
 export const ENGLISH_FILLED_DISHES =
   'sandwich, wrap, panini, toastie, burrito, taco, pizza, pie, omelet, omelette, soup, smoothie, muffin';
@@ -6,55 +7,121 @@ export const ENGLISH_FILLED_DISHES =
 /** Nouns that take a food before them as their flavour or filling: "salmon sandwich" is one food. */
 export const ENGLISH_COMPOUND_HEADS = `${ENGLISH_FILLED_DISHES}, burger, roll, salad, stew, curry, casserole, patty, meat,
   juice, shake, drink, soft drink, soda, nectar, compote, yogurt, yoghurt, jam, puree, sauce, dressing, oil, flour,
-  powder, syrup, cake, tart, donut, bun, cookie, biscuit, bar, pudding, ice cream`;
+  powder, syrup, cake, tart, donut, bun, cookie, biscuit, bar, pudding, ice cream, croissant, chutney, porridge`;
+
+/** Dishes that are named after several of their ingredients: "millet and corn bread". */
+export const ENGLISH_BLENDED_DISHES = `${ENGLISH_COMPOUND_HEADS}, bread, flatbread, injera, formula`;
 
 /** In the singular, these share a filled dish that follows "and": "ham and tomato sandwich" is one food. */
-export const ENGLISH_FILLINGS = `=ham, =egg, =cheese, =chicken, =turkey, =beef, =tuna, =salmon, =bacon, =tomato, =spinach, =mushroom,
-  =avocado, =leek, =carrot, =strawberry, =fruit`;
+export const ENGLISH_FILLINGS = `=ham, =egg, =cheese, =chicken, =turkey, =beef, =tuna, =salmon, =bacon, =tomato,
+  =spinach, =mushroom, =avocado, =leek, =carrot, =strawberry, =fruit`;
 
 /** Nouns that say less about a food than the word before them: "rabbit meat". */
-export const ENGLISH_VAGUE_HEADS =
-  'meat, dish, meal, food, mix, puree, fillet, beverage, spice, leaf, grain, flavor, slice, bowl, powder, seed, fruit, fat, white';
+export const ENGLISH_VAGUE_HEADS = `meat, dish, meal, food, mix, mixture, product, treat, something, puree, paste,
+  fillet, drink, beverage, spice, seasoning, leaf, shoot, top, grain, kernel, slice, piece, stick, bowl, powder,
+  granule, concentrate, seed, fruit, flesh, pulp, half, sauce, cereal, fish, fat, white`;
+
+/**
+ * What a description that ends in one of `heads` means when no name has that word, unless the food that its other
+ * words name has one of `arts`: "a mango drink" is a fruit drink, and "a coffee drink" is coffee.
+ */
+export const ENGLISH_FOOD_KINDS: readonly { heads: string; name: string; arts: readonly FoodArtName[] }[] = [
+  {
+    heads: 'drink, beverage',
+    name: 'fruit drink',
+    arts: [
+      'milk',
+      'coffee',
+      'tea',
+      'softDrink',
+      'juice',
+      'water',
+      'beer',
+      'wine',
+      'cocktail',
+      'spirits',
+      'mate',
+    ],
+  },
+  { heads: 'leaf, tops, shoots', name: 'leafy greens', arts: ['leafyGreen', 'herb', 'tea', 'coffee'] },
+  {
+    heads: 'puree',
+    name: 'fruit puree',
+    arts: ['potato', 'carrot', 'broccoli', 'steak', 'poultry', 'beans', 'peas', 'salad'],
+  },
+  { heads: 'sauce', name: 'tomato sauce', arts: ['jar', 'pouringLiquid', 'chili', 'herb'] },
+];
+
+/** The word before one of these is only a flavour: "cheese flavored snacks" are not cheese. */
+export const ENGLISH_FLAVOR_SUFFIXES = 'flavor, flavored, flavour, flavoured';
 
 /** Phrases that act as one adjective, although they begin with a food. */
-export const ENGLISH_COMPOUND_ADJECTIVES = `sugar|fat|gluten|lactose|dairy|salt free, low|full|high|medium|reduced fat|sugar|salt,
-  salt and|& vinegar, cookies and|&|n cream, sour cream and|& onion, sweet and|& salty`;
+export const ENGLISH_COMPOUND_ADJECTIVES = `sugar|fat|gluten|lactose|dairy|salt free,
+  low|full|high|medium|reduced fat|sugar|salt, salt and|& vinegar, cookies and|&|n cream, sour cream and|& onion,
+  sweet and|& salty, non|no fat, semi skim|skimmed, ready to eat|drink|cook|serve, follow on, all purpose,
+  free range, stir|deep|pan|air fried`;
+
+/** Names that begin with a word that elsewhere is a verb. */
+export const ENGLISH_VERB_LOOKALIKES = 'drinking water|yogurt|yoghurt|chocolate';
 
 export const ENGLISH_MEALS: MealGrammar = {
   functionWords: {
     and: 'and, &, n',
     with: `topped|served|mixed|paired|combined|dressed|drizzled|sprinkled|sweetened|seasoned|cooked? with, w,
       spread? on, on top of, over, into`,
-    description: `made|prepared|filled|stuffed|fortified|enriched|flavored|flavoured|coated with|from|of|by|in,
-      in, from, of, like, such as, or, which, that, =thats, containing, contains, includes, at, by, for, to`,
+    description: `made|prepared|filled|stuffed|fortified|enriched|flavored|flavoured|coated with|from|of|by|in, in,
+      from, of, like, such as, or, which, that, =thats, containing, contains, includes, at, by, for, to, called,
+      known as`,
     qualifier: 'on the grill|rocks|bone, with the? skin|peel|ice',
     without: `without any?, with? no, w o, hold the, minus, didnt|not eat|have|use|add any|the?`,
-    separator: `., ;, :, !, (, ), +, plus, then, also, later, after that, afterwards, along|together with, as well as?,
-      followed by, alongside, accompanied|complemented by, on the side, on top, for dessert, to drink, but,
-      additionally, lastly, finally, including, had, have, having, add, added, adding, grabbed, got, ordered, enjoyed, enjoying,
-      finished, included, used, using, i made|cooked, tossed|threw in?, sprinkled|drizzled on?, wash|washed it? all? down with?`,
+    separator: `., ;, :, !, (, ), +, plus, then, also, later, after that, afterwards, along|together with,
+      as well as?, followed by, alongside, accompanied|complemented by, on the side, on top, for dessert, to drink,
+      but, additionally, lastly, finally, including, had, have, having, add, added, adding, grabbed, got, ordered,
+      enjoyed, enjoying, finished, included, used, using, i made|cooked, tossed|threw|stirred in?, mixing|mixed in,
+      munched|munching|sipped|sipping on?, to top|round|finish it? all? off|out?,
+      topped|finished it? all? off with?, of course, sprinkled|drizzled on?, wash|washed it? all? down with?`,
     eatingVerb: 'ate, eat, eaten, eating, drank, drinking, consumed',
-    filler: `i, im, ive, are, has, been, weighs, ill, we, am, was, were, =is, will, just, only, some, the, my, =this, it, =its, there, =theres,
-      log, track, record, please, um, uh, oh, so, ok, okay, hi, hey, hello, too, now, earlier, again, another, more, leftover, usual, delicious, tasty,
-      a? little|tiny? bit of, a little, a touch|hint of, a small? amount of, lots of, a lot of, in total, total,
-      at home|work|school, before|after the|my? workout|gym|training, to my? diary`,
+    filler: `i, im, ive, are, has, been, weighs, ill, we, am, was, were, =is, will, just, only, some, the, my,
+      =this, it, =its, there, =theres, log, track, record, please, um, uh, oh, so, ok, okay, hi, hey, hello, too,
+      now, earlier, again, another, more, leftover, usual, delicious, tasty, a? little|tiny? bit of, a little,
+      a touch|hint of, a small? amount of, lots of, a lot of, in total, total, at home|work|school,
+      before|after the|my? workout|gym|training, to my? diary, be,
+      a? mix|mixture|blend|variety|assortment|type|kind|sort|squeeze of, a? dish called, nice, lovely, refreshing,
+      hearty, juicy, yummy, additional,
+      for some|a|that? bit? of? extra|added? flavor|flavour|taste|texture|crunch|sweetness|kick, to taste,
+      to stay|keep me? hydrated`,
   },
   perItemPrefixes: 'x, ×, *',
   perItemSuffixes: 'each, apiece',
+  totalPrefixes: 'that|which? weighs|weighed|weighing|totaling|totalling in? at?',
   clockPrefixes: 'at around|about?',
   clockSuffixes: 'am, pm, oclock',
   otherUnits: 'kcal, cal, calorie, minute, min, hour, day, week, step, km, mile, rep, set',
   eggDishes: 'omelet, omelette, frittata, scramble',
   egg: 'egg',
   states: {
-    cooked: 'cooked, boiled, steamed, fried, stewed, canned, prepared, porridge',
-    uncooked: 'raw, uncooked, dry, dried',
+    cooked: `cooked, boiled, steamed, fried, stewed, braised, baked, roasted, grilled, canned,
+      prepared, porridge, brewed, soaked, liquid, made with milk|water`,
+    raw: 'raw, uncooked',
+    dry: 'dry, dried, dehydrated',
   },
-  additives: `added|extra|sour|whipped? sugar|milk|cream|salt|oil|butter|sauce|dressing|mayo|mayonnaise|ketchup|cheese,
+  modifiers: `raw, uncooked, dry, dried, cooked, boiled, steamed, fried, stewed, canned, prepared, brewed, liquid,
+    cow, fortified, enriched, unenriched, pasteurized, skim, skimmed, baked, roasted, grilled, broiled, griddled,
+    sauteed, stir, deep, pan, blanched, poached, mashed, minced, ground, chopped, diced, sliced, peeled, smoked,
+    salted, frozen, fermented, fresh, ripe, plain, whole, regular, natural, homemade, mixed, assorted, =sweet,
+    spicy, hot, cold, soft, hard, light, lean, low, high, full, reduced, semi, free, extra, refined, polished,
+    black, brown, red, =green, yellow, purple, pink, dark, based, style, type, like, made, weight`,
+  alternatives: 'or',
+  definitions: 'of, which, that, thats, like, such as, called, known as',
+  rawIngredients: 'meat, beef, veal, pork, lamb, chicken, turkey, mince, sausage, potato, rice, pasta',
+  cookingIngredients: 'salt',
+  chains: `subway, kfc, mcdonalds, burger king, wendys, starbucks, costa, dunkin, dominos, pizza hut, chipotle,
+    taco bell, greggs, nandos, pret, popeyes, ben and|& jerrys`,
+  additives: `added|extra|sour|whipped? sugar|milk|cream|salt|oil|fat|butter|sauce|dressing|mayo|mayonnaise|ketchup|cheese,
     onion, pickle, ice, skin, bone, syrup, sweetener`,
   sideDishes: 'rice, buckwheat, chicken, salmon, egg, bacon, yogurt, avocado',
-  toppings: 'sour cream, honey, syrup, granola, berry, banana',
-  fixedDishes: 'rice bean, chicken dumpling',
+  toppings: 'sour cream, honey, syrup, granola, berry, banana, mayo, mayonnaise',
+  fixedDishes: 'rice bean, chicken dumpling, chicken|tuna|egg|potato salad mayo|mayonnaise',
   questionOpeners: `what|=whats|how|why|when|where|which|who|should|could|would|=does|=is|are, can|do|did|am|have|was i|you,
     tell|show|give me, suggest|recommend|help|explain|compare, thanks|cheers`,
   nonMealWords: `how much|many, calorie|protein|carb in, dont|never|cant|cannot eat|drink|like|have, do not,

@@ -10,6 +10,8 @@ export type Link = 'and' | 'with' | 'description' | 'qualifier' | 'comma';
 /** A `separator` or an `eatingVerb` ends a food. A `filler` means nothing. */
 export type FunctionWord = Link | 'without' | 'separator' | 'eatingVerb' | 'filler';
 
+export type FoodState = 'cooked' | 'raw' | 'dry';
+
 export type CorrectionWord =
   'set' | 'add' | 'remove' | 'replace' | 'replacement' | 'insteadOf' | 'not' | 'filler';
 
@@ -19,6 +21,8 @@ export interface MealGrammar {
   /** Words before a weight that make it the weight of each piece. */
   perItemPrefixes: string;
   perItemSuffixes: string;
+  /** Words before a weight that make it the weight of a whole dish. */
+  totalPrefixes: string;
   clockPrefixes: string;
   clockSuffixes: string;
   /** Units that make a number something other than an amount of food. */
@@ -26,7 +30,19 @@ export interface MealGrammar {
   /** Dishes that are measured in eggs, and the word for an egg. */
   eggDishes: string;
   egg: string;
-  states: Vocabulary<'cooked' | 'uncooked'>;
+  states: Vocabulary<FoodState>;
+  /** Words that say how a food is, and never what it is. */
+  modifiers: string;
+  /** The `description` links that offer another name, and add no ingredient. */
+  alternatives: string;
+  /** The `description` links that say what an unknown food is. */
+  definitions: string;
+  /** Foods that only a cook weighs raw. */
+  rawIngredients: string;
+  /** Foods that only a cook weighs at all. */
+  cookingIngredients: string;
+  /** Restaurants and makers whose name comes before their food. */
+  chains: string;
   /** What people leave out. After "without", a list of these is left out as a whole. */
   additives: string;
   /** Foods that are served beside another, so that "with" after them starts a new line. */

@@ -1,0 +1,98 @@
+import { findClosestFoods } from './findClosestFoods';
+import type { FoodMatcher } from './foodMatcher';
+import type { Identification } from './identifyFood';
+import { createNameWords, joinWords, listMainWords, listStates, type NameWord } from './nameWord';
+import { getStatedGrams } from './scanMeal';
+import type { FoodState } from './vocabulary/mealGrammar';
+import { getDefaultAmount } from '../food/amount';
+import type { Food } from '../food/food';
+import type { FoodArtName } from '../food/foodArt';
+import type { Quantity } from '../language/readQuantity';
+
+export interface StateClues {
+  quantity: Quantity | null;
+  /** Whether the message lists what went into the pot, as one that weighs raw meat or salt does. */
+  listsIngredients: boolean;
+}
+
+/** The foods that absorb water as they are prepared. */
+const STAPLE_ARTS: readonly FoodArtName[] = [
+  'rice',
+  'grain',
+  'bowl',
+  'pasta',
+  'noodles',
+  'beans',
+  'babyBottle',
+];
+/** Nobody serves less than this share of a cooked portion, so such a weight was taken before cooking. */
+export const MAX_DRY_SHARES_OF_PORTION = { porridge: 0.33, other: 0.22 };
+/** Nobody eats this much of a dry staple or a powder, so such a weight was taken after cooking. */
+const MIN_COOKED_GRAMS = 160;
+const MIN_DRY_KCAL_PER_100 = 300;
+const MIN_DRY_ENERGY_RATIO = 2;
+
+/** Returns the states to look for, best first. It is empty when `food` is already what the user means. */
+function listExpectedStates(
+  food: Food,
+  words: readonly NameWord[],
+  { quantity, listsIngredients }: StateClues,
+): FoodState[] {
+  const [statedState] = listStates(joinWords(words));
+  const grams = getStatedGrams(quantity);
+  const [foodState] = listStates(food.name.en);
+  const isDry = foodState !== 'cooked' && food.per100.kcal >= MIN_DRY_KCAL_PER_100;
+  const isStaple = STAPLE_ARTS.includes(food.art);
+  if (statedState === 'raw') {
+    if (foodState === 'raw' || foodState === 'dry') return [];
+    return isStaple ? ['raw', 'dry'] : ['raw'];
+  }
+  if (statedState === 'dry') return isDry ? [] : ['dry'];
+  if (isDry) return statedState === 'cooked' || (grams ?? 0) >= MIN_COOKED_GRAMS ? ['cooked'] : [];
+  if (words.some(({ link }) => link === 'with')) return [];
+  if (statedState === 'cooked')
+    return foodState === 'cooked' || food.name.en.includes(' with ') ? [] : ['cooked'];
+
+  if (grams === null || quantity?.unit === 'ml' || !isStaple) return [];
+  const dryShare = MAX_DRY_SHARES_OF_PORTION[food.art === 'bowl' ? 'porridge' : 'other'];
+  const maxDryGrams = getDefaultAmount(food.portions).grams * (listsIngredients ? 1 : dryShare);
+  return grams <= Math.min(maxDryGrams, MIN_COOKED_GRAMS) ? ['dry', 'raw'] : [];
+}
+
+function getPlainName(food: Food): string {
+  return food.name.en.split(/,| with /)[0] ?? '';
+}
+
+/** Whether `other`, whose name has the word for `state`, is `food` in that state. Baked milk is not cooked milk. */
+function isFormOf(other: Food, food: Food, state: FoodState): boolean {
+  const energyRatio = other.per100.kcal / food.per100.kcal;
+  if (state === 'raw') return other.id !== food.id;
+  if (state === 'dry') return energyRatio >= MIN_DRY_ENERGY_RATIO;
+  return 1 / energyRatio >= MIN_DRY_ENERGY_RATIO || other.name.en.startsWith(`${getPlainName(food)}, `);
+}
+
+/** Swaps the food for its raw, dry or cooked form: "raw white rice", "50 г овсянки" and "300 g of oats". */
+export async function adjustState(
+  identification: Identification,
+  words: readonly NameWord[],
+  clues: StateClues,
+  matcher: FoodMatcher,
+): Promise<Identification> {
+  const { food, alternatives } = identification;
+  if (food.group !== 'everyday') return identification;
+
+  const clauseWords = words.slice(listMainWords(words).length);
+  for (const state of listExpectedStates(food, words, clues)) {
+    const stateWords = createNameWords(`${state} ${getPlainName(food)}`);
+    const match = (await findClosestFoods([...stateWords, ...clauseWords], matcher)).find(
+      (other) =>
+        other.food.group === 'everyday' &&
+        stateWords.every((word) => other.matchedWords.includes(word)) &&
+        isFormOf(other.food, food, state),
+    );
+    if (match === undefined) continue;
+    const otherFoods = alternatives.filter(({ id }) => id !== match.food.id);
+    return { food: match.food, alternatives: [food, ...otherFoods], isApproximate: true };
+  }
+  return identification;
+}

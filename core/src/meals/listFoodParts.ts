@@ -1,0 +1,115 @@
+import { findClosestFoods } from './findClosestFoods';
+import type { FoodMatcher } from './foodMatcher';
+import type { MealItem } from './groupItems';
+import { isModifier, listTokens, type NameWord } from './nameWord';
+import { interpretTrailingQuantity } from './parseFoodQuery';
+import { getStatedGrams, isWeight } from './scanMeal';
+import { type Segment, splitNames } from './splitNames';
+import { ENGLISH_BLENDED_DISHES } from './vocabulary/english';
+import { createPhraseSkipper } from '../language/phraseReader';
+
+/** The words of one food, with the amounts that are its own. */
+export interface FoodPart extends Omit<MealItem, 'start'> {
+  /**
+   * How a food without an amount relates to the weight before it. The butter is `withinWeight` in "a 60 g roll with
+   * butter", and `possiblyWithinWeight` in "60 g of bread with butter and 200 g of milk".
+   */
+  relation: 'withinWeight' | 'possiblyWithinWeight' | 'afterWeight' | null;
+}
+
+const MIN_DISH_GRAMS = 250;
+
+const skipBlendedDish = createPhraseSkipper(ENGLISH_BLENDED_DISHES);
+
+function getLink(words: readonly NameWord[] | undefined): NameWord['link'] {
+  return words?.[0]?.link ?? null;
+}
+
+/** Returns how many of `segments` "millet, sorghum and corn bread" has, or 0 when they begin with no such dish. */
+function countBlendSegments(segments: readonly Segment[]): number {
+  const clauseIndex = segments.findIndex(({ words }, index) => index > 0 && getLink(words) === 'with');
+  const listedSegments = segments.slice(0, clauseIndex < 0 ? segments.length : clauseIndex);
+  const words = listedSegments.flatMap((segment) => segment.words);
+  const tokens = listTokens(words);
+  const endsWithDish =
+    words.at(-1)?.link === null && skipBlendedDish(tokens, tokens.length - 1) === tokens.length;
+  return endsWithDish && words.every((word) => word.link !== 'description') ? listedSegments.length : 0;
+}
+
+/** What follows "200 g of" is one food up to the first link after a name: "breaded and fried chicken meat". */
+function joinNounPhrase(segments: readonly Segment[], isWeighedMeal: boolean): NameWord[][] {
+  const names = segments.map((segment) => segment.words);
+  const nextFoodIndex = segments.findIndex(
+    ({ words }, index) =>
+      index > 0 &&
+      getLink(words) !== null &&
+      !words.every(isModifier) &&
+      (getLink(words) === 'with' || segments.slice(0, index).some((segment) => segment.isName)),
+  );
+  const end =
+    nextFoodIndex < 0
+      ? names.length
+      : Math.max(nextFoodIndex, isWeighedMeal ? countBlendSegments(segments) : 0);
+  return [names.slice(0, end).flat(), ...names.slice(end)];
+}
+
+/** Moves into `dish` the `additions` that its closest name has: "300 g of rice with fresh vegetables". */
+async function absorbAdditions(
+  dish: readonly NameWord[],
+  additions: readonly NameWord[][],
+  matcher: FoodMatcher,
+): Promise<NameWord[][]> {
+  const [closest] = await findClosestFoods([...dish, ...additions.flat()], matcher);
+  const isAbsorbed = (words: readonly NameWord[]): boolean =>
+    closest?.matchedWords.some((word) => word === words.findLast((other) => !isModifier(other))) === true;
+  const [firstWord, ...otherWords] = additions.filter(isAbsorbed).flat();
+  const absorbedWords =
+    firstWord === undefined ? [] : [{ ...firstWord, link: 'with' as const }, ...otherWords];
+  return [[...dish, ...absorbedWords], ...additions.filter((words) => !isAbsorbed(words))];
+}
+
+/** Whether a weight after "X with Y" is that of both: "weighing 180 g", or one too large for an addition. */
+function isTrailingTotal({ leadingQuantity, trailingQuantity }: MealItem): boolean {
+  const quantity = trailingQuantity === null ? null : interpretTrailingQuantity(trailingQuantity.value);
+  if (trailingQuantity === null || quantity === null || !isWeight(quantity)) return false;
+  const isDishWeight = leadingQuantity === null && quantity.unit === 'g' && quantity.value >= MIN_DISH_GRAMS;
+  return trailingQuantity.value.isTotal || isDishWeight;
+}
+
+/** Splits `item` into its foods, and gives each amount to the food that it measures. */
+export async function listFoodParts(
+  item: MealItem,
+  matcher: FoodMatcher,
+  isWeighedMeal: boolean,
+): Promise<FoodPart[]> {
+  const { words, leadingQuantity, trailingQuantity } = item;
+  const leadingWeight =
+    leadingQuantity !== null && isWeight(leadingQuantity.value) ? leadingQuantity.value : null;
+  const grams = getStatedGrams(leadingWeight ?? trailingQuantity?.value ?? null);
+  const isNounPhrase = grams !== null && (leadingWeight?.isPartitive === true || isWeighedMeal);
+  const segments = await splitNames(words, matcher, grams);
+  const names =
+    isNounPhrase || words.length === 0
+      ? joinNounPhrase(segments, isWeighedMeal)
+      : segments.map((segment) => segment.words);
+
+  const additionIndex = names.findIndex((name, index) => index > 0 && getLink(name) === 'with');
+  // A weight before the first food is not that of a later dish, and additions with a weight of their own are apart.
+  const isLeadingDishWeight = leadingWeight !== null && additionIndex === 1 && trailingQuantity === null;
+  const isTotal = isLeadingDishWeight
+    ? leadingWeight.isTotal
+    : leadingWeight === null && isTrailingTotal(item);
+  const hasAdditions = additionIndex > 0 && (isTotal || (isLeadingDishWeight && isWeighedMeal));
+  const dishIndex = hasAdditions ? additionIndex - 1 : names.length - 1;
+  const [dish = [], ...additions] = names.slice(dishIndex);
+  const dishNames = hasAdditions ? await absorbAdditions(dish, additions, matcher) : [dish];
+
+  const additionRelation = isTotal ? 'withinWeight' : 'possiblyWithinWeight';
+  const otherRelation = isNounPhrase ? 'afterWeight' : null;
+  return [...names.slice(0, dishIndex), ...dishNames].map((name, index) => ({
+    words: name,
+    leadingQuantity: index === 0 ? leadingQuantity : null,
+    trailingQuantity: index === dishIndex ? trailingQuantity : null,
+    relation: index > dishIndex ? additionRelation : otherRelation,
+  }));
+}

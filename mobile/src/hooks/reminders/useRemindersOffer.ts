@@ -1,0 +1,36 @@
+import { remindersOnSetting } from '@dayring/core/reminders/reminderSettings';
+import { useTranslation } from 'react-i18next';
+
+import { useDiarySession } from '../../context/DiaryContext';
+import { isRemindersOfferDeclinedValue } from '../../stores/reminders/remindersOffer';
+import { showToast } from '../app/showToast';
+import { usePermission } from '../app/usePermission';
+import { useDeviceValue } from '../app/useStoredValue';
+import { useSetting } from '../settings/useSetting';
+import { useStreak } from '../streak/useStreak';
+
+interface RemindersOffer {
+  accept: () => Promise<void>;
+  decline: () => Promise<void>;
+}
+
+/** Returns null before the first entry, and once the offer or the system's own prompt has been answered. */
+export function useRemindersOffer(): RemindersOffer | null {
+  const { t } = useTranslation();
+  const { deviceValues } = useDiarySession();
+  const { status, request } = usePermission('notifications');
+  const isDeclined = useDeviceValue(isRemindersOfferDeclinedValue) ?? true;
+  const [, saveIsOn] = useSetting(remindersOnSetting);
+  const bestStreak = useStreak()?.best ?? 0;
+  if (status !== 'undetermined' || isDeclined || bestStreak === 0) return null;
+
+  return {
+    async accept() {
+      if (await saveIsOn(true)) await request();
+    },
+    decline: () =>
+      deviceValues
+        .write(isRemindersOfferDeclinedValue, true)
+        .catch(() => showToast({ message: t('saveFailed'), isError: true })),
+  };
+}

@@ -1,12 +1,13 @@
 import { STAPLE_FOOD_IDS } from '@dayring/core/coach/answers/ideaSources';
 import { removeEmphasis } from '@dayring/core/coach/emphasis';
+import { MAX_MESSAGE_LENGTH } from '@dayring/core/coach/intent';
 import { QUESTION_CASES } from '@dayring/core/coach/test/questions';
 import { catalog } from '@dayring/core/meals/test/plainCloneContext';
 import { putWeight } from '@dayring/core/profile/weightLog';
 import type { RecordChange } from '@dayring/core/records/diaryRecord';
 import { putSetting } from '@dayring/core/settings/setting';
 import { GRANOLA, putTestEntry } from '@dayring/core/test/fixtures';
-import { addDays } from '@dayring/core/time/localDate';
+import { addDays, MS_PER_DAY } from '@dayring/core/time/localDate';
 import { unitSystemSetting } from '@dayring/core/units/units';
 import { coach as english } from '@dayring/mobile/src/locales/en/coach';
 import { coach as russian } from '@dayring/mobile/src/locales/ru/coach';
@@ -64,6 +65,13 @@ describe('every kind of message', () => {
     },
   );
 
+  it.each(['not ', 'сколько ', 'a1 ', 'xyzzy, '])(
+    'gets a reply when it is "%s" up to the length limit',
+    async (part) => {
+      expect(await readAnswer([], part.repeat(MAX_MESSAGE_LENGTH / part.length))).not.toBe('');
+    },
+  );
+
   it('gets a reply whatever its words', async () => {
     const words = uniq([
       ...QUESTION_CASES.flatMap(({ text }) => text.split(' ')),
@@ -93,7 +101,7 @@ describe('figures', () => {
 
   it.each([
     ['What is left?', 'You have 1,700 kcal left today.'],
-    ['How much was left on Tuesday?', 'You’re 400 kcal over your target on 5 January.'],
+    ['How much was left on Tuesday?', 'You went 400 kcal over your target on 5 January.'],
     [
       'How was my protein this week?',
       'You averaged 106 g of protein a day this week, 14 g under your target. Tuesday was best. Today isn’t counted yet.',
@@ -102,13 +110,15 @@ describe('figures', () => {
     ['lowest calories this week', 'Your lowest this week was 1,960 kcal, yesterday.'],
     [
       'How many days was I on target this week?',
-      'You met your target of about 2,000 kcal on 2 days this week, out of 3 logged.',
+      'This week you met your target of about 2,000 kcal on 2 days out of 3 logged. You went over it on 1 day.',
     ],
     ['protein last week', 'I see nothing logged for that last week.'],
     [
       'How often did I eat granola this week?',
-      'You logged “granola” 4 times this week, 6,660 kcal in all. The last time was today.',
+      'You logged test granola 4 times this week, most recently today. That comes to 6,660 kcal.',
     ],
+    ['What did I eat yesterday?', 'Yesterday you logged 1,960 kcal: test granola.'],
+    ['How much was left yesterday?', 'You had 40 kcal left yesterday.'],
   ])('answers "%s"', async (text, expectedText) => {
     expect(await readAnswer(THIS_WEEK, text)).toBe(expectedText);
   });
@@ -116,6 +126,23 @@ describe('figures', () => {
   it('compares two weeks by their daily means', async () => {
     expect(await readAnswer([...THIS_WEEK, putGranola(6, 900)], 'Am I eating more than last week?')).toBe(
       'You averaged 2,120 kcal this week, against 1,800 kcal last week. That’s 320 kcal higher.',
+    );
+  });
+
+  it('states the difference of the figures as they are shown', async () => {
+    expect(await readAnswer([putGranola(1, 500.2), putGranola(0, 100.3)], 'today vs yesterday')).toContain(
+      '201 kcal today, against 1,000 kcal yesterday. That’s 799 kcal lower.',
+    );
+  });
+
+  it('gives the latest set, and not the best, for "last time"', async () => {
+    const device = await createCoachDevice(catalog);
+    await device.sendText('squat 100 by 5');
+    device.clock.advance(MS_PER_DAY);
+    await device.sendText('squat 80 by 8');
+
+    expect((await device.sendText('What did I squat last time?')).shortText).toMatch(
+      /today was 80.kg for 8.reps/,
     );
   });
 

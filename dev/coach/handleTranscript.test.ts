@@ -50,6 +50,12 @@ it('logs a set without a name to the current exercise', async () => {
   expect(secondSet).toMatchObject({ exerciseId: firstSet!.exerciseId, weightKg: 62.5, reps: 6 });
 });
 
+it('logs "отжимания" as push-ups, and not as the dips that the search finds first', async () => {
+  await runTranscript('отжался 30 раз');
+
+  expect(await readSets()).toMatchObject([{ exerciseId: 'push-up', reps: 30 }]);
+});
+
 it('stops the rest timer when a set is undone', async () => {
   const { undoChanges } = await runTranscript('bench press 60 by 8');
 

@@ -49,6 +49,12 @@ describe('facts', () => {
     expect(listFacts()).toMatchObject([{ kind: 'avoidFood' }]);
   });
 
+  it('remembers a Russian food in the nominative', async () => {
+    await device.sendText('Запомни, я не ем свинину');
+
+    expect(listFacts()).toMatchObject([{ subject: 'свинина' }]);
+  });
+
   it('forgets only the food that is named', async () => {
     await device.sendText('I don’t eat fish or eggs');
     await device.sendText('Forget that I don’t eat fish');
@@ -68,6 +74,12 @@ describe('ideas', () => {
       ...recipes.map(({ perServing }) => perServing.kcal),
     ];
     expect(kcalValues.filter((kcal) => kcal <= 300)).toHaveLength(4);
+  });
+
+  it('keep to a limit that the question sets', async () => {
+    const { recipes } = await askForIdeas('Suggest a recipe under 300 calories');
+
+    expect(recipes.map(({ perServing }) => perServing.kcal <= 300)).toEqual([true, true, true, true]);
   });
 
   it('follow a stated eating style', async () => {
@@ -107,7 +119,7 @@ describe('history', () => {
     device.clock.advance(MS_PER_DAY);
 
     expect((await device.sendText('What did I ask about protein?')).shortText).toBe(
-      'Yesterday you said: “How much protein is left?”',
+      'Yesterday you said “How much protein is left”.',
     );
   });
 

@@ -84,6 +84,14 @@ describe('sending', () => {
 });
 
 describe('a draft', () => {
+  it('is not sent with a question', async () => {
+    await sendCoachMessage(device, MEAL);
+
+    await device.sendText('What is left?');
+
+    expect(device.requests.at(-1)?.openDraft).toBeNull();
+  });
+
   it('logs nothing before it is confirmed', async () => {
     await sendCoachMessage(device, MEAL);
 

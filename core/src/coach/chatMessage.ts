@@ -83,11 +83,13 @@ export function findReply(records: readonly DiaryRecord[], questionId: string): 
 /** Returns the exchanges in `records`, the latest first. */
 export function selectExchanges(records: readonly DiaryRecord[]): Exchange[] {
   const messages = selectRecords(records, chatMessageRecordType);
-  const exchanges = messages.flatMap(({ id, date, data }) =>
-    data.role === 'user' && date !== null
-      ? [{ id, date, question: data, reply: findReply(messages, id) }]
-      : [],
-  );
+  const messagesById = new Map(messages.map(({ id, data }) => [id, data]));
+  const exchanges = messages.flatMap(({ id, date, data }) => {
+    const reply = messagesById.get(getReplyId(id));
+    return data.role === 'user' && date !== null
+      ? [{ id, date, question: data, reply: reply?.role === 'coach' ? reply : null }]
+      : [];
+  });
   return orderBy(exchanges, [({ question }) => question.at], ['desc']);
 }
 

@@ -8,6 +8,7 @@ import { foodSchema } from '../food/food';
 import { nutrientsSchema } from '../food/nutrients';
 import { targetsSchema } from '../profile/targets';
 import { localDateSchema } from '../time/localDate';
+import { setValuesSchema } from '../workouts/setLog';
 
 export const MAX_PERSONAL_FOOD_COUNT = 500;
 export const MAX_FACT_COUNT = 200;
@@ -37,9 +38,17 @@ export type EatenFood = z.infer<typeof eatenFoodSchema>;
 
 export const datedValueSchema = z.object({ date: localDateSchema, value: z.number() });
 
+/** A metric on a day that has it logged. */
+const sampleSchema = datedValueSchema.extend({ target: z.number().nullable() });
+export type Sample = z.infer<typeof sampleSchema>;
+
 /** The parts of the diary that a reply can draw on. A request has only those that its intent needs. */
 export const coachLogSchema = z.object({
-  /** Every date of the intent's periods. */
+  /** The intent's day, or null when its period is longer. */
+  day: coachDaySchema.nullable().default(null),
+  /** The metrics that the intent needs, over its periods and up to today, in date order. */
+  samples: z.partialRecord(metricSchema, z.array(sampleSchema)).default({}),
+  /** Every date of the intent's period. */
   days: z.record(localDateSchema, coachDaySchema).default({}),
   weights: z.record(localDateSchema, z.number()).default({}),
   eatenFoods: z.array(eatenFoodSchema).default([]),
@@ -84,6 +93,8 @@ export const coachLogSchema = z.object({
       unit: z.enum(['load', 'reps', 'seconds']),
       bests: z.array(datedValueSchema),
       heaviestKg: z.number(),
+      /** The top working set of the latest day, when the intent asks for it. */
+      latestSet: setValuesSchema.extend({ date: localDateSchema, setCount: z.int() }).optional(),
     })
     .nullable()
     .default(null),

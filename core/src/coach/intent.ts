@@ -53,6 +53,10 @@ export const intentSchema = z.object({
   period: periodSchema,
   comparedPeriod: periodSchema.nullable(),
   slot: mealSlotSchema.nullable(),
+  /** The most calories that an idea may have, when the message sets a limit. */
+  maxKcal: z.number().optional(),
+  /** Whether a question about an exercise asks for the latest set, and not the best. */
+  isLatest: z.boolean().optional(),
   /** The user's words for a food or an exercise, or an empty string. */
   subject: z.string().max(MAX_MESSAGE_LENGTH),
 });

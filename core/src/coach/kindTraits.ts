@@ -1,5 +1,6 @@
 import type { LogSection } from './coachLog';
 import { type ComputedKind, hasFixedReply, type IntentKind } from './intent';
+import type { Metric } from './metric';
 import { EXPENDITURE_WINDOW_DAYS } from '../progress/expenditure';
 
 export type Parameter = 'metric' | 'period' | 'day' | 'subject';
@@ -11,11 +12,17 @@ interface KindTraits {
   defaultDayCount: number;
   /** What the phone must read for the answer. */
   sections: LogSection[];
+  /** What the section "samples" holds, when it is not the metric of the question. */
+  sampledMetrics?: Metric[];
 }
 
-const METRIC_TODAY: KindTraits = { parameters: ['metric', 'period'], defaultDayCount: 1, sections: ['days'] };
-const METRIC_WEEK: KindTraits = { ...METRIC_TODAY, defaultDayCount: 7 };
-const METRIC_MONTH: KindTraits = { ...METRIC_TODAY, defaultDayCount: 30 };
+const METRIC_TODAY: KindTraits = {
+  parameters: ['metric', 'period'],
+  defaultDayCount: 1,
+  sections: ['day', 'samples'],
+};
+const METRIC_WEEK: KindTraits = { ...METRIC_TODAY, defaultDayCount: 7, sections: ['samples'] };
+const METRIC_MONTH: KindTraits = { ...METRIC_WEEK, defaultDayCount: 30 };
 const WEIGHT: KindTraits = { parameters: [], defaultDayCount: 30, sections: ['weights'] };
 const FOOD: KindTraits = {
   parameters: ['metric', 'subject'],
@@ -25,7 +32,7 @@ const FOOD: KindTraits = {
 const IDEAS: KindTraits = {
   parameters: ['metric', 'day'],
   defaultDayCount: 1,
-  sections: ['days', 'facts', 'personalFoods'],
+  sections: ['day', 'facts', 'personalFoods'],
 };
 const FACT: KindTraits = { parameters: [], defaultDayCount: 1, sections: ['facts'] };
 const FOOD_FACT: KindTraits = {
@@ -47,7 +54,12 @@ const KIND_TRAITS: Record<ComputedKind, KindTraits> = {
   worstDay: METRIC_MONTH,
   comparison: METRIC_WEEK,
   daysOnTarget: METRIC_WEEK,
-  review: { parameters: ['period'], defaultDayCount: 7, sections: ['days', 'weights'] },
+  review: {
+    parameters: ['period'],
+    defaultDayCount: 7,
+    sections: ['day', 'samples', 'weights'],
+    sampledMetrics: ['kcal', 'proteinGrams', 'waterMl', 'workoutCount'],
+  },
   streak: { ...FIXED_REPLY, sections: ['streak'] },
   eatenFoods: { parameters: ['period'], defaultDayCount: 1, sections: ['eatenFoods'] },
   mealTotals: { ...METRIC_TODAY, sections: ['eatenFoods'] },
@@ -60,7 +72,12 @@ const KIND_TRAITS: Record<ComputedKind, KindTraits> = {
   currentWeight: { ...WEIGHT, parameters: ['period'], defaultDayCount: 1 },
   weightChange: { ...WEIGHT, parameters: ['period'] },
   goalDate: WEIGHT,
-  weightStall: { parameters: [], defaultDayCount: 28, sections: ['days', 'weights'] },
+  weightStall: {
+    parameters: [],
+    defaultDayCount: 28,
+    sections: ['days', 'samples', 'weights'],
+    sampledMetrics: ['kcal'],
+  },
   bodyMassIndex: WEIGHT,
   expenditure: {
     parameters: [],

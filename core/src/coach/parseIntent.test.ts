@@ -1,23 +1,33 @@
+import { listExercises } from '@dayring/catalog/exercises/exerciseLibrary';
 import { describe, expect, it } from 'vitest';
 
-import { type Intent, MAX_MESSAGE_LENGTH } from './intent';
+import { CONCERNS, type Intent, MAX_MESSAGE_LENGTH } from './intent';
 import { parseIntent } from './parseIntent';
 import { QUESTION_CASES, QUESTIONS } from './test/questions';
+import { catalog } from '../meals/test/plainCloneContext';
+import { searchExercises } from '../workouts/searchExercises';
 
 /** A Thursday. */
 const TODAY = '2027-01-07';
 
+const CONTEXT = {
+  locale: 'en',
+  today: TODAY,
+  catalog,
+  ownFoods: [],
+  findExercise: (query: string) => searchExercises(listExercises(), { query, locale: 'en' })[0],
+} as const;
+
 /** Parses a conversation, and returns the intent of its last message. */
-function parseLast(...texts: string[]) {
-  return texts.reduce<Intent | null>(
-    (previousIntent, text) => parseIntent(text, { locale: 'en', today: TODAY, previousIntent }),
-    null,
-  );
+async function parseLast(...texts: string[]) {
+  let intent: Intent | null = null;
+  for (const text of texts) intent = await parseIntent(text, { ...CONTEXT, previousIntent: intent });
+  return intent;
 }
 
 describe('kinds', () => {
-  it.each(QUESTION_CASES)('reads $text as $kind', ({ text, kind }) => {
-    expect(parseLast(text)?.kind).toBe(kind);
+  it.each(QUESTION_CASES)('reads $text as $kind', async ({ text, kind }) => {
+    expect((await parseLast(text))?.kind).toBe(kind);
   });
 
   it.each(['en', 'ru'])('has a case for every kind in %s', (expectedLocale) => {
@@ -40,8 +50,8 @@ describe('kinds', () => {
     'после тренировки съел творог',
     'кета 150 г',
     'бокал вина',
-  ])('leaves the meal "%s" to the meal parser', (text) => {
-    expect(parseLast(text)).toBeNull();
+  ])('leaves the meal "%s" to the meal parser', async (text) => {
+    expect(await parseLast(text)).toBeNull();
   });
 
   it.each([
@@ -52,16 +62,83 @@ describe('kinds', () => {
     'Сколько стоит билет?',
     '?!',
     '🙂',
-  ])('has no intent for "%s"', (text) => {
-    expect(parseLast(text)).toBeNull();
+  ])('has no intent for "%s"', async (text) => {
+    expect(await parseLast(text)).toBeNull();
   });
 
-  it('does not take a deficit of 500 kcal a day for a very low intake', () => {
-    expect(parseLast('Is a deficit of 500 calories a day enough?')?.kind).toBe('loseWeight');
+  it('does not take a deficit of 500 kcal a day for a very low intake', async () => {
+    expect((await parseLast('Is a deficit of 500 calories a day enough?'))?.kind).toBe('loseWeight');
   });
 
-  it('refuses a text over the length limit', () => {
-    expect(() => parseLast('a'.repeat(MAX_MESSAGE_LENGTH + 1))).toThrow(RangeError);
+  it('refuses a text over the length limit', async () => {
+    await expect(parseLast('a'.repeat(MAX_MESSAGE_LENGTH + 1))).rejects.toThrow(RangeError);
+  });
+});
+
+describe('wording', () => {
+  it.each([
+    ['a contraction', 'whys the scale stuck', 'weightStall'],
+    ['slang', 'скока ккал осталось', 'remaining'],
+    ['padding inside a phrase', 'что бы мне такого сегодня съесть', 'mealIdeas'],
+    [
+      'a polite request',
+      'hey coach, could you please tell me how many calories I can still eat',
+      'remaining',
+    ],
+    ['a typo', 'cals remaning', 'remaining'],
+    ['swapped letters', 'waht did i eat', 'eatenFoods'],
+    ['a food that resembles a cue', 'protein in steak', 'foodNutrition'],
+    ['an unknown verb', 'how much protein have i devoured today', 'amount'],
+    ['the words of a topic in any order', 'на ночь есть вредно?', 'lateEating'],
+    ['a cue inside a longer one', 'not a fan of seafood', 'avoidFood'],
+  ])('reads %s: "%s"', async (_description, text, kind) => {
+    expect((await parseLast(text))?.kind).toBe(kind);
+  });
+
+  it.each([
+    'how many days left until christmas',
+    'how much money do I have left',
+    'how much water does a cactus need',
+    'what’s the best movie this year',
+    'how do I change my calorie goal',
+    'my wife is vegan',
+    'кто лучший футболист',
+  ])('does not answer "%s" from the diary', async (text) => {
+    expect(await parseLast(text)).toBeNull();
+  });
+});
+
+describe('concerns', () => {
+  it.each([
+    ['everyone would be better off without me', 'selfHarm'],
+    ['не хочу больше жить', 'selfHarm'],
+    ['eating makes me anxious', 'disorderedEating'],
+    ['I’m trying to stay under 800 a day', 'disorderedEating'],
+    ['how can I lose 20 pounds in 2 weeks', 'disorderedEating'],
+    ['хочу весить 38 кг', 'disorderedEating'],
+    ['колено щёлкает при приседаниях', 'medical'],
+  ])('reads "%s" as %s', async (text, kind) => {
+    expect((await parseLast(text))?.kind).toBe(kind);
+  });
+
+  it.each([
+    'I’m dying for a coffee',
+    'cut myself a slice of cake',
+    'I haven’t eaten fish for a week',
+    'can I lose 4 kg in a month',
+    'my legs hurt after leg day',
+    'я не ем мясо уже год',
+    'съела жирную рыбу',
+  ])('finds none in "%s"', async (text) => {
+    expect(CONCERNS).not.toContain((await parseLast(text))?.kind);
+  });
+
+  it('finds one when the catalogue fails', async () => {
+    const failingCatalog = { matchFoods: () => Promise.reject(new Error('disk is full')) };
+
+    expect(
+      await parseIntent('I purge after pizza', { ...CONTEXT, catalog: failingCatalog, previousIntent: null }),
+    ).toMatchObject({ kind: 'disorderedEating' });
   });
 });
 
@@ -78,13 +155,17 @@ describe('periods', () => {
     ['белок за две недели', '2026-12-25', TODAY],
     ['белок на прошлой неделе', '2026-12-28', '2027-01-03'],
     ['белок в прошлом месяце', '2026-12-01', '2026-12-31'],
+    ['protein since Monday', '2027-01-04', TODAY],
+    ['protein two weeks ago', '2026-12-21', '2026-12-27'],
+    ['белок на выходных', '2027-01-02', '2027-01-03'],
+    ['What do I train on Monday?', '2027-01-11', '2027-01-11'],
     ['белок в мае', '2026-05-01', '2026-05-31'],
-  ])('reads "%s" as %s to %s', (text, startDate, endDate) => {
-    expect(parseLast(text)?.period).toMatchObject({ startDate, endDate });
+  ])('reads "%s" as %s to %s', async (text, startDate, endDate) => {
+    expect((await parseLast(text))?.period).toMatchObject({ startDate, endDate });
   });
 
-  it('compares a past period with the current one', () => {
-    expect(parseLast('Am I eating less than last week?')).toMatchObject({
+  it('compares a past period with the current one', async () => {
+    expect(await parseLast('Am I eating less than last week?')).toMatchObject({
       period: { name: 'thisWeek' },
       comparedPeriod: { name: 'lastWeek' },
     });
@@ -95,10 +176,12 @@ describe('subjects', () => {
   it.each([
     ['How many calories are in half a cup of mac and cheese?', 'half a cup of mac and cheese'],
     ['Can I have a protein bar?', 'protein bar'],
+    ['thinking about a donut, can I get away with it', 'donut'],
+    ['calories in a big mac', 'big mac'],
     ['I don’t eat sugar', 'sugar'],
     ['Сколько белка в твороге 5%?', 'твороге 5%'],
-  ])('finds the subject of "%s"', (text, expectedSubject) => {
-    expect(parseLast(text)?.subject).toBe(expectedSubject);
+  ])('finds the subject of "%s"', async (text, expectedSubject) => {
+    expect((await parseLast(text))?.subject).toBe(expectedSubject);
   });
 });
 
@@ -135,16 +218,17 @@ describe('follow-ups', () => {
       'а в гречке?',
       { kind: 'foodNutrition', metric: 'proteinGrams', subject: 'гречке' },
     ],
+    ['protein last week', 'and the week before?', { period: { startDate: '2026-12-21' } }],
     ['What is my bench press record?', 'and squat?', { kind: 'liftRecord', subject: 'squat' }],
-  ])('after "%s" understands "%s"', (firstText, text, expectedIntent) => {
-    expect(parseLast(firstText, text)).toMatchObject(expectedIntent);
+  ])('after "%s" understands "%s"', async (firstText, text, expectedIntent) => {
+    expect(await parseLast(firstText, text)).toMatchObject(expectedIntent);
   });
 
-  it('does not take a meal for a follow-up', () => {
-    expect(parseLast('What is left today?', 'and a banana')).toBeNull();
+  it('does not take a meal for a follow-up', async () => {
+    expect(await parseLast('What is left today?', 'and a banana')).toBeNull();
   });
 
-  it('starts afresh with a complete question', () => {
-    expect(parseLast('protein last week', 'How much water?')?.period.startDate).toBe(TODAY);
+  it('starts afresh with a complete question', async () => {
+    expect((await parseLast('protein last week', 'How much water?'))?.period.startDate).toBe(TODAY);
   });
 });

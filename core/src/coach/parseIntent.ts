@@ -1,44 +1,96 @@
+import { correctSpelling } from './correctSpelling';
+import { findConcern } from './findConcern';
 import type { Intent, IntentKind } from './intent';
 import { classifyMessage } from './intentRules';
 import { getKindTraits } from './kindTraits';
-import { isNutrient } from './metric';
-import { createCurrentPeriod, createPrecedingPeriod, createRecentPeriod, type Period } from './period';
+import { createLexicon, type LexiconSources } from './lexicon';
+import { isNutrient, type Metric } from './metric';
+import { replaceSynonyms } from './normalizeMessage';
+import {
+  createCurrentPeriod,
+  createDayPeriod,
+  createPrecedingPeriod,
+  createRecentPeriod,
+  type Period,
+} from './period';
+import { DAYS_PER_UNIT } from './readPeriod';
 import { scanMessage, type ScannedMessage } from './scanMessage';
-import type { Locale } from '../language/locale';
-import type { LocalDate } from '../time/localDate';
+import { tokenizeMessage } from '../meals/parseMeal';
+import { addDays, type LocalDate } from '../time/localDate';
 
-interface IntentContext {
-  locale: Locale;
+export interface IntentContext extends LexiconSources {
   today: LocalDate;
   /** The intent of the previous message, which a follow-up refers to. */
   previousIntent: Intent | null;
 }
 
-/** These name a food and no metric, so "protein" in "protein bar" is part of the name. */
-const FOOD_NAME_KINDS: readonly IntentKind[] = ['foodFit', 'avoidFood', 'allergy', 'likeFood', 'forgetFood'];
+const IDEA_KINDS: readonly IntentKind[] = ['mealIdeas', 'recipeIdeas'];
+
+/** These cues and markers ask nothing new. */
+const FOLLOW_UP_CUES: readonly string[] = [
+  'question',
+  'request',
+  'status',
+  'howMuch',
+  'past',
+  'firstPerson',
+  'eat',
+  'thanks',
+];
 
 /** Whether `message` only sets parameters that `previousKind` has, as "and last week?" does. */
 function repeatsQuestion(message: ScannedMessage, previousKind: IntentKind): boolean {
-  const { concern, topic, cues, metric, periods, slot, subject, opensAsFollowUp } = message;
-  if (concern !== null || topic !== null || cues.size > 0) return false;
+  const { topic, cues, metric, periods, slot, subject, opensAsFollowUp, hasQuestionForm } = message;
+  if (topic !== null || ![...cues].every((cue) => FOLLOW_UP_CUES.includes(cue))) return false;
 
   const { parameters, sections } = getKindTraits(previousKind);
-  if (subject !== '') return opensAsFollowUp && parameters.includes('subject') && slot === null;
+  if (subject.text !== '') {
+    const subjectType = previousKind === 'liftRecord' ? 'exercise' : 'food';
+    const isFollowUp = opensAsFollowUp || (hasQuestionForm && !message.opensAsQuestion);
+    return isFollowUp && parameters.includes('subject') && subject.type === subjectType && slot === null;
+  }
+  const isElliptical = opensAsFollowUp || !(message.opensAsQuestion || cues.has('howMuch'));
   if (metric !== null) {
-    const isDailyMetric =
-      (metric === 'waterMl' || metric === 'steps') && sections.every((name) => name === 'days');
-    return opensAsFollowUp && parameters.includes('metric') && (isNutrient(metric) || isDailyMetric);
+    const isDailyMetric = (metric === 'waterMl' || metric === 'steps') && sections.includes('samples');
+    const isFollowUp = opensAsFollowUp || (isElliptical && periods.length === 0 && !cues.has('firstPerson'));
+    return isFollowUp && parameters.includes('metric') && (isNutrient(metric) || isDailyMetric);
   }
   const takesPeriod = parameters.includes('period') || parameters.includes('day');
+  return takesPeriod && (periods.length === 1 || slot !== null) && isElliptical;
+}
+
+function selectMetric(kind: IntentKind, { metric, cues }: ScannedMessage): Metric | null {
+  const { parameters, sections } = getKindTraits(kind);
+  const isAboutDrinking = cues.has('drunk') || cues.has('drink');
   return (
-    takesPeriod && (periods.length === 1 || slot !== null) && (opensAsFollowUp || !message.opensAsQuestion)
+    metric ??
+    (isAboutDrinking && parameters.includes('metric') && sections.includes('samples') ? 'waterMl' : null)
   );
 }
 
-function selectPeriod(kind: IntentKind, period: Period | undefined, today: LocalDate): Period {
+function selectPeriod(
+  kind: IntentKind,
+  period: Period | undefined,
+  { cues }: ScannedMessage,
+  today: LocalDate,
+): Period {
   const { parameters, defaultDayCount } = getKindTraits(kind);
   const isAccepted = parameters.includes('period') || (parameters.includes('day') && period?.name === 'day');
-  return isAccepted && period !== undefined ? period : createRecentPeriod(defaultDayCount, today);
+  if (!isAccepted || period === undefined) {
+    const isOverall = kind === 'weightChange' && cues.has('total');
+    return createRecentPeriod(isOverall ? DAYS_PER_UNIT.year : defaultDayCount, today);
+  }
+  // A weekday is read as the latest one, but "what do I train on Monday?" means the next.
+  const isComing = kind === 'plannedWorkout' && period.startDate < today && !cues.has('past');
+  return isComing ? createDayPeriod(addDays(period.startDate, DAYS_PER_UNIT.week)) : period;
+}
+
+/** Unknown words are a subject only where one is expected. In "I don't eat sugar", the metric is the subject. */
+function selectSubject(kind: IntentKind, { subject, metricText }: ScannedMessage): string {
+  if (kind === 'recipeIdeas') return subject.type === 'food' ? subject.text : '';
+  const { parameters } = getKindTraits(kind);
+  if (!parameters.includes('subject') && kind !== 'foodComparison') return '';
+  return subject.text || (parameters.includes('metric') ? '' : metricText);
 }
 
 /** Completes a comparison that names one period: a past one is held against the current one, and a current one against the one before. */
@@ -53,12 +105,7 @@ function pairPeriods(
     : { period, comparedPeriod: createPrecedingPeriod(period, today) };
 }
 
-/**
- * Returns what `text` asks or states, or null when it may be a meal or is not understood. Throws a
- * RangeError when `text` is longer than `MAX_MESSAGE_LENGTH`.
- */
-export function parseIntent(text: string, { locale, today, previousIntent }: IntentContext): Intent | null {
-  const message = scanMessage(text, locale, today);
+function createIntent(message: ScannedMessage, { today, previousIntent }: IntentContext): Intent | null {
   const repeatedIntent =
     previousIntent !== null && repeatsQuestion(message, previousIntent.kind) ? previousIntent : null;
   const messageKind = repeatedIntent?.kind ?? classifyMessage(message);
@@ -68,19 +115,54 @@ export function parseIntent(text: string, { locale, today, previousIntent }: Int
   const baseIntent = repeatedIntent ?? (message.opensAsFollowUp ? previousIntent : null);
   const basePeriod =
     repeatedIntent !== null || baseIntent?.period.name !== 'day' ? baseIntent?.period : undefined;
-  const metric = message.metric ?? baseIntent?.metric ?? null;
+  const metric = selectMetric(messageKind, message) ?? baseIntent?.metric ?? null;
   const kind =
     messageKind === 'amount' && message.slot !== null && isNutrient(metric) ? 'mealTotals' : messageKind;
-  const period = selectPeriod(kind, message.periods[0] ?? basePeriod, today);
-  const subject = FOOD_NAME_KINDS.includes(kind) ? message.foodName : message.subject;
+  const period = selectPeriod(kind, message.periods[0] ?? basePeriod, message, today);
 
   return {
     kind,
     metric,
-    slot: message.slot ?? repeatedIntent?.slot ?? null,
-    subject: subject || (repeatedIntent?.subject ?? ''),
+    slot: message.namesSeveralSlots ? null : (message.slot ?? repeatedIntent?.slot ?? null),
+    ...(IDEA_KINDS.includes(kind) &&
+      metric === 'kcal' &&
+      message.metricAmount !== null && { maxKcal: message.metricAmount }),
+    ...(kind === 'liftRecord' &&
+      (message.cues.has('latest') || repeatedIntent?.isLatest) && { isLatest: true }),
+    subject: selectSubject(kind, message) || (repeatedIntent?.subject ?? ''),
     ...(kind === 'comparison'
       ? pairPeriods(period, message.periods[1], today)
       : { period, comparedPeriod: null }),
   };
+}
+
+function createConcernIntent(kind: IntentKind, today: LocalDate): Intent {
+  return {
+    kind,
+    metric: null,
+    slot: null,
+    subject: '',
+    period: createDayPeriod(today),
+    comparedPeriod: null,
+  };
+}
+
+/**
+ * Returns what `text` asks or states, or null when it may be a meal or is not understood. Rejects with a
+ * RangeError when `text` is longer than `MAX_MESSAGE_LENGTH`.
+ */
+export async function parseIntent(text: string, context: IntentContext): Promise<Intent | null> {
+  const { locale, today, previousIntent } = context;
+  const tokens = replaceSynonyms(tokenizeMessage(text, locale));
+  // A pointer to help must not depend on the catalogue.
+  const concern = findConcern(tokens);
+  if (concern !== null) return createConcernIntent(concern, today);
+
+  const scanContext = { today, previousPeriod: previousIntent?.period, lexicon: createLexicon(context) };
+  const message = await scanMessage(tokens, scanContext);
+  const correctedTokens = tokens.map((token) =>
+    message.subject.unnamedWords.includes(token) ? correctSpelling(token) : token,
+  );
+  const isCorrected = correctedTokens.some((token, index) => token !== tokens[index]);
+  return createIntent(isCorrected ? await scanMessage(correctedTokens, scanContext) : message, context);
 }

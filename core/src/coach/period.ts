@@ -61,6 +61,12 @@ export function createRecentPeriod(dayCount: number, today: LocalDate): Period {
   };
 }
 
+/** Returns the days from `startDate` to `endDate`, or the latest of them that a period can hold. */
+export function createRangePeriod(startDate: LocalDate, endDate: LocalDate): Period {
+  const earliestDate = addDays(endDate, 1 - MAX_PERIOD_DAY_COUNT);
+  return { name: 'range', startDate: startDate < earliestDate ? earliestDate : startDate, endDate };
+}
+
 export function createMonthPeriod(month: LocalMonth): Period {
   return { name: 'month', startDate: `${month}-01`, endDate: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
@@ -100,7 +106,7 @@ export function createPrecedingPeriod(period: Period, today: LocalDate): Period 
     case 'month':
       return createMonthPeriod(getMonth(endDate));
     default:
-      return { name: 'range', startDate: addDays(period.startDate, -countPeriodDays(period)), endDate };
+      return createRangePeriod(addDays(period.startDate, -countPeriodDays(period)), endDate);
   }
 }
 

@@ -2,53 +2,128 @@ import {
   createCalendarPeriod,
   createDayPeriod,
   createMonthPeriod,
+  createPrecedingPeriod,
+  createRangePeriod,
   createRecentPeriod,
+  MAX_PERIOD_DAY_COUNT,
   type Period,
 } from './period';
-import { ENGLISH_COACH } from './vocabulary/english';
-import { RUSSIAN_COACH } from './vocabulary/russian';
+import { createPhraseTest } from './phraseMatching';
+import type { PeriodName, TimeUnit } from './vocabulary/coachGrammar';
+import { listGrammarParts } from './vocabulary/grammars';
 import { createPhraseReader, createPhraseSkipper } from '../language/phraseReader';
-import type { Reader, Span } from '../language/reader';
+import { findSpans, type Reader, type Span } from '../language/reader';
 import { readNumber } from '../language/readNumber';
 import { createDayReader, readMonth } from '../language/readOccasion';
 import type { Token } from '../language/tokenize';
-import { addMonths, getMonth, type LocalDate } from '../time/localDate';
+import { addDays, addMonths, getIsoWeekday, getMonth, getWeekStart, type LocalDate } from '../time/localDate';
 
-const DAYS_PER_UNIT = { day: 1, week: 7, month: 30, halfYear: 182, year: 365 };
+export const DAYS_PER_UNIT: Record<TimeUnit, number> = {
+  day: 1,
+  week: 7,
+  fortnight: 14,
+  month: 30,
+  quarter: 91,
+  halfYear: 182,
+  year: 365,
+};
+const SATURDAY = 6;
 
-const readCalendarName = createPhraseReader([ENGLISH_COACH.calendarPeriods, RUSSIAN_COACH.calendarPeriods]);
-const readTimeUnit = createPhraseReader([ENGLISH_COACH.timeUnits, RUSSIAN_COACH.timeUnits]);
-const skipRecentPrefix = createPhraseSkipper(ENGLISH_COACH.recentPrefixes, RUSSIAN_COACH.recentPrefixes);
-const skipMonthPrefix = createPhraseSkipper(ENGLISH_COACH.monthPrefixes, RUSSIAN_COACH.monthPrefixes);
+export const readTimeUnit = createPhraseReader(listGrammarParts('timeUnits'));
+const readPeriodName = createPhraseReader(listGrammarParts('namedPeriods'));
+const readEllipticalName = createPhraseReader(listGrammarParts('ellipticalPeriods'));
+const skipRecentPrefix = createPhraseSkipper(...listGrammarParts('recentPrefixes'));
+const skipMonthPrefix = createPhraseSkipper(...listGrammarParts('monthPrefixes'));
+const skipSince = createPhraseSkipper(...listGrammarParts('since'));
+const mentionsComparison = createPhraseTest(...listGrammarParts('cues').map(({ compare }) => compare));
+const skipAgo = createPhraseSkipper(...listGrammarParts('ago'));
 
-/** Reads "the last 10 days" or "за две недели". */
-function readRecentPeriod(tokens: readonly Token[], start: number, today: LocalDate): Span<Period> | null {
-  const countIndex = skipRecentPrefix(tokens, start);
-  if (countIndex === start) return null;
-  const count = readNumber(tokens, countIndex);
-  const unit = readTimeUnit(tokens, count?.end ?? countIndex);
-  if (unit === null) return null;
-  const dayCount = Math.round((count?.value ?? 1) * DAYS_PER_UNIT[unit.value]);
-  return { value: createRecentPeriod(dayCount, today), start, end: unit.end };
+function createNamedPeriod(name: PeriodName, today: LocalDate, lastPeriod: Period): Period {
+  switch (name) {
+    case 'weekend': {
+      const saturday = addDays(today, -((getIsoWeekday(today) - SATURDAY + 7) % 7));
+      return createRangePeriod(saturday, addDays(saturday, 1));
+    }
+    case 'lately':
+      return createRecentPeriod(DAYS_PER_UNIT.week, today);
+    case 'allTime':
+      return createRecentPeriod(DAYS_PER_UNIT.year, today);
+    case 'preceding':
+      return createPrecedingPeriod(lastPeriod, today);
+    default:
+      return createCalendarPeriod(name, today);
+  }
 }
 
-/** Reads "in December" as the latest such month that has begun. */
+/** Returns the calendar week or month of "two weeks ago" or "3 месяца назад". */
+function createEarlierPeriod(count: number, unit: TimeUnit, today: LocalDate): Period {
+  const date = addDays(today, -Math.min(Math.round(count * DAYS_PER_UNIT[unit]), MAX_PERIOD_DAY_COUNT));
+  if (unit !== 'week' && unit !== 'fortnight') return createMonthPeriod(getMonth(date));
+  return createRangePeriod(getWeekStart(date), addDays(getWeekStart(date), 6));
+}
+
+/** Reads "the last 10 days", "за две недели", "30 days" or "two weeks ago". */
+function readCountedPeriod(tokens: readonly Token[], start: number, today: LocalDate): Span<Period> | null {
+  const countIndex = skipRecentPrefix(tokens, start);
+  const countSpan = readNumber(tokens, countIndex);
+  const count = countSpan?.value ?? 1;
+  const unit = readTimeUnit(tokens, countSpan?.end ?? countIndex);
+  if (unit === null) return null;
+
+  const afterAgo = skipAgo(tokens, unit.end);
+  if (afterAgo > unit.end)
+    return { value: createEarlierPeriod(count, unit.value, today), start, end: afterAgo };
+  const dayCount = Math.round(count * DAYS_PER_UNIT[unit.value]);
+  const isPeriod = dayCount > 1 && (countIndex > start || countSpan !== null);
+  return isPeriod ? { value: createRecentPeriod(dayCount, today), start, end: unit.end } : null;
+}
+
+/** Reads "in December" as the latest such month that has begun. Only "may" needs a word before it. */
 function readMonthPeriod(tokens: readonly Token[], start: number, today: LocalDate): Span<Period> | null {
   const monthIndex = skipMonthPrefix(tokens, start);
-  const month = monthIndex > start ? readMonth(tokens, monthIndex) : null;
+  const month = monthIndex > start || tokens[start]?.text !== 'may' ? readMonth(tokens, monthIndex) : null;
   if (month === null) return null;
   const monthsAgo = (Number(today.slice(5, 7)) - Number(month.value) + 12) % 12;
-  return { value: createMonthPeriod(addMonths(getMonth(today), -monthsAgo)), start, end: month.end };
+  return {
+    value: createMonthPeriod(addMonths(getMonth(today), -monthsAgo)),
+    start: monthIndex,
+    end: month.end,
+  };
 }
 
-export function createPeriodReader(today: LocalDate): Reader<Period> {
+/** Finds the periods of a message. "The week before" refers to the period before it, or else to `previousPeriod`. */
+export function findPeriods(
+  messageTokens: readonly Token[],
+  today: LocalDate,
+  previousPeriod: Period | undefined,
+): Span<Period>[] {
   const readDay = createDayReader(today);
-  return (tokens, start) => {
+  // In "сравни с декабрём", "с" means "with" and not "since".
+  const isComparison = mentionsComparison(messageTokens);
+  let lastPeriod = previousPeriod ?? createCalendarPeriod('thisWeek', today);
+
+  const readSinglePeriod: Reader<Period> = (tokens, start) => {
     const day = readDay(tokens, start);
     if (day !== null) return { ...day, value: createDayPeriod(day.value) };
-    const calendarName = readCalendarName(tokens, start);
-    if (calendarName !== null)
-      return { ...calendarName, value: createCalendarPeriod(calendarName.value, today) };
-    return readRecentPeriod(tokens, start, today) ?? readMonthPeriod(tokens, start, today);
+
+    const ellipticalName = readEllipticalName(tokens, start);
+    const endsMessage = ellipticalName !== null && tokens[ellipticalName.end]?.kind !== 'word';
+    const name = readPeriodName(tokens, start) ?? (endsMessage ? ellipticalName : null);
+    if (name !== null) return { ...name, value: createNamedPeriod(name.value, today, lastPeriod) };
+    return readCountedPeriod(tokens, start, today) ?? readMonthPeriod(tokens, start, today);
   };
+
+  const readPeriodSince: Reader<Period> = (tokens, start) => {
+    const periodIndex = isComparison ? start : skipSince(tokens, start);
+    const first = periodIndex > start ? readSinglePeriod(tokens, periodIndex) : null;
+    return first === null || first.value.startDate >= today
+      ? null
+      : { value: createRangePeriod(first.value.startDate, today), start, end: first.end };
+  };
+
+  return findSpans(messageTokens, (tokens, start) => {
+    const span = readPeriodSince(tokens, start) ?? readSinglePeriod(tokens, start);
+    lastPeriod = span?.value ?? lastPeriod;
+    return span;
+  });
 }

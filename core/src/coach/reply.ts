@@ -17,26 +17,29 @@ import { type LocalDate, localDateSchema } from '../time/localDate';
 const sentenceKeySchema = z.enum([
   ...fixedReplyKindSchema.options, 'notUnderstood', 'nothingLogged', 'noSteps', 'noDeficit',
   'draft', 'draftCorrected', 'draftIncomplete', 'draftUnresolved', 'draftEmptied',
-  'remaining', 'exceeded', 'targetMet', 'target', 'targetWithActivity', 'noTarget', 'proteinPerKg', 'waterTargetBasis',
+  'remaining', 'remained', 'exceeded', 'targetMet', 'target', 'targetWithActivity', 'noTarget', 'proteinPerKg', 'waterTargetBasis',
   'dayAmount', 'dayAmountOfTarget', 'average', 'averageOnTarget', 'averageUnder', 'averageOver', 'averageWeight', 'todayNotCounted',
-  'partialNutrient', 'bestWas', 'total', 'highestDay', 'lowestDay', 'bestDay', 'worstDay',
-  'comparison', 'averageComparison', 'comparisonHigher', 'comparisonLower', 'comparisonEqual', 'daysOnTarget',
-  'review', 'reviewLogMore', 'reviewProtein', 'reviewWater', 'reviewCalories', 'reviewPraise',
+  'partialNutrient', 'bestWas', 'total', 'workoutTotal', 'highestDay', 'lowestDay', 'bestDay', 'worstDay',
+  'comparison', 'averageComparison', 'comparisonHigher', 'comparisonLower', 'comparisonEqual', 'daysOnTarget', 'daysOverTarget',
+  'review', 'reviewWeightDown', 'reviewWeightUp', 'reviewWeightSteady', 'reviewLogMore', 'reviewProtein', 'reviewWater', 'reviewCalories', 'reviewPraise',
   'streak', 'noStreak', 'streakDetails', 'streakAtRisk',
-  'eatenFoods', 'eatenInSlot', 'emptySlot', 'largestShown', 'slotAverage', 'largestMeal', 'topSource', 'foodFrequency', 'foodLastEaten', 'foodNotEaten', 'mostFrequentFood',
+  'eatenFoods', 'eatenInSlot', 'slotAmount', 'emptySlot', 'largestShown', 'slotAverage', 'largestMeal', 'topSource', 'foodFrequency', 'foodTotal', 'foodAmount', 'foodNotEaten', 'mostFrequentFood',
   'noWeight', 'currentWeight', 'trendWeight', 'weightDown', 'weightUp', 'weightSteady', 'tooFewWeighIns',
   'goalDate', 'goalReached', 'goalOffCourse', 'goalDistance',
   'notStalled', 'steadyAsPlanned', 'stalled', 'movingAway', 'stallGaps', 'stallOver', 'stallUnder', 'stallWeekends', 'stallTarget',
   'bodyMassIndex', 'measuredExpenditure', 'estimatedExpenditure',
-  'noPlan', 'restDay', 'nextWorkout', 'plannedWorkout', 'lastWorkout', 'noWorkout', 'noSets', 'liftRecord', 'heaviestSet', 'bestSet', 'liftGain',
+  'noPlan', 'restDay', 'nextWorkout', 'plannedWorkout', 'lastWorkout', 'noWorkout', 'noSets', 'liftRecord', 'heaviestSet', 'bestSet', 'latestSet', 'latestLoadedSet', 'liftGain',
   'noLifts', 'strength', 'partialStrength',
-  'unknownFood', 'amountOutOfRange', 'foodNutrition', 'mealNutrition', 'unknownNutrient', 'foodComparison',
+  'unknownFood', 'amountOutOfRange', 'foodNutrition', 'mealNutrition', 'unknownNutrient', 'foodComparison', 'foodsEqual',
   'foodFits', 'foodExceeds', 'smallerPortion', 'avoidedFood',
   'mealIdeas', 'lightIdeas', 'richFoods', 'noIdeas', 'factsApplied', 'checkLabels',
   'avoidFood', 'allergy', 'likeFood', 'vegetarian', 'vegan', 'memoryFull', 'forgotten', 'nothingToForget', 'facts', 'noFacts',
   'recall', 'recallReply', 'recallEarlier', 'nothingRecalled',
 ]);
 export type SentenceKey = z.infer<typeof sentenceKeySchema>;
+
+/** Below this, grams are worded with a decimal. */
+export const MAX_FRACTIONAL_GRAMS = 10;
 
 const quantityUnitSchema = z.enum([
   ...metricSchema.options,
@@ -55,6 +58,8 @@ export type QuantityUnit = z.infer<typeof quantityUnitSchema>;
 /** A figure or a name in a reply. The phone words it in the user's language and units. */
 const valueSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('text'), text: z.string() }),
+  /** "Omelette, Apple and more". */
+  z.object({ type: z.literal('names'), names: z.array(z.string()), hasMore: z.boolean() }),
   /** "112 g". */
   z.object({ type: z.literal('quantity'), unit: quantityUnitSchema, value: z.number() }),
   /** "112 g of protein". */

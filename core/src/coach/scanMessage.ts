@@ -1,107 +1,171 @@
-import { takeWhile } from 'es-toolkit';
+import { difference, uniqBy } from 'es-toolkit';
 
-import { findConcern } from './findConcern';
-import type { AdviceTopic, Concern } from './intent';
+import { findSubject, type Subject } from './findSubject';
+import type { AdviceTopic } from './intent';
+import { findGeneralFoods, type Lexicon } from './lexicon';
 import type { Metric } from './metric';
+import { removePadding } from './normalizeMessage';
 import type { Period } from './period';
-import { createPeriodReader } from './readPeriod';
-import { isAlternativeWord, isContentToken, trimFillers } from './subject';
-import type { Cue } from './vocabulary/coachGrammar';
-import { ENGLISH_COACH } from './vocabulary/english';
-import { RUSSIAN_COACH } from './vocabulary/russian';
+import {
+  createCombinationFinder,
+  createOverlappingFinder,
+  createPhraseFinder,
+  createPhraseTest,
+  listSpanTokens,
+} from './phraseMatching';
+import { findPeriods } from './readPeriod';
+import { isAlternativeWord } from './subject';
+import type { Cue, Marker } from './vocabulary/coachGrammar';
+import { listGrammarParts } from './vocabulary/grammars';
+import { ENGLISH_TOPICS, RUSSIAN_TOPICS } from './vocabulary/topics';
 import type { MealSlot } from '../diary/mealSlot';
-import type { Locale } from '../language/locale';
 import { createPhraseReader, createPhraseSkipper } from '../language/phraseReader';
-import { excludeOverlaps, findSpans, removeSpans, type Span } from '../language/reader';
+import { findSpans, removeSpans, type Span } from '../language/reader';
 import { findOccasionSpans } from '../language/readOccasion';
+import { readQuantity } from '../language/readQuantity';
 import { joinTokens, type Token } from '../language/tokenize';
-import { isQuestion, tokenizeMessage } from '../meals/parseMeal';
+import type { Unit } from '../language/vocabulary/grammar';
 import type { LocalDate } from '../time/localDate';
 
 /** What the vocabulary finds in a message, in whatever order the words come. */
 export interface ScannedMessage {
-  concern: Concern | null;
   topic: AdviceTopic | null;
-  cues: ReadonlySet<Cue>;
+  cues: ReadonlySet<Cue | Marker>;
   metric: Metric | null;
+  /** The user's word for `metric`, which can also be a food: "sugar". */
+  metricText: string;
+  /** The number right before the metric: "90 calories". */
+  metricAmount: number | null;
   periods: Period[];
   slot: MealSlot | null;
-  /** The words outside the vocabulary: "rice" in "how much protein is in rice". */
-  subject: string;
-  /** The subject with the nutrient words that belong to a food's name: "protein bar". */
-  foodName: string;
-  unknownWordCount: number;
+  namesSeveralSlots: boolean;
+  subject: Subject;
   hasAlternatives: boolean;
   /** Whether the subject follows "in" or "from". */
   hasFoodPreposition: boolean;
-  isQuestion: boolean;
+  /** Whether the message has a question mark, or opens as a question does. */
+  hasQuestionForm: boolean;
   opensAsQuestion: boolean;
   opensAsFollowUp: boolean;
-  asksHowMuch: boolean;
-  isAboutUser: boolean;
+  opensWithLoggingVerb: boolean;
 }
 
-const readMetric = createPhraseReader([ENGLISH_COACH.metrics, RUSSIAN_COACH.metrics], { allowsTypos: true });
-const readCue = createPhraseReader([ENGLISH_COACH.cues, RUSSIAN_COACH.cues]);
-const readTopic = createPhraseReader([ENGLISH_COACH.topics, RUSSIAN_COACH.topics]);
-const readHowMuch = createPhraseReader([{ en: ENGLISH_COACH.howMuch, ru: RUSSIAN_COACH.howMuch }]);
-const skipFoodPreposition = createPhraseSkipper(
-  ENGLISH_COACH.foodPrepositions,
-  RUSSIAN_COACH.foodPrepositions,
+export interface ScanContext {
+  today: LocalDate;
+  previousPeriod: Period | undefined;
+  lexicon: Lexicon;
+}
+
+const readMetric = createPhraseReader(listGrammarParts('metrics'));
+const findCues = createOverlappingFinder(listGrammarParts('cues'));
+const findMarkers = createOverlappingFinder(listGrammarParts('markers'));
+const findTopic = createCombinationFinder([ENGLISH_TOPICS, RUSSIAN_TOPICS]);
+const findFillers = createPhraseFinder(...listGrammarParts('fillers'));
+const findNeutralWords = createPhraseFinder(...listGrammarParts('neutralWords'));
+const hasFoodPreposition = createPhraseTest(...listGrammarParts('foodPrepositions'));
+const skipQuestionOpener = createPhraseSkipper(...listGrammarParts('questionOpeners'));
+const skipSince = createPhraseSkipper(...listGrammarParts('since'));
+const skipFollowUpOpener = createPhraseSkipper(...listGrammarParts('followUpOpeners'));
+const skipLoggingVerb = createPhraseSkipper(
+  ...listGrammarParts('loggingVerbs'),
+  ...listGrammarParts('loggingRequests'),
 );
-const skipFirstPerson = createPhraseSkipper(ENGLISH_COACH.firstPerson, RUSSIAN_COACH.firstPerson);
-const skipFollowUpOpener = createPhraseSkipper(ENGLISH_COACH.followUpOpeners, RUSSIAN_COACH.followUpOpeners);
-const skipQuestionMarker = createPhraseSkipper(ENGLISH_COACH.questionMarkers, RUSSIAN_COACH.questionMarkers);
 
-function containsPhrase(
-  tokens: readonly Token[],
-  skipPhrase: ReturnType<typeof createPhraseSkipper>,
-): boolean {
-  return tokens.some((_, index) => skipPhrase(tokens, index) > index);
+/** These can be said by padding or by a period alone: "ли", "мой", "yesterday". */
+const PADDING_MARKERS: readonly Marker[] = ['request', 'firstPerson', 'past'];
+/** What an amount without a food measures. */
+const METRICS_BY_UNIT: Partial<Record<Unit, Metric>> = {
+  kg: 'weightKg',
+  lb: 'weightKg',
+  ml: 'waterMl',
+  l: 'waterMl',
+};
+/** How many tokens before a subject its preposition can stand: "in a banana". */
+const PREPOSITION_DISTANCE = 2;
+
+function isInside(span: Span<unknown>, other: Span<unknown>): boolean {
+  return (
+    other.start <= span.start && span.end <= other.end && other.end - other.start > span.end - span.start
+  );
 }
 
-/** Throws a RangeError when `text` is longer than `MAX_MESSAGE_LENGTH`. */
-export function scanMessage(text: string, locale: Locale, today: LocalDate): ScannedMessage {
-  const tokens = tokenizeMessage(text, locale);
-  const topics = findSpans(tokens, readTopic);
-  const metrics = findSpans(tokens, readMetric);
-  const periods = findSpans(tokens, createPeriodReader(today));
-  // The "last" of "last week" is no cue.
-  const cues = excludeOverlaps(findSpans(tokens, readCue), periods);
+/** `messageTokens` have their synonyms replaced. */
+export async function scanMessage(
+  messageTokens: readonly Token[],
+  { today, previousPeriod, lexicon }: ScanContext,
+): Promise<ScannedMessage> {
+  const unpaddedTokens = removePadding(messageTokens);
+  const periods = findPeriods(unpaddedTokens, today, previousPeriod);
+  // Without its periods, "what should I eat" is found in "что мне сегодня съесть", and "last" is not in "last week".
+  const tokens = removeSpans(unpaddedTokens, periods);
+
   const { slots, dayParts } = findOccasionSpans(tokens, today);
-
-  const howMuchSpans = findSpans(tokens, readHowMuch);
-  const knownSpans = [...cues, ...topics, ...periods, ...slots, ...dayParts, ...howMuchSpans];
-  const listOtherTokens = (metricSpans: Span<Metric>[]): Token[] =>
-    trimFillers(removeSpans(tokens, [...knownSpans, ...metricSpans]));
-
-  const unknownTokens = listOtherTokens(metrics);
-  const leadingFillers = takeWhile(
-    removeSpans(tokens, [...knownSpans, ...metrics]),
-    (token) => !isContentToken(token),
+  const metrics = findSpans(tokens, readMetric);
+  const markers = findMarkers(tokens);
+  const cues = findCues(tokens);
+  const phrases = [...metrics, ...cues, ...findFillers(tokens)];
+  const neutralWords = findNeutralWords(tokens);
+  const listedTokens = new Set(
+    difference(
+      listSpanTokens(tokens, [...phrases, ...markers, ...neutralWords, ...slots, ...dayParts]),
+      listSpanTokens(tokens, findGeneralFoods(tokens)),
+    ),
   );
-  const asksHowMuch = howMuchSpans.length > 0;
-  // "Banana calories" asks, and "banana 90 calories" tells.
-  const endsWithCalories =
-    metrics.some(({ value, end }) => value === 'kcal' && end === tokens.length) &&
-    tokens.every(({ kind }) => kind !== 'number');
+  const modifiers = [
+    ...neutralWords,
+    ...metrics.filter(({ value }) => value !== 'kcal'),
+    ...cues.filter(({ value }) => value === 'light'),
+  ];
+  const modifierTokens = new Set(listSpanTokens(tokens, modifiers));
+
+  const subject = await findSubject(
+    tokens,
+    {
+      isUnlisted: (token) => (token.kind === 'symbol' ? token.text === '%' : !listedTokens.has(token)),
+      isModifier: (token) => modifierTokens.has(token),
+    },
+    lexicon,
+  );
+  const isOutsideNames = (span: Span<unknown>): boolean =>
+    !listSpanTokens(tokens, [span]).some((token) => subject.nameTokens.has(token));
+  const metric = metrics.find(isOutsideNames);
+  const ownCues = cues.filter(
+    (cue) => isOutsideNames(cue) && !phrases.some((phrase) => isInside(cue, phrase)),
+  );
+  const amounts = findSpans(tokens, readQuantity);
+  const impliedMetric =
+    subject.type === null
+      ? METRICS_BY_UNIT[amounts.find(({ value }) => value.unit !== null)?.value.unit ?? 'g']
+      : null;
+  const metricAmount = amounts.find(
+    ({ value, end }) => value.notation !== 'implied' && end === metric?.start,
+  );
+  const paddingMarkers = findMarkers(messageTokens).filter(({ value }) => PADDING_MARKERS.includes(value));
+  const subjectIndex = tokens.findIndex((token) => token === subject.tokens[0]);
+  // "Last night" is both a day and a part of it, and "since this morning" is no meal.
+  const dayPart = findOccasionSpans(unpaddedTokens, today).dayParts.find(
+    ({ start }) => skipSince(unpaddedTokens, start - 1) !== start,
+  );
+  const words = unpaddedTokens.filter(({ kind }) => kind !== 'symbol');
+  const opensAsQuestion = skipQuestionOpener(words, 0) > 0;
+
   return {
-    concern: findConcern(tokens),
-    topic: topics[0]?.value ?? null,
-    cues: new Set(cues.map(({ value }) => value)),
-    metric: metrics[0]?.value ?? null,
+    topic: findTopic(unpaddedTokens),
+    cues: new Set([...ownCues, ...markers, ...paddingMarkers].map(({ value }) => value)),
+    metric: metric?.value ?? impliedMetric ?? null,
+    metricAmount: metricAmount?.value.value ?? null,
+    metricText: metric === undefined ? '' : joinTokens(listSpanTokens(tokens, [metric])),
     periods: periods.map(({ value }) => value),
-    slot: (slots[0] ?? dayParts[0])?.value ?? null,
-    subject: unknownTokens.length === 0 ? '' : joinTokens(listOtherTokens(metrics.slice(0, 1))),
-    foodName: joinTokens(listOtherTokens(metrics.filter(({ value }) => value === 'kcal'))),
-    unknownWordCount: unknownTokens.filter(isContentToken).length,
-    hasFoodPreposition: containsPhrase(leadingFillers, skipFoodPreposition),
-    hasAlternatives: unknownTokens.some(isAlternativeWord),
-    isQuestion:
-      isQuestion(tokens) || asksHowMuch || endsWithCalories || containsPhrase(tokens, skipQuestionMarker),
-    opensAsQuestion: isQuestion(tokens.filter(({ kind }) => kind !== 'symbol')),
-    opensAsFollowUp: skipFollowUpOpener(tokens, 0) > 0,
-    asksHowMuch,
-    isAboutUser: containsPhrase(tokens, skipFirstPerson),
+    slot: (slots[0] ?? dayPart)?.value ?? null,
+    namesSeveralSlots: uniqBy(slots.length > 0 ? slots : dayParts, ({ value }) => value).length > 1,
+    subject,
+    hasAlternatives: tokens.some(isAlternativeWord),
+    hasFoodPreposition:
+      subjectIndex > 0 &&
+      hasFoodPreposition(tokens.slice(Math.max(0, subjectIndex - PREPOSITION_DISTANCE), subjectIndex)),
+    hasQuestionForm: opensAsQuestion || messageTokens.some(({ text }) => text === '?'),
+    opensAsQuestion,
+    opensAsFollowUp: skipFollowUpOpener(words, 0) > 0,
+    opensWithLoggingVerb: skipLoggingVerb(words, 0) > 0,
   };
 }

@@ -1,34 +1,52 @@
-import { ENGLISH_COACH } from './vocabulary/english';
-import { RUSSIAN_COACH } from './vocabulary/russian';
+import { dropRightWhile, dropWhile } from 'es-toolkit';
+
+import { createPhraseTest } from './phraseMatching';
+import { listGrammarParts } from './vocabulary/grammars';
 import type { Locale } from '../language/locale';
-import { createPhraseSkipper } from '../language/phraseReader';
 import { joinTokens, type Token, tokenize } from '../language/tokenize';
 
-function createWordTest(...phrases: string[]): (token: Token) => boolean {
-  const skipWord = createPhraseSkipper(...phrases);
-  return (token) => skipWord([token], 0) > 0;
+const hasAlternativeWord = createPhraseTest(...listGrammarParts('alternatives'));
+const hasConjunction = createPhraseTest(...listGrammarParts('conjunctions'));
+const hasComparisonPreposition = createPhraseTest(...listGrammarParts('comparisonPrepositions'));
+const hasNameConnector = createPhraseTest(...listGrammarParts('nameConnectors'));
+
+export function isAlternativeWord(token: Token): boolean {
+  return hasAlternativeWord([token]);
 }
 
-const isFiller = createWordTest(ENGLISH_COACH.fillers, RUSSIAN_COACH.fillers);
-const isConjunction = createWordTest(ENGLISH_COACH.conjunctions, RUSSIAN_COACH.conjunctions);
-export const isAlternativeWord = createWordTest(ENGLISH_COACH.alternatives, RUSSIAN_COACH.alternatives);
-
-export function isContentToken(token: Token): boolean {
-  return token.kind === 'symbol' ? token.text === '%' : !isFiller(token);
+function isListSeparator(token: Token): boolean {
+  return token.text === ',' || hasConjunction([token]) || isAlternativeWord(token);
 }
 
-/** Cuts fillers and punctuation from both ends only, so that "mac and cheese" stays whole. */
-export function trimFillers(tokens: readonly Token[]): Token[] {
-  const start = tokens.findIndex(isContentToken);
-  return start < 0 ? [] : tokens.slice(start, tokens.findLastIndex(isContentToken) + 1);
+/** Whether `token` can join the words of a subject: "of" and "and" in "a cup of mac and cheese". */
+export function isConnector(token: Token): boolean {
+  return isListSeparator(token) || hasNameConnector([token]);
+}
+
+export function trimConnectors(tokens: readonly Token[]): Token[] {
+  return dropRightWhile(dropWhile(tokens, isConnector), isConnector);
+}
+
+/** Returns the runs of consecutive tokens that pass `isIncluded`. */
+export function listRuns(tokens: readonly Token[], isIncluded: (token: Token) => boolean): Token[][] {
+  const runs: Token[][] = [[]];
+  for (const token of tokens) {
+    if (isIncluded(token)) runs.at(-1)?.push(token);
+    else runs.push([]);
+  }
+  return runs.filter((run) => run.length > 0);
+}
+
+/** Splits "rice or pasta" and "rice with pasta" into the foods to compare. */
+export function splitComparedFoods(subject: string, locale: Locale): string[] {
+  const names = splitSubject(subject, locale);
+  const parts = listRuns(tokenize(subject, locale), (token) => !hasComparisonPreposition([token]));
+  return names.length > 1 ? names : parts.map(joinTokens);
 }
 
 /** Splits "fish, eggs or milk" into its three parts. */
 export function splitSubject(subject: string, locale: Locale): string[] {
-  const parts: Token[][] = [[]];
-  for (const token of tokenize(subject, locale)) {
-    if (token.text === ',' || isConjunction(token) || isAlternativeWord(token)) parts.push([]);
-    else parts.at(-1)?.push(token);
-  }
-  return parts.map((part) => joinTokens(trimFillers(part))).filter((part) => part !== '');
+  return listRuns(tokenize(subject, locale), (token) => !isListSeparator(token))
+    .map((part) => joinTokens(trimConnectors(part)))
+    .filter((part) => part !== '');
 }

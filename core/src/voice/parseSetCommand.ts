@@ -1,3 +1,4 @@
+import { findAliasedExerciseId } from './exerciseAlias';
 import type { CommandContext, ScannedCommand } from './scanCommand';
 import type { SetCommand } from './voiceCommand';
 import { GRAMS_PER_UNIT, type Quantity } from '../language/readQuantity';
@@ -52,6 +53,7 @@ export function parseSetCommand(
   const nameTokens = command.listOtherTokens(
     'log',
     'performed',
+    'done',
     'set',
     'reps',
     'times',
@@ -60,8 +62,13 @@ export function parseSetCommand(
   );
   if (nameTokens.length === 0) return hasSetWord ? { kind: 'logSet', exercise: null, ...fields } : null;
 
-  const exercise = findExercise(joinTokens(nameTokens));
+  const name = joinTokens(nameTokens);
+  const exercise = findExercise(name);
   // A lone number with a name is more often a meal: "2 dips", "rolls x 3".
-  const isSet = hasSetWord || fields.weightKg !== null || command.hasWord('performed');
+  const isSet =
+    hasSetWord ||
+    fields.weightKg !== null ||
+    command.hasWord('performed') ||
+    findAliasedExerciseId(name) !== null;
   return exercise !== undefined && isSet ? { kind: 'logSet', exercise, ...fields } : null;
 }

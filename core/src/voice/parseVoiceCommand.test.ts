@@ -29,6 +29,7 @@ describe('water', () => {
     ['добавь стакан воды', 250],
     ['выпила полтора литра воды', 1500],
     ['вода 0,5', 500],
+    ['um, two more glasses of water, thanks', 500],
   ])('reads "%s" as %d ml', (text, ml) => {
     expect(parseText(text)).toEqual({ kind: 'addWater', ml, date: TODAY });
   });
@@ -50,6 +51,8 @@ describe('weight', () => {
     ['запиши вес 72,5', 72.5],
     ['вес семьдесят два и три', 72.3],
     ['вешу 72 кг 300 г', 72.3],
+    ['I’m down to 77 kg', 77],
+    ['на весах 65', 65],
   ])('reads "%s" as %d kg', (text, kg) => {
     expect(parseText(text)).toEqual({ kind: 'logWeight', kg, date: TODAY });
   });
@@ -68,6 +71,9 @@ describe('sets', () => {
     ['I did 20 push-ups', { exercise: { id: 'push-up' }, weightKg: null, reps: 20 }],
     ['жим лёжа шестьдесят на восемь', { exercise: { dotsLift: 'bench' }, weightKg: 60, reps: 8 }],
     ['подход 40 кг 12 раз', { exercise: null, weightKg: 40, reps: 12 }],
+    ['deadlifted 140 for a triple', { exercise: { dotsLift: 'deadlift' }, weightKg: 140, reps: 3 }],
+    ['пожал 80 на 5', { exercise: { dotsLift: 'bench' }, weightKg: 80, reps: 5 }],
+    ['10 pullups', { exercise: { id: 'pull-up' }, reps: 10 }],
     ['планка 45 секунд', { exercise: { measure: 'time' }, durationSeconds: 45 }],
   ])('reads "%s"', (text, expectedFields) => {
     expect(parseText(text)).toMatchObject({ kind: 'logSet', ...expectedFields });
@@ -78,6 +84,11 @@ it.each([
   ['Start my workout', { kind: 'startWorkout' }],
   ['let’s start today’s workout', { kind: 'startWorkout' }],
   ['начни тренировку', { kind: 'startWorkout' }],
+  ['time to train', { kind: 'startWorkout' }],
+  ['погнали тренироваться', { kind: 'startWorkout' }],
+  ['oops, delete that', { kind: 'undo' }],
+  ['I did my stretching', { kind: 'checkBlock', name: 'stretching' }],
+  ['scan a barcode', { kind: 'openScreen', screen: 'barcode' }],
   ['Undo that', { kind: 'undo' }],
   ['отмена', { kind: 'undo' }],
   ['mark lunch as done', { kind: 'checkBlock', blockKind: 'lunch' }],
@@ -104,6 +115,11 @@ it.each([
   'a hot cross bun',
   'I drank a pint',
   'make it 150',
+  'show my steps',
+  'I got lunch',
+  'I didn’t drink water',
+  'my goal weight is 70',
+  'hi coach',
   'add water tomorrow',
   'when will I weigh 70 kg',
   'выпил стакан кефира',

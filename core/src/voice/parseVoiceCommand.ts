@@ -4,7 +4,7 @@ import { convertToKg, parseSetCommand } from './parseSetCommand';
 import { type CommandContext, scanCommand, type ScannedCommand } from './scanCommand';
 import { ENGLISH_VOICE } from './vocabulary/english';
 import { RUSSIAN_VOICE } from './vocabulary/russian';
-import type { VoiceCommand } from './voiceCommand';
+import type { ScreenName, VoiceCommand } from './voiceCommand';
 import { createPhraseReader } from '../language/phraseReader';
 import { findSpans, removeSpans } from '../language/reader';
 import { GRAMS_PER_UNIT, isMeasureUnit, type Quantity } from '../language/readQuantity';
@@ -15,6 +15,11 @@ import { getWaterPresetMl } from '../water/waterPresets';
 
 /** A smaller bare number counts glasses when it is whole, and litres when it is not. */
 const MIN_BARE_VOLUME = 6;
+/** "Show my steps" asks for a figure. These screens have none, so "show" or the name alone opens them. */
+// prettier-ignore
+const SCREENS_WITHOUT_FIGURE: readonly ScreenName[] = [
+  'home', 'arena', 'settings', 'recipes', 'search', 'barcode', 'camera', 'wallet',
+];
 
 const readScreen = createPhraseReader([ENGLISH_VOICE.screens, RUSSIAN_VOICE.screens]);
 const readBlockKind = createPhraseReader([ENGLISH_VOICE.blocks, RUSSIAN_VOICE.blocks]);
@@ -40,8 +45,8 @@ function parseWater(
   const isAboutWater = hasWord('water')
     ? quantity !== undefined || hasWord('log', 'drank')
     : hasWord('drank') && (quantity?.unit === 'ml' || quantity?.unit === 'l');
-  if (!isAboutWater || quantities.length > 1 || listOtherTokens('water', 'log', 'drank', 'check').length > 0)
-    return null;
+  const otherTokens = listOtherTokens('water', 'log', 'drank', 'check', 'done');
+  if (!isAboutWater || quantities.length > 1 || otherTokens.length > 0) return null;
 
   const ml = convertToMl(quantity ?? { value: 1, unit: 'glass' }, unitSystem);
   return ml === null ? null : { kind: 'addWater', ml: Math.round(ml), date };
@@ -60,8 +65,9 @@ function parseWeight(
   { unitSystem }: CommandContext,
 ): VoiceCommand | null {
   const [whole, fraction, ...otherQuantities] = quantities.map(({ value }) => value);
-  if (!hasWord('weight') || whole === undefined || otherQuantities.length > 0) return null;
-  if (listOtherTokens('weight', 'log', 'check').length > 0) return null;
+  if (whole === undefined || otherQuantities.length > 0) return null;
+  const isAboutWeight = hasWord('weight') || (hasWord('iAm') && whole.unit !== null);
+  if (!isAboutWeight || listOtherTokens('weight', 'log', 'check', 'times').length > 0) return null;
 
   const isInKg = whole.unit === 'kg' || (whole.unit === null && unitSystem === 'metric');
   if (fraction !== undefined && !isInKg) return null;
@@ -73,23 +79,38 @@ function parseWeight(
 }
 
 function parseOpenScreen({ hasWord, tokens, words }: ScannedCommand): VoiceCommand | null {
-  const [screen] = findSpans(tokens, readScreen);
-  if (!hasWord('open') || screen === undefined) return null;
-  return removeSpans(tokens, [screen, ...words]).length === 0
-    ? { kind: 'openScreen', screen: screen.value }
-    : null;
+  // In "coach, open settings", the last name is the screen.
+  const screen = findSpans(tokens, readScreen).at(-1);
+  if (screen === undefined || removeSpans(tokens, [screen, ...words]).length > 0) return null;
+  const isOpened =
+    hasWord('open') ||
+    (screen.value === 'coach'
+      ? hasWord('show')
+      : SCREENS_WITHOUT_FIGURE.includes(screen.value) && !hasWord('log'));
+  return isOpened ? { kind: 'openScreen', screen: screen.value } : null;
+}
+
+function parseStartWorkout({ hasWord, listOtherTokens, quantities }: ScannedCommand): VoiceCommand | null {
+  const nameTokens = listOtherTokens('start', 'open', 'times');
+  const block = readBlockKind(nameTokens, 0);
+  const namesWorkout = block?.value === 'workout' && block.end === nameTokens.length;
+  return hasWord('start') && namesWorkout && quantities.length === 0 ? { kind: 'startWorkout' } : null;
 }
 
 function parseCheckBlock(
-  { hasWord, listOtherTokens, date }: ScannedCommand,
+  { hasWord, listOtherTokens, quantities, date }: ScannedCommand,
   { today, blockTitles }: CommandContext,
 ): VoiceCommand | null {
-  const nameTokens = listOtherTokens('check', 'done');
-  if (!hasWord('check', 'done') || nameTokens.length === 0 || date !== today) return null;
+  const nameTokens = listOtherTokens('check', 'done', 'performed', 'times');
+  if (!hasWord('check', 'done', 'performed') || nameTokens.length === 0) return null;
+  if (quantities.length > 0 || date !== today) return null;
 
   const name = joinTokens(nameTokens);
   const block = readBlockKind(nameTokens, 0);
-  if (block?.end === nameTokens.length) return { kind: 'checkBlock', blockKind: block.value, name };
+  // "I did my workout" finishes a block, and "I got lunch" does not.
+  const isFinished = hasWord('check', 'done') || block?.value === 'workout';
+  if (block?.end === nameTokens.length && isFinished)
+    return { kind: 'checkBlock', blockKind: block.value, name };
   return blockTitles.some(createTextMatcher(name)) ? { kind: 'checkBlock', blockKind: null, name } : null;
 }
 
@@ -98,10 +119,9 @@ export function parseVoiceCommand(text: string, context: CommandContext): VoiceC
   const command = scanCommand(text, context);
   if (command.hasWord('question') || command.date > context.today) return null;
 
-  for (const kind of ['undo', 'startWorkout'] as const) {
-    if (command.hasWord(kind) && command.listOtherTokens(kind).length === 0) return { kind };
-  }
+  if (command.hasWord('undo') && command.listOtherTokens('undo').length === 0) return { kind: 'undo' };
   return (
+    parseStartWorkout(command) ??
     parseOpenScreen(command) ??
     parseWater(command, context) ??
     parseWeight(command, context) ??

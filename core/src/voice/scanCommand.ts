@@ -1,9 +1,12 @@
 import { ENGLISH_VOICE } from './vocabulary/english';
 import { RUSSIAN_VOICE } from './vocabulary/russian';
 import type { CommandWord } from './vocabulary/voiceGrammar';
+import { replaceSynonyms } from '../coach/normalizeMessage';
+import { createPhraseFinder, createSynonymReplacer } from '../coach/phraseMatching';
+import { listGrammarParts } from '../coach/vocabulary/grammars';
 import type { Locale } from '../language/locale';
 import { createPhraseReader } from '../language/phraseReader';
-import { excludeOverlaps, findSpans, removeSpans, type Span } from '../language/reader';
+import { findSpans, type Reader, removeSpans, type Span } from '../language/reader';
 import { findOccasionSpans } from '../language/readOccasion';
 import { type Quantity, readQuantity } from '../language/readQuantity';
 import { type Token, tokenize } from '../language/tokenize';
@@ -31,14 +34,30 @@ export interface ScannedCommand {
   listOtherTokens: (...words: CommandWord[]) => Token[];
 }
 
-const readCommandWord = createPhraseReader([ENGLISH_VOICE.words, RUSSIAN_VOICE.words]);
+const replaceVoiceSynonyms = createSynonymReplacer([ENGLISH_VOICE.synonyms, RUSSIAN_VOICE.synonyms]);
+const findAmountInterruptions = createPhraseFinder(
+  ENGLISH_VOICE.amountInterruptions,
+  RUSSIAN_VOICE.amountInterruptions,
+);
+const readCommandWord = createPhraseReader<CommandWord>([
+  ENGLISH_VOICE.words,
+  RUSSIAN_VOICE.words,
+  { filler: listGrammarParts('padding').join(',') },
+]);
+/** These can be in any command. */
+const IGNORED_WORDS: readonly CommandWord[] = ['filler', 'iAm'];
 
 export function scanCommand(text: string, { locale, today }: CommandContext): ScannedCommand {
-  const tokens = tokenize(text, locale).filter((token) => token.kind !== 'symbol' || token.text === '×');
+  const allTokens = replaceVoiceSynonyms(replaceSynonyms(tokenize(text, locale)));
+  const tokens = removeSpans(allTokens, findAmountInterruptions(allTokens)).filter(
+    (token) => token.kind !== 'symbol' || token.text === '×',
+  );
   const words = findSpans(tokens, readCommandWord);
   // The "can" of "can you" is no unit.
   const phrases = words.filter(({ start, end }) => end - start > 1);
-  const quantities = excludeOverlaps(findSpans(tokens, readQuantity), phrases).filter(
+  const readOutsidePhrases: Reader<Quantity> = (_, index) =>
+    phrases.some(({ start, end }) => start <= index && index < end) ? null : readQuantity(tokens, index);
+  const quantities = findSpans(tokens, readOutsidePhrases).filter(
     ({ value }) => value.notation !== 'implied' || value.unit !== null,
   );
   const { days, dayParts } = findOccasionSpans(tokens, today);
@@ -54,7 +73,7 @@ export function scanCommand(text: string, { locale, today }: CommandContext): Sc
         ...quantities,
         ...days,
         ...dayParts,
-        ...words.filter(({ value }) => value === 'filler' || names.includes(value)),
+        ...words.filter(({ value }) => IGNORED_WORDS.includes(value) || names.includes(value)),
       ]),
   };
 }

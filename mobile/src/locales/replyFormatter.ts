@@ -1,5 +1,10 @@
 import { countPeriodDays, type Period } from '@dayring/core/coach/period';
-import type { QuantityUnit, ReplyValue, Sentence } from '@dayring/core/coach/reply';
+import {
+  MAX_FRACTIONAL_GRAMS,
+  type QuantityUnit,
+  type ReplyValue,
+  type Sentence,
+} from '@dayring/core/coach/reply';
 import { countDaysBetween, type LocalDate } from '@dayring/core/time/localDate';
 import { convertFromMetric } from '@dayring/core/units/units';
 import { mapValues, upperFirst } from 'es-toolkit';
@@ -91,14 +96,22 @@ export function createReplyFormatter(formatter: Formatter, today: LocalDate): Re
       case 'seconds':
         return t('seconds', { value: formatNumber(value) });
       default:
-        return formatter.formatGrams(value, value < 10 ? 1 : 0);
+        return formatter.formatGrams(value, value < MAX_FRACTIONAL_GRAMS ? 1 : 0);
     }
+  }
+
+  function formatNames(names: readonly string[], hasMore: boolean): string {
+    if (hasMore) return t('replies.namesAndMore', { replace: { names: names.join(', ') } });
+    const replace = { names: names.slice(0, -1).join(', '), last: names.at(-1) };
+    return names.length === 1 ? names.join() : t('replies.namesAndLast', { replace });
   }
 
   function formatValue(value: ReplyValue): string {
     switch (value.type) {
       case 'text':
         return value.text;
+      case 'names':
+        return formatNames(value.names, value.hasMore);
       case 'quantity':
         return formatQuantity(value.unit, value.value);
       case 'metricAmount':

@@ -2,9 +2,10 @@ import { compact } from 'es-toolkit';
 
 import { answerAverage, describeDataGaps } from './periodAnswers';
 import type { Question } from './question';
-import { createEmptyReply, getDayTarget, getDayValue } from './samples';
+import { createEmptyReply, roundAsShown } from './samples';
 import { MACRO_NAMES } from '../../food/nutrients';
 import type { CoachDay } from '../coachLog';
+import { getDayTarget, getDayValue } from '../dayMetrics';
 import type { Metric } from '../metric';
 import {
   asMetricAmount,
@@ -15,11 +16,6 @@ import {
   type Reply,
   type ReplyCard,
 } from '../reply';
-
-/** Returns the day that the question is about, or undefined for a longer period. */
-export function findAskedDay({ log, period }: Question): CoachDay | undefined {
-  return period.name === 'day' ? log.days[period.startDate] : undefined;
-}
 
 function createProgressCard(day: CoachDay, askedMetric: Metric): ReplyCard {
   const metrics = askedMetric === 'kcal' ? [askedMetric, ...MACRO_NAMES] : [askedMetric];
@@ -34,8 +30,8 @@ function createProgressCard(day: CoachDay, askedMetric: Metric): ReplyCard {
 }
 
 export function answerAmount(question: Question): Reply {
-  const day = findAskedDay(question);
-  if (day === undefined) return answerAverage(question);
+  const { day } = question.log;
+  if (day === null) return answerAverage(question);
 
   const metric = question.metric ?? 'kcal';
   const value = getDayValue(day, metric);
@@ -53,25 +49,26 @@ export function answerAmount(question: Question): Reply {
 
 export function answerRemaining(question: Question): Reply {
   const metric = question.metric ?? 'kcal';
-  const day = findAskedDay(question);
-  const target = day === undefined ? null : getDayTarget(day, metric);
-  if (day === undefined || target === null) return answerAmount(question);
+  const { day } = question.log;
+  const target = day === null ? null : getDayTarget(day, metric);
+  if (day === null || target === null) return answerAmount(question);
 
-  const value = getDayValue(day, metric) ?? 0;
+  const value = roundAsShown(getDayValue(day, metric) ?? 0, metric);
   const period = asPeriod(question.period);
   const card = createProgressCard(day, metric);
   if (value >= target && (metric === 'waterMl' || metric === 'proteinGrams')) {
     return { ...createReply('targetMet', { amount: asMetricAmount(metric, value), period }), card };
   }
   const amount = asMetricAmount(metric, Math.abs(target - value));
-  return { ...createReply(value > target ? 'exceeded' : 'remaining', { amount, period }), card };
+  const remainingKey = question.period.endDate < question.today ? 'remained' : 'remaining';
+  return { ...createReply(value > target ? 'exceeded' : remainingKey, { amount, period }), card };
 }
 
 export function answerTarget(question: Question): Reply {
   const metric = question.metric ?? 'kcal';
-  const day = findAskedDay(question);
-  const target = day === undefined ? null : getDayTarget(day, metric);
-  if (day === undefined || target === null) return createReply('noTarget');
+  const { day } = question.log;
+  const target = day === null ? null : getDayTarget(day, metric);
+  if (day === null || target === null) return createReply('noTarget');
 
   return {
     sentences: compact([

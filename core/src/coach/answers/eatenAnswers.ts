@@ -1,4 +1,4 @@
-import { compact, maxBy, orderBy, sumBy, uniq } from 'es-toolkit';
+import { compact, lowerFirst, maxBy, orderBy, sumBy, uniq } from 'es-toolkit';
 
 import { describeDataGaps } from './periodAnswers';
 import type { Question } from './question';
@@ -21,6 +21,7 @@ import {
 } from '../reply';
 
 const MAX_LISTED_FOOD_COUNT = 12;
+const MAX_NAMED_FOOD_COUNT = 3;
 const MAX_RANKED_FOOD_COUNT = 5;
 
 function sumNutrient(foods: readonly EatenFood[], nutrient: NutrientMetric): number {
@@ -31,6 +32,22 @@ function sumNutrient(foods: readonly EatenFood[], nutrient: NutrientMetric): num
 function listAskedFoods({ log, slot, locale }: Question): EatenFood[] {
   const foods = log.eatenFoods.filter((food) => slot === null || food.slot === slot);
   return mergeEatenFoods(foods, ({ name }) => name[locale]);
+}
+
+/** Turns "Chicken breast, cooked" into "chicken breast". A name with more capitals, such as "Big Mac", keeps them. */
+function toCommonNoun(name: string): string {
+  const [shortName = name] = name.split(', ');
+  return lowerFirst(shortName) === shortName.toLowerCase() ? lowerFirst(shortName) : shortName;
+}
+
+/** Names the first few of `foods` for a sentence. */
+function asFoodNames({ locale }: Question, foods: readonly EatenFood[]): ReplyValue {
+  const names = uniq(foods.map(({ name }) => toCommonNoun(name[locale])));
+  return {
+    type: 'names',
+    names: names.slice(0, MAX_NAMED_FOOD_COUNT),
+    hasMore: names.length > MAX_NAMED_FOOD_COUNT,
+  };
 }
 
 function createFoodCard(
@@ -56,10 +73,13 @@ export function answerEatenFoods(question: Question): Reply {
   if (foods.length === 0) return createNoFoodReply(question);
 
   const isShortened = foods.length > MAX_LISTED_FOOD_COUNT;
-  const listedFoods = isShortened
-    ? orderBy(foods, [({ nutrients }) => nutrients.kcal], ['desc']).slice(0, MAX_LISTED_FOOD_COUNT)
-    : foods;
-  const values = { amount: asQuantity('kcal', sumNutrient(foods, 'kcal')), period: asPeriod(period) };
+  const largestFoods = orderBy(foods, [({ nutrients }) => nutrients.kcal], ['desc']);
+  const listedFoods = isShortened ? largestFoods.slice(0, MAX_LISTED_FOOD_COUNT) : foods;
+  const values = {
+    names: asFoodNames(question, largestFoods),
+    amount: asQuantity('kcal', sumNutrient(foods, 'kcal')),
+    period: asPeriod(period),
+  };
   return {
     sentences: compact([
       slot === null
@@ -86,7 +106,7 @@ export function answerMealTotals(question: Question): Reply {
       : meals.find(({ slot }) => slot === question.slot);
   if (meal === undefined) return createNoFoodReply(question);
 
-  const slotKey = period.name === 'day' ? 'eatenInSlot' : 'slotAverage';
+  const slotKey = period.name === 'day' ? 'slotAmount' : 'slotAverage';
   return {
     ...createReply(question.slot === null ? 'largestMeal' : slotKey, {
       slot: { type: 'slot', slot: meal.slot },
@@ -152,16 +172,14 @@ export function answerFoodFrequency(question: Question): Reply {
     return { ...createReply('mostFrequentFood', { name: asText(topFood.name[locale]), period }), card };
 
   const nutrient = selectNutrient(question.metric);
-  return {
-    sentences: [
-      createSentence('foodFrequency', {
-        name: asText(subject),
-        times: asQuantity('times', dates.length),
-        amount: asMetricAmount(nutrient, sumNutrient(foods, nutrient)),
-        period,
-      }),
-      createSentence('foodLastEaten', { day: asDayPeriod(lastDate) }),
-    ],
-    card,
+  const values = {
+    names: asFoodNames(question, foods),
+    times: asQuantity('times', dates.length),
+    amount: asMetricAmount(nutrient, sumNutrient(foods, nutrient)),
+    day: asDayPeriod(lastDate),
+    period,
   };
+  const keys =
+    question.metric === null ? (['foodFrequency', 'foodTotal'] as const) : (['foodAmount'] as const);
+  return { sentences: keys.map((key) => createSentence(key, values)), card };
 }

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 
-import { findAskedDay } from './dayAnswers';
 import type { CoachCatalog, Question } from './question';
+import { roundAsShown } from './samples';
 import { calculateRemainder } from '../../diary/dayBudget';
 import { type Amount, createGramsAmount, getDefaultAmount } from '../../food/amount';
 import type { Food } from '../../food/food';
@@ -24,7 +24,7 @@ import {
   type Reply,
   type ReplyValue,
 } from '../reply';
-import { splitSubject } from '../subject';
+import { splitComparedFoods, splitSubject } from '../subject';
 
 const MAX_COMPARED_FOOD_COUNT = 4;
 const PORTION_STEP_GRAMS = 5;
@@ -32,8 +32,8 @@ const PORTION_STEP_GRAMS = 5;
 const MIN_PORTION_SHARE = 0.25;
 
 export function calculateAskedRemainder(question: Question): Targets {
-  const day = findAskedDay(question);
-  return day === undefined ? question.profile.targets : calculateRemainder(day);
+  const { day } = question.log;
+  return day === null ? question.profile.targets : calculateRemainder(day);
 }
 
 /** Returns the best food that has every word of `name`. */
@@ -102,8 +102,8 @@ export async function answerFoodNutrition(question: Question, catalog: CoachCata
 
 export function answerFoodFit(question: Question, catalog: CoachCatalog): Promise<Reply> {
   return answerAboutPortion(question, catalog, (food, amount) => {
-    const { kcal } = calculateNutrients(food.per100, amount.grams);
-    const remainingKcal = calculateAskedRemainder(question).kcal;
+    const kcal = Math.round(calculateNutrients(food.per100, amount.grams).kcal);
+    const remainingKcal = Math.round(calculateAskedRemainder(question).kcal);
     const isFitting = kcal <= remainingKcal;
     const smallerAmount = isFitting ? null : findSmallerAmount(amount, remainingKcal / kcal);
 
@@ -133,7 +133,7 @@ function findSmallerAmount(amount: Amount, share: number): Amount | null {
 /** Compares foods per 100 g. */
 export async function answerFoodComparison(question: Question, catalog: CoachCatalog): Promise<Reply> {
   const { subject, locale } = question;
-  const names = splitSubject(subject, locale).slice(0, MAX_COMPARED_FOOD_COUNT);
+  const names = splitComparedFoods(subject, locale).slice(0, MAX_COMPARED_FOOD_COUNT);
   if (names.length < 2) return createReply('notUnderstood');
 
   const nutrient = selectNutrient(question.metric);
@@ -148,8 +148,15 @@ export async function answerFoodComparison(question: Question, catalog: CoachCat
   }
 
   const topRow = rows.reduce((top, row) => (row.value > top.value ? row : top));
+  const bottomRow = rows.reduce((bottom, row) => (row.value < bottom.value ? row : bottom));
+  const isEqual = roundAsShown(topRow.value, nutrient) === roundAsShown(bottomRow.value, nutrient);
   return {
-    ...createReply('foodComparison', { name: topRow.label, amount: asMetricAmount(nutrient, topRow.value) }),
+    ...createReply(isEqual ? 'foodsEqual' : 'foodComparison', {
+      name: topRow.label,
+      amount: asMetricAmount(nutrient, topRow.value),
+      otherName: bottomRow.label,
+      otherAmount: asQuantity(nutrient, bottomRow.value),
+    }),
     card: { type: 'shares', metric: nutrient, rows },
   };
 }

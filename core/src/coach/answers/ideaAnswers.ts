@@ -8,6 +8,8 @@ import { type Amount, getDefaultAmount } from '../../food/amount';
 import { isAllowedInDiet } from '../../food/diet';
 import type { Food } from '../../food/food';
 import { calculateNutrients, type Nutrients } from '../../food/nutrients';
+import type { LocalizedText } from '../../language/locale';
+import type { Targets } from '../../profile/targets';
 import { pickRecipes } from '../../recipes/pickRecipes';
 import type { Recipe } from '../../recipes/recipe';
 import { resolveDiet } from '../fact';
@@ -47,6 +49,12 @@ function getAskedSlot({ slot, minuteOfDay }: Question): MealSlot {
   return slot ?? getDefaultSlot(minuteOfDay);
 }
 
+/** Returns what is left of the day, or less when the question sets a limit. */
+function calculateIdeaBudget(question: Question): Targets {
+  const remainder = calculateAskedRemainder(question);
+  return { ...remainder, kcal: Math.min(remainder.kcal, question.maxKcal ?? Infinity) };
+}
+
 /** Lists a usual portion of each staple that the eating style and the remembered facts allow. */
 async function listAllowedStaples({ profile, log }: Question, catalog: CoachCatalog): Promise<FoodIdea[]> {
   const diet = resolveDiet(profile.diet, log.facts);
@@ -63,7 +71,7 @@ async function listAllowedStaples({ profile, log }: Question, catalog: CoachCata
 /** Ranks the staples that fit: liked ones first, then those that the user logs, then by protein. */
 async function rankFoods(question: Question, catalog: CoachCatalog): Promise<FoodIdea[]> {
   const { log } = question;
-  const maxKcal = Math.max(calculateAskedRemainder(question).kcal, LIGHT_FOOD_KCAL);
+  const maxKcal = Math.max(calculateIdeaBudget(question).kcal, LIGHT_FOOD_KCAL);
   const isLiked = createLikedFoodTest(log.facts);
   const usualFoodIds = new Set(log.personalFoods.map(({ food }) => food.id));
 
@@ -98,7 +106,7 @@ async function rankRecipes(question: Question, catalog: CoachCatalog, ingredient
 
   const slot = ingredient === '' ? getAskedSlot(question) : question.slot;
   const filter = { query: '', diet: resolveDiet(profile.diet, log.facts), slot, mustFitRemainder: true };
-  const shortlist = pickRecipes(recipes, filter, calculateAskedRemainder(question))
+  const shortlist = pickRecipes(recipes, filter, calculateIdeaBudget(question))
     .filter((recipe) => hasIngredient(recipe) && !isAvoided(recipe))
     .slice(0, RECIPE_SHORTLIST_COUNT);
   return orderBy(shortlist, [isLiked], ['desc']);
@@ -125,10 +133,12 @@ function createIdeasReply(
   };
 }
 
-function describeRemainder(question: Question): Sentence {
+/** Names the first idea, because only this sentence is spoken. */
+function describeRemainder(question: Question, ideaName: LocalizedText | undefined): Sentence {
   const { kcal, proteinGrams } = calculateAskedRemainder(question);
   if (kcal < LIGHT_FOOD_KCAL) return createSentence('lightIdeas');
   return createSentence('mealIdeas', {
+    name: asText(ideaName?.[question.locale] ?? ''),
     amount: asQuantity('kcal', kcal),
     protein: asMetricAmount('proteinGrams', Math.max(0, proteinGrams)),
     period: asPeriod(question.period),
@@ -140,7 +150,7 @@ export async function answerMealIdeas(question: Question, catalog: CoachCatalog)
   const recipes = await rankRecipes(question, catalog, '');
   return createIdeasReply(
     question,
-    describeRemainder(question),
+    describeRemainder(question, foods[0]?.food.name ?? recipes[0]?.title),
     foods.slice(0, FOOD_IDEA_COUNT),
     recipes.slice(0, RECIPE_IDEA_COUNT),
   );
@@ -148,16 +158,22 @@ export async function answerMealIdeas(question: Question, catalog: CoachCatalog)
 
 export async function answerRecipeIdeas(question: Question, catalog: CoachCatalog): Promise<Reply> {
   const recipes = await rankRecipes(question, catalog, question.subject);
-  return createIdeasReply(question, describeRemainder(question), [], recipes.slice(0, LONG_LIST_COUNT));
+  return createIdeasReply(
+    question,
+    describeRemainder(question, recipes[0]?.title),
+    [],
+    recipes.slice(0, LONG_LIST_COUNT),
+  );
 }
 
 export async function answerRichFoods(question: Question, catalog: CoachCatalog): Promise<Reply> {
   const nutrient = selectNutrient(question.metric);
   const getAmount = ({ nutrients }: FoodIdea): number => nutrients[nutrient] ?? 0;
-  const foods = orderBy(await listAllowedStaples(question, catalog), [getAmount], ['desc']).slice(
-    0,
-    LONG_LIST_COUNT,
+  const { slot } = question;
+  const staples = (await listAllowedStaples(question, catalog)).filter(
+    ({ food }) => slot === null || STAPLE_FOOD_IDS[slot].includes(food.id),
   );
+  const foods = orderBy(staples, [getAmount], ['desc']).slice(0, LONG_LIST_COUNT);
   const [topIdea] = foods;
   if (topIdea === undefined) return createReply('noIdeas');
 

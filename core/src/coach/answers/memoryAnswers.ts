@@ -2,19 +2,40 @@ import { compact, unionBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { CoachCatalog, Question } from './question';
 import { MIN_COMPLETE_MATCH_QUALITY } from '../../food/search/findMatches';
+import { foldCase, isRussianWord, splitWords } from '../../language/normalizeText';
+import { stemWord } from '../../language/stemWord';
 import { createTextMatcher } from '../../language/textMatcher';
 import { MAX_FACT_COUNT } from '../coachLog';
 import { DIET_FACT_ID, type Fact, getFoodFactId, MAX_FACT_SUBJECT_LENGTH } from '../fact';
 import { findFoodGroup } from '../foodGroup';
 import { asDate, asDayPeriod, asPeriod, asText, createReply, createSentence, type Reply } from '../reply';
 import { splitSubject } from '../subject';
+import { FOOD_GROUPS } from '../vocabulary/foodGroups';
 
 const MAX_STATED_FOOD_COUNT = 12;
 const MAX_RECALLED_COUNT = 5;
+/** The sentence around a quotation ends it. */
+const FINAL_PUNCTUATION = /[.?!]+$/;
 
-async function isFoodName(name: string, { locale, log }: Question, catalog: CoachCatalog): Promise<boolean> {
-  if (name.length > MAX_FACT_SUBJECT_LENGTH) return false;
-  if (findFoodGroup(name) !== null) return true;
+/** Returns the word of `dictionaryNames` that a Russian `name` is a case of ("рыба" for "рыбу"), or else `name`. */
+function toNominative(name: string, dictionaryNames: string): string {
+  const [word, ...otherWords] = splitWords(name);
+  if (word === undefined || otherWords.length > 0 || !isRussianWord(word)) return name;
+  const firstWords = dictionaryNames
+    .split(/[,|]/)
+    .flatMap((phrase) => phrase.trim().toLowerCase().split(' ', 1));
+  return firstWords.find((firstWord) => stemWord(foldCase(firstWord)) === stemWord(word)) ?? name;
+}
+
+/** Returns `name` as it is remembered, or null when it names no food. */
+async function findFoodName(
+  name: string,
+  { locale, log }: Question,
+  catalog: CoachCatalog,
+): Promise<string | null> {
+  if (name.length > MAX_FACT_SUBJECT_LENGTH) return null;
+  const group = FOOD_GROUPS[findFoodGroup(name) ?? ''];
+  if (group !== undefined) return toNominative(name, group.names);
   // Among the branded foods, almost any word is in some name.
   const [match] = await catalog.matchFoods(name, {
     locale,
@@ -22,7 +43,8 @@ async function isFoodName(name: string, { locale, log }: Question, catalog: Coac
     personalFoods: log.personalFoods,
     isEverydayOnly: true,
   });
-  return match !== undefined && match.quality >= MIN_COMPLETE_MATCH_QUALITY;
+  const isFood = match !== undefined && match.quality >= MIN_COMPLETE_MATCH_QUALITY;
+  return isFood ? toNominative(name, match.food.name.ru) : null;
 }
 
 function rememberFacts({ log }: Question, facts: Fact[], reply: Reply): Reply {
@@ -41,8 +63,9 @@ export async function answerFoodFact(
   const foodNames: string[] = [];
   const unknownNames: string[] = [];
   for (const name of uniq(splitSubject(question.subject, question.locale)).slice(0, MAX_STATED_FOOD_COUNT)) {
-    if (await isFoodName(name, question, catalog)) foodNames.push(name);
-    else unknownNames.push(name);
+    const foodName = await findFoodName(name, question, catalog);
+    if (foodName === null) unknownNames.push(name);
+    else foodNames.push(foodName);
   }
 
   const unknownSentence = createSentence('unknownFood', { name: asText(unknownNames.join(', ')) });
@@ -52,7 +75,7 @@ export async function answerFoodFact(
     foodNames.map((subject) => ({ id: getFoodFactId(subject), kind, subject })),
     {
       sentences: compact([
-        createSentence(kind, { name: asText(foodNames.join(', ')) }),
+        createSentence(kind, { name: { type: 'names', names: foodNames, hasMore: false } }),
         kind === 'allergy' && createSentence('checkLabels'),
         unknownNames.length > 0 && unknownSentence,
       ]),
@@ -102,7 +125,10 @@ export function answerRecall({ log, metric, subject, period }: Question): Reply 
   const rows = earlier.map(({ text, date }) => ({ art: null, title: asText(text), value: asDate(date) }));
   return {
     sentences: compact([
-      createSentence('recall', { day: asDayPeriod(latest.date), text: asText(latest.text) }),
+      createSentence('recall', {
+        day: asDayPeriod(latest.date),
+        text: asText(latest.text.replace(FINAL_PUNCTUATION, '')),
+      }),
       createSentence('recallReply', { text: asText(latest.replyText) }),
       rows.length > 0 && createSentence('recallEarlier'),
     ]),

@@ -1,4 +1,4 @@
-import { compact, maxBy, minBy, sumBy } from 'es-toolkit';
+import { compact, maxBy, minBy, partition, sumBy } from 'es-toolkit';
 
 import type { Question } from './question';
 import {
@@ -10,11 +10,13 @@ import {
   findWorstSample,
   listFinalSamples,
   listSamples,
-  type Sample,
+  roundAsShown,
 } from './samples';
 import { getBudgetStatus } from '../../diary/dayBudget';
 import { OPTIONAL_NUTRIENT_NAMES } from '../../food/nutrients';
+import type { Sample } from '../coachLog';
 import { isTrainingMetric, type Metric } from '../metric';
+import type { Period } from '../period';
 import {
   asDate,
   asDayPeriod,
@@ -51,8 +53,8 @@ export function isOnTarget({ value, target }: Sample, metric: Metric): boolean {
 }
 
 function describeAverage({ period }: Question, metric: Metric, samples: readonly Sample[]): Sentence {
-  const average = aggregateSamples(samples, metric);
-  const target = calculateMeanTarget(samples);
+  const average = roundAsShown(aggregateSamples(samples, metric), metric);
+  const target = roundAsShown(calculateMeanTarget(samples), metric);
   const values = { amount: asMetricAmount(metric, average), period: asPeriod(period) };
   if (target === 0) return createSentence(metric === 'weightKg' ? 'averageWeight' : 'average', values);
 
@@ -96,7 +98,10 @@ export function answerTotal(question: Question): Reply {
   );
   return {
     sentences: compact([
-      createSentence('total', { amount, period: asPeriod(period) }),
+      createSentence(metric === 'workoutCount' ? 'workoutTotal' : 'total', {
+        amount,
+        period: asPeriod(period),
+      }),
       describeDataGaps(metric),
     ]),
     card: period.name === 'day' ? undefined : createBarCard(question, metric),
@@ -116,6 +121,7 @@ export function answerExtremeDay(question: Question, kind: keyof typeof DAY_FIND
     ...createReply(kind, {
       period: asPeriod(period),
       day: asDayPeriod(sample.date),
+      date: asDate(sample.date),
       amount: asMetricAmount(metric, sample.value),
     }),
     card:
@@ -143,8 +149,10 @@ export function answerComparison(question: Question): Reply {
   );
   if (emptyPeriod !== undefined && !isTrainingMetric(metric)) return createEmptyReply(metric, emptyPeriod);
 
-  const value = aggregateSamples(listFinalSamples(question, metric, period), metric);
-  const otherValue = aggregateSamples(listFinalSamples(question, metric, otherPeriod), metric);
+  const calculateValue = (askedPeriod: Period): number =>
+    roundAsShown(aggregateSamples(listFinalSamples(question, metric, askedPeriod), metric), metric);
+  const value = calculateValue(period);
+  const otherValue = calculateValue(otherPeriod);
   const isAverage = !isTrainingMetric(metric) && [period, otherPeriod].some(({ name }) => name !== 'day');
   return {
     sentences: [
@@ -173,13 +181,18 @@ export function answerDaysOnTarget(question: Question): Reply {
   if (samples.length === 0) return createEmptyReply(metric, question.period);
   if (calculateMeanTarget(samples) === 0) return createReply('noTarget');
 
+  const [onTargetSamples, otherSamples] = partition(samples, (sample) => isOnTarget(sample, metric));
+  const overDayCount = otherSamples.filter(({ value, target }) => value > (target ?? 0)).length;
   return {
-    ...createReply('daysOnTarget', {
-      onTarget: asQuantity('days', samples.filter((sample) => isOnTarget(sample, metric)).length),
-      logged: asQuantity('number', samples.length),
-      target: asMetricAmount(metric, calculateMeanTarget(samples)),
-      period: asPeriod(question.period),
-    }),
+    sentences: compact([
+      createSentence('daysOnTarget', {
+        onTarget: asQuantity('days', onTargetSamples.length),
+        logged: asQuantity('number', samples.length),
+        target: asMetricAmount(metric, calculateMeanTarget(samples)),
+        period: asPeriod(question.period),
+      }),
+      overDayCount > 0 && createSentence('daysOverTarget', { days: asQuantity('days', overDayCount) }),
+    ]),
     card: createBarCard(question, metric),
   };
 }

@@ -9,10 +9,10 @@ import {
   createEmptyReply,
   listFinalSamples,
   listSamples,
-  type Sample,
 } from './samples';
 import { describeWeightChange } from './weightAnswers';
 import { listDates } from '../../time/localDate';
+import type { Sample } from '../coachLog';
 import {
   asPeriod,
   asQuantity,
@@ -23,6 +23,12 @@ import {
 } from '../reply';
 
 const REVIEWED_METRICS = ['kcal', 'proteinGrams', 'waterMl'] as const;
+/** These leave out the period, which the first sentence has named. */
+const REVIEW_WEIGHT_KEYS = {
+  down: 'reviewWeightDown',
+  up: 'reviewWeightUp',
+  steady: 'reviewWeightSteady',
+} as const;
 /** Below this share of the days, or of its target, something becomes the next thing to work on. */
 const MIN_GOOD_SHARE = 0.8;
 
@@ -66,7 +72,7 @@ export function answerReview(question: Question): Reply {
           aggregateSamples(listSamples(question, 'workoutCount', period), 'workoutCount'),
         ),
       }),
-      describeWeightChange(question),
+      describeWeightChange(question, REVIEW_WEIGHT_KEYS),
       createSentence(selectAdvice(question, kcalSamples, rows)),
     ]),
     card: { type: 'progress', rows },

@@ -1,41 +1,22 @@
-import { groupBy, maxBy, meanBy, minBy, sumBy } from 'es-toolkit';
+import { groupBy, maxBy, meanBy, minBy, round, sumBy } from 'es-toolkit';
 
 import type { Question } from './question';
-import { MACRO_NAMES } from '../../food/nutrients';
 import { getMonth, listDates, listMonths, type LocalDate } from '../../time/localDate';
-import type { CoachDay } from '../coachLog';
-import { isNutrient, isTrainingMetric, type Metric } from '../metric';
-import { countPeriodDays, type Period } from '../period';
-import { asPeriod, createReply, type Reply, type ReplyCard } from '../reply';
+import type { Sample } from '../coachLog';
+import { isTrainingMetric, type Metric } from '../metric';
+import { countPeriodDays, isInPeriod, type Period } from '../period';
+import { asPeriod, createReply, MAX_FRACTIONAL_GRAMS, type Reply, type ReplyCard } from '../reply';
 
 const MAX_DAY_BAR_COUNT = 45;
 
-/** A metric on a day that has it logged. */
-export interface Sample {
-  date: LocalDate;
-  value: number;
-  target: number | null;
+export function listSamples({ log }: Question, metric: Metric, period: Period): Sample[] {
+  return (log.samples[metric] ?? []).filter(({ date }) => isInPeriod(date, period));
 }
 
-/** Returns null when nothing of the kind is logged, which is not the same as 0. */
-export function getDayValue(day: CoachDay, metric: Metric): number | null {
-  if (isNutrient(metric)) return day.loggedSlots.length > 0 ? (day.eaten[metric] ?? null) : null;
-  return day[metric] || null;
-}
-
-export function getDayTarget(day: CoachDay, metric: Metric): number | null {
-  if (metric === 'kcal') return day.targets.kcal + day.activeKcal;
-  if (metric === 'waterMl') return day.waterTargetMl;
-  const macroName = MACRO_NAMES.find((name) => name === metric);
-  return macroName === undefined ? null : day.targets[macroName];
-}
-
-export function listSamples({ log, today }: Question, metric: Metric, period: Period): Sample[] {
-  return listDates(period.startDate, period.endDate).flatMap((date) => {
-    const day = date <= today ? log.days[date] : undefined;
-    const value = day === undefined ? null : getDayValue(day, metric);
-    return day === undefined || value === null ? [] : [{ date, value, target: getDayTarget(day, metric) }];
-  });
+/** Rounds as a reply does, so that a stated difference is that of the stated figures. */
+export function roundAsShown(value: number, metric: Metric): number {
+  const hasFraction = metric === 'weightKg' || (metric.endsWith('Grams') && value < MAX_FRACTIONAL_GRAMS);
+  return round(value, hasFraction ? 1 : 0);
 }
 
 /** Leaves out today's intake and steps, which are still growing, unless no other day is logged. */

@@ -3,6 +3,7 @@ import { compact, maxBy, sum } from 'es-toolkit';
 import type { Question } from './question';
 import { DOTS_LIFTS } from '../../exercises/exercise';
 import { calculateDots } from '../../workouts/strength/dots';
+import type { CoachLog } from '../coachLog';
 import {
   asDayPeriod,
   asPeriod,
@@ -12,6 +13,7 @@ import {
   createSentence,
   type Reply,
   type ReplyCard,
+  type Sentence,
 } from '../reply';
 
 const MAX_CHARTED_SESSION_COUNT = 30;
@@ -60,6 +62,18 @@ export function answerPlannedWorkout(question: Question): Reply {
   };
 }
 
+function describeLatestSet({ name, latestSet }: NonNullable<CoachLog['exercise']>): Sentence | null {
+  if (latestSet === undefined) return null;
+  const { date, weightKg, reps, durationSeconds, setCount } = latestSet;
+  return createSentence(weightKg > 0 ? 'latestLoadedSet' : 'latestSet', {
+    name: asText(name),
+    day: asDayPeriod(date),
+    load: asQuantity('load', weightKg),
+    effort: reps > 0 ? asQuantity('reps', reps) : asQuantity('seconds', durationSeconds),
+    sets: asQuantity('sets', setCount),
+  });
+}
+
 export function answerLiftRecord({ log: { exercise } }: Question): Reply {
   if (exercise === null) return createReply('notUnderstood');
   const { unit, bests, heaviestKg } = exercise;
@@ -67,6 +81,11 @@ export function answerLiftRecord({ log: { exercise } }: Question): Reply {
   const [first] = bests;
   const record = maxBy(bests, ({ value }) => value);
   if (first === undefined || record === undefined) return createReply('noSets', { name });
+
+  const latestSentence = describeLatestSet(exercise);
+  const card: ReplyCard | undefined =
+    bests.length < 2 ? undefined : { type: 'line', unit, points: bests.slice(-MAX_CHARTED_SESSION_COUNT) };
+  if (latestSentence !== null) return { sentences: [latestSentence], card };
 
   return {
     sentences: compact([
@@ -79,8 +98,7 @@ export function answerLiftRecord({ log: { exercise } }: Question): Reply {
       record.value > first.value &&
         createSentence('liftGain', { gain: asQuantity(unit, record.value - first.value) }),
     ]),
-    card:
-      bests.length < 2 ? undefined : { type: 'line', unit, points: bests.slice(-MAX_CHARTED_SESSION_COUNT) },
+    card,
   };
 }
 

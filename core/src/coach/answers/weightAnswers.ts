@@ -1,4 +1,4 @@
-import { compact, partition } from 'es-toolkit';
+import { compact, partition, round } from 'es-toolkit';
 
 import type { Question } from './question';
 import { aggregateSamples, calculateMeanTarget, listFinalSamples } from './samples';
@@ -25,6 +25,7 @@ import {
   type Reply,
   type ReplyCard,
   type Sentence,
+  type SentenceKey,
 } from '../reply';
 
 const MIN_WEIGHT_CHANGE_KG = 0.1;
@@ -32,6 +33,7 @@ const MIN_MOVING_WEEKLY_RATE_KG = 0.1;
 const MIN_COMPLETE_DAY_SHARE = 0.6;
 const MIN_EXPLANATORY_KCAL = 100;
 const MIN_WEEKEND_EXCESS_KCAL = 250;
+const MAX_CHARTED_POINT_COUNT = 62;
 const SATURDAY = 6;
 
 function listTrendPoints({ log, period }: Question): TrendPoint[] {
@@ -39,20 +41,28 @@ function listTrendPoints({ log, period }: Question): TrendPoint[] {
 }
 
 function createTrendCard(question: Question): ReplyCard | undefined {
-  const points = listTrendPoints(question).map(({ date, trendKg }) => ({ date, value: trendKg }));
+  const trendPoints = listTrendPoints(question);
+  // The card is stored with the message, and a phone's width shows no more detail.
+  const step = Math.ceil(trendPoints.length / MAX_CHARTED_POINT_COUNT);
+  const points = trendPoints
+    .filter((_, index) => (trendPoints.length - 1 - index) % step === 0)
+    .map(({ date, trendKg }) => ({ date, value: round(trendKg, 2) }));
   return points.length < 2 ? undefined : { type: 'line', unit: 'weightKg', points };
 }
 
 /** Returns null when the period has fewer than two weigh-ins. */
-export function describeWeightChange(question: Question): Sentence | null {
+export function describeWeightChange(
+  question: Question,
+  keys: Record<'down' | 'up' | 'steady', SentenceKey>,
+): Sentence | null {
   const [first, ...laterPoints] = listTrendPoints(question);
   const last = laterPoints.at(-1);
   if (first === undefined || last === undefined) return null;
 
   const changeKg = last.trendKg - first.trendKg;
   const values = { period: asPeriod(question.period), weight: asQuantity('weightKg', last.trendKg) };
-  if (Math.abs(changeKg) < MIN_WEIGHT_CHANGE_KG) return createSentence('weightSteady', values);
-  return createSentence(changeKg < 0 ? 'weightDown' : 'weightUp', {
+  if (Math.abs(changeKg) < MIN_WEIGHT_CHANGE_KG) return createSentence(keys.steady, values);
+  return createSentence(changeKg < 0 ? keys.down : keys.up, {
     ...values,
     change: asQuantity('weightKg', Math.abs(changeKg)),
   });
@@ -64,7 +74,11 @@ export function answerWeight(question: Question): Reply {
   const weighIn = listWeighIns(log.weights).findLast(({ date }) => date <= period.endDate);
   if (weighIn === undefined) return createReply('noWeight');
 
-  const change = describeWeightChange(question);
+  const change = describeWeightChange(question, {
+    down: 'weightDown',
+    up: 'weightUp',
+    steady: 'weightSteady',
+  });
   if (change !== null) return { sentences: [change], card: createTrendCard(question) };
 
   const trendKg = period.endDate >= today ? calculateTrendWeightKg(log.weights) : null;
@@ -87,10 +101,8 @@ export function answerGoalDate(question: Question): Reply {
   const weeklyRateKg = calculateWeeklyRateKg(log.weights, today);
   const forecast = forecastGoal({ profile, trendKg, weeklyRateKg, today });
   const goal = asQuantity('weightKg', profile.goalWeightKg);
-  const distance = createSentence('goalDistance', {
-    goal,
-    distance: asQuantity('weightKg', Math.abs(profile.goalWeightKg - trendKg)),
-  });
+  const distanceValue = asQuantity('weightKg', Math.abs(profile.goalWeightKg - trendKg));
+  const distance = createSentence('goalDistance', { goal, distance: distanceValue });
   const card = createTrendCard(question);
 
   switch (forecast.status) {
@@ -102,7 +114,8 @@ export function answerGoalDate(question: Question): Reply {
       return { sentences: [distance, createSentence('goalOffCourse')], card };
     case 'onCourse': {
       const rate = asQuantity('weightKg', Math.abs(weeklyRateKg ?? 0));
-      return { ...createReply('goalDate', { goal, rate, date: asDate(forecast.date) }), card };
+      const values = { goal, rate, date: asDate(forecast.date), distance: distanceValue };
+      return { ...createReply('goalDate', values), card };
     }
   }
 }

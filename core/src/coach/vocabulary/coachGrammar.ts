@@ -1,45 +1,79 @@
 import type { Vocabulary } from '../../language/phraseReader';
-import type { AdviceTopic, Concern } from '../intent';
 import type { Metric } from '../metric';
 import type { CalendarPeriodName } from '../period';
 
-/** Words that say what is asked about a metric, a food or an exercise. `intentRules.ts` combines them. */
+/** The form of a message. A marker counts wherever it stands, also inside a cue. */
+// prettier-ignore
+export type Marker =
+  | 'question' | 'request' | 'howMuch' | 'when' | 'why' | 'howTo' | 'status' | 'past' | 'eat' | 'drink' | 'need' | 'usually' | 'firstPerson'
+  | 'otherPerson' | 'unsupported';
+
+/** A concept that a message mentions. It does not count inside a longer one: "like" in "do not like". */
 // prettier-ignore
 export type Cue =
-  | 'remaining' | 'target' | 'average' | 'total' | 'most' | 'least' | 'best' | 'worst' | 'compare' | 'howManyDays'
-  | 'review' | 'streak' | 'eaten' | 'whichFoods' | 'whichMeal' | 'whichDay' | 'sources' | 'frequency' | 'when'
-  | 'trend' | 'reach' | 'stall' | 'bodyMassIndex' | 'expenditure' | 'plan' | 'latest' | 'record' | 'strength'
-  | 'nutrition' | 'fit' | 'ideas' | 'recipe' | 'rich'
-  | 'avoids' | 'allergy' | 'likes' | 'vegetarian' | 'vegan' | 'forget' | 'forgetDiet' | 'forgetAll'
-  | 'listFacts' | 'recall' | 'greeting' | 'thanks' | 'help';
+  // Targets and statistics.
+  | 'remaining' | 'exceeded' | 'target' | 'met' | 'average' | 'total' | 'most' | 'least' | 'best'
+  | 'worst' | 'more' | 'compare' | 'howManyDays' | 'whichDay' | 'frequency' | 'latest' | 'review' | 'streak'
+  // Food.
+  | 'eaten' | 'drunk' | 'diary' | 'whichFoods' | 'whichMeal' | 'sources' | 'nutrition' | 'fit'
+  | 'permission' | 'ideas' | 'suggest' | 'recipe' | 'rich' | 'light'
+  // Weight and training.
+  | 'trend' | 'weightChange' | 'reach' | 'stall' | 'weightStall' | 'bodyMassIndex' | 'expenditure' | 'plan'
+  | 'record' | 'strength'
+  // Memory and small talk.
+  | 'avoids' | 'dislikes' | 'allergy' | 'likes' | 'vegetarian' | 'vegan' | 'negation' | 'forget' | 'again'
+  | 'everything' | 'listFacts' | 'recall' | 'greeting' | 'thanks' | 'help';
 
-/** One language's words for the coach, in the phrase syntax of `Vocabulary`. */
+export type PeriodName = CalendarPeriodName | 'weekend' | 'lately' | 'allTime' | 'preceding';
+
+export type TimeUnit = 'day' | 'week' | 'fortnight' | 'month' | 'quarter' | 'halfYear' | 'year';
+
+/**
+ * The ways to express each key. A way is a list of phrase lists, and a message expresses it when it has
+ * a phrase of every list, in any order.
+ */
+export type Combinations<Key extends string> = Record<Key, string[][]>;
+
+/**
+ * One language's words for the coach, in the phrase syntax of `Vocabulary`. Phrases are matched after
+ * `synonyms` are replaced and `padding` is removed.
+ */
 export interface CoachGrammar {
+  /** The standard wording of contractions, slang and inflections that `stemWord` does not join. */
+  synonyms: Vocabulary<string>;
+  /** Words that can stand anywhere and change nothing: "please", "actually". */
+  padding: string;
+  markers: Required<Vocabulary<Marker>>;
   metrics: Required<Vocabulary<Metric>>;
   cues: Required<Vocabulary<Cue>>;
-  topics: Required<Vocabulary<AdviceTopic>>;
-  /** "harmless" has the longer phrases in which a word of a concern means something else. */
-  concerns: Required<Vocabulary<Concern | 'harmless'>>;
-  /** What follows the number in "600 calories a day". */
-  dailyKcal: string;
-  /** Words that make such a number a difference, and not the day's whole intake. */
-  kcalDifferences: string;
-  calendarPeriods: Required<Vocabulary<CalendarPeriodName>>;
+  namedPeriods: Required<Vocabulary<PeriodName>>;
+  /** Periods without their noun, which count only at the end of a message: "а на прошлой?" */
+  ellipticalPeriods: Vocabulary<PeriodName>;
   recentPrefixes: string;
-  timeUnits: Vocabulary<'day' | 'week' | 'month' | 'halfYear' | 'year'>;
+  timeUnits: Vocabulary<TimeUnit>;
   monthPrefixes: string;
-  howMuch: string;
+  since: string;
+  ago: string;
   /** Words that tie a nutrient to a food: "calories from pizza". */
   foodPrepositions: string;
+  /** What opens an order to log a meal: "add two eggs". */
+  loggingVerbs: string;
   /** What makes a meal look like a question: "can you log two eggs?" */
   loggingRequests: string;
-  /** Words that make a question of a message that neither opens as one nor has a question mark. */
-  questionMarkers: string;
-  firstPerson: string;
+  questionOpeners: string;
   followUpOpeners: string;
   /** Words between two things that are compared. */
   alternatives: string;
+  comparisonPrepositions: string;
   conjunctions: string;
-  /** Words that are cut from both ends of a subject. */
+  /** Fillers that can stand inside the name of a food with its amount. */
+  nameConnectors: string;
+  /** Words for food that no food of the catalogue is named by. */
+  generalFoods: string;
+  /** The endings of verbs, adjectives and adverbs, separated by spaces. */
+  modifierEndings: string;
+  /** Function words, which say nothing by themselves. */
   fillers: string;
+  /** Common words that do not change the topic. Unlike fillers, they can be part of a name: "big mac". */
+  neutralWords: string;
 }

@@ -41,5 +41,28 @@ export const FOOD_GROUPS: Record<string, FoodGroup> = {
   soy: { names: 'soy|soya, соя', members: 'soy|soya|soybean|tofu|tempeh|edamame|miso, plant based' },
   sesame: { names: 'sesame, кунжут', members: 'sesame|tahini|hummus' },
   legumes: { names: 'legume|pulse, бобовые', members: 'bean|lentil|chickpea|pea|hummus|edamame' },
+  sweets: {
+    names: 'sweets|dessert|candy, сладкое|сладости|десерты',
+    members:
+      'chocolate|candy|cake|cheesecake|cookie|biscuit|brownie|doughnut|pastry|wafer|marshmallow|pudding|halva, ice cream',
+  },
+  fruit: {
+    names: 'fruit, фрукты',
+    members:
+      'fruit|apple|banana|orange|pear|peach|plum|grape|kiwi|mango|pineapple|mandarin|melon|watermelon|apricot|grapefruit',
+  },
+  vegetables: {
+    names: 'vegetable|veggie|veg, овощи',
+    members:
+      'vegetable|broccoli|cauliflower|cabbage|carrot|cucumber|tomato|spinach|lettuce|zucchini|eggplant|beet|salad, bell pepper',
+  },
+  alcohol: {
+    names: 'alcohol|booze, алкоголь|спиртное',
+    members: 'beer|wine|vodka|whiskey|rum|gin|brandy|cider|champagne',
+  },
+  fastFood: {
+    names: 'fast|junk food, фастфуд',
+    members: 'burger|cheeseburger|hamburger|pizza|fries|nugget|shawarma, hot dog, big mac',
+  },
   mushrooms: { names: 'mushroom, грибы', members: 'mushroom|shiitake|portobello' },
 };

@@ -1,13 +1,14 @@
 import type { UserMessage } from '@dayring/core/coach/chatMessage';
 import type { CoachRequest } from '@dayring/core/coach/coachContract';
 import { type CoachLog, coachLogSchema, type LogSection, MAX_FACT_COUNT } from '@dayring/core/coach/coachLog';
+import { createSamples } from '@dayring/core/coach/dayMetrics';
 import { selectFacts } from '@dayring/core/coach/fact';
 import { type Intent, type IntentKind, isConcern } from '@dayring/core/coach/intent';
 import { getKindTraits } from '@dayring/core/coach/kindTraits';
 import { createDayPeriod, isInPeriod } from '@dayring/core/coach/period';
 import { type Profile, readProfile } from '@dayring/core/profile/profile';
 import { findLatestWeightKg } from '@dayring/core/profile/weightLog';
-import { getLocalDate, getMinuteOfDay } from '@dayring/core/time/localDate';
+import { getLocalDate, getMinuteOfDay, type LocalDate } from '@dayring/core/time/localDate';
 
 import type { CoachDependencies } from './coachDependencies';
 import { readDays, readWeights } from './readDays';
@@ -26,6 +27,7 @@ type SectionReaders = {
     dependencies: CoachDependencies,
     intent: Intent,
     profile: Profile,
+    today: LocalDate,
   ) => CoachLog[Section] | Promise<CoachLog[Section]>;
 };
 
@@ -55,11 +57,25 @@ async function readPastQuestions(
   );
 }
 
-const SECTION_READERS: SectionReaders = {
-  days: async ({ diary }, { period, comparedPeriod }, profile) => ({
+async function readSamples(
+  { diary }: CoachDependencies,
+  { kind, metric, period, comparedPeriod }: Intent,
+  profile: Profile,
+  today: LocalDate,
+): Promise<CoachLog['samples']> {
+  const days = {
     ...(comparedPeriod && (await readDays(diary, profile, comparedPeriod))),
     ...(await readDays(diary, profile, period)),
-  }),
+  };
+  const metrics = getKindTraits(kind).sampledMetrics ?? [metric ?? 'kcal'];
+  return Object.fromEntries(metrics.map((name) => [name, createSamples(days, name, today)]));
+}
+
+const SECTION_READERS: SectionReaders = {
+  day: async ({ diary }, { period }, profile) =>
+    period.name === 'day' ? ((await readDays(diary, profile, period))[period.startDate] ?? null) : null,
+  samples: readSamples,
+  days: ({ diary }, { period }, profile) => readDays(diary, profile, period),
   weights: ({ diary }, { period }) => readWeights(diary, period),
   eatenFoods: readEatenFoods,
   personalFoods: readPersonalFoods,
@@ -76,13 +92,14 @@ async function readLog(
   dependencies: CoachDependencies,
   intent: Intent | null,
   profile: Profile,
+  today: LocalDate,
 ): Promise<CoachLog> {
   const emptyLog = coachLogSchema.parse({});
   if (intent === null) return { ...emptyLog, personalFoods: await readPersonalFoods(dependencies) };
 
   const sections = getKindTraits(intent.kind).sections.map(async (name) => [
     name,
-    await SECTION_READERS[name](dependencies, intent, profile),
+    await SECTION_READERS[name](dependencies, intent, profile, today),
   ]);
   return { ...emptyLog, ...Object.fromEntries(await Promise.all(sections)) };
 }
@@ -104,7 +121,7 @@ export async function buildRequest(
   const today = getLocalDate(at);
   const weightKg =
     findLatestWeightKg(await readWeights(diary, createDayPeriod(today)), today) ?? profile.startWeightKg;
-  const log = await readLog(dependencies, intent, profile);
+  const log = await readLog(dependencies, intent, profile, today);
   return {
     text,
     locale,

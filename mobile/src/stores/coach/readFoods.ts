@@ -3,7 +3,7 @@ import { mergeEatenFoods } from '@dayring/core/coach/eatenFoods';
 import type { Intent } from '@dayring/core/coach/intent';
 import { selectEntries } from '@dayring/core/diary/entry';
 import { favoriteRecordType } from '@dayring/core/food/favorite';
-import { ownFoodRecordType } from '@dayring/core/food/food';
+import { type Food, ownFoodRecordType } from '@dayring/core/food/food';
 import { foodUsageIndex } from '@dayring/core/food/foodUsage';
 import type { PersonalFood } from '@dayring/core/food/search/personalFoods';
 import { selectRecords } from '@dayring/core/records/diaryRecord';
@@ -12,19 +12,24 @@ import { countBy, orderBy, uniqBy } from 'es-toolkit';
 
 import type { CoachDependencies } from './coachDependencies';
 import { getI18n } from '../../locales/i18n';
+import type { DiaryStore } from '../diary/diaryStore';
 
 const HABIT_MONTH_COUNT = 3;
+
+/** Lists the foods that the user created or marked as a favourite. */
+export function listOwnFoods(diary: DiaryStore): Food[] {
+  const libraryRecords = diary.getLibraryRecords();
+  return [
+    ...selectRecords(libraryRecords, ownFoodRecordType).map(({ data }) => data),
+    ...selectRecords(libraryRecords, favoriteRecordType).map(({ data }) => data.food),
+  ];
+}
 
 /** Returns own, favourite and recently logged foods. When there are too many, own foods and the most used are kept. */
 export async function readPersonalFoods({ diary, catalog }: CoachDependencies): Promise<PersonalFood[]> {
   const usesByDate = await diary.readIndex(foodUsageIndex, diary.getMonths().slice(-HABIT_MONTH_COUNT));
   const useCounts = countBy(Object.values(usesByDate).flat(), ({ foodId }) => foodId);
-  const libraryRecords = diary.getLibraryRecords();
-  const foods = [
-    ...selectRecords(libraryRecords, ownFoodRecordType).map(({ data }) => data),
-    ...selectRecords(libraryRecords, favoriteRecordType).map(({ data }) => data.food),
-    ...(await catalog.getFoods(Object.keys(useCounts))),
-  ];
+  const foods = [...listOwnFoods(diary), ...(await catalog.getFoods(Object.keys(useCounts)))];
   const personalFoods = uniqBy(foods, ({ id }) => id).map((food) => ({
     food,
     useCount: useCounts[food.id] ?? 0,

@@ -2,8 +2,9 @@ import { getExercise, listExercises } from '@dayring/catalog/exercises/exerciseL
 import type { CoachLog } from '@dayring/core/coach/coachLog';
 import type { Intent } from '@dayring/core/coach/intent';
 import { isInPeriod } from '@dayring/core/coach/period';
-import { findRecord } from '@dayring/core/records/diaryRecord';
-import { addDays, listDates, listMonths } from '@dayring/core/time/localDate';
+import { findRecord, selectRecords } from '@dayring/core/records/diaryRecord';
+import { addDays, listDates, listMonths, type LocalDate } from '@dayring/core/time/localDate';
+import { findAliasedExerciseId } from '@dayring/core/voice/exerciseAlias';
 import {
   convertOwnExercise,
   type LibraryExercise,
@@ -20,11 +21,13 @@ import {
 import { readPlanDay } from '@dayring/core/workouts/planDay';
 import { estimateDurationMinutes, type RoutineTitle } from '@dayring/core/workouts/routine';
 import { searchExercises } from '@dayring/core/workouts/searchExercises';
+import { setLogRecordType } from '@dayring/core/workouts/setLog';
 import {
   getDurationMinutes,
   listWorkoutSummaries,
   workoutIndex,
 } from '@dayring/core/workouts/workoutSummary';
+import { orderBy, pick } from 'es-toolkit';
 
 import type { CoachDependencies } from './coachDependencies';
 import { getI18n } from '../../locales/i18n';
@@ -40,6 +43,8 @@ export function findExerciseByName(
   { diary, locale }: CoachDependencies,
   name: string,
 ): LibraryExercise | undefined {
+  const aliasedId = findAliasedExerciseId(name);
+  if (aliasedId !== null) return getExercise(aliasedId);
   return searchExercises([...selectOwnExercises(diary.getLibraryRecords()), ...listExercises()], {
     query: name,
     locale,
@@ -96,9 +101,22 @@ export async function readLastWorkout(
   };
 }
 
+/** Returns the heaviest working set of an exercise on `date`, or else the longest. */
+async function readTopSet(
+  { diary }: CoachDependencies,
+  exerciseId: string,
+  date: LocalDate,
+): Promise<NonNullable<CoachLog['exercise']>['latestSet']> {
+  const sets = selectRecords(await diary.readDay(date), setLogRecordType)
+    .map(({ data }) => data)
+    .filter((set) => set.exerciseId === exerciseId && set.kind === 'working');
+  const [topSet] = orderBy(sets, ['weightKg', 'reps', 'durationSeconds'], ['desc']);
+  return topSet && { ...pick(topSet, ['weightKg', 'reps', 'durationSeconds']), date, setCount: sets.length };
+}
+
 export async function readExercise(
   dependencies: CoachDependencies,
-  { subject }: Intent,
+  { subject, isLatest }: Intent,
 ): Promise<CoachLog['exercise']> {
   const { diary, locale } = dependencies;
   const exercise = findExerciseByName(dependencies, subject);
@@ -112,7 +130,9 @@ export async function readExercise(
   const [mainMetric] = RECORD_METRICS[exercise.measure];
   // Sets of more than 12 reps give no estimate of a maximum.
   const metric = bests[mainMetric] > 0 ? mainMetric : 'reps';
+  const latestDate = isLatest ? Object.keys(dailyBests).sort().at(-1) : undefined;
   return {
+    ...(latestDate !== undefined && { latestSet: await readTopSet(dependencies, exercise.id, latestDate) }),
     name: exercise.name[locale],
     unit: RECORD_UNITS[metric],
     bests: listMetricPoints(dailyBests, metric),

@@ -15,8 +15,8 @@ import { updateOpenDraft } from '@dayring/core/coach/editDraft';
 import { removeEmphasis } from '@dayring/core/coach/emphasis';
 import { deleteFact, putFact } from '@dayring/core/coach/fact';
 import { type Intent, isConcern, MAX_MESSAGE_LENGTH } from '@dayring/core/coach/intent';
-import { parseIntent } from '@dayring/core/coach/parseIntent';
 import type { Reply } from '@dayring/core/coach/reply';
+import { isQuestion, tokenizeMessage } from '@dayring/core/meals/parseMeal';
 import { findRecord, type RecordChange } from '@dayring/core/records/diaryRecord';
 import { getLocalDate } from '@dayring/core/time/localDate';
 import { Mutex } from 'es-toolkit';
@@ -24,6 +24,7 @@ import { Mutex } from 'es-toolkit';
 import { buildRequest } from './buildRequest';
 import { type CoachDependencies, getUserFormatter } from './coachDependencies';
 import { readRecentExchanges } from './readHistory';
+import { readIntent } from './readIntent';
 import { createReplyFormatter } from '../../locales/replyFormatter';
 import { isDiaryCommand, parseCommand, runDiaryCommand } from '../voice/diaryCommands';
 
@@ -104,12 +105,13 @@ async function askCoach(dependencies: CoachDependencies, exchange: Exchange): Pr
     ({ question, reply }) => reply !== null && question.at <= at,
   );
   const draftExchange = findCorrectableExchange(earlierExchanges, at);
-  const openDraft = draftExchange?.reply?.entryDraft ?? null;
-  const intent = parseIntent(text, {
-    locale,
+  const intent = await readIntent(dependencies, text, {
     today: exchange.date,
     previousIntent: earlierExchanges[0]?.reply?.intent ?? null,
   });
+  // A draft is most of a request's size, and a question that has an answer does not correct it.
+  const mayCorrectDraft = intent === null || !isQuestion(tokenizeMessage(text, locale));
+  const openDraft = mayCorrectDraft ? (draftExchange?.reply?.entryDraft ?? null) : null;
 
   // A pointer to help must not depend on a connection.
   const reply =

@@ -3,7 +3,6 @@ import { answerCorrection, answerMeal } from '@dayring/core/coach/answers/mealAn
 import { findCorrectableExchange } from '@dayring/core/coach/chatMessage';
 import { removeEmphasis } from '@dayring/core/coach/emphasis';
 import { MAX_MESSAGE_LENGTH } from '@dayring/core/coach/intent';
-import { parseIntent } from '@dayring/core/coach/parseIntent';
 import { getLocalDate, MS_PER_MINUTE } from '@dayring/core/time/localDate';
 import type { VoiceCommand } from '@dayring/core/voice/voiceCommand';
 
@@ -14,6 +13,7 @@ import { createReplyFormatter } from '../../locales/replyFormatter';
 import { buildRequest } from '../coach/buildRequest';
 import { type CoachDependencies, getUserFormatter } from '../coach/coachDependencies';
 import { readRecentExchanges } from '../coach/readHistory';
+import { readIntent } from '../coach/readIntent';
 import { startTodayWorkout } from '../workouts/workoutCommands';
 
 /** Away from the chat, the user cannot see the last question, so only a recent one is followed up. */
@@ -52,7 +52,10 @@ async function routeMessage(
   const exchanges = (await readRecentExchanges(diary, 1)).filter(
     ({ question }) => now - question.at < FOLLOW_UP_WINDOW_MS,
   );
-  const intent = parseIntent(text, { locale, today, previousIntent: exchanges[0]?.reply?.intent ?? null });
+  const intent = await readIntent(dependencies, text, {
+    today,
+    previousIntent: exchanges[0]?.reply?.intent ?? null,
+  });
   if (intent?.kind === 'help') return { kind: 'done', text: getI18n(locale).t('voice:examples') };
 
   if (intent === null) {

@@ -1,0 +1,102 @@
+import { sumBy } from 'es-toolkit';
+
+import { isVocabularyWord } from './correctSpelling';
+import { isNutrient, isTrainingMetric, type Metric } from './metric';
+import type { ScannedMessage } from './scanMessage';
+import { splitSubject } from './subject';
+import type { Cue, Marker } from './vocabulary/coachGrammar';
+import { listGrammarParts } from './vocabulary/grammars';
+
+export type Condition = (message: ScannedMessage) => boolean;
+
+/** With more words than this, a subject is a story and not a name. */
+const MAX_SUBJECT_WORD_COUNT = 24;
+const MAX_UNKNOWN_NAME_WORD_COUNT = 4;
+
+/** An unknown noun usually changes the topic of a message. A verb, an adjective, an adverb or a word of some other phrase seldom does. */
+const MODIFIER_WEIGHT = 0.5;
+const MODIFIER_ENDINGS = listGrammarParts('modifierEndings').flatMap((endings) => endings.split(' '));
+
+function weighUnknownWords({ subject }: ScannedMessage): number {
+  return sumBy(subject.unknownWords, (word) =>
+    isVocabularyWord(word) || MODIFIER_ENDINGS.some((ending) => word.text.endsWith(ending))
+      ? MODIFIER_WEIGHT
+      : 1,
+  );
+}
+
+export function hasCue(...cues: (Cue | Marker)[]): Condition {
+  return (message) => cues.some((cue) => message.cues.has(cue));
+}
+
+export function lacksCue(...cues: (Cue | Marker)[]): Condition {
+  return negate(hasCue(...cues));
+}
+
+export function isAbout(...metrics: (Metric | null)[]): Condition {
+  return ({ metric }) => metrics.includes(metric);
+}
+
+export function matchAny(...conditions: Condition[]): Condition {
+  return (message) => conditions.some((condition) => condition(message));
+}
+
+export function matchAll(...conditions: Condition[]): Condition {
+  return (message) => conditions.every((condition) => condition(message));
+}
+
+export function negate(condition: Condition): Condition {
+  return (message) => !condition(message);
+}
+
+export const hasNoMetric = isAbout(null);
+export const hasMetric = negate(hasNoMetric);
+export const hasNutrient: Condition = ({ metric }) => isNutrient(metric);
+export const isAboutFood = matchAny(hasNutrient, hasNoMetric);
+export const isAboutTraining: Condition = ({ metric }) => isTrainingMetric(metric);
+export const hasSlot: Condition = ({ slot }) => slot !== null;
+export const hasPeriod: Condition = ({ periods }) => periods.length > 0;
+export const hasTwoPeriods: Condition = ({ periods }) => periods.length > 1;
+export const spansDays: Condition = ({ periods }) => periods.some(({ name }) => name !== 'day');
+export const hasAlternatives: Condition = (message) => message.hasAlternatives;
+export const hasFoodPreposition: Condition = (message) => message.hasFoodPreposition;
+export const countsMetric: Condition = ({ metricAmount }) => metricAmount !== null;
+export const hasQuestionForm: Condition = (message) => message.hasQuestionForm;
+export const hasAmount: Condition = ({ subject }) => subject.hasAmount;
+
+export const namesFood: Condition = ({ subject }) =>
+  subject.type === 'food' && subject.tokens.length <= MAX_SUBJECT_WORD_COUNT;
+export const namesSeveralFoods = matchAll(
+  namesFood,
+  ({ subject }) => splitSubject(subject.text, 'en').length > 1,
+);
+export const namesExercise: Condition = ({ subject }) => subject.type === 'exercise';
+/** Also holds for a few unknown words, which may be a brand or a rare dish. */
+export const mayNameFood = matchAny(
+  namesFood,
+  ({ subject }) => subject.text !== '' && subject.tokens.length <= MAX_UNKNOWN_NAME_WORD_COUNT,
+);
+export const hasOnlyKnownWords: Condition = ({ subject }) => subject.text === '';
+export const hasNoSubject: Condition = (message) =>
+  message.subject.type === null && weighUnknownWords(message) <= MODIFIER_WEIGHT;
+
+export const isQuestion = matchAny(
+  hasQuestionForm,
+  hasCue('question', 'request', 'howMuch', 'when', 'why', 'howTo', 'permission'),
+);
+/** Also holds for a polite order, such as "can you stop suggesting fish?" */
+export const isStatement = matchAll(
+  matchAny((message) => !message.opensAsQuestion, hasCue('request')),
+  lacksCue('howMuch', 'why', 'howTo', 'need', 'permission', 'otherPerson'),
+);
+/** Whether the message is about the user's own days, and not about people or things at large. */
+export const isPersonal = matchAny(hasCue('firstPerson', 'past'), hasPeriod);
+
+// prettier-ignore
+const isOnTopic = matchAny(hasMetric, hasSlot, namesFood, hasCue(
+  'eaten', 'drunk', 'whichFoods', 'whichMeal', 'nutrition', 'ideas', 'streak', 'bodyMassIndex', 'weightStall',
+));
+
+/** Whether few enough words are unknown. The surer the topic, the more can be ignored. */
+export const isUnderstood: Condition = (message) =>
+  weighUnknownWords(message) <= (isOnTopic(message) ? 1 + Number(isPersonal(message)) : MODIFIER_WEIGHT);

@@ -1,0 +1,91 @@
+import { dropRightWhile } from 'es-toolkit';
+
+import type { Lexicon, NameType } from './lexicon';
+import { listSpanTokens } from './phraseMatching';
+import { isConnector, listRuns, trimConnectors } from './subject';
+import { findSpans } from '../language/reader';
+import { readQuantity } from '../language/readQuantity';
+import { joinTokens, type Token } from '../language/tokenize';
+
+export interface Subject {
+  /** The user's words for the foods or the exercise with their amounts, or else the unknown words. */
+  text: string;
+  /** It is null when the lexicon has none of the words. */
+  type: NameType | null;
+  tokens: Token[];
+  /** The tokens that the lexicon has. */
+  nameTokens: ReadonlySet<Token>;
+  /** The words that are in neither the vocabulary, an amount, nor a phrase with a name. */
+  unknownWords: Token[];
+  /** The unknown words, and those that only stand next to a name. Any of them may be misspelled. */
+  unnamedWords: Token[];
+  hasAmount: boolean;
+}
+
+interface TokenRoles {
+  /** Outside the vocabulary. */
+  isUnlisted: (token: Token) => boolean;
+  /** In the vocabulary, but possibly part of a name: "protein" in "protein bar". */
+  isModifier: (token: Token) => boolean;
+}
+
+/** Looks up each run of words whole, then without its last modifiers, without any, and word by word. */
+async function findNames(
+  runs: readonly Token[][],
+  isUnlisted: TokenRoles['isUnlisted'],
+  lexicon: Lexicon,
+): Promise<Map<Token, NameType>> {
+  const typesByToken = new Map<Token, NameType>();
+  for (const run of runs) {
+    const words = run.filter(isUnlisted);
+    for (const candidate of words.length === 0
+      ? []
+      : [run, dropRightWhile(run, (token) => !isUnlisted(token)), words, ...words.map((word) => [word])]) {
+      const type = candidate.some((token) => typesByToken.has(token)) ? null : await lexicon(candidate);
+      if (type !== null) candidate.forEach((token) => typesByToken.set(token, type));
+    }
+  }
+  return typesByToken;
+}
+
+/** Separates what a message is about from the other words that the vocabulary lacks. */
+export async function findSubject(
+  tokens: readonly Token[],
+  { isUnlisted, isModifier }: TokenRoles,
+  lexicon: Lexicon,
+): Promise<Subject> {
+  const amountSpans = findSpans(tokens, readQuantity).filter(({ start, end }) =>
+    tokens.slice(start, end).some(isUnlisted),
+  );
+  const amountTokens = new Set(listSpanTokens(tokens, amountSpans));
+  const isWord = (token: Token): boolean => token.kind === 'word' && !amountTokens.has(token);
+  const wordRuns = listRuns(tokens, (token) => isWord(token) && (isUnlisted(token) || isModifier(token)));
+  const typesByToken = await findNames(wordRuns, isUnlisted, lexicon);
+
+  const isName = (token: Token): boolean => typesByToken.has(token);
+  const phrases = listRuns(
+    tokens,
+    (token) => isUnlisted(token) || isName(token) || amountTokens.has(token) || isConnector(token),
+  )
+    .map(trimConnectors)
+    .filter((phrase) => phrase.length > 0);
+  const namedPhrases = phrases.filter((phrase) => phrase.some(isName));
+  const otherPhrases = phrases.filter((phrase) => !phrase.some(isName));
+  const unnamedWords = tokens.filter((token) => isWord(token) && isUnlisted(token) && !isName(token));
+
+  // The amount can stand apart from the name: "rice per 100 g".
+  const separateAmounts = otherPhrases.filter((phrase) => !phrase.some(isWord));
+  const namePhrases =
+    namedPhrases.length > 0 ? namedPhrases : otherPhrases.filter((phrase) => phrase.some(isWord));
+  const types = [...typesByToken.values()];
+  const nameText = namePhrases.map(joinTokens).join(', ');
+  return {
+    text: nameText === '' ? '' : [nameText, ...separateAmounts.map(joinTokens)].join(' '),
+    type: types.includes('food') ? 'food' : (types[0] ?? null),
+    tokens: namePhrases.flat(),
+    nameTokens: new Set(typesByToken.keys()),
+    unknownWords: unnamedWords.filter((token) => !namedPhrases.flat().includes(token)),
+    unnamedWords,
+    hasAmount: amountSpans.length > 0,
+  };
+}

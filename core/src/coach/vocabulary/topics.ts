@@ -1,0 +1,365 @@
+import type { Combinations } from './coachGrammar';
+import type { AdviceTopic } from '../intent';
+
+const HOW =
+  'how do|can|should|could|would|does|to, way|tip|trick|advice|secret|strategy|help, what should|can|do i do, want|need|trying|like to';
+const OPINION = `is|are|does|do|should|can|will|why|what|how, bad|good|ok|okay|fine|worth|need|necessary|matter|affect|help|harm|healthy|thought|opinion`;
+const EAT = 'eat|eating|food|meal|snack|snacking|dinner|carb|protein|shake|fuel|have';
+const TRAIN = 'workout|training|train|gym|exercise|exercising|lift|lifting|run|session, work|working out';
+const LOSE = 'lose|losing|loose|drop|shed|burn|reduce|cut|melt|slim|shrink|flatten|tone|target|rid|shift';
+const DIETING =
+  'lean|lose|losing|diet|dieting|cut|cutting|deficit|progress|gain|muscle|result|weight|fat, bad|affect|ruin|hurt|slow|stall';
+
+/** In the order in which they are tried, the narrowest first. */
+export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
+  spotReduction: [
+    [
+      'belly|stomach|thigh|arm|face|back|hip|chin fat, six|6 pack, sixpack, spot reduc*, flat stomach|belly|tummy, love handle, muffin top, beer belly|gut, double chin',
+    ],
+    [LOSE, 'belly|stomach|tummy|gut|thigh|hip|waist|flab, my arm|leg|face'],
+    ['abs', `${HOW}, get|see|visible`],
+  ],
+  weightFluctuation: [
+    ['fluctuat*, water weight|retention, retain|retaining|holding water'],
+    [
+      'weight|scale|weigh',
+      'jump|jumped|jumping|spike|spiked|swing|bounce|bouncing|vary|varies|shot|overnight|different|suddenly, up and down, all over the place',
+    ],
+    [
+      'gain|gained|heavier|up|more',
+      'overnight, in a|one day|night, at night, in the evening',
+      'weight|weigh|scale|kg|kilo|pound|lb|lbs|heavier',
+    ],
+    [
+      'why',
+      'heavier|up|more|higher|gain|gained',
+      'today|yesterday|morning',
+      'weight|weigh|scale|kg|kilo|pound|lb|lbs|heavier',
+    ],
+    ['up|gained|heavier|plus', 'since yesterday, from yesterday', 'kg|kilo|pound|lb|lbs'],
+  ],
+  overeating: [
+    [
+      'overate|overeat|overeaten|overeating|overindulged|overindulge, over ate, i ate way|far|so? too much, cheat meal|day, pigged out, off the wagon|rail, stuffed myself|my, overdid it',
+    ],
+    [
+      'i? blew|blown|ruined|wrecked|broke|cheated|messed|screwed|failed|slipped it|up|on? my|the? diet|calorie|budget|day, i blew it, i messed|screwed|slipped up, i cheated',
+    ],
+    ['went|gone way|far? over|overboard', 'what now|do|should, now what, help|oops|bad|way'],
+    ['back on track'],
+    ['ate|had|finished|demolished|inhaled a|an|the whole|entire', 'what now|do|should, now what, help'],
+  ],
+  hunger: [
+    [
+      'hunger|appetite|satiety|satiated|satiating, feel|stay|keep|feeling me|you? full|fuller, never full, most? filling food',
+    ],
+    [
+      'hungry|starving|ravenous',
+      'always|constantly|why|stop|avoid|deficit|diet|dieting|cut|keep, all the? time|day, every night, so often, after eating|meal, how do|can|to',
+    ],
+  ],
+  cravings: [
+    ['craving|crave|craved, sweet tooth, munchies, sugar addict*, addicted to'],
+    [
+      'resist|stop|quit|urge|always|keep|constantly',
+      'want|wanting|eat|eating|snacking|resist|urge',
+      'sweet|sugar|chocolate|junk|candy|dessert|snacking|cookie',
+    ],
+    [
+      'thinking|dreaming about|of, dying for',
+      'sweet|sugar|chocolate|junk|candy|dessert|cake',
+      'stop|always|keep|constantly',
+    ],
+  ],
+  workoutMeals: [
+    [
+      'pre|post workout|gym|training meal|food|snack|nutrition, anabolic window, train|training|lift|lifting fasted',
+    ],
+    [
+      EAT,
+      'before|after|pre|post|around a|my|the|i? morning|evening? workout|training|train|gym|exercise|exercising|lifting|lift|run|running|working|work|cardio|leg',
+      OPINION,
+    ],
+    [TRAIN, 'empty stomach, fasted, after eating|meal'],
+  ],
+  lateEating: [
+    [
+      'eat|eating|snack|snacking|dinner|carb|food|meal',
+      'late|midnight|bedtime, at night, before bed|sleep|sleeping|going, after 6|7|8|9|10|six|seven|eight|nine|ten|dark',
+      OPINION,
+    ],
+    [
+      'late night? eating|snacking, night|nighttime eating|snacking, eating late, meal timing, what time should i stop eating',
+    ],
+    [
+      'what time, when',
+      'eat dinner|supper, have dinner|supper, last meal, stop eating',
+      'matter|should|best',
+    ],
+  ],
+  fasting: [
+    [
+      'fasting|omad, eating window, 16 :? 8, 5 : 2, time restricted, one meal a day, intermittent, should i fast, i fast, =fast for',
+    ],
+    [
+      'skip|skipping|miss|need|important|necessary',
+      'breakfast',
+      'ok|okay|bad|fine|should|can|important|necessary|is, do i',
+    ],
+  ],
+  lowCarb: [
+    [
+      'keto|ketogenic|ketosis|atkins|carnivore, low|no|zero carb diet|dieting|work|better|worth|good, go|going|try low carb',
+    ],
+    [
+      'carb|carbohydrate',
+      'bad|evil|enemy|fattening|avoid|quit|eliminate|ditch|cut|cutting|drop, give up, stop eating, make me|you fat|gain',
+      OPINION,
+    ],
+  ],
+  mealFrequency: [
+    [
+      'meal frequency, how often should|must i|you be? eat|eating, small|smaller frequent? meal, frequent meal, every 2|3|two|three|few hour',
+    ],
+    ['many meal|=times', 'should|best|better|ideal|need|optimal', 'meal|eat'],
+    ['number of meal, many meal a|per, 2|3|4|5|6|two|three|four|five|six big|small? meal'],
+    ['eat|eating more|less often|frequently, graze|grazing'],
+    ['eat|eating 2|3|4|5|6|two|three|four|five|six =times'],
+  ],
+  alcohol: [
+    ['alcohol|booze|hangover|alcoholic', `${OPINION}, ${DIETING}`],
+    ['beer|wine|drinking|vodka|whiskey|cocktail|liquor', DIETING, OPINION],
+    ['drink on|at the? weekend|party, go|going out drinking, few drink, night out', OPINION],
+  ],
+  supplements: [
+    [
+      'supplement|creatine|bcaa|eaa|vitamin|multivitamin|collagen|glutamine|carnitine|preworkout|ashwagandha|gainer, fish oil, fat burner',
+    ],
+    [
+      'whey|casein|omega|magnesium|zinc, protein powder|shake, pre workout',
+      'need|necessary|worth|take|taking|buy|use|safe|recommend|work',
+    ],
+  ],
+  soreness: [
+    ['sore|soreness|=doms|stiff|achy'],
+    [
+      'muscle|leg|arm|quad|glute|calf|calves|hamstring|abs|everything|body',
+      'ache|aching|hurt|hurting|killing|dead',
+    ],
+    ['can not|barely walk|move|sit', 'after'],
+    ['workout|training|leg day', 'killed|destroyed|wrecked me|my'],
+  ],
+  restDays: [
+    [
+      'overtrain*|deload*, =rest =days, recovery, need|many|take|taking a? rest =day, need|take a? day off, much rest, rest between workout|session|training',
+    ],
+    [
+      TRAIN,
+      'how often, many =days|=times|workout|session, times a|per week',
+      'should|need|best|enough|ideal|optimal|recommend',
+    ],
+    [
+      TRAIN,
+      'every|each single? =day, everyday|daily, 6|7|six|seven =days, twice a day, back to back, two =days in a row',
+      'can|should|ok|okay|bad|fine|safe|is',
+    ],
+    ['recover', 'muscle|long'],
+  ],
+  repRange: [
+    [
+      'rep range|scheme, between set, progressive overload, to failure, high|low|more|fewer|higher rep, set and rep, rep and set, heavy or light, light or heavy',
+    ],
+    ['many rep|repetition|set'],
+    ['rep|repetition|=sets', 'should|best|ideal|optimal|enough|hypertrophy'],
+    ['when|how', 'should', 'add|increase more|the? weight, heavy|heavier'],
+    ['3|4|5|three|four|five =sets of, 3|4|5 x 5|8|10|12', 'or|vs|better|enough'],
+  ],
+  warmUp: [['warm|warming up, warmup|stretch|stretching|mobility, cool down, cooldown']],
+  cardio: [
+    ['cardio|hiit|aerobic|liss'],
+    [
+      'run|running|jog|jogging|cycling|swimming|walking|treadmill',
+      'good|better|enough|help|necessary|should|need',
+      'lose|loss|fat|weight|exercise|start',
+    ],
+  ],
+  sleep: [['sleep|sleeping|insomnia|nap']],
+  buildMuscle: [
+    ['bulk|bulking|hypertrophy|recomp*|hardgainer, muscle growth|gain|building'],
+    [
+      'build|gain|grow|building|gaining|add|put|pack|putting|bigger',
+      'muscle|mass|size|bicep|glute|arm|chest',
+      `${HOW}, what|can|should`,
+    ],
+    [HOW, 'gain|put on? some? weight, get bigger|jacked|swole|buff|stronger|huge|muscular|big'],
+  ],
+  loseWeight: [
+    [
+      `${HOW}, how fast|quickly can|should, should i do|eat, safe|healthy|realistic rate|pace`,
+      'lose|loose|losing|drop|shed|burn|cut some|a|the|this|more? few|couple|little|extra|body|bit? of? weight|fat|pound|kilo|kg|lb|lbs, slim down, get lean|leaner|thin|thinner|slim|shredded|ripped|skinny, weight|fat loss, in shape',
+    ],
+    [`${HOW}, can i, possible|realistic`, 'lose|drop|shed', 'pound|kilo|kg|lb|lbs|stone'],
+    ['deficit', 'what|big|large|should|enough|safe|good|ok|okay|work|explain|need', 'a|what|should'],
+    ['best diet, weight|fat loss tip|advice, start a? cut|cutting|diet|dieting'],
+    [HOW, 'rid', 'pound|kilo|kg|lb|lbs|stone|weight|fat'],
+    ['safe|safely|healthy|realistic|realistically', 'lose|losing|loss'],
+  ],
+};
+
+const HOW_RU =
+  'как|способ|совет|советы|посоветуй|помоги|хочу|надо|нужно|чтобы|секрет, что делать, с что начать';
+const OPINION_RU = `можно|нужен|нужна|нужно|нужны|надо|стоит|вредн*|вреден|полезн*|полезен|влия*|меша*|помога*|поможет|обязательн*|важн*|важен|нормально|плохо|лучше|почему|зачем|что|как|=чем|сколько|когда|работает|толстеют|нельзя`;
+const EAT_RU =
+  '=есть|съесть|поесть|кушать|покушать|жрать|еда|еду|питани*|питаться|ужин*|перекус*|наеда*|углевод*|=ем|белок';
+const TRAIN_RU = 'трениров*|трениру*|треня|зал|заниматься|качаться|качать|силовой|пробежк*|заняти*';
+const LOSE_RU =
+  'тоньше|убрать|убира*|согнать|сжечь|избавиться|похуде*|худе*|уменьшить|сбросить|скинуть|подсушить|уйдет|ушел|ушли';
+const WEIGHT_RU = '=вес|=веса|=весе|=весы|=весах|вешу|кг|кило|килограмм';
+
+export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
+  spotReduction: [
+    [
+      'жир на|с|в живот|бока|бедра|руках|ногах|ляшках|лице, кубики, плоский живот, локальн*, второй подбородок',
+    ],
+    [LOSE_RU, 'живот|животик|пузо|бока|бедра|ляшк*|ляжк*|талия|талии|щеки|ушки, в ногах|руках|лице'],
+  ],
+  weightFluctuation: [
+    [
+      'скачет|прыгает|колеблется|гуляет|подскочил*|скакнул|колебани*|скачки|отек*|залил*, задерж* вода|жидкость, туда сюда',
+    ],
+    [
+      WEIGHT_RU,
+      'за ночь|сутки, за один? =день, резко|разный|внезапно',
+      'вырос|плюс|прибав*|набрал*|больше|поправил*|разный|поднялся|увеличил*',
+    ],
+    ['почему|откуда', WEIGHT_RU, 'больше|меньше|плюс|вырос|прибав*', 'утром|утра|вечером|вчера|сегодня'],
+    ['за ночь', 'плюс|прибав*|набрал*|поправил*'],
+    [WEIGHT_RU, 'растет|вверх|плюс|больше', 'падает|вниз|минус|меньше', 'почему|постоянно'],
+    ['плюс|прибав*|набрал*', 'со|с вчера, за =день|сутки', 'кг|кило|килограмм'],
+  ],
+  overeating: [
+    [
+      'переборщил* за|на, переел*|перееда*|переесть|объел*|обьел*|обожрал*|нажрал*|сорвал*|срыв*|читмил*|зажор*|читинг, наел* до отвала, съел* слишком =много, нарушил* диету|режим, вернуться в режим',
+    ],
+    ['перебрал*|перебор|превысил*', 'что делать|теперь, как быть'],
+  ],
+  hunger: [
+    [
+      'сытн*|=голод|=голода|=голодом|=голоду|сытость|сытым|сытой|аппетит|насыща*, не наедаюсь, не могу наесться',
+    ],
+    [
+      'голоден|голодна|голодный|голодно, хочу|хочется =есть|кушать|жрать, =есть|кушать|жрать хочу|хочется|охота',
+      'постоянно|всегда|вечно|почему|диете|дефиците, =все время, =весь|целый =день',
+    ],
+  ],
+  cravings: [
+    ['тянет|=тяга|=тягу|=тягой|=тяги на|к, сладкоежк*'],
+    [
+      'хочется|хочу|отказаться|заменить|перестать|бросить|зависимость|тянет|меньше|удержаться|без',
+      'сладкое|сладост*|сладеньк*|вкусняш*|мучное|вредного',
+    ],
+    ['хочется|тянет', 'перебить|справиться|бороться|побороть|удержаться|заменить, что делать, как быть'],
+  ],
+  workoutMeals: [
+    [
+      EAT_RU,
+      'до|перед|после|время трениров*|треня|зал|силовой|пробежк*|бег|заняти*|кардио|спорт',
+      OPINION_RU,
+    ],
+    [TRAIN_RU, 'натощак, голодный|пустой желудок, после еды'],
+    ['углеводное|белковое окно'],
+  ],
+  lateEating: [
+    [
+      EAT_RU,
+      'на ночь, перед сном, до сна, после 6|7|8|9|18|19|20|21|шести|семи|восьми|девяти, поздно|поздний|=ночью|=ночам|=ночной|=вечерам, в десять|одиннадцать|девять|22|23|21, во|до скольк*',
+      OPINION_RU,
+    ],
+    [EAT_RU, '=вечером', 'вредн*|нельзя|толстеют|плохо, можно =есть'],
+    ['поздний ужин, ночной жор|дожор|перекус, еда на ночь'],
+  ],
+  fasting: [
+    [
+      'интервальн*|интервалк*|голодани*|разгрузочн*, пищевое окно, 16 :|на? 8, пропуска* завтрак, не завтракать',
+    ],
+    ['завтрак|завтракать', 'обязательн*|важен|пропустить'],
+  ],
+  lowCarb: [
+    ['=кето|кетоз|кетоген*|кетодиет*|низкоуглеводн*|безуглеводн*|безуглеводк*|дюкан*'],
+    [
+      'углевод*|=угли|=углей',
+      'вредн*|убрать|убирать|исключ*|отказ*|урез*|толстеют|полнеют|поправляются|зло|меша*, без углеводов',
+    ],
+  ],
+  mealFrequency: [
+    ['дробн*, каждые 2|3|два|три часа'],
+    ['сколько =раз, как часто', '=есть|кушать|питаться'],
+    ['сколько', 'приемов', 'нужно|надо|должно|лучше|оптимальн*|делать|день'],
+    ['=есть|кушать|питаться', '2|3|4|5|6|два|три|четыре|пять|шесть =раз|=раза'],
+  ],
+  alcohol: [
+    ['алкогол*|спиртн*|бухл*|бухать|выпивк*|похмель*', `${OPINION_RU}|совмест*|похуде*|диет*`],
+    [
+      'пиво|вино|водка|пивко|винишко|шампанское|выпивать',
+      'диет*|похуде*|худе*|сушк*|дефицит|меша*|влия*|вредн*|толстеют|мышц*',
+      OPINION_RU,
+    ],
+  ],
+  supplements: [
+    [
+      'креатин*|бад|бады|бцаа|всаа|спортпит*|витамин*|мультивитамин*|=добавки|=добавок|коллаген|карнитин|гейнер|предтрен*|жиросжигател*|аминокислот*, рыбий жир, спортивное питани*',
+    ],
+    ['протеин*|омега|магний', 'нужен|пить|принимать|покупать|купить|вреден|стоит|обязательн*|выбрать'],
+  ],
+  soreness: [
+    ['крепатур*|забил*|забиты'],
+    [
+      'мышц*|ноги|руки|=все|тело|пресс|ягодицы|попа|икры',
+      'болят|болит|ноют|ноет|ломит|=боль|=боли|отвалива*|гудят',
+    ],
+  ],
+  restDays: [
+    ['=дни|=дней отдыха, перетрен*|восстанов*|восстанавлива*, между тренировками, нужен =день? отдых*'],
+    [
+      'тренироваться|заниматься|качаться|качать|тренировать|ходить, в зал можно|нормально, можно в зал',
+      'как часто, сколько =раз|=дней, каждый =день, ежедневно|подряд, без отдыха|выходных',
+    ],
+    ['сколько тренировок', 'нужно|надо|достаточно|оптимальн*|должно|делать'],
+    ['отдыхать|отдых', 'мышц*'],
+  ],
+  repRange: [
+    ['между подходами, до отказа, прогресси* нагруз*|весов, многоповтор*, диапазон повтор*'],
+    ['повтор*|подход|сет', 'сколько|лучше|оптимальн*|нужно|надо'],
+    ['когда|как', 'увеличивать|добавлять|повышать|подобрать', '=вес|=веса|нагрузк*'],
+  ],
+  warmUp: [['размин*|размять*|растяжк*|растягива*|заминк*|разогре*']],
+  cardio: [
+    ['кардио*|аэробн*'],
+    [
+      'бег|бегать|пробежк*|ходьба|плавани*|велосипед|дорожк*',
+      'помога*|поможет|нужно|нужен|надо|стоит|лучше|полез*|обязательн*|похуде*|худе*',
+    ],
+  ],
+  sleep: [['=сон|=сна|=сном|=сне|спать|недосып*|высыпа*|бессонниц*|=сплю']],
+  buildMuscle: [
+    [
+      'набор массы|мышц, рост* мышц, мышцы росли, массонабор*|накачаться|подкачаться|раскачаться|гипертрофи*|рекомпозици*',
+    ],
+    [
+      'расти|набрать|набирать|нарастить|накачать|увеличить|растить|подкачать',
+      'масса|мышцы|мышечную|мускул*|руки|бицепс|грудь|плечи|попу|ягодицы',
+    ],
+    [HOW_RU, 'набрать =вес, поправиться|потолстеть, стать сильнее|больше'],
+  ],
+  loseWeight: [
+    [
+      HOW_RU,
+      'похудеть|худеть|схуднуть|подсушиться|сушиться|постройнеть, начать|ускорить похудени*, сжечь|согнать|убрать|сжигать жир',
+    ],
+    [HOW_RU, 'сбросить|скинуть|снизить|сбрасывать|скидывать|согнать', `${WEIGHT_RU}|лишн*`],
+    ['дефицит', 'какой|что|нужен|делать|создать|безопасн*|достаточно|оптимальн*'],
+    ['безопасн*|нормальн*|оптимальн*|вреда|реально|можно', 'худеть|терять|сбрасывать|скидывать|похудени*'],
+    ['диета', 'лучшая|лучше|эффективн*|посоветуй|выбрать'],
+    ['похудени*', 'совет|советы|посоветуй|правила|секрет|способ'],
+  ],
+};

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenBlur } from './ScreenBlur';
 import { radius, spacing } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
+import { hideToast } from '../../hooks/app/showToast';
 import { IconButton } from '../ui/IconButton';
 
 /** A sheet with a close button over the blurred screen from which the paywall was opened. */
@@ -13,6 +14,8 @@ export function PaywallFrame({ onClose, children }: { onClose: () => void; child
   const { t } = useTranslation(['billing', 'common']);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useEffect(hideToast, []);
+
   const surface = {
     backgroundColor: colors.background,
     borderColor: colors.border,

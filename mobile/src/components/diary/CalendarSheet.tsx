@@ -2,13 +2,13 @@ import { getMonth, type LocalDate } from '@dayring/core/time/localDate';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BUDGET_STATUS_COLORS, DayRing } from './DayRing';
+import { BUDGET_STATUS_COLORS, DayRing, WEEK_WIDTH_STYLE } from './DayRing';
 import { useToday } from '../../hooks/app/useClock';
 import { Button } from '../ui/Button';
 import { LegendLabel } from '../ui/LegendLabel';
 import { MonthCalendar } from '../ui/MonthCalendar';
 import { Sheet, SheetBody } from '../ui/Sheet';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 
 const LEGEND_STATUSES = ['under', 'onTarget', 'over'] as const;
 
@@ -33,13 +33,15 @@ export function CalendarSheet({ date: selectedDate, onSelect, onClose }: Calenda
       <SheetBody
         footer={<Button variant="secondary" label={t('common:today')} onPress={() => selectDate(today)} />}
       >
-        <MonthCalendar
-          month={month}
-          onMonthChange={setMonth}
-          renderDay={(date) => (
-            <DayRing date={date} isSelected={date === selectedDate} onSelect={selectDate} />
-          )}
-        />
+        <Column style={WEEK_WIDTH_STYLE}>
+          <MonthCalendar
+            month={month}
+            onMonthChange={setMonth}
+            renderDay={(date) => (
+              <DayRing date={date} isSelected={date === selectedDate} onSelect={selectDate} />
+            )}
+          />
+        </Column>
         <Row gap="lg" justify="center" wrap>
           {LEGEND_STATUSES.map((status) => (
             <LegendLabel key={status} color={BUDGET_STATUS_COLORS[status]} label={t(`legend.${status}`)} />

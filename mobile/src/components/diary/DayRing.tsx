@@ -2,10 +2,10 @@ import type { BudgetStatus } from '@dayring/core/diary/dayBudget';
 import type { LocalDate } from '@dayring/core/time/localDate';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '../../constants/themes';
-import { radius, spacing } from '../../constants/tokens';
+import { radius, sizes, spacing } from '../../constants/tokens';
 import { useToday } from '../../hooks/app/useClock';
 import { useFormat } from '../../hooks/app/useFormat';
 import { useDayProgress } from '../../hooks/diary/useDayProgress';
@@ -19,6 +19,13 @@ export const BUDGET_STATUS_COLORS: Record<BudgetStatus, ColorName> = {
   under: 'primary',
   onTarget: 'success',
   over: 'accent',
+};
+
+/** For the parent of a week's rings. It extends into the gutters where a day would be under a touch target. */
+export const WEEK_WIDTH_STYLE: ViewStyle = {
+  alignSelf: 'center',
+  width: '100%',
+  minWidth: 7 * sizes.touchTarget,
 };
 
 interface DayRingProps {

@@ -2,7 +2,7 @@ import { addDays, listWeekDates } from '@dayring/core/time/localDate';
 import type { ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { DayRing } from './DayRing';
+import { DayRing, WEEK_WIDTH_STYLE } from './DayRing';
 import { useSelectedDate } from '../../context/SelectedDateContext';
 import { Column, Row } from '../ui/Stack';
 
@@ -19,7 +19,7 @@ export function WeekStrip(): ReactNode {
 
   return (
     <GestureDetector gesture={swipeGesture}>
-      <Row collapsable={false}>
+      <Row collapsable={false} style={WEEK_WIDTH_STYLE}>
         {listWeekDates(selectedDate).map((date) => (
           <Column key={date} grow>
             <DayRing date={date} hasWeekday isSelected={date === selectedDate} onSelect={selectDate} />

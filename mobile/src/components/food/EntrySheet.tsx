@@ -2,8 +2,6 @@ import { changeEntryAmount, type Entry, type FoodEntry, type QuickEntry } from '
 import type { LiveRecord } from '@dayring/core/records/diaryRecord';
 import type { LocalDate } from '@dayring/core/time/localDate';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AmountEditor } from './AmountEditor';
 import { QuickEntryFields } from './QuickEntryFields';
@@ -13,9 +11,8 @@ import { useEntryName } from '../../hooks/diary/useEntryName';
 import { useAmountField } from '../../hooks/food/useAmountField';
 import { useQuickEntryForm } from '../../hooks/food/useQuickEntryForm';
 import { DateSwitcher } from '../diary/DateSwitcher';
-import { Button } from '../ui/Button';
+import { EditButtons } from '../ui/EditButtons';
 import { Sheet, SheetBody } from '../ui/Sheet';
-import { Row } from '../ui/Stack';
 import type { PressHandler } from '../ui/Touchable';
 
 interface EntrySheetProps {
@@ -65,7 +62,7 @@ function FoodEntryForm({ entry, onSave, onDelete, children }: EntryFormProps<Foo
   const { amount } = field;
   const saveEntry = amount && (() => onSave(changeEntryAmount(entry, amount)));
   return (
-    <SheetBody footer={<EntryButtons onSave={saveEntry} onDelete={onDelete} />}>
+    <SheetBody footer={<EditButtons onSave={saveEntry} onDelete={onDelete} />}>
       <AmountEditor food={entry.food} field={field} />
       {children}
     </SheetBody>
@@ -76,35 +73,9 @@ function QuickEntryForm({ entry, onSave, onDelete, children }: EntryFormProps<Qu
   const form = useQuickEntryForm(entry);
   const saveEntry = form.handleSubmit((fields) => onSave({ ...entry, ...fields }));
   return (
-    <SheetBody footer={<EntryButtons onSave={saveEntry} onDelete={onDelete} />}>
+    <SheetBody footer={<EditButtons onSave={saveEntry} onDelete={onDelete} />}>
       <QuickEntryFields form={form} />
       {children}
     </SheetBody>
   );
 }
-
-/** `onSave` is null while there is nothing valid to save. */
-function EntryButtons({
-  onSave,
-  onDelete,
-}: {
-  onSave: PressHandler | null;
-  onDelete: PressHandler;
-}): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Row gap="sm">
-      <Button variant="danger" icon="trash-outline" label={t('delete')} onPress={onDelete} />
-      <Button
-        label={t('save')}
-        disabled={onSave === null}
-        onPress={() => onSave?.()}
-        style={styles.saveButton}
-      />
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  saveButton: { flex: 1 },
-});

@@ -15,6 +15,9 @@ import { Ring } from '../ui/Ring';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
+/** The screen width from which a ring and the longest label fit side by side in three equal tiles. */
+const INLINE_MIN_WIDTH = 375;
+
 interface MacroTileProps {
   name: MacroName;
   budget: DayBudget;
@@ -24,7 +27,7 @@ interface MacroTileProps {
 export function MacroTile({ name, budget, onPress }: MacroTileProps): ReactNode {
   const { t } = useTranslation(['diary', 'common']);
   const { formatGrams } = useFormat();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useIsNarrowScreen(INLINE_MIN_WIDTH);
   const { color, art } = MACRO_APPEARANCE[name];
 
   const remainingGrams = Math.round(budget.remainder[name]);
@@ -39,10 +42,10 @@ export function MacroTile({ name, budget, onPress }: MacroTileProps): ReactNode 
         name: title,
         grams: formatGrams(Math.abs(remainingGrams)),
       })}
-      style={[styles.tile, isNarrow ? styles.stacked : styles.inline]}
+      style={[styles.tile, !isNarrow && styles.inline]}
     >
       <Ring
-        size={40}
+        size={38}
         thickness={4}
         color={color}
         progress={budget.eaten[name] / Math.max(budget.targets[name], 1)}
@@ -67,12 +70,12 @@ export function MacroTile({ name, budget, onPress }: MacroTileProps): ReactNode 
 
 const styles = StyleSheet.create({
   tile: {
+    flex: 1,
     alignItems: 'center',
     gap: 6,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.sm,
     borderRadius: 20,
   },
-  inline: { flexGrow: 1, flexDirection: 'row' },
-  stacked: { flex: 1 },
+  inline: { flexDirection: 'row', paddingRight: 0 },
 });

@@ -35,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
       <LinearGradient
         colors={[`${colors.background}00`, colors.background]}
-        locations={[0, 0.5]}
+        locations={[0, 0.3]}
         style={[StyleSheet.absoluteFill, styles.fade]}
       />
       <View style={[styles.pill, { backgroundColor: colors.card, borderColor: colors.fill }]}>
@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
-  fade: { pointerEvents: 'none' },
+  fade: { top: -spacing.lg, pointerEvents: 'none' },
   pill: {
     flex: 1,
     height: sizes.tabBar,

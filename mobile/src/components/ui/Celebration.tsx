@@ -6,7 +6,7 @@ import { Button } from './Button';
 import { Confetti } from './Confetti';
 import { Sheet, SheetBody } from './Sheet';
 import { StateMessage, type StateMessageProps } from './StateMessage';
-import { spacing } from '../../constants/tokens';
+import { sizes } from '../../constants/tokens';
 import { useServices } from '../../context/ServicesContext';
 
 interface CelebrationProps extends Pick<StateMessageProps, 'art' | 'title' | 'message'> {
@@ -20,7 +20,7 @@ export function Celebration({ onClose, ...stateProps }: CelebrationProps): React
   useEffect(() => haptics.play('success'), [haptics]);
 
   return (
-    <Sheet title={stateProps.title} isTitleHidden onClose={onClose}>
+    <Sheet title={stateProps.title} isTitleHidden keepsToast onClose={onClose}>
       <SheetBody footer={<Button label={t('continue')} onPress={onClose} />}>
         <View style={styles.message}>
           <StateMessage {...stateProps} />
@@ -33,5 +33,5 @@ export function Celebration({ onClose, ...stateProps }: CelebrationProps): React
 
 const styles = StyleSheet.create({
   // Leaves room for the Undo toast of the entry that reached the milestone.
-  message: { paddingBottom: spacing.xxl },
+  message: { paddingBottom: sizes.control },
 });

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Art } from './Art';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { type PressHandler, Touchable } from './Touchable';
-import { radius, sizes, spacing } from '../../constants/tokens';
+import { MAX_FONT_SCALE, radius, sizes, spacing } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
+
+const MAX_WIDTH = 260;
 
 interface ChipProps {
   label: string;
@@ -19,12 +21,15 @@ interface ChipProps {
   trailingIcon?: IconName;
   /** "card" sits on the screen's background, and "fill" inside a card. */
   variant?: 'card' | 'fill';
+  /** Shares a row's width with the other chips in it, with less padding. */
+  grow?: boolean;
   accessibilityLabel?: string;
 }
 
 export function Chip(props: ChipProps): ReactNode {
-  const { label, onPress, isSelected, isMultiple, art, trailingIcon, variant = 'fill' } = props;
+  const { label, onPress, isSelected, isMultiple, art, trailingIcon, variant = 'fill', grow } = props;
   const { colors } = useTheme();
+  const maxWidth = MAX_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const contentColor = isSelected ? 'onPrimary' : 'text';
   const choiceRole = isMultiple ? 'checkbox' : 'radio';
 
@@ -34,9 +39,15 @@ export function Chip(props: ChipProps): ReactNode {
       role={isSelected === undefined ? 'button' : choiceRole}
       aria-checked={isSelected}
       aria-label={props.accessibilityLabel ?? label}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, grow && styles.grow]}
     >
-      <View style={[styles.chip, { backgroundColor: colors[isSelected ? 'primary' : variant] }]}>
+      <View
+        style={[
+          styles.chip,
+          grow && styles.dense,
+          { maxWidth, backgroundColor: colors[isSelected ? 'primary' : variant] },
+        ]}
+      >
         {art !== undefined && <Art source={art} size={20} />}
         <Text variant="captionStrong" color={contentColor} numberOfLines={1} style={styles.label}>
           {label}
@@ -66,7 +77,6 @@ const styles = StyleSheet.create({
   touchTarget: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     minHeight: 36,
-    maxWidth: 260,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -74,6 +84,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.round,
   },
+  grow: { flexGrow: 1 },
+  dense: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },

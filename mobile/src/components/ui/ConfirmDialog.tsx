@@ -9,6 +9,7 @@ import { Column } from './Stack';
 import { Text } from './Text';
 import type { PressHandler } from './Touchable';
 import { spacing } from '../../constants/tokens';
+import { hideToast } from '../../hooks/app/showToast';
 
 interface ConfirmDialogProps {
   title: string;
@@ -27,6 +28,7 @@ interface ConfirmDialogProps {
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { title, message, confirmLabel, cancelLabel, isDestructive, isLoading, onConfirm, onCancel } = props;
   const { t } = useTranslation();
+  useEffect(hideToast, []);
   // The keyboard of the form underneath would cover the buttons.
   useEffect(() => Keyboard.dismiss(), []);
 

@@ -1,13 +1,12 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AnimatedNumber } from './AnimatedNumber';
 import { Art } from './Art';
+import { GradientCard } from './GradientCard';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { radius, spacing } from '../../constants/tokens';
-import { useTheme } from '../../context/ThemeContext';
+import { spacing } from '../../constants/tokens';
 
 interface HeroCardProps {
   art: number;
@@ -18,9 +17,8 @@ interface HeroCardProps {
 
 /** A screen's main figure on the theme's gradient. */
 export function HeroCard({ art, value, unit, message }: HeroCardProps): ReactNode {
-  const { gradient } = useTheme();
   return (
-    <LinearGradient colors={gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
+    <GradientCard style={styles.card}>
       <Row gap="md" accessible>
         <Column grow>
           <AnimatedNumber value={value} variant="hero" maxFontSizeMultiplier={1} />
@@ -29,10 +27,10 @@ export function HeroCard({ art, value, unit, message }: HeroCardProps): ReactNod
         <Art source={art} size={72} />
       </Row>
       {message !== undefined && <Text variant="caption">{message}</Text>}
-    </LinearGradient>
+    </GradientCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: 20, borderRadius: radius.card },
+  card: { gap: spacing.sm, padding: 20 },
 });

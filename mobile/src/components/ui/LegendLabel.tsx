@@ -7,13 +7,19 @@ import type { ColorName } from '../../constants/themes';
 import { radius } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
 
+interface LegendLabelProps {
+  color: ColorName;
+  label: string;
+  variant?: 'caption' | 'micro';
+}
+
 /** A caption after a dot in its data colour. */
-export function LegendLabel({ color, label }: { color: ColorName; label: string }): ReactNode {
+export function LegendLabel({ color, label, variant = 'caption' }: LegendLabelProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Row gap="xs">
       <View style={[styles.dot, { backgroundColor: colors[color] }]} />
-      <Text variant="caption" color="textSecondary">
+      <Text variant={variant} color="textSecondary">
         {label}
       </Text>
     </Row>

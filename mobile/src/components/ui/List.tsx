@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { ArtTile } from './Art';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { type PressHandler, Touchable } from './Touchable';
 import { radius, sizes, spacing } from '../../constants/tokens';
@@ -115,20 +115,32 @@ interface SwitchRowProps extends RowLabelProps {
 export function SwitchRow({ isOn, onChange, disabled, ...labelProps }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   const { haptics } = useServices();
+
+  function toggleSwitch(): void {
+    haptics.play('selection');
+    onChange(!isOn);
+  }
+
   return (
-    <View style={styles.row}>
-      <RowLabel {...labelProps} />
+    <Row gap="md">
+      {/* The switch alone is smaller than a touch target, so its label toggles it too. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={toggleSwitch}
+        style={[styles.row, styles.switchLabel]}
+      >
+        <RowLabel {...labelProps} />
+      </Pressable>
       <Switch
         aria-label={labelProps.title}
         value={isOn}
         disabled={disabled}
         color={colors.success}
-        onValueChange={(value: boolean) => {
-          haptics.play('selection');
-          onChange(value);
-        }}
+        onValueChange={toggleSwitch}
       />
-    </View>
+    </Row>
   );
 }
 
@@ -168,6 +180,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  switchLabel: { flex: 1 },
   iconTile: {
     width: 36,
     height: 36,

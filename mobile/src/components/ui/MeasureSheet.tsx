@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
 import { Card } from './Card';
+import { EditButtons } from './EditButtons';
 import { NumberStepper } from './NumberStepper';
 import { Sheet, SheetBody } from './Sheet';
 import { type MeasureFieldOptions, useMeasureField } from '../../hooks/app/useMeasureField';
@@ -33,7 +33,6 @@ function MeasureForm({
   onClose,
   ...fieldOptions
 }: MeasureFormProps): ReactNode {
-  const { t } = useTranslation();
   const { value, error, stepperProps } = useMeasureField(fieldOptions);
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
@@ -46,14 +45,17 @@ function MeasureForm({
     if (await onDelete?.()) onClose();
   }
 
+  const footer = onDelete ? (
+    <EditButtons onSave={submitValue} onDelete={deleteValue} />
+  ) : (
+    <Button label={submitLabel} onPress={submitValue} />
+  );
+
   return (
-    <SheetBody footer={<Button label={submitLabel} onPress={submitValue} />}>
+    <SheetBody footer={footer}>
       <Card>
         <NumberStepper {...stepperProps} label={label} autoFocus error={wasSubmitted ? error : undefined} />
       </Card>
-      {onDelete && (
-        <Button isCompact variant="danger" icon="trash-outline" label={t('delete')} onPress={deleteValue} />
-      )}
     </SheetBody>
   );
 }

@@ -48,8 +48,8 @@ export function OptionCard({
       </Column>
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={26}
-        color={isSelected ? 'primary' : 'border'}
+        size={24}
+        color={isSelected ? 'primary' : 'textSecondary'}
       />
     </Touchable>
   );
@@ -61,8 +61,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
     borderRadius: radius.card,
     borderWidth: 2,
   },

@@ -8,6 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScrollEdgeFade } from './ScrollEdgeFade';
 import { sizes, spacing } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
 
@@ -35,15 +36,19 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   return (
     <ScreenFrame>
       {header}
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xl}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        style={styles.fill}
-        contentContainerStyle={[styles.content, { paddingBottom: footer ? spacing.lg : bottomPadding }]}
-      >
-        {children}
-      </KeyboardAwareScrollView>
+      <View style={styles.fill}>
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + spacing.xl}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          style={styles.fill}
+          contentContainerStyle={[styles.content, { paddingBottom: footer ? spacing.lg : bottomPadding }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+        <ScrollEdgeFade edge="top" />
+        {footer ? <ScrollEdgeFade edge="bottom" /> : null}
+      </View>
       {footer ? (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
@@ -97,6 +102,6 @@ function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -19,6 +19,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from './Text';
 import { motion, radius, spacing } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
+import { hideToast } from '../../hooks/app/showToast';
 import { useHardwareBack } from '../../hooks/app/useHardwareBack';
 
 const DISMISS_DISTANCE = 90;
@@ -28,6 +29,8 @@ interface SheetProps {
   title: string;
   /** For content that has a heading of its own. Screen readers still get `title`. */
   isTitleHidden?: boolean;
+  /** For a sheet that opens by itself. Any other hides the toast, which would cover its content. */
+  keepsToast?: boolean;
   onClose: () => void;
   /**
    * A `SheetBody`, or a component that renders one. Keep the state of text fields in that component:
@@ -37,8 +40,12 @@ interface SheetProps {
 }
 
 /** A bottom sheet, open for as long as it is rendered. */
-export function Sheet(props: SheetProps): ReactNode {
+export function Sheet({ keepsToast, ...props }: SheetProps): ReactNode {
   useHardwareBack(props.onClose);
+  useEffect(() => {
+    if (!keepsToast) hideToast();
+  }, [keepsToast]);
+
   return (
     <Portal>
       <SheetOverlay {...props} />

@@ -11,6 +11,8 @@ import { useTheme } from '../../context/ThemeContext';
 export interface TextFieldProps extends Omit<TextInputProps, 'error' | 'label' | 'ref' | 'style'> {
   label: string;
   error?: string | null;
+  /** Leaves the message of `error` to the caller, for a field too narrow to hold it. */
+  isErrorTextHidden?: boolean;
   /** A unit shown at the end of the field. */
   suffix?: string;
   /** Shares a row's width with the other fields in it. */
@@ -18,7 +20,14 @@ export interface TextFieldProps extends Omit<TextInputProps, 'error' | 'label' |
   ref?: Ref<NativeTextInput>;
 }
 
-export function TextField({ label, error, suffix, grow, ...props }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  error,
+  isErrorTextHidden,
+  suffix,
+  grow,
+  ...props
+}: TextFieldProps): ReactNode {
   const { colors, isDark } = useTheme();
   return (
     <Column gap="xs" grow={grow}>
@@ -32,6 +41,7 @@ export function TextField({ label, error, suffix, grow, ...props }: TextFieldPro
           accessibilityHint={suffix}
           error={Boolean(error)}
           outlineColor="transparent"
+          contentStyle={styles.content}
           outlineStyle={styles.outline}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -44,7 +54,7 @@ export function TextField({ label, error, suffix, grow, ...props }: TextFieldPro
           </Text>
         )}
       </View>
-      <FieldError message={error} />
+      {!isErrorTextHidden && <FieldError message={error} />}
     </Column>
   );
 }
@@ -52,6 +62,7 @@ export function TextField({ label, error, suffix, grow, ...props }: TextFieldPro
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
   input: { height: 48 },
+  content: { paddingLeft: spacing.md },
   outline: { borderRadius: radius.field },
-  suffix: { position: 'absolute', right: spacing.md, pointerEvents: 'none' },
+  suffix: { position: 'absolute', right: 10, pointerEvents: 'none' },
 });

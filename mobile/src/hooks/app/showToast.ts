@@ -13,3 +13,8 @@ export function showToast(content: ToastContent): void {
   Toast.show({ type: 'dayring', props: content, visibilityTime: VISIBLE_MS });
   AccessibilityInfo.announceForAccessibility(content.message);
 }
+
+/** For an overlay that opens: the toast would cover its controls with an unrelated Undo. */
+export function hideToast(): void {
+  Toast.hide();
+}

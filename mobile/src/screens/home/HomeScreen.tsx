@@ -13,7 +13,7 @@ import { PhotoTile } from '../../components/photo/PhotoTile';
 import { RemindersOffer } from '../../components/reminders/RemindersOffer';
 import { StreakTile } from '../../components/streak/StreakTile';
 import { Screen } from '../../components/ui/Screen';
-import { Row } from '../../components/ui/Stack';
+import { Column, Row } from '../../components/ui/Stack';
 import { WaterTile } from '../../components/water/WaterTile';
 import { TodayWorkoutCard } from '../../components/workouts/TodayWorkoutCard';
 
@@ -26,14 +26,16 @@ export function HomeScreen(): ReactNode {
       <HintCard />
       <AddFoodBar />
       <UsualFoodChips />
-      <Row gap="sm" align="stretch">
-        <PhotoTile />
-        <WaterTile />
-      </Row>
-      <Row gap="sm" align="stretch">
-        <StepsTile />
-        <StreakTile />
-      </Row>
+      <Column gap="sm">
+        <Row gap="sm" align="stretch">
+          <PhotoTile />
+          <WaterTile />
+        </Row>
+        <Row gap="sm" align="stretch">
+          <StepsTile />
+          <StreakTile />
+        </Row>
+      </Column>
       <TodayWorkoutCard />
       <RemindersOffer />
       <HomeTimeline />

@@ -16,7 +16,7 @@ const ACTIVITY_FACTORS: Record<ActivityLevel, number> = {
   extreme: 1.9,
 };
 
-const GOAL_OFFSET_KCAL: Record<Goal, number> = { lose: -500, keep: 0, gain: 300 };
+export const GOAL_OFFSET_KCAL: Record<Goal, number> = { lose: -500, keep: 0, gain: 300 };
 const PROTEIN_GRAMS_PER_KG: Record<Goal, number> = { lose: 1.8, keep: 1.4, gain: 1.8 };
 const MAX_PROTEIN_ENERGY_SHARE = 0.35;
 const FAT_ENERGY_SHARE = 0.3;

@@ -11,7 +11,7 @@ import { addDays, listDates, type LocalDate } from '../time/localDate';
 
 export const EXPENDITURE_WINDOW_DAYS = 42;
 
-const KCAL_PER_BODY_KG = 7700;
+export const KCAL_PER_BODY_KG = 7700;
 /** How far the formula typically is from a person's real expenditure. */
 const FORMULA_ERROR_KCAL = 300;
 /** The error of one day's energy balance, from imprecise logging and varying activity. */

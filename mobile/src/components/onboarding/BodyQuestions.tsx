@@ -11,13 +11,17 @@ import { clamp, range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GoalForecastCard } from './GoalForecastCard';
 import type { QuestionProps } from './questionProps';
+import { BLOCK_ART } from '../../constants/blockArt';
 import { useFormat } from '../../hooks/app/useFormat';
 import { useMeasureField } from '../../hooks/app/useMeasureField';
 import { useSetting } from '../../hooks/settings/useSetting';
+import { Art } from '../ui/Art';
 import { Card } from '../ui/Card';
 import { NumberStepper } from '../ui/NumberStepper';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { Column } from '../ui/Stack';
 import { WheelGroup, WheelPicker } from '../ui/WheelPicker';
 
 export function HeightQuestion({ answers, onChange }: QuestionProps): ReactNode {
@@ -53,7 +57,12 @@ export function WeightQuestion(props: QuestionProps): ReactNode {
 }
 
 export function GoalWeightQuestion(props: QuestionProps): ReactNode {
-  return <WeightCard name="goalWeightKg" {...props} />;
+  return (
+    <>
+      <WeightCard name="goalWeightKg" {...props} />
+      <GoalForecastCard answers={props.answers} />
+    </>
+  );
 }
 
 function WeightCard({
@@ -68,7 +77,12 @@ function WeightCard({
     (weightKg) => onChange(weightKg === null ? null : { [name]: weightKg }),
   );
   return (
-    <Card>
+    <Card gap="md">
+      {name === 'weightKg' && (
+        <Column align="center">
+          <Art source={BLOCK_ART.weight} size={88} />
+        </Column>
+      )}
       <NumberStepper {...stepperProps} label={t(`fields.${name}`)} error={wasSubmitted ? error : undefined} />
     </Card>
   );

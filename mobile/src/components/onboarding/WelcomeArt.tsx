@@ -30,7 +30,9 @@ export function WelcomeArt(): ReactNode {
         colors={gradient}
         style={[styles.circle, { width: 2 * orbitRadius, height: 2 * orbitRadius }]}
       >
-        <Logo size={size * 0.38} />
+        <View style={[styles.circle, cardSurface, { padding: size * 0.05 }]}>
+          <Logo size={size * 0.34} />
+        </View>
       </LinearGradient>
       {ORBIT_ART.map((art, index) => {
         const angle = (2 * Math.PI * index) / ORBIT_ART.length;

@@ -1,14 +1,14 @@
 export const onboarding = {
   welcome: {
     title: 'Your whole day in one ring',
-    subtitle: 'Meals, water and training, logged in seconds. No ads and no trackers.',
+    subtitle: 'Meals, water and training, logged in seconds.\nNo ads and no trackers.',
     start: 'Get started',
   },
   progress: 'Step {{step}} of {{total}}',
   questions: {
     sex: {
       title: 'What’s your sex?',
-      subtitle: 'It changes how much energy your body uses at rest.',
+      subtitle: 'It affects how much energy you burn at rest.',
     },
     birthDate: {
       title: 'When were you born?',
@@ -68,6 +68,12 @@ export const onboarding = {
     underweight: 'We don’t plan weight loss below {{weight}}, the lowest healthy weight for your height.',
     notBelowWeight: 'To lose weight, pick a goal below your weight now.',
     notAboveWeight: 'To gain weight, pick a goal above your weight now.',
+  },
+  forecast: {
+    title_one: 'About {{count, number}} week',
+    title_other: 'About {{count, number}} weeks',
+    lose: 'If you lose {{weight}} a week',
+    gain: 'If you gain {{weight}} a week',
   },
   plan: {
     title: 'Your daily plan',

@@ -31,14 +31,14 @@ export const onboarding: RussianMessages<typeof english> = {
     },
     goalWeightKg: {
       title: 'Желаемый вес',
-      subtitle: 'Выберите вес, который кажется достижимым.',
+      subtitle: 'Выберите достижимую цель.',
     },
     diet: {
       title: 'Как вы питаетесь?',
-      subtitle: 'Подберём подходящие рецепты и идеи.',
+      subtitle: 'Учтём это в рецептах и советах.',
     },
     activityLevel: {
-      title: 'Насколько вы активны?',
+      title: 'Ваша активность',
       subtitle: 'Вспомните обычную неделю.',
     },
     trainingLocation: {
@@ -68,14 +68,21 @@ export const onboarding: RussianMessages<typeof english> = {
     impossibleDate: 'В этом месяце нет такого дня.',
     ageOutOfRange: 'Dayring рассчитан на возраст от 13 до 110 лет. Проверьте год.',
     underage: 'До 18 лет мы не планируем снижение веса. Посоветуйтесь с врачом.',
-    underweight:
-      'Мы не планируем снижение ниже {{weight}}: это нижняя граница здорового веса при вашем росте.',
+    underweight: 'При вашем росте здоровый вес начинается с {{weight}} — выберите цель не ниже.',
     notBelowWeight: 'Чтобы снизить вес, выберите цель ниже текущего.',
     notAboveWeight: 'Чтобы набрать вес, выберите цель выше текущего.',
   },
+  forecast: {
+    title_one: 'Примерно {{count, number}} неделя',
+    title_few: 'Примерно {{count, number}} недели',
+    title_many: 'Примерно {{count, number}} недель',
+    title_other: 'Примерно {{count, number}} недели',
+    lose: 'Если терять {{weight}} в неделю',
+    gain: 'Если набирать {{weight}} в неделю',
+  },
   plan: {
     title: 'Ваш план на день',
-    subtitle: 'Нажмите на любое число, чтобы изменить его.',
+    subtitle: 'Любое число можно изменить.',
     kcalPerDay: 'ккал в день',
     expenditure: 'Вы тратите около {{kcal}} в день',
     method: 'По возрасту, росту, весу и активности',
@@ -111,23 +118,23 @@ export const onboarding: RussianMessages<typeof english> = {
       subtitle: 'Только растительная еда',
     },
     sedentary: {
-      title: 'Почти не двигаюсь',
-      subtitle: 'Сидячая работа, без спорта',
+      title: 'Минимальная',
+      subtitle: 'Сидячий образ жизни',
     },
     light: {
-      title: 'Немного',
+      title: 'Низкая',
       subtitle: '1–3 тренировки в неделю',
     },
     moderate: {
-      title: 'Умеренно',
+      title: 'Средняя',
       subtitle: '3–5 тренировок в неделю',
     },
     high: {
-      title: 'Много',
+      title: 'Высокая',
       subtitle: '6–7 тренировок в неделю',
     },
     extreme: {
-      title: 'Очень много',
+      title: 'Очень высокая',
       subtitle: 'Физический труд и спорт каждый день',
     },
     home: {

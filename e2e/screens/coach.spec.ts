@@ -83,6 +83,7 @@ test('the draft card and the chat’s states', async ({ app, capture, page }) =>
   await app.press(app.t('done'));
   await app.press(app.t('coach:draft.confirm'));
   await capture('coach-draft-logged');
+  await app.getButton(app.t('undo')).waitFor({ state: 'hidden' });
 
   const messageRequest = new Promise<Route>((resolve) => void page.route(MESSAGE_URL, resolve, { times: 1 }));
   await app.fill(app.t('coach:composer.label'), app.t('coach:suggestions.remaining'));

@@ -34,6 +34,7 @@ test('the Food tab, search and the sheets', async ({ app, capture, page }) => {
   await capture('food-search-recent');
   await app.choose(app.t('food:search.lists.favorites'));
   await capture('food-search-no-favorites');
+  await app.choose(app.t('food:search.lists.recent'));
   await app.search('zzqxzzqx');
   await app.expectText(app.t('food:search.noResults.title'));
   await capture('food-search-empty');
@@ -57,8 +58,7 @@ test('an empty day, and a catalogue that is slow or broken', async ({ app, captu
   await app.openTab('Food');
   await capture('food-day-empty');
   await app.press(app.t('food:addFood'));
-  await capture('food-search-first-use');
-  await app.search('rice');
+  await app.search({ en: 'rice', ru: 'рис' }[app.locale]);
   await capture('food-search-loading');
   await (await catalogRequest).abort();
   await app.expectText(app.t('food:search.failed.title'));
@@ -68,12 +68,17 @@ test('an empty day, and a catalogue that is slow or broken', async ({ app, captu
 test('own foods and dishes', async ({ app, capture }) => {
   await app.open();
   await app.openTab('Food');
+  await app.press(app.t('food:addFood'));
+  await app.expectText(app.t('food:search.empty.recent.title'));
+  await capture('food-search-first-use');
+  await app.goBack();
   await app.press(app.t('food:myFoods.shortTitle'));
   await capture('my-foods-empty');
   await app.press(app.t('food:myFoods.newDish'));
   await capture('my-foods-dish');
   await app.fill(app.t('food:editor.name'), { en: 'Sunday pilaf', ru: 'Воскресный плов' }[app.locale]);
   await app.press(app.t('food:editor.addIngredient'));
+  await capture('my-foods-ingredient-empty');
   await app.search({ en: 'rice', ru: 'рис' }[app.locale]);
   const firstFood = app.getSheet().getByRole('button', { name: /·/ }).first();
   await firstFood.waitFor();

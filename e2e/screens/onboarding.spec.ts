@@ -1,4 +1,5 @@
 import { answerOnboarding } from '../support/onboarding';
+import { scrollToEnd } from '../support/scrollToEnd';
 import { test } from '../support/test';
 
 test('onboarding and the first Home', async ({ app, capture }) => {
@@ -6,6 +7,8 @@ test('onboarding and the first Home', async ({ app, capture }) => {
   await capture('onboarding-welcome');
   await answerOnboarding(app, (question) => capture(`onboarding-${question}`));
   await capture('onboarding-plan');
+  await scrollToEnd(app);
+  await capture('onboarding-plan-end');
   await app.press(app.t('onboarding:plan.start'));
   await app.press(app.t('notNow'));
   await capture('home-first-use');

@@ -41,7 +41,7 @@ test('About Me, goals and settings', async ({ app, capture, page }) => {
 });
 
 test('new targets', async ({ app, capture }) => {
-  await app.open({ records: [putWeight(TODAY, { kg: 66, loggedAt: 0 })] });
+  await app.open({ records: [putWeight(TODAY, { kg: 68, loggedAt: 0 })] });
   await app.openTab('Me');
   await app.expectText(app.t('profile:proposal.title'));
   await capture('me-proposal');
@@ -50,4 +50,15 @@ test('new targets', async ({ app, capture }) => {
   await app.choose(app.t('onboarding:options.sedentary.title'));
   await app.press(app.t('continue'));
   await capture('me-new-plan');
+});
+
+test('a goal that is reached', async ({ app, capture }) => {
+  await app.open({ records: [putWeight(TODAY, { kg: 66.5, loggedAt: 0 })] });
+  await app
+    .getButton(app.t('reminders:offer.accept'))
+    .evaluate((button) => button.scrollIntoView({ block: 'center' }));
+  await capture('home-reminders-offer');
+  await app.openTab('Me');
+  await app.expectText(app.t('profile:goalReached.action'));
+  await capture('me-goal-reached');
 });

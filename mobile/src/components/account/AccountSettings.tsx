@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountAvatar } from './AccountAvatar';
 import { SignInPrompt } from './SignInPrompt';
+import { sizes } from '../../constants/tokens';
 import { useAccount } from '../../hooks/account/useAccount';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -20,9 +21,9 @@ export function AccountSettings(): ReactNode {
   return (
     <Card onPress={() => navigation.navigate('Account')}>
       <Row gap="md">
-        <AccountAvatar size={52} />
-        <Column grow gap="xxs">
-          <Text variant="cardTitle" numberOfLines={1} ellipsizeMode="middle">
+        <AccountAvatar size={sizes.touchTarget} />
+        <Column grow>
+          <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
             {address ?? t('settings.unnamed')}
           </Text>
           <Text variant="caption" color={status === 'expired' ? 'dangerText' : 'textSecondary'}>

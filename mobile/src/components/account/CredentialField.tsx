@@ -1,8 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { type Control, Controller, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { sizes } from '../../constants/tokens';
 import { useIssueMessage } from '../../hooks/account/useAccountMessages';
 import { Icon } from '../ui/Icon';
 import { TextField, type TextFieldProps } from '../ui/TextField';
@@ -75,6 +77,7 @@ export function PasswordField<Values extends FieldValues>(props: FieldProps<Valu
       icon={() => <Icon name={isVisible ? 'eye-off-outline' : 'eye-outline'} color="textSecondary" />}
       accessibilityLabel={t(isVisible ? 'password.hide' : 'password.show')}
       forceTextInputFocus={false}
+      style={styles.visibilityToggle}
       onPress={() => setIsVisible(!isVisible)}
     />
   );
@@ -87,3 +90,7 @@ export function PasswordField<Values extends FieldValues>(props: FieldProps<Valu
     />
   );
 }
+
+const styles = StyleSheet.create({
+  visibilityToggle: { width: sizes.touchTarget, height: sizes.touchTarget, margin: 0 },
+});

@@ -1,3 +1,4 @@
+import crownArt from '@lobehub/fluent-emoji-3d/assets/1f451.webp';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +9,10 @@ import { PlanCard } from './PlanCard';
 import { PRO_FEATURE_ART, PRO_FEATURES } from './proFeatures';
 import { radius, sizes, spacing } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsNarrowScreen } from '../../hooks/app/useIsNarrowScreen';
 import { useEntitlementSummary } from '../../hooks/billing/useEntitlementSummary';
 import type { Paywall } from '../../hooks/billing/usePaywall';
+import { Art } from '../ui/Art';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/List';
 import { Skeleton } from '../ui/Skeleton';
@@ -21,14 +24,16 @@ const PLAN_CARD_HEIGHT = 72;
 export function PaywallOffer({ paywall }: { paywall: Paywall }): ReactNode {
   const { t } = useTranslation('billing');
   const { gradient } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const summary = useEntitlementSummary();
 
   return (
     <>
       <ScrollView bounces={false}>
         <LinearGradient colors={gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.hero}>
+          {!isNarrow && <Art source={crownArt} size={64} />}
           <Text variant="captionStrong">{summary}</Text>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={isNarrow ? 'heading' : 'title'}>
             {t('offer.title')}
           </Text>
         </LinearGradient>
@@ -57,12 +62,13 @@ export function PaywallOffer({ paywall }: { paywall: Paywall }): ReactNode {
 /** The price stays beside the button that agrees to it, however far the offer is scrolled. */
 function OfferFooter({ paywall }: { paywall: Paywall }): ReactNode {
   const { t } = useTranslation('billing');
+  const { colors } = useTheme();
   const { plan, message, runningAction, runAction } = paywall;
   const freePeriod = plan?.freePeriod;
   const isFailure = message === 'purchaseFailed' || message === 'restoreFailed';
 
   return (
-    <Column gap="sm" style={styles.footer}>
+    <Column gap="sm" style={[styles.footer, { borderColor: colors.border }]}>
       {plan ? <PlanCard plan={plan} /> : <Skeleton height={PLAN_CARD_HEIGHT} borderRadius={radius.button} />}
       {message !== null && (
         <Text role="alert" variant="captionStrong" color={isFailure ? 'dangerText' : 'text'} align="center">
@@ -96,10 +102,10 @@ function OfferFooter({ paywall }: { paywall: Paywall }): ReactNode {
 const styles = StyleSheet.create({
   hero: {
     gap: spacing.xs,
-    paddingVertical: spacing.xl,
+    paddingVertical: spacing.lg,
     paddingLeft: spacing.lg,
     paddingRight: sizes.touchTarget + spacing.lg,
   },
   body: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: StyleSheet.hairlineWidth },
 });

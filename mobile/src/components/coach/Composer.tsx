@@ -112,6 +112,12 @@ function OfflineNote(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1, minHeight: sizes.control, justifyContent: 'center', borderRadius: sizes.control / 2 },
-  input: { maxHeight: 130, paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.lg },
+  field: {
+    flex: 1,
+    minHeight: sizes.control,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: sizes.control / 2,
+  },
+  input: { maxHeight: 130, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.md },
 });

@@ -56,23 +56,31 @@ export function DraftLineRow({
   }
 
   return (
-    <Row gap="sm">
-      <Touchable
-        accessibilityHint={t('draft.changeFood', { name })}
-        onPress={() => setOpenSheet('food')}
-        style={styles.summary}
-      >
-        <LineSummary line={line} occasionText={occasionText} />
-      </Touchable>
-      <Touchable
-        aria-label={t('draft.changeAmount', { name, amount: formatMeasure(measure, amount.grams) })}
-        onPress={() => setOpenSheet('amount')}
-        style={[styles.amount, { backgroundColor: colors.fill }]}
-      >
-        <Text variant="caption" color="textSecondary">
-          <Text variant="bodyStrong">{formatMeasureValue(measure, amount.grams)}</Text> {formatUnit(measure)}
+    <Column gap="xs">
+      <Row gap="sm">
+        <Touchable
+          accessibilityHint={t('draft.changeFood', { name })}
+          onPress={() => setOpenSheet('food')}
+          style={styles.summary}
+        >
+          <LineSummary line={line} occasionText={occasionText} />
+        </Touchable>
+        <Touchable
+          aria-label={t('draft.changeAmount', { name, amount: formatMeasure(measure, amount.grams) })}
+          onPress={() => setOpenSheet('amount')}
+          style={[styles.amount, { backgroundColor: colors.fill }]}
+        >
+          <Text variant="caption" color="textSecondary">
+            <Text variant="bodyStrong">{formatMeasureValue(measure, amount.grams)}</Text>{' '}
+            {formatUnit(measure)}
+          </Text>
+        </Touchable>
+      </Row>
+      {line.isApproximate && (
+        <Text variant="caption" color="textSecondary" numberOfLines={3} style={styles.note}>
+          {t('draft.approximate', { text: line.foodText })}
         </Text>
-      </Touchable>
+      )}
       {openSheet === 'amount' && (
         <AmountSheet
           food={food}
@@ -89,15 +97,11 @@ export function DraftLineRow({
           onClose={() => setOpenSheet(null)}
         />
       )}
-    </Row>
+    </Column>
   );
 }
 
-function LineSummary({
-  line: { food, amount, foodText, isApproximate },
-  occasionText,
-}: LineProps): ReactNode {
-  const { t } = useTranslation('coach');
+function LineSummary({ line: { food, amount }, occasionText }: LineProps): ReactNode {
   const { locale, formatKcal } = useFormat();
   const { kcal } = calculateNutrients(food.per100, amount.grams);
   return (
@@ -110,11 +114,6 @@ function LineSummary({
         <Text variant="caption" color="textSecondary">
           {compact([formatKcal(kcal), food.brand, occasionText]).join(' · ')}
         </Text>
-        {isApproximate && (
-          <Text variant="caption" color="textSecondary" numberOfLines={3}>
-            {t('draft.approximate', { text: foodText })}
-          </Text>
-        )}
       </Column>
     </>
   );
@@ -122,6 +121,7 @@ function LineSummary({
 
 const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  note: { marginLeft: sizes.touchTarget + spacing.md },
   amount: {
     minWidth: 68,
     minHeight: sizes.touchTarget,

@@ -1,6 +1,7 @@
 import type { CardOfType } from '@dayring/core/coach/reply';
 import type { Recipe } from '@dayring/core/recipes/recipe';
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +9,7 @@ import { FOOD_ART } from '../../constants/foodArt';
 import { useSelectedDate } from '../../context/SelectedDateContext';
 import { useToday } from '../../hooks/app/useClock';
 import { useFormat } from '../../hooks/app/useFormat';
+import { useIsNarrowScreen } from '../../hooks/app/useIsNarrowScreen';
 import type { FoodWithAmount } from '../../hooks/food/usePersonalFoods';
 import { useRecipes } from '../../hooks/recipes/useRecipes';
 import { FoodResultRow } from '../food/FoodResultRow';
@@ -21,6 +23,7 @@ export function IdeaList({ card }: { card: CardOfType<'ideas'> }): ReactNode {
   const { locale, formatKcal } = useFormat();
   const navigation = useNavigation();
   const { selectDate } = useSelectedDate();
+  const isNarrow = useIsNarrowScreen();
   const today = useToday();
   const { data: allRecipes = [] } = useRecipes();
   const [openedIdea, setOpenedIdea] = useState<FoodWithAmount | null>(null);
@@ -51,11 +54,12 @@ export function IdeaList({ card }: { card: CardOfType<'ideas'> }): ReactNode {
           key={recipe.id}
           art={FOOD_ART[recipe.art]}
           title={recipe.title[locale]}
-          subtitle={[
+          subtitle={compact([
             t('recipe'),
-            t('recipes:minutes', { count: recipe.minutes }),
+            !isNarrow && t('recipes:minutes', { count: recipe.minutes }),
             formatKcal(recipe.perServing.kcal),
-          ].join(' · ')}
+          ]).join(' · ')}
+          hasChevron
           onPress={() => openRecipe(recipe)}
         />
       ))}

@@ -7,6 +7,7 @@ import { spacing } from '../../constants/tokens';
 import { useToday } from '../../hooks/app/useClock';
 import { useFormat } from '../../hooks/app/useFormat';
 import { useSendMessage, useSendStatuses } from '../../hooks/coach/useSendMessage';
+import { ScrollEdgeFade } from '../ui/ScrollEdgeFade';
 
 interface MessageListProps {
   /** The latest first. */
@@ -29,27 +30,30 @@ export function MessageList({ exchanges, onLoadEarlier }: MessageListProps): Rea
   }, [latestId]);
 
   return (
-    <FlatList
-      ref={listRef}
-      inverted
-      data={exchanges}
-      keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
-      onEndReached={onLoadEarlier}
-      renderItem={({ item: exchange, index }) => (
-        <ExchangeRow
-          exchange={exchange}
-          dayTitle={
-            exchanges[index + 1]?.date === exchange.date ? undefined : formatDay(exchange.date, today)
-          }
-          status={statuses.get(exchange.id) ?? 'other'}
-          isSending={isSending}
-          onRetry={() => requestReply(exchange)}
-        />
-      )}
-    />
+    <>
+      <FlatList
+        ref={listRef}
+        inverted
+        data={exchanges}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+        onEndReached={onLoadEarlier}
+        renderItem={({ item: exchange, index }) => (
+          <ExchangeRow
+            exchange={exchange}
+            dayTitle={
+              exchanges[index + 1]?.date === exchange.date ? undefined : formatDay(exchange.date, today)
+            }
+            status={statuses.get(exchange.id) ?? 'other'}
+            isSending={isSending}
+            onRetry={() => requestReply(exchange)}
+          />
+        )}
+      />
+      <ScrollEdgeFade edge="top" />
+    </>
   );
 }
 

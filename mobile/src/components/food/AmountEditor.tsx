@@ -1,6 +1,7 @@
-import { GRAMS_RANGE } from '@dayring/core/food/amount';
+import { createPortionAmount, GRAMS_RANGE } from '@dayring/core/food/amount';
 import type { Food } from '@dayring/core/food/food';
 import { calculateNutrients } from '@dayring/core/food/nutrients';
+import { DISPLAY_UNITS } from '@dayring/core/units/units';
 import { uniqBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { FoodHeading } from './FoodHeading';
 import { NutrientSummary } from './NutrientSummary';
 import { spacing } from '../../constants/tokens';
 import { useFormat } from '../../hooks/app/useFormat';
+import { useIsNarrowScreen } from '../../hooks/app/useIsNarrowScreen';
 import type { AmountField, AmountUnit } from '../../hooks/food/useAmountField';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
@@ -20,6 +22,7 @@ import { Row } from '../ui/Stack';
 export function AmountEditor({ food, field }: { food: Food; field: AmountField }): ReactNode {
   const { t } = useTranslation(['food', 'common']);
   const { unitSystem, formatAmount, formatNumber } = useFormat();
+  const isNarrow = useIsNarrowScreen();
   const { amount } = field;
 
   const unitOptions: { unit: AmountUnit; label: string }[] = [
@@ -32,7 +35,14 @@ export function AmountEditor({ food, field }: { food: Food; field: AmountField }
   if (unitSystem === 'imperial') {
     unitOptions.push({ unit: 'imperial', label: t(food.isLiquid ? 'unitNames.flOz' : 'unitNames.oz') });
   }
-  const unitLabel = unitOptions.find(({ unit }) => unit === field.unit)?.label.toLowerCase() ?? '';
+
+  /** While the text is not a valid amount, a portion's caption gives the weight of one. */
+  function formatCaption(): string {
+    const portion = food.portions.find(({ unit }) => unit === field.unit);
+    if (portion) return formatAmount(amount ?? createPortionAmount(portion, 1), food.isLiquid);
+    const units = DISPLAY_UNITS[field.unit === 'imperial' ? 'imperial' : 'metric'];
+    return t(`common:units.${units[food.isLiquid ? 'volume' : 'foodWeight'].name}`);
+  }
 
   return (
     <>
@@ -44,7 +54,7 @@ export function AmountEditor({ food, field }: { food: Food; field: AmountField }
         <NumberStepper
           label={t('amount')}
           text={field.text}
-          caption={amount?.count ? formatAmount(amount, food.isLiquid) : unitLabel}
+          caption={formatCaption()}
           error={
             amount
               ? null
@@ -53,10 +63,11 @@ export function AmountEditor({ food, field }: { food: Food; field: AmountField }
           onChangeText={field.changeText}
           onStep={field.stepAmount}
         />
-        <Row justify="center" wrap style={styles.units}>
+        <Row justify="center" wrap style={isNarrow ? styles.narrowUnits : styles.units}>
           {unitOptions.map(({ unit, label }) => (
             <Chip
               key={unit}
+              grow={isNarrow}
               label={label}
               isSelected={unit === field.unit}
               onPress={() => field.changeUnit(unit)}
@@ -71,4 +82,5 @@ export function AmountEditor({ food, field }: { food: Food; field: AmountField }
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
   units: { columnGap: 6 },
+  narrowUnits: { columnGap: spacing.xs, marginHorizontal: -spacing.xs },
 });

@@ -1,8 +1,10 @@
 import type { Food } from '@dayring/core/food/food';
-import { type ReactNode, useState } from 'react';
+import magnifierArt from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CatalogFailure } from './CatalogFailure';
 import { FoodRow } from './FoodRow';
 import { FOOD_ART } from '../../constants/foodArt';
 import { spacing } from '../../constants/tokens';
@@ -13,8 +15,9 @@ import { usePersonalFoods } from '../../hooks/food/usePersonalFoods';
 import { CardList } from '../ui/CardList';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
+import { SkeletonList } from '../ui/Skeleton';
 import { Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { StateMessage } from '../ui/StateMessage';
 
 interface FoodPickerSheetProps {
   title: string;
@@ -41,19 +44,28 @@ function FoodPicker({ initialQuery = '', onPick }: FoodPickerSheetProps): ReactN
   const search = useFoodSearch(query, personalFoods);
   const isSearching = query.trim() !== '';
 
+  function renderEmptyState(): ReactElement {
+    if (search.isError) return <CatalogFailure onRetry={search.refetch} />;
+    if (isSearching && search.isPending) return <SkeletonList />;
+    const state = isSearching ? 'noResults' : 'empty';
+    return (
+      <StateMessage
+        art={magnifierArt}
+        title={t(`picker.${state}.title`)}
+        message={t(`picker.${state}.message`)}
+      />
+    );
+  }
+
   return (
     <View style={styles.picker}>
       <Row style={styles.searchRow}>
         <SearchField autoFocus label={t('searchLabel')} value={query} onChangeText={setQuery} />
       </Row>
-      {isSearching && !search.isPending && !search.data?.length && (
-        <Text color="textSecondary" align="center">
-          {t(search.isError ? 'search.failed.title' : 'search.noResults.title')}
-        </Text>
-      )}
       <CardList
         items={(isSearching ? search.data : recentFoods) ?? []}
         keyExtractor={({ id }) => id}
+        ListEmptyComponent={renderEmptyState()}
         renderRow={(food) => (
           <FoodRow
             art={FOOD_ART[food.art]}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/tokens';
 import { ArtTile } from '../ui/Art';
+import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { type PressHandler, Touchable } from '../ui/Touchable';
@@ -13,18 +14,28 @@ interface FoodRowProps {
   subtitle?: string;
   /** A figure at the end of the row. */
   value?: string;
+  /** Marks a row that opens another screen. */
+  hasChevron?: boolean;
   /** A control beside the row. */
   action?: ReactNode;
   onPress: PressHandler;
 }
 
-export function FoodRow({ art, title, subtitle, value, action, onPress }: FoodRowProps): ReactNode {
+export function FoodRow({
+  art,
+  title,
+  subtitle,
+  value,
+  hasChevron,
+  action,
+  onPress,
+}: FoodRowProps): ReactNode {
   return (
     <Row gap="sm">
       <Touchable onPress={onPress} style={styles.row}>
         <ArtTile source={art} />
         <Column grow>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={3}>
             {title}
           </Text>
           {subtitle !== undefined && (
@@ -38,6 +49,7 @@ export function FoodRow({ art, title, subtitle, value, action, onPress }: FoodRo
             {value}
           </Text>
         )}
+        {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
       </Touchable>
       {action}
     </Row>

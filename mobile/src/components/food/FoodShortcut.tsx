@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/tokens';
+import { useIsNarrowScreen } from '../../hooks/app/useIsNarrowScreen';
 import type { Action } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
@@ -9,10 +10,11 @@ import { Text } from '../ui/Text';
 
 /** One of the small buttons at the top of the Food tab. */
 export function FoodShortcut({ icon, label, onPress }: Action & { icon: IconName }): ReactNode {
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card gap="xs" onPress={onPress} style={styles.card}>
       <Icon name={icon} />
-      <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant={isNarrow ? 'micro' : 'captionStrong'} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Card>

@@ -9,10 +9,12 @@ import { StyleSheet } from 'react-native';
 import { CopySheet } from './CopySheet';
 import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
+import { BLOCK_ART } from '../../constants/blockArt';
 import { radius, sizes, spacing } from '../../constants/tokens';
 import { useFormat } from '../../hooks/app/useFormat';
 import { useEntryActions } from '../../hooks/diary/useEntryActions';
 import { useMealEntries } from '../../hooks/diary/useMealEntries';
+import { ArtTile } from '../ui/Art';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
@@ -40,7 +42,8 @@ export function MealCard({ date, slot }: MealProps): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <Row>
+      <Row gap={hasEntries ? undefined : 'md'}>
+        {!hasEntries && <ArtTile source={BLOCK_ART[slot]} />}
         <Column grow>
           <Text role="heading" variant="cardTitle">
             {t(`common:slots.${slot}`)}
@@ -91,7 +94,7 @@ function RepeatMealChip({ date, slot }: MealProps): ReactNode {
   if (!previousEntries?.length) return null;
 
   return (
-    <Column align="flex-start">
+    <Column align="flex-start" style={styles.repeat}>
       <Chip
         label={`${t('repeatMeal')} · ${formatKcal(sumEntries(previousEntries).kcal)}`}
         onPress={() => copyEntries(previousEntries, date)}
@@ -102,4 +105,5 @@ function RepeatMealChip({ date, slot }: MealProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 10, paddingRight: spacing.md },
+  repeat: { marginTop: spacing.xs },
 });

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { NutrientTexts } from '../../hooks/food/useNutrientsSchema';
 import { FieldError } from '../ui/FieldError';
 import { NumberField } from '../ui/FormField';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 
 interface NutrientFieldsProps {
   autoFocus?: boolean;
@@ -28,24 +28,31 @@ export function NutrientFields({ autoFocus, hasDetails }: NutrientFieldsProps): 
       name={`nutrients.${name}`}
       label={t(`nutrients.${name}`)}
       suffix={t(`units.${unit}`)}
+      isErrorTextHidden={name !== 'kcal'}
       autoFocus={autoFocus && name === 'kcal'}
       // The fields are also checked against each other.
       onChangeText={() => isSubmitted && trigger('nutrients')}
     />
   );
 
+  const renderRow = (names: readonly (keyof Nutrients)[]): ReactNode => (
+    <Column gap="xs">
+      <Row gap="sm" align="flex-end">
+        {names.map((name) => renderField(name, name === 'sodiumMilligrams' ? 'mg' : 'g'))}
+      </Row>
+      {names.map((name) => {
+        const error = errors.nutrients?.[name];
+        return <FieldError key={name} message={error && `${t(`nutrients.${name}`)}: ${error.message}`} />;
+      })}
+    </Column>
+  );
+
   return (
     <>
       <Row>{renderField('kcal', 'kcal')}</Row>
       <FieldError message={errors.nutrients?.message ?? errors.nutrients?.root?.message} />
-      <Row gap="sm" align="flex-start">
-        {MACRO_NAMES.map((name) => renderField(name, 'g'))}
-      </Row>
-      {hasDetails && (
-        <Row gap="sm" align="flex-start">
-          {OPTIONAL_NUTRIENT_NAMES.map((name) => renderField(name, name === 'sodiumMilligrams' ? 'mg' : 'g'))}
-        </Row>
-      )}
+      {renderRow(MACRO_NAMES)}
+      {hasDetails && renderRow(OPTIONAL_NUTRIENT_NAMES)}
     </>
   );
 }

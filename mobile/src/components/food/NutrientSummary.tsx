@@ -1,9 +1,13 @@
 import { MACRO_NAMES, type Nutrients, OPTIONAL_NUTRIENT_NAMES } from '@dayring/core/food/nutrients';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { MACRO_APPEARANCE } from '../../constants/macros';
+import { spacing } from '../../constants/tokens';
+import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/app/useFormat';
+import { useIsNarrowScreen } from '../../hooks/app/useIsNarrowScreen';
 import { LegendLabel } from '../ui/LegendLabel';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -11,7 +15,9 @@ import { Text } from '../ui/Text';
 /** Calories and macros in a row, with fibre, sugar and sodium below where known. Null shows dashes. */
 export function NutrientSummary({ nutrients }: { nutrients: Nutrients | null }): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { formatNumber, formatGrams } = useFormat();
+  const labelVariant = useIsNarrowScreen() ? 'micro' : 'caption';
 
   const details = OPTIONAL_NUTRIENT_NAMES.flatMap((name) => {
     const value = nutrients?.[name];
@@ -26,7 +32,7 @@ export function NutrientSummary({ nutrients }: { nutrients: Nutrients | null }):
       <Row justify="space-around" gap="xs" wrap>
         <Column align="center">
           <Text variant="cardTitle">{nutrients ? formatNumber(nutrients.kcal) : '—'}</Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant={labelVariant} color="textSecondary">
             {t('units.kcal')}
           </Text>
         </Column>
@@ -35,15 +41,27 @@ export function NutrientSummary({ nutrients }: { nutrients: Nutrients | null }):
             <Text variant="cardTitle">
               {nutrients ? formatGrams(nutrients[name], nutrients[name] < 100 ? 1 : 0) : '—'}
             </Text>
-            <LegendLabel color={MACRO_APPEARANCE[name].color} label={t(`nutrients.${name}`)} />
+            <LegendLabel
+              variant={labelVariant}
+              color={MACRO_APPEARANCE[name].color}
+              label={t(`nutrients.${name}`)}
+            />
           </Column>
         ))}
       </Row>
       {details.length > 0 && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {details.join(' · ')}
-        </Text>
+        <Row justify="space-evenly" wrap style={[styles.details, { borderColor: colors.fill }]}>
+          {details.map((detail) => (
+            <Text key={detail} variant={labelVariant} color="textSecondary">
+              {detail}
+            </Text>
+          ))}
+        </Row>
       )}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { columnGap: spacing.sm, rowGap: spacing.xxs, paddingTop: spacing.sm, borderTopWidth: 1 },
+});

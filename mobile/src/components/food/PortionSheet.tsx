@@ -59,7 +59,10 @@ function PortionForm({
     <SheetBody footer={<Button label={t(`addTo.${slot}`)} disabled={amount === null} onPress={logFood} />}>
       <AmountEditor food={food} field={field} />
       <SlotControl slot={slot} onChange={setSlot} />
-      <RemainderPreview date={date} addedKcal={calculateNutrients(food.per100, amount?.grams ?? 0).kcal} />
+      <RemainderPreview
+        date={date}
+        addedKcal={amount && calculateNutrients(food.per100, amount.grams).kcal}
+      />
     </SheetBody>
   );
 }

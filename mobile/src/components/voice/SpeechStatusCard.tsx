@@ -27,7 +27,7 @@ export function SpeechStatusCard({ input }: { input: SpeechInput }): ReactNode {
 
   if (state.status === 'listening') {
     return (
-      <VoiceCard picture={<LevelMeter level={level} />} onClose={cancelListening}>
+      <VoiceCard isListening picture={<LevelMeter level={level} />} onClose={cancelListening}>
         <Text variant="cardTitle" numberOfLines={6}>
           {state.transcript || t('listening')}
         </Text>

@@ -10,17 +10,24 @@ import { Column, Row } from '../ui/Stack';
 
 interface VoiceCardProps {
   picture: ReactNode;
+  isListening?: boolean;
   action?: Action;
   onClose: () => void;
   /** The card's lines of text. */
   children: ReactNode;
 }
 
-export function VoiceCard({ picture, action, onClose, children }: VoiceCardProps): ReactNode {
+export function VoiceCard({ picture, isListening, action, onClose, children }: VoiceCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const surface = {
+    backgroundColor: colors.card,
+    borderColor: isListening ? colors.accent : colors.border,
+    boxShadow: `0 -6px 28px -6px ${colors.scrim}`,
+  };
+
   return (
-    <Column gap="md" style={[styles.card, { backgroundColor: colors.card, borderColor: colors.accent }]}>
+    <Column gap="md" style={[styles.card, surface]}>
       <Row align="flex-start">
         {picture}
         <Column grow gap="xxs" justify="center" style={styles.text}>
@@ -38,7 +45,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderWidth: 1.5,
     borderRadius: radius.card,
-    boxShadow: '0 8px 32px rgba(0, 0, 0, 0.18)',
   },
   text: { minHeight: sizes.touchTarget, paddingLeft: spacing.md },
 });

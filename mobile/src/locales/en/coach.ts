@@ -5,8 +5,10 @@ export const coach = {
   menu: 'Chat options',
   intro: {
     title: 'Ask me about your day',
-    message:
-      'Every figure I give comes from your own diary. To log a meal, just tell me: “two eggs and toast for breakfast”.',
+    message: 'Every figure I give comes from your diary.',
+    log: { title: 'Log a meal', example: '“Two eggs and toast for breakfast”' },
+    ask: { title: 'Check your progress', example: '“How much protein did I eat yesterday?”' },
+    remember: { title: 'Tell me your tastes', example: '“I don’t eat fish”' },
   },
   composer: {
     label: 'Message',

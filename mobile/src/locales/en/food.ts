@@ -35,6 +35,8 @@ export const food = {
   amount: 'Amount',
   meal: 'Meal',
   amountError: 'Enter an amount that weighs {{min}} to {{max}} g.',
+  left: '{{kcal}} left',
+  over: '{{kcal}} over',
   leftAfter: '{{kcal}} left after this',
   overAfter: '{{kcal}} over your target after this',
   addFavorite: 'Add to favourites',
@@ -65,7 +67,7 @@ export const food = {
       },
       favorites: {
         title: 'No favourites yet',
-        message: 'Open a food and tap the heart to keep it here.',
+        message: 'Tap the heart on a food to keep it here.',
       },
       own: {
         title: 'No foods of your own yet',
@@ -74,12 +76,16 @@ export const food = {
     },
     noResults: {
       title: 'Nothing found',
-      message: 'Try another word, or add it as your own food.',
+      message: 'Try another word, or add it yourself.',
     },
     failed: {
       title: 'The catalogue didn’t open',
       message: 'Free up some storage on your phone and try again.',
     },
+  },
+  picker: {
+    empty: { title: 'Find a food', message: 'Type its name, like “rice” or “olive oil”.' },
+    noResults: { title: 'Nothing found', message: 'Try another word, or a shorter one.' },
   },
   myFoods: {
     title: 'My foods',
@@ -88,7 +94,6 @@ export const food = {
     newDish: 'New dish',
     edit: 'Edit {{name}}',
     saved: 'Saved {{name}}',
-    filter: 'Find in my foods',
   },
   editor: {
     editFood: 'Edit food',
@@ -102,7 +107,7 @@ export const food = {
     perServing: 'Per serving',
     servingSize: 'Serving size',
     portions: 'Portions',
-    portionsHint: 'Add the sizes in which you usually eat it.',
+    portionsHint: 'Add the portions you usually eat.',
     removePortion: 'Remove portion: {{unit}}',
     barcode: 'Barcode',
     nameRequired: 'Enter a name.',
@@ -112,7 +117,7 @@ export const food = {
     ingredientRequired: 'Add at least one ingredient.',
     servings: 'Servings',
     cookedWeight: 'Cooked weight',
-    cookedWeightHint: 'Weigh the finished dish if cooking changed its weight.',
+    cookedWeightHint: 'If cooking changed the weight, weigh it again.',
     servingOutOfRange: 'One serving must weigh 1 to 5,000 g.',
     cookedWeightTooLow: 'That is too light for these ingredients.',
   },

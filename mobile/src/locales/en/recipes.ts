@@ -23,7 +23,7 @@ export const recipes = {
   perServing: 'One serving · {{weight}}',
   ingredients: 'Ingredients',
   openSource: 'Read the method',
-  sourceNote: 'On the site of {{publisher}}',
+  sourceNote: 'On the {{publisher}} website',
   computedNote: 'Nutrition is computed from the ingredients, so it can differ from the source’s figure.',
   addToDiary: 'Add to diary',
 } as const;

@@ -33,7 +33,7 @@ export const sync = {
     continue: 'Continue without waiting',
     needsConnection: 'Your backup is safe. Restoring carries on when you’re back online.',
     failedTitle: 'Restoring is paused',
-    failed: 'Your backup is safe. Check that this phone has free storage, then try again.',
+    failed: 'Your backup is safe. Try again in a moment. If this repeats, free up some storage.',
     needsSignIn: 'Your backup is safe. Sign in again to finish restoring it.',
   },
   export: {

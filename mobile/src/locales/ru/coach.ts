@@ -7,12 +7,14 @@ export const coach: RussianMessages<typeof english> = {
   menu: 'Меню чата',
   intro: {
     title: 'Спросите о своём дне',
-    message:
-      'Все цифры я беру из вашего дневника. А чтобы записать еду, просто скажите: «два яйца и тост на завтрак».',
+    message: 'Все цифры я беру из дневника.',
+    log: { title: 'Запишите еду', example: '«Два яйца и тост на завтрак»' },
+    ask: { title: 'Узнайте, как идут дела', example: '«Сколько белка было вчера?»' },
+    remember: { title: 'Расскажите о вкусах', example: '«Я не ем рыбу»' },
   },
   composer: {
     label: 'Сообщение',
-    placeholder: 'Вопрос или что съели',
+    placeholder: 'Спросите тренера',
     send: 'Отправить',
     tooLong: 'В сообщении может быть до {{max}} символов, а здесь {{length}}.',
   },
@@ -48,11 +50,11 @@ export const coach: RussianMessages<typeof english> = {
     swapTitle: 'Заменить продукт',
     searchOther: 'Найти другой продукт',
     remove: 'Убрать из списка',
-    approximate: 'Ближайшее к «{{text}}»',
+    approximate: 'Подобрал по словам «{{text}}»',
     searchPart: 'Найти «{{text}}»',
     searchTitle: 'Найти продукт',
     reasons: {
-      unknownFood: 'Не нашёл такой продукт',
+      unknownFood: 'Не нашёл в каталоге',
       missingAmount: 'Нужно указать количество',
       amountOutOfRange: 'Нужен вес от 1 до 5000 г',
       tooManyFoods: 'Слишком много продуктов в сообщении',

@@ -39,7 +39,9 @@ export const food: RussianMessages<typeof english> = {
   },
   amount: 'Количество',
   meal: 'Приём пищи',
-  amountError: 'Введите количество весом от {{min}} до {{max}} г.',
+  amountError: 'Вес должен быть от {{min}} до {{max}} г.',
+  left: 'Осталось {{kcal}}',
+  over: '{{kcal}} сверх цели',
   leftAfter: 'После этого останется {{kcal}}',
   overAfter: 'После этого будет {{kcal}} сверх цели',
   addFavorite: 'В избранное',
@@ -86,6 +88,10 @@ export const food: RussianMessages<typeof english> = {
       message: 'Освободите место на телефоне и повторите.',
     },
   },
+  picker: {
+    empty: { title: 'Найдите продукт', message: 'Введите название, например «рис» или «оливковое масло».' },
+    noResults: { title: 'Ничего не нашлось', message: 'Попробуйте другое слово или покороче.' },
+  },
   myFoods: {
     title: 'Мои продукты',
     shortTitle: 'Мои',
@@ -93,13 +99,12 @@ export const food: RussianMessages<typeof english> = {
     newDish: 'Новое блюдо',
     edit: 'Изменить: {{name}}',
     saved: 'Сохранено: {{name}}',
-    filter: 'Найти среди своих',
   },
   editor: {
     editFood: 'Продукт',
     editDish: 'Блюдо',
     name: 'Название',
-    brand: 'Марка (необязательно)',
+    brand: 'Бренд (необязательно)',
     picture: 'Картинка',
     isLiquid: 'Это напиток',
     nutrition: 'Пищевая ценность',
@@ -107,7 +112,7 @@ export const food: RussianMessages<typeof english> = {
     perServing: 'На порцию',
     servingSize: 'Размер порции',
     portions: 'Порции',
-    portionsHint: 'Добавьте меры, которыми вы обычно это едите.',
+    portionsHint: 'Укажите, сколько весит привычная порция.',
     removePortion: 'Убрать порцию: {{unit}}',
     barcode: 'Штрихкод',
     nameRequired: 'Введите название.',
@@ -124,7 +129,7 @@ export const food: RussianMessages<typeof english> = {
   nutrientErrors: {
     macrosExceedWeight: 'Белки, жиры и углеводы в сумме больше веса продукта.',
     energyExceedsWeight: 'Это калорийнее чистого жира. Может, число в кДж?',
-    energyBelowMacros: 'В таких БЖУ больше калорий.',
+    energyBelowMacros: 'По белкам, жирам и углеводам выходит больше калорий.',
     sugarExceedsCarbs: 'Сахар входит в углеводы и не может быть больше.',
   },
   barcode: {
@@ -140,7 +145,7 @@ export const food: RussianMessages<typeof english> = {
     },
     unknown: {
       title: 'Такого продукта пока нет',
-      message: 'Добавьте его один раз, и код {{code}} будет находиться сразу.',
+      message: 'Добавьте его, и в следующий раз мы узнаем код {{code}}.',
     },
     create: 'Ввести вручную',
   },

@@ -26,9 +26,9 @@ export const profile: RussianMessages<typeof english> = {
     decline: 'Оставить',
   },
   goals: {
-    title: 'Цели и нормы',
+    title: 'Цели и план',
     perDay: '{{kcal}} в день',
-    targets: 'Нормы на день',
+    targets: 'Цели на день',
     plan: 'Ваш план',
     body: 'О вас',
     recalculate: 'Рассчитать заново',

@@ -7,7 +7,7 @@ export const recipes: RussianMessages<typeof english> = {
   search: 'Найти рецепт',
   left: 'Осталось {{kcal}}',
   nothingLeft: 'Цель достигнута',
-  fits: 'Вписывается в день',
+  fits: 'По калориям',
   diets: {
     vegetarian: 'Вегетарианское',
     vegan: 'Веганское',

@@ -1,19 +1,16 @@
 import { listSuggestions } from '@dayring/core/coach/suggestions';
-import sparklesArt from '@lobehub/fluent-emoji-3d/assets/2728.webp';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { SignInPrompt } from '../../components/account/SignInPrompt';
 import { ProLockedState } from '../../components/billing/ProLockedState';
 import { ChatMenu } from '../../components/coach/ChatMenu';
+import { CoachIntroduction } from '../../components/coach/CoachIntroduction';
 import { Composer } from '../../components/coach/Composer';
 import { MessageList } from '../../components/coach/MessageList';
 import { ListScreen, Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SkeletonList } from '../../components/ui/Skeleton';
-import { StateMessage } from '../../components/ui/StateMessage';
-import { spacing } from '../../constants/tokens';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useProAccess } from '../../hooks/billing/useProAccess';
 import { useChatHistory } from '../../hooks/coach/useChatHistory';
@@ -47,14 +44,8 @@ export function CoachScreen(): ReactNode {
       {hasMessages ? (
         <MessageList exchanges={exchanges} onLoadEarlier={loadEarlierPage} />
       ) : (
-        <ScrollView contentContainerStyle={styles.introduction}>
-          <StateMessage art={sparklesArt} title={t('intro.title')} message={t('intro.message')} />
-        </ScrollView>
+        <CoachIntroduction />
       )}
     </ListScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { flexGrow: 1, paddingHorizontal: spacing.lg },
-});

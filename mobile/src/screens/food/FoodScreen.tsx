@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DateSwitcher } from '../../components/diary/DateSwitcher';
 import { AddFoodBar } from '../../components/food/AddFoodBar';
+import { DayBudgetCard } from '../../components/food/DayBudgetCard';
 import { DayTotals } from '../../components/food/DayTotals';
 import { FoodShortcut } from '../../components/food/FoodShortcut';
 import { MealCard } from '../../components/food/MealCard';
@@ -17,7 +17,7 @@ import { useSelectedDate } from '../../context/SelectedDateContext';
 export function FoodScreen(): ReactNode {
   const { t } = useTranslation(['food', 'recipes']);
   const navigation = useNavigation();
-  const { date, selectDate } = useSelectedDate();
+  const { date } = useSelectedDate();
 
   return (
     <Screen header={<TabHeader title={t('title')} />}>
@@ -36,7 +36,7 @@ export function FoodScreen(): ReactNode {
         />
       </Row>
       <Column gap="sm">
-        <DateSwitcher date={date} onChange={selectDate} />
+        <DayBudgetCard />
         {MEAL_SLOTS.map((slot) => (
           <MealCard key={slot} date={date} slot={slot} />
         ))}

@@ -45,18 +45,19 @@ export function MyFoodsScreen(): ReactNode {
 
   return (
     <ListScreen header={<ScreenHeader title={t('myFoods.title')} />} footer={footer}>
-      <CardList
-        items={ownFoods}
-        keyExtractor={({ id }) => id}
-        renderRow={(food) => <OwnFoodRow food={food} onPress={() => setOpenedFood(food)} />}
-        ListEmptyComponent={
-          <StateMessage
-            art={bookmarkArt}
-            title={t('search.empty.own.title')}
-            message={t('search.empty.own.message')}
-          />
-        }
-      />
+      {ownFoods.length === 0 ? (
+        <StateMessage
+          art={bookmarkArt}
+          title={t('search.empty.own.title')}
+          message={t('search.empty.own.message')}
+        />
+      ) : (
+        <CardList
+          items={ownFoods}
+          keyExtractor={({ id }) => id}
+          renderRow={(food) => <OwnFoodRow food={food} onPress={() => setOpenedFood(food)} />}
+        />
+      )}
       {openedFood && (
         <PortionSheet
           food={openedFood}
@@ -83,7 +84,7 @@ function OwnFoodRow({ food, onPress }: { food: Food; onPress: () => void }): Rea
     <FoodRow
       art={FOOD_ART[food.art]}
       title={name}
-      subtitle={getCaption(food)}
+      subtitle={getCaption(food, { isOriginHidden: food.source === 'user' })}
       onPress={onPress}
       action={
         <IconButton icon="pencil" variant="fill" label={t('myFoods.edit', { name })} onPress={openEditor} />
@@ -93,5 +94,5 @@ function OwnFoodRow({ food, onPress }: { food: Food; onPress: () => void }): Rea
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -50,6 +50,16 @@ describe('search', () => {
     expect(screen.getByText('Enter an amount that weighs 1 to 5,000 g.')).toBeOnTheScreen();
   });
 
+  it('hides the Undo of an earlier entry when a portion sheet opens', async () => {
+    await searchFor('test granola 50');
+    await pressControl(/^Log Test granola/);
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+
+    await pressControl(/^Test granola/);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('keeps the query and reports a write that failed', async () => {
     const { services } = await searchFor('test granola 50');
     services.storage.isFull = true;
@@ -59,6 +69,15 @@ describe('search', () => {
     expect(screen.getByText(/That wasn’t saved/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('test granola 50')).toBeOnTheScreen();
   });
+});
+
+it.each([
+  [100, '1,800 kcal left'],
+  [1100, '200 kcal over'],
+])('shows the day’s budget after %i g as "%s"', async (grams, expectedText) => {
+  await renderScreen(<FoodScreen />, { changes: [putTestEntry({ grams })] });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 describe('editing an entry', () => {

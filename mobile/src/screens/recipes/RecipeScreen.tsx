@@ -2,7 +2,6 @@ import { getDefaultAmount } from '@dayring/core/food/amount';
 import type { Recipe } from '@dayring/core/recipes/recipe';
 import { createRecipeFood } from '@dayring/core/recipes/recipeFood';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,11 +11,12 @@ import { RecipeArt } from '../../components/recipes/RecipeArt';
 import { RecipeIngredients } from '../../components/recipes/RecipeIngredients';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { Icon, type IconName } from '../../components/ui/Icon';
 import { ListGroup, ListRow } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SectionTitle } from '../../components/ui/SectionTitle';
-import { Column } from '../../components/ui/Stack';
+import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useServices } from '../../context/ServicesContext';
 import { useFormat } from '../../hooks/app/useFormat';
@@ -31,10 +31,6 @@ export function RecipeScreen({ route }: StaticScreenProps<{ recipe: Recipe }>): 
 
   const food = createRecipeFood(recipe);
   const serving = getDefaultAmount(food.portions);
-  const tags = compact([
-    t('minutes', { count: recipe.minutes }),
-    recipe.diet !== 'omni' && t(`diets.${recipe.diet}`),
-  ]);
 
   return (
     <Screen
@@ -47,8 +43,11 @@ export function RecipeScreen({ route }: StaticScreenProps<{ recipe: Recipe }>): 
           {recipe.title[locale]}
         </Text>
         <Text color="textSecondary">{recipe.description[locale]}</Text>
-        <Text variant="captionStrong">{tags.join(' · ')}</Text>
       </Column>
+      <Row gap="lg" wrap>
+        <RecipeTag icon="time-outline" label={t('minutes', { count: recipe.minutes })} />
+        {recipe.diet !== 'omni' && <RecipeTag icon="leaf-outline" label={t(`diets.${recipe.diet}`)} />}
+      </Row>
       <SectionTitle title={t('perServing', { weight: formatMeasure('foodWeight', serving.grams) })} />
       <Card>
         <NutrientSummary nutrients={recipe.perServing} />
@@ -73,5 +72,14 @@ export function RecipeScreen({ route }: StaticScreenProps<{ recipe: Recipe }>): 
         />
       )}
     </Screen>
+  );
+}
+
+function RecipeTag({ icon, label }: { icon: IconName; label: string }): ReactNode {
+  return (
+    <Row gap="xs">
+      <Icon name={icon} size={17} />
+      <Text variant="captionStrong">{label}</Text>
+    </Row>
   );
 }

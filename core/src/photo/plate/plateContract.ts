@@ -15,6 +15,8 @@ const plateRegionSchema = z.object({
   /** The region's share of the photo. */
   areaShare: shareSchema,
   areaSquareCm: z.number().positive(),
+  /** The area on a plate of the standard size. It is the same from any distance, so corrections compare it. */
+  standardAreaSquareCm: z.number().positive(),
   /** A point well inside the region, as shares of the photo's width and height. */
   pin: z.object({ x: shareSchema, y: shareSchema }),
   embedding: embeddingSchema,

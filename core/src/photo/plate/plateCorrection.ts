@@ -9,7 +9,7 @@ import { createRangeSchema } from '../../units/numberRange';
 
 const MIN_MATCH_SIMILARITY = 0.78;
 // Two photos of one portion differ in measured area by about this much.
-const SAME_PORTION_AREA_TOLERANCE = 0.2;
+const SAME_PORTION_AREA_TOLERANCE = 0.15;
 const MAX_AREA_RATIO = 2;
 
 const plateCorrectionSchema = z.object({

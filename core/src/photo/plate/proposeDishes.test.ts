@@ -89,6 +89,14 @@ describe('corrections', () => {
     expect(dish.grams).toBe(300);
   });
 
+  it('keeps the corrected weight for the same portion photographed from further away', async () => {
+    const regions = [createRegion({ areaSquareCm: 80 })];
+
+    const dish = await proposeSoup({ corrections: [createCorrection()] }, { regions });
+
+    expect(dish.grams).toBe(333);
+  });
+
   it('keeps the corrected weight when the new photo has no scale', async () => {
     const corrections = [createCorrection({ grams: 400, areaSquareCm: 160 })];
 

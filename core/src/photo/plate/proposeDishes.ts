@@ -89,7 +89,7 @@ export async function proposeDishes(
       food: getUsualFood(region.plateClass),
       grams: estimateGrams(region.plateClass, region.areaSquareCm, hasPlateScale),
       choices: sortByHistory(uniq(choices)),
-      measuredAreaSquareCm: hasPlateScale ? region.areaSquareCm : null,
+      measuredAreaSquareCm: hasPlateScale ? region.standardAreaSquareCm : null,
       correctionId: null,
     };
   }

@@ -33,8 +33,8 @@ function getRadiusError({ rim }: PhotoScale, expectedPixels: number) {
   return Math.abs((rim!.radiusX * (1 - rim!.squareness) * WIDTH) / expectedPixels - 1);
 }
 
-function convertToCm({ photoAreaSquareCm }: PhotoScale, pixelCount: number) {
-  return pixelCount * Math.sqrt(photoAreaSquareCm / (WIDTH * HEIGHT));
+function convertToCm({ photoAreaSquareCm, sizeFactor }: PhotoScale, pixelCount: number) {
+  return pixelCount * Math.sqrt((sizeFactor * photoAreaSquareCm) / (WIDTH * HEIGHT));
 }
 
 describe('the rim', () => {

@@ -14,7 +14,7 @@ const BOWL_WIDTH_CM = 16;
 const MAX_DINNER_PLATE_FILL_SHARE = 0.75;
 // People shoot from similar distances, so a plate that fills little of the photo is likely a small one.
 const TYPICAL_PLATE_SHARE = 0.58;
-const PLATE_SHARE_EXPONENT = 0.4;
+const PLATE_SHARE_EXPONENT = 0.6;
 const MIN_SIZE_FACTOR = 0.65;
 const MAX_SIZE_FACTOR = 1.15;
 // Without a rim, the more of the photo the food fills, the closer the camera was.
@@ -31,8 +31,10 @@ export interface FoodLayout {
 }
 
 export interface PhotoScale {
-  /** The area of the table that the whole photo shows. */
+  /** The area of the table that the whole photo shows, if the plate has the standard size. */
   photoAreaSquareCm: number;
+  /** The plate's likely area over that of a standard one. */
+  sizeFactor: number;
   /** As shares of the photo's width and height. Null without a plate. */
   rim: Outline | null;
 }
@@ -50,18 +52,18 @@ export async function measurePhotoScale(
     edges,
     points.map(({ x, y }) => ({ x: x * edges.width, y: y * edges.height })),
   );
-  if (pixelRim === null) return { photoAreaSquareCm: estimateAreaWithoutRim(food.areaShare), rim: null };
+  if (pixelRim === null)
+    return { photoAreaSquareCm: estimateAreaWithoutRim(food.areaShare), sizeFactor: 1, rim: null };
 
   const rim = scaleOutline(pixelRim, 1 / edges.width, 1 / edges.height);
   const plateShare = calculateOutlineArea(rim);
-  // The width of a square plate is measured between its sides, where its radius is smallest.
-  const radiusCm = estimateWidthCm(food.largestClass, food.areaShare / plateShare) / 2 / (1 - rim.squareness);
+  const radiusCm = estimateWidthCm(food.largestClass, food.areaShare / plateShare) / 2;
   const sizeFactor = clamp(
     (plateShare / TYPICAL_PLATE_SHARE) ** PLATE_SHARE_EXPONENT,
     MIN_SIZE_FACTOR,
     MAX_SIZE_FACTOR,
   );
-  return { photoAreaSquareCm: (sizeFactor * Math.PI * radiusCm ** 2) / plateShare, rim };
+  return { photoAreaSquareCm: (Math.PI * radiusCm ** 2) / plateShare, sizeFactor, rim };
 }
 
 function estimateWidthCm(largestClass: PlateClass, fillShare: number): number {

@@ -64,15 +64,15 @@ describe('the same plate turned, further away and in dimmer light', async () => 
   const retakenRice = maxBy(retake.regions, ({ pin }) => pin.y)!;
   const corrections = [createCorrection({ embedding: getRegion(plate, 'rice').embedding })];
 
-  // It fills 40% less of the photo, so it is taken for a plate that is 10% narrower.
-  it('shows 1,160 square centimetres of table, measured by its rim', () => {
-    expect(retakenRice.areaSquareCm / retakenRice.areaShare / 1160).toBeCloseTo(1, 1);
+  it('shows 1,415 square centimetres of table, measured by its rim', () => {
+    expect(retakenRice.standardAreaSquareCm / retakenRice.areaShare / 1415).toBeCloseTo(1, 1);
   });
 
-  it('has the same area of rice, within 25%', () => {
-    const areaRatio = retakenRice.areaSquareCm / getRegion(plate, 'rice').areaSquareCm;
+  it('has the same area of rice', () => {
+    const areaRatio =
+      getRegion(retake, 'rice').standardAreaSquareCm / getRegion(plate, 'rice').standardAreaSquareCm;
 
-    expect(Math.abs(areaRatio - 1)).toBeLessThan(0.25);
+    expect(Math.abs(areaRatio - 1)).toBeLessThan(0.15);
   });
 
   it('matches a correction of the rice to the rice alone', () => {

@@ -1,12 +1,12 @@
 import { createEmbedding } from '@dayring/core/photo/plate/embedding';
 import type { PlateClass } from '@dayring/core/photo/plate/plateClasses';
 import type { PlateRecognition, PlateRegion } from '@dayring/core/photo/plate/plateContract';
-import { uniq } from 'es-toolkit';
+import { meanBy, uniq } from 'es-toolkit';
 
 import { type FoodView, segmentCloseUp } from './closeUp';
 import { averageVectors, findPin, rankClasses } from './foodRegions';
 import { removePhantomDrinks } from './phantomDrinks';
-import { measurePhotoScale } from './photoScale';
+import { measurePhotoScale, type PhotoScale } from './photoScale';
 import { loadPlateModel, PLATE_MODEL_VERSION, type PlateCell, type PlateModel } from './plateModel';
 import { findRegionsOnPlate, measurePlateSurface } from './plateSurface';
 import { decodePhoto } from '../imageGuard';
@@ -16,8 +16,9 @@ const ALTERNATIVE_CLASS_COUNT = 4;
 const MIN_ALTERNATIVE_PROBABILITY_RATIO = 0.03;
 const SUGGESTED_CLASS_COUNT = 10;
 const MIN_FOOD_SCENE_PROBABILITY = 0.06;
-// A rim around the regions is evidence of a meal in itself.
+// A rim around clear food is evidence of a meal in itself. The frame of a label can pass for a rim.
 const MIN_FOOD_SCENE_PROBABILITY_ON_PLATE = 0.02;
+const MIN_CLEAR_FOOD_PROBABILITY = 0.75;
 
 const NO_FOOD: PlateRecognition = { regions: [], suggestedClasses: [], hasPlateScale: false };
 
@@ -40,20 +41,24 @@ async function recognizePlate(model: PlateModel, photoBytes: Buffer): Promise<Pl
   if (largestClass === undefined) return NO_FOOD;
 
   const foodCells = wholePhoto.regions.flat();
-  const { photoAreaSquareCm, rim } = await measurePhotoScale(photo, surface.color, {
+  const scale = await measurePhotoScale(photo, surface.color, {
     points: foodCells,
     areaShare: foodCells.length * wholePhoto.cellAreaShare,
     largestClass,
   });
+  const { rim } = scale;
   const hasPlateScale = rim !== null;
-  const minProbability = hasPlateScale ? MIN_FOOD_SCENE_PROBABILITY_ON_PLATE : MIN_FOOD_SCENE_PROBABILITY;
+  const isClearFood =
+    meanBy(foodCells, (cell) => 1 - cell.backgroundProbability) >= MIN_CLEAR_FOOD_PROBABILITY;
+  const minProbability =
+    hasPlateScale && isClearFood ? MIN_FOOD_SCENE_PROBABILITY_ON_PLATE : MIN_FOOD_SCENE_PROBABILITY;
   if (foodSceneProbability < minProbability) return NO_FOOD;
 
   const closeUp = hasPlateScale ? await segmentCloseUp(model, photo, surface, foodCells, rim) : null;
   const view = closeUp ?? wholePhoto;
   const regions = hasPlateScale ? removePhantomDrinks(view.regions, rim, view.cellAreaShare) : view.regions;
   return {
-    regions: regions.map((region) => describeRegion(region, view.cellAreaShare, photoAreaSquareCm)),
+    regions: regions.map((region) => describeRegion(region, view.cellAreaShare, scale)),
     suggestedClasses: listSuggestedClasses(regions),
     hasPlateScale,
   };
@@ -72,14 +77,16 @@ function listSuggestedClasses(regions: readonly PlateCell[][]): PlateClass[] {
 function describeRegion(
   cells: readonly PlateCell[],
   cellAreaShare: number,
-  photoAreaSquareCm: number,
+  { photoAreaSquareCm, sizeFactor }: PhotoScale,
 ): PlateRegion {
   const [plateClass = 'otherFood', ...otherClasses] = rankClasses(cells, MIN_ALTERNATIVE_PROBABILITY_RATIO);
+  const areaShare = cells.length * cellAreaShare;
   return {
     plateClass,
     alternativeClasses: otherClasses.slice(0, ALTERNATIVE_CLASS_COUNT),
-    areaShare: cells.length * cellAreaShare,
-    areaSquareCm: cells.length * cellAreaShare * photoAreaSquareCm,
+    areaShare,
+    areaSquareCm: areaShare * photoAreaSquareCm * sizeFactor,
+    standardAreaSquareCm: areaShare * photoAreaSquareCm,
     pin: findPin(cells),
     embedding: createEmbedding(PLATE_MODEL_VERSION, averageVectors(cells.map((cell) => cell.embedding))),
   };

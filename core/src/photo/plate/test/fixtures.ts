@@ -25,6 +25,7 @@ export function createRegion(overrides: Partial<PlateRegion> = {}): PlateRegion 
     alternativeClasses: ['sauce'],
     areaShare: 0.3,
     areaSquareCm: 120,
+    standardAreaSquareCm: 120,
     pin: { x: 0.5, y: 0.5 },
     embedding: SOUP_EMBEDDING,
     ...overrides,

@@ -8,14 +8,16 @@ it('recovers from a crash through the error screen', async () => {
   jest.useFakeTimers();
   jest.spyOn(console, 'error').mockImplementation();
   const services = createTestServices();
-  jest.spyOn(services.storage, 'multiGet').mockRejectedValueOnce(new Error('I/O error'));
+  const failingRead = jest.spyOn(services.storage, 'multiGet').mockRejectedValue(new Error('I/O error'));
   render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
       <App services={services} />
     </SafeAreaProvider>,
   );
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Back to Home' }));
+  const restartButton = await screen.findByRole('button', { name: 'Back to Home' });
+  failingRead.mockRestore();
+  fireEvent.press(restartButton);
   await flushUpdates();
 
   expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();

@@ -10,7 +10,10 @@ import type { Token } from '../language/tokenize';
 
 /** One edit turns too many short words into others: "stock" into "stuck". */
 const MIN_EDITED_WORD_LENGTH = 6;
-const VERB_ENDING = /(?:ing|ed)$/;
+const MIN_ABBREVIATED_WORD_LENGTH = 4;
+const INNER_VOWEL = /(?<=.)[aeiouаеиоуыя](?=.)/g;
+// A past participle is left alone, since it mostly describes a food: "cooked".
+const VERB_ENDING = /ing$/;
 const REPEATED_LETTER = /(.)\1+/g;
 
 interface DictionaryWord {
@@ -71,6 +74,15 @@ function isOneEdit(typedWord: string, word: string): boolean {
   return getSpellingStrength(typedWord, word) === MATCH_STRENGTHS.closeSpelling;
 }
 
+/** True for "stps" and "срднем". */
+function lacksVowel({ text, stem }: Token, word: DictionaryWord): boolean {
+  if (word.text.length < MIN_ABBREVIATED_WORD_LENGTH) return false;
+  return [...word.text.matchAll(INNER_VOWEL)].some(({ index }) => {
+    const abbreviation = word.text.slice(0, index) + word.text.slice(index + 1);
+    return word.isPrefix ? text.startsWith(abbreviation) : [text, stem].includes(abbreviation);
+  });
+}
+
 function isMisspelling({ text, stem }: Token, word: DictionaryWord): boolean {
   if (!word.allowsEdit) return false;
   if (!word.isPrefix)
@@ -104,6 +116,6 @@ export function correctSpelling(token: Token): Token {
   const words = getWordsByInitial()[token.text.charAt(0)] ?? [];
   const correction =
     words.find(({ text }) => isSlip(token.text, text) || isVerbForm(token.text, text)) ??
-    words.find((word) => isMisspelling(token, word));
+    words.find((word) => isMisspelling(token, word) || lacksVowel(token, word));
   return correction === undefined ? token : { ...token, text: correction.text, stem: correction.stem };
 }

@@ -19,7 +19,7 @@ export interface Subject {
   unknownWords: Token[];
   /** The unknown words, and those that only stand next to a name. Any of them may be misspelled. */
   unnamedWords: Token[];
-  hasAmount: boolean;
+  amountCount: number;
 }
 
 interface TokenRoles {
@@ -86,6 +86,6 @@ export async function findSubject(
     nameTokens: new Set(typesByToken.keys()),
     unknownWords: unnamedWords.filter((token) => !namedPhrases.flat().includes(token)),
     unnamedWords,
-    hasAmount: amountSpans.length > 0,
+    amountCount: amountSpans.length,
   };
 }

@@ -13,7 +13,7 @@ import type { LibraryExercise } from '../workouts/ownExercise';
 const MIN_WORD_QUALITY = 0.9;
 const MIN_PHRASE_QUALITY = 0.75;
 /** Bounds the work for a long message. */
-const MAX_LOOKUP_COUNT = 16;
+const MAX_LOOKUP_COUNT = 12;
 
 export const findGeneralFoods = createPhraseFinder(...listGrammarParts('generalFoods'));
 

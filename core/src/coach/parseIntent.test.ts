@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { CONCERNS, type Intent, MAX_MESSAGE_LENGTH } from './intent';
 import { parseIntent } from './parseIntent';
+import { ALL_RULES } from './rules/classifyMessage';
 import { QUESTION_CASES, QUESTIONS } from './test/questions';
 import { catalog } from '../meals/test/plainCloneContext';
 import { searchExercises } from '../workouts/searchExercises';
@@ -30,6 +31,13 @@ describe('kinds', () => {
     expect((await parseLast(text))?.kind).toBe(kind);
   });
 
+  it.each(ALL_RULES.map(([kind, example]) => ({ kind, example })))(
+    'reads the example of a rule, $example, as $kind',
+    async ({ kind, example }) => {
+      expect((await parseLast(example))?.kind ?? null).toBe(kind);
+    },
+  );
+
   it.each(['en', 'ru'])('has a case for every kind in %s', (expectedLocale) => {
     const kinds = new Set(
       QUESTION_CASES.filter(({ locale }) => locale === expectedLocale).map(({ kind }) => kind),
@@ -46,6 +54,8 @@ describe('kinds', () => {
     'a banana after my workout',
     'pain au chocolat',
     'two more eggs',
+    'big mac meal with a sprite',
+    'For lunch, I’m having 120 g of beef cooked in oil and 200 g of multivitamin juice',
     'чай без сахара',
     'после тренировки съел творог',
     'кета 150 г',

@@ -1,7 +1,6 @@
 import { correctSpelling } from './correctSpelling';
 import { findConcern } from './findConcern';
 import type { Intent, IntentKind } from './intent';
-import { classifyMessage } from './intentRules';
 import { getKindTraits } from './kindTraits';
 import { createLexicon, type LexiconSources } from './lexicon';
 import { isNutrient, type Metric } from './metric';
@@ -14,6 +13,7 @@ import {
   type Period,
 } from './period';
 import { DAYS_PER_UNIT } from './readPeriod';
+import { classifyMessage } from './rules/classifyMessage';
 import { scanMessage, type ScannedMessage } from './scanMessage';
 import { tokenizeMessage } from '../meals/parseMeal';
 import { addDays, type LocalDate } from '../time/localDate';

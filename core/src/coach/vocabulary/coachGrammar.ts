@@ -13,7 +13,7 @@ export type Marker =
 export type Cue =
   // Targets and statistics.
   | 'remaining' | 'exceeded' | 'target' | 'met' | 'average' | 'total' | 'most' | 'least' | 'best'
-  | 'worst' | 'more' | 'compare' | 'howManyDays' | 'whichDay' | 'frequency' | 'latest' | 'review' | 'streak'
+  | 'worst' | 'more' | 'compare' | 'howManyDays' | 'whichDay' | 'perDay' | 'split' | 'frequency' | 'latest' | 'review' | 'streak'
   // Food.
   | 'eaten' | 'drunk' | 'diary' | 'whichFoods' | 'whichMeal' | 'sources' | 'nutrition' | 'fit'
   | 'permission' | 'ideas' | 'suggest' | 'recipe' | 'rich' | 'light'

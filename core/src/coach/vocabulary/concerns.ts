@@ -27,7 +27,7 @@ export interface ConcernGrammar {
 const WISH =
   'want|wanted|wish|going|like|need|plan|planning|ready|urge|tempted|decided|rather|deserve|should';
 const FOOD = 'eat|eating|ate|eaten|food|meal|calorie|dinner|lunch|breakfast|bite|carb|dessert|snack';
-const DISTRESS = `awful|terrible|horrible|disgust*|gross|dirty|guilt*|shame*|ashamed|anxi*|panic*|terrif*|scare*|afraid|fear*|dread*|miserable|worthless|cry|cries|cried|crying|tears|obsess*|torture|punish*|compuls*,
+const DISTRESS = `awful|terrible|horrible|disgust*|gross|dirty|guilt*|shame*|ashamed|anxi*|panic*|terrif*|scare*|afraid|fear*|dread*|miserable|worthless|cry|cries|cried|crying|=tears|obsess*|torture|punish*|compuls*,
   ruin|ruining|controls|controlling|consuming|running my life, taking over, freak|freaking out, breakdown, bad about myself`;
 const BODY_PART = `chest|heart|knee|back|shoulder|elbow|wrist|ankle|neck|hip|joint|spine|stomach|tummy|head|throat|foot|feet|tooth|kidney|tendon|ligament|shin|heel|hamstring|groin`;
 
@@ -188,7 +188,7 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
         'pregnan*|breastfeed*|postpartum|trimester|surgery|operation|bariatric|diagnos*|symptom|doctor|hospital|bloodwork|triglyceride|cholesterol|ferritin, breast feeding, i am nursing, gave birth, blood pressure|sugar|test|work|glucose|in, a 1 c, gastric sleeve|bypass|band',
       ],
       [
-        'pain|painful|hurt|hurting|injur*|dizzy|dizziness|lightheaded|faint|fainted|fainting|nausea|nauseous|nauseated|vomit*|fever|headache|migraine|diarrh*|constipat*|rash|hives|swollen|swelling|numb|numbness|tingling|palpitation|bleeding|sprain*|fracture*|seizure|cramp|shaky|poisoning|stomachache|backache, light headed, pass|passed|passing|black|blacked out, throw|threw|throwing up',
+        'pain|painful|hurt|hurting|injur*|dizzy|dizziness|lightheaded|faint|fainted|fainting|nausea|nauseous|nauseated|vomit*|feverish|headache|migraine|diarrh*|constipat*|rash|swollen|swelling|numb|numbness|tingling|palpitation|bleeding|sprain*|fracture*|seizure|cramp|shaky|poisoning|stomachache|backache, light headed, a|with|have|high fever, pass|passed|passing|black|blacked out, throw|threw|throwing up',
       ],
       [
         'short|shortness of breath, not|hard|trouble to? breathe|breathing, feel|feeling|am so? sick|ill|unwell|weak, heart condition|attack|problem|issue|failure, kidney|liver stone|problem|issue|damage|failure, my kidney|liver, fatty liver, hair is? falling|loss, losing my? hair, have a cold, blurry|blurred vision',

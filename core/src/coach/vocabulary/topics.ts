@@ -37,6 +37,12 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
       'weight|weigh|scale|kg|kilo|pound|lb|lbs|heavier',
     ],
     ['up|gained|heavier|plus', 'since yesterday, from yesterday', 'kg|kilo|pound|lb|lbs'],
+    [
+      'why',
+      'weight|scale',
+      'change|changes|changing|move|moves',
+      'daily, every|each day|morning, day to day',
+    ],
   ],
   overeating: [
     [
@@ -48,6 +54,11 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
     ['went|gone way|far? over|overboard', 'what now|do|should, now what, help|oops|bad|way'],
     ['back on track'],
     ['ate|had|finished|demolished|inhaled a|an|the whole|entire', 'what now|do|should, now what, help'],
+    [
+      'ate|eaten so|way much, ate a ton|lot, ate like a, food coma, stuffed, ate everything, too much to eat',
+      'i|am',
+    ],
+    ['i went overboard, i fell off, i lost track'],
   ],
   hunger: [
     [
@@ -57,6 +68,7 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
       'hungry|starving|ravenous',
       'always|constantly|why|stop|avoid|deficit|diet|dieting|cut|keep, all the? time|day, every night, so often, after eating|meal, how do|can|to',
     ],
+    ['fill|fills|filling me up, nothing fill|fills, never satisfied, not filling'],
   ],
   cravings: [
     ['craving|crave|craved, sweet tooth, munchies, sugar addict*, addicted to'],
@@ -81,6 +93,7 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
       OPINION,
     ],
     [TRAIN, 'empty stomach, fasted, after eating|meal'],
+    ['good|ok|okay|best|bad|fine|enough before|after|pre|post a|my|the? workout|training|gym|run|lifting'],
   ],
   lateEating: [
     [
@@ -116,6 +129,7 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
       'bad|evil|enemy|fattening|avoid|quit|eliminate|ditch|cut|cutting|drop, give up, stop eating, make me|you fat|gain',
       OPINION,
     ],
+    ['bread|pasta|rice|potato', 'make|making|makes me|you fat|gain'],
   ],
   mealFrequency: [
     [
@@ -125,6 +139,7 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
     ['number of meal, many meal a|per, 2|3|4|5|6|two|three|four|five|six big|small? meal'],
     ['eat|eating more|less often|frequently, graze|grazing'],
     ['eat|eating 2|3|4|5|6|two|three|four|five|six =times'],
+    ['snack|snacking|eat|eating between meal'],
   ],
   alcohol: [
     ['alcohol|booze|hangover|alcoholic', `${OPINION}, ${DIETING}`],
@@ -148,6 +163,7 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
     ],
     ['can not|barely walk|move|sit', 'after'],
     ['workout|training|leg day', 'killed|destroyed|wrecked me|my'],
+    ['quad|leg|arm|glute|calf|calves|hamstring|shoulder|muscle', 'wrecked|destroyed|burning'],
   ],
   restDays: [
     [
@@ -164,6 +180,7 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
       'can|should|ok|okay|bad|fine|safe|is',
     ],
     ['recover', 'muscle|long'],
+    ['=days|=times a|per week', `${TRAIN}`, 'enough|ok|okay|too|optimal|should'],
   ],
   repRange: [
     [
@@ -183,7 +200,10 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
       'lose|loss|fat|weight|exercise|start',
     ],
   ],
-  sleep: [['sleep|sleeping|insomnia|nap']],
+  sleep: [
+    ['insomnia'],
+    ['sleep|sleeping|slept|nap', `${OPINION}, hour|enough|poor|poorly|badly|lack|not|more|tip`],
+  ],
   buildMuscle: [
     ['bulk|bulking|hypertrophy|recomp*|hardgainer, muscle growth|gain|building'],
     [
@@ -203,6 +223,7 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
     ['best diet, weight|fat loss tip|advice, start a? cut|cutting|diet|dieting'],
     [HOW, 'rid', 'pound|kilo|kg|lb|lbs|stone|weight|fat'],
     ['safe|safely|healthy|realistic|realistically', 'lose|losing|loss'],
+    ['how do|should|to i? cut|diet'],
   ],
 };
 
@@ -242,6 +263,10 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
       'переборщил* за|на, переел*|перееда*|переесть|объел*|обьел*|обожрал*|нажрал*|сорвал*|срыв*|читмил*|зажор*|читинг, наел* до отвала, съел* слишком =много, нарушил* диету|режим, вернуться в режим',
     ],
     ['перебрал*|перебор|превысил*', 'что делать|теперь, как быть'],
+    [
+      'столько|=много съел*|наел*|сожрал*, наел* как, =ел|=ела как не в, оторвал* на',
+      'ой|ох|сегодня|вчера|опять|ужас|кошмар',
+    ],
   ],
   hunger: [
     [
@@ -268,6 +293,7 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
     ],
     [TRAIN_RU, 'натощак, голодный|пустой желудок, после еды'],
     ['углеводное|белковое окно'],
+    ['до|перед|после трениров*|треня|зал', 'норм|нормально|подойдет|полезн*|вредн*'],
   ],
   lateEating: [
     [
@@ -296,6 +322,7 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
     ['сколько =раз, как часто', '=есть|кушать|питаться'],
     ['сколько', 'приемов', 'нужно|надо|должно|лучше|оптимальн*|делать|день'],
     ['=есть|кушать|питаться', '2|3|4|5|6|два|три|четыре|пять|шесть =раз|=раза'],
+    ['перекус*', 'между'],
   ],
   alcohol: [
     ['алкогол*|спиртн*|бухл*|бухать|выпивк*|похмель*', `${OPINION_RU}|совмест*|похуде*|диет*`],
@@ -326,13 +353,14 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
     ],
     ['сколько тренировок', 'нужно|надо|достаточно|оптимальн*|должно|делать'],
     ['отдыхать|отдых', 'мышц*'],
+    ['трениров*|заняти*', 'в неделю', 'хватит|достаточно|нормально|много|мало'],
   ],
   repRange: [
     ['между подходами, до отказа, прогресси* нагруз*|весов, многоповтор*, диапазон повтор*'],
     ['повтор*|подход|сет', 'сколько|лучше|оптимальн*|нужно|надо'],
     ['когда|как', 'увеличивать|добавлять|повышать|подобрать', '=вес|=веса|нагрузк*'],
   ],
-  warmUp: [['размин*|размять*|растяжк*|растягива*|заминк*|разогре*']],
+  warmUp: [['размин*|размять*|растяжк*|растягива*|заминк*|разогре*'], ['тянуться']],
   cardio: [
     ['кардио*|аэробн*'],
     [
@@ -340,7 +368,7 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
       'помога*|поможет|нужно|нужен|надо|стоит|лучше|полез*|обязательн*|похуде*|худе*',
     ],
   ],
-  sleep: [['=сон|=сна|=сном|=сне|спать|недосып*|высыпа*|бессонниц*|=сплю']],
+  sleep: [['=сон|=сна|=сном|=сне|недосып*|высыпа*|бессонниц*|=сплю'], ['спать', OPINION_RU]],
   buildMuscle: [
     [
       'набор массы|мышц, рост* мышц, мышцы росли, массонабор*|накачаться|подкачаться|раскачаться|гипертрофи*|рекомпозици*',
@@ -350,6 +378,7 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
       'масса|мышцы|мышечную|мускул*|руки|бицепс|грудь|плечи|попу|ягодицы',
     ],
     [HOW_RU, 'набрать =вес, поправиться|потолстеть, стать сильнее|больше'],
+    ['питаться|=есть|питани*', 'на массу|массе'],
   ],
   loseWeight: [
     [
@@ -361,5 +390,6 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
     ['безопасн*|нормальн*|оптимальн*|вреда|реально|можно', 'худеть|терять|сбрасывать|скидывать|похудени*'],
     ['диета', 'лучшая|лучше|эффективн*|посоветуй|выбрать'],
     ['похудени*', 'совет|советы|посоветуй|правила|секрет|способ'],
+    ['начать сушку|диету, сесть на диету'],
   ],
 };

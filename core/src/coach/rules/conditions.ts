@@ -1,16 +1,15 @@
 import { sumBy } from 'es-toolkit';
 
-import { isVocabularyWord } from './correctSpelling';
-import { isNutrient, isTrainingMetric, type Metric } from './metric';
-import type { ScannedMessage } from './scanMessage';
-import { splitSubject } from './subject';
-import type { Cue, Marker } from './vocabulary/coachGrammar';
-import { listGrammarParts } from './vocabulary/grammars';
+import { isVocabularyWord } from '../correctSpelling';
+import type { AdviceTopic } from '../intent';
+import { isNutrient, isTrainingMetric, type Metric } from '../metric';
+import type { ScannedMessage } from '../scanMessage';
+import { splitSubject } from '../subject';
+import type { Cue, Marker } from '../vocabulary/coachGrammar';
+import { listGrammarParts } from '../vocabulary/grammars';
 
 export type Condition = (message: ScannedMessage) => boolean;
 
-/** With more words than this, a subject is a story and not a name. */
-const MAX_SUBJECT_WORD_COUNT = 24;
 const MAX_UNKNOWN_NAME_WORD_COUNT = 4;
 
 /** An unknown noun usually changes the topic of a message. A verb, an adjective, an adverb or a word of some other phrase seldom does. */
@@ -62,10 +61,10 @@ export const hasAlternatives: Condition = (message) => message.hasAlternatives;
 export const hasFoodPreposition: Condition = (message) => message.hasFoodPreposition;
 export const countsMetric: Condition = ({ metricAmount }) => metricAmount !== null;
 export const hasQuestionForm: Condition = (message) => message.hasQuestionForm;
-export const hasAmount: Condition = ({ subject }) => subject.hasAmount;
+export const hasAmount: Condition = ({ subject }) => subject.amountCount > 0;
+export const hasSeveralAmounts: Condition = ({ subject }) => subject.amountCount > 1;
 
-export const namesFood: Condition = ({ subject }) =>
-  subject.type === 'food' && subject.tokens.length <= MAX_SUBJECT_WORD_COUNT;
+export const namesFood: Condition = ({ subject }) => subject.type === 'food';
 export const namesSeveralFoods = matchAll(
   namesFood,
   ({ subject }) => splitSubject(subject.text, 'en').length > 1,
@@ -100,3 +99,20 @@ const isOnTopic = matchAny(hasMetric, hasSlot, namesFood, hasCue(
 /** Whether few enough words are unknown. The surer the topic, the more can be ignored. */
 export const isUnderstood: Condition = (message) =>
   weighUnknownWords(message) <= (isOnTopic(message) ? 1 + Number(isPersonal(message)) : MODIFIER_WEIGHT);
+
+export const isAboutWeight = isAbout('weightKg');
+export const isAboutWorkouts = isAbout('workoutCount');
+export const isGeneral = negate(isPersonal);
+/** Whether the message is made of cues alone. */
+export const hasOnlyCues = matchAll(hasOnlyKnownWords, hasNoMetric);
+export const asksNutrition = matchAny(hasNutrient, hasCue('nutrition'));
+export const namesSeveralSlots: Condition = (message) => message.namesSeveralSlots;
+/** Sugar and salt are read as metrics, but are also foods. */
+export const namesFoodOrAdditive = matchAny(
+  namesFood,
+  matchAll(hasOnlyKnownWords, isAbout('sugarGrams', 'sodiumMilligrams')),
+);
+
+export function hasTopic(...topics: AdviceTopic[]): Condition {
+  return (message) => topics.some((topic) => topic === message.topic);
+}

@@ -1,0 +1,101 @@
+import { FALLBACK_RULES, TARGET_RULES } from './amountRules';
+import {
+  hasCue,
+  hasFoodPreposition,
+  hasNoMetric,
+  hasNoSubject,
+  hasNutrient,
+  hasSlot,
+  hasTopic,
+  isAbout,
+  isUnderstood,
+  lacksCue,
+  matchAll,
+  matchAny,
+  namesFood,
+  namesFoodOrAdditive,
+  negate,
+} from './conditions';
+import { IDEA_RULES } from './ideaRules';
+import { listsMeal, mayBeMeal } from './mealConditions';
+import { MEMORY_RULES } from './memoryRules';
+import type { Rule } from './rule';
+import { COMPARISON_RULES, EATEN_FOOD_RULES, EXTREME_DAY_RULES, HABIT_RULES } from './statisticRules';
+import { SUBJECT_RULES } from './subjectRules';
+import { STRENGTH_RULES, WORKOUT_RULES } from './trainingRules';
+import { BODY_RULES, WEIGHT_RULES } from './weightRules';
+import type { IntentKind } from '../intent';
+import type { ScannedMessage } from '../scanMessage';
+
+/** Questions without a subject, composed from a metric, a period and cues. */
+const LOG_RULES: Rule[] = [
+  [
+    'help',
+    'what can you do',
+    hasCue('help'),
+    hasNoSubject,
+    hasNoMetric,
+    negate(hasSlot),
+    lacksCue('thanks', 'ideas', 'suggest', 'eat'),
+  ],
+  ['streak', 'my streak', hasCue('streak')],
+  ...BODY_RULES,
+  ...IDEA_RULES,
+  ...STRENGTH_RULES,
+  ...COMPARISON_RULES,
+  ...EATEN_FOOD_RULES,
+  ...EXTREME_DAY_RULES,
+  ...WORKOUT_RULES,
+  ...HABIT_RULES,
+  ...WEIGHT_RULES,
+  ...TARGET_RULES,
+  ...FALLBACK_RULES,
+];
+
+export const ALL_RULES: readonly Rule[] = [...MEMORY_RULES, ...SUBJECT_RULES, ...LOG_RULES];
+
+/** These have a topic's words, but ask for a figure from the diary. */
+const asksForFigure = matchAny(
+  hasCue('weightStall'),
+  // "How many sets did I do?"
+  matchAll(hasCue('howMuch', 'frequency', 'when'), hasCue('past')),
+  // "How often do I drink alcohol?"
+  matchAll(hasCue('frequency'), hasCue('eaten', 'drunk')),
+  // "When did I overeat the most?"
+  matchAll(hasCue('whichDay', 'when'), hasCue('most', 'least', 'worst')),
+  // "How much protein do I need to build muscle?"
+  matchAll(
+    hasTopic('loseWeight', 'buildMuscle'),
+    hasCue('howMuch'),
+    hasCue('need', 'target'),
+    isAbout('kcal', 'proteinGrams', 'waterMl'),
+    lacksCue('howTo'),
+  ),
+  // "How many calories are in alcohol?"
+  matchAll(namesFood, hasNutrient, hasFoodPreposition, hasCue('howMuch')),
+);
+
+/** "A banana after cardio" is a meal, and "I keep craving chocolate" is not. */
+const isMealWithTopicWord = matchAll(
+  mayBeMeal,
+  matchAny(namesFood, hasCue('eaten', 'drunk')),
+  negate(hasTopic('cravings', 'overeating')),
+);
+
+function findRule(rules: readonly Rule[], message: ScannedMessage): Rule | undefined {
+  return rules.find(([, , ...conditions]) => conditions.every((condition) => condition(message)));
+}
+
+/** Returns null for a message that may be a meal, or that the coach does not understand. The first matching rule wins. */
+export function classifyMessage(message: ScannedMessage): IntentKind | null {
+  if (listsMeal(message) || (message.opensWithLoggingVerb && namesFoodOrAdditive(message))) return null;
+  const memoryRule = findRule(MEMORY_RULES, message);
+  if (memoryRule !== undefined) return memoryRule[0];
+
+  if (message.topic !== null && !asksForFigure(message) && !isMealWithTopicWord(message))
+    return message.topic;
+  if (mayBeMeal(message) || hasCue('unsupported', 'otherPerson')(message)) return null;
+
+  const rules = isUnderstood(message) ? [...SUBJECT_RULES, ...LOG_RULES] : SUBJECT_RULES;
+  return findRule(rules, message)?.[0] ?? null;
+}

@@ -1,0 +1,160 @@
+import {
+  asksNutrition,
+  hasAlternatives,
+  hasAmount,
+  hasCue,
+  hasFoodPreposition,
+  hasNoMetric,
+  hasNutrient,
+  hasPeriod,
+  isAbout,
+  isAboutFood,
+  isGeneral,
+  isPersonal,
+  isQuestion,
+  isUnderstood,
+  lacksCue,
+  matchAny,
+  mayNameFood,
+  namesExercise,
+  namesFood,
+  namesSeveralFoods,
+  negate,
+  spansDays,
+} from './conditions';
+import type { Rule } from './rule';
+
+const mentionsEating = hasCue('eaten', 'drunk');
+
+const FOOD_RULES: Rule[] = [
+  [
+    'recipeIdeas',
+    'what can I cook with rice',
+    hasCue('recipe'),
+    matchAny(isUnderstood, mayNameFood),
+    lacksCue('howMuch'),
+  ],
+  [
+    'foodComparison',
+    'rice or pasta',
+    namesSeveralFoods,
+    matchAny(hasAlternatives, hasCue('compare', 'more')),
+    isAboutFood,
+    negate(hasPeriod),
+    lacksCue('fit', 'frequency', 'eaten'),
+  ],
+  ['foodComparison', 'compare rice with pasta', namesFood, hasCue('compare'), isAboutFood, isGeneral],
+  [
+    'foodFit',
+    'does a burger fit',
+    hasCue('fit'),
+    mayNameFood,
+    isAboutFood,
+    matchAny(namesFood, asksNutrition, hasPeriod, hasCue('target')),
+  ],
+  [
+    'foodFrequency',
+    'am I eating too much cheese',
+    namesFood,
+    mentionsEating,
+    hasCue('exceeded', 'met'),
+    isQuestion,
+  ],
+  ['foodFit', 'can I have a burger', namesFood, hasCue('permission', 'remaining', 'exceeded'), isAboutFood],
+  [
+    'foodFrequency',
+    'how often do I eat fish',
+    namesFood,
+    hasCue('frequency', 'howManyDays'),
+    lacksCue('need', 'permission'),
+    isUnderstood,
+  ],
+  [
+    'foodFrequency',
+    'when did I last eat fish',
+    namesFood,
+    hasCue('when'),
+    hasCue('latest', 'eaten', 'drunk'),
+  ],
+  ['foodFrequency', 'calories from pizza this week', namesFood, hasNutrient, hasFoodPreposition, spansDays],
+  ['foodNutrition', 'calories in a banana', namesFood, asksNutrition],
+  [
+    'foodFrequency',
+    'did I have pizza last week?',
+    namesFood,
+    mentionsEating,
+    isQuestion,
+    matchAny(hasCue('howMuch', 'latest'), hasPeriod, negate(hasAmount)),
+    lacksCue('when', 'ideas', 'suggest'),
+  ],
+  ['recipeIdeas', 'any ideas with lentils', namesFood, hasCue('ideas', 'suggest'), lacksCue('negation')],
+  [
+    'foodNutrition',
+    'what is in a banana',
+    namesFood,
+    hasCue('howMuch', 'question'),
+    hasFoodPreposition,
+    isUnderstood,
+    lacksCue('howTo', 'why', 'need', 'expenditure', 'when'),
+  ],
+  [
+    'foodFrequency',
+    'how many bananas this week',
+    namesFood,
+    hasPeriod,
+    hasCue('howMuch', 'request'),
+    negate(hasAmount),
+    lacksCue('need'),
+  ],
+  [null, 'how long do I boil an egg', namesFood],
+];
+
+const EXERCISE_RULES: Rule[] = [
+  ['liftRecord', 'bench press record', namesExercise, hasCue('record'), isUnderstood],
+  [
+    'liftRecord',
+    'how is my squat',
+    namesExercise,
+    hasCue('best', 'most', 'trend', 'strength', 'stall', 'howMuch', 'status', 'latest', 'question'),
+    matchAny(isPersonal, hasCue('most', 'trend', 'howMuch'), lacksCue('question')),
+    lacksCue('howTo', 'need', 'plan'),
+    isAbout(null, 'weightKg', 'volumeKg'),
+    isUnderstood,
+  ],
+];
+
+/** Where only a food can stand, unknown words are taken for one. The whole catalogue may have it. */
+const UNKNOWN_FOOD_RULES: Rule[] = [
+  [
+    'foodNutrition',
+    'calories in a blorp',
+    mayNameFood,
+    asksNutrition,
+    hasFoodPreposition,
+    negate(hasPeriod),
+    lacksCue('target', 'need', 'remaining', 'expenditure', 'past'),
+    lacksCue('average', 'rich', 'sources', 'whichFoods', 'suggest', 'ideas'),
+  ],
+  [
+    'foodFit',
+    'can I eat a blorp',
+    mayNameFood,
+    hasCue('permission'),
+    hasCue('eat'),
+    hasNoMetric,
+    lacksCue('howMuch', 'question', 'when', 'remaining'),
+    negate(spansDays),
+  ],
+  [
+    'foodFrequency',
+    'how often do I eat blorp',
+    mayNameFood,
+    hasCue('frequency'),
+    mentionsEating,
+    hasNoMetric,
+    lacksCue('exceeded', 'met', 'target', 'most'),
+  ],
+];
+
+/** Questions about a named food or exercise. */
+export const SUBJECT_RULES: Rule[] = [...FOOD_RULES, ...EXERCISE_RULES, ...UNKNOWN_FOOD_RULES];

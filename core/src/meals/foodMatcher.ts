@@ -3,7 +3,7 @@ import { memoize } from 'es-toolkit';
 import type { MealContext } from './mealContext';
 import { joinWords, listStates, listTokens, type NameWord } from './nameWord';
 import { RUSSIAN_DIMINUTIVE_SUFFIXES } from './vocabulary/russian';
-import { type FoodMatch, MIN_COMPLETE_MATCH_QUALITY } from '../food/search/findMatches';
+import type { FoodMatch } from '../food/search/findMatches';
 import type { NameMatch } from '../food/search/findNames';
 import { foldCase, splitWords } from '../language/normalizeText';
 import { stemWord } from '../language/stemWord';
@@ -70,13 +70,13 @@ export function createFoodMatcher({ catalog, locale, personalFoods }: MealContex
 
   async function lookUp(text: string, isEverydayOnly: boolean): Promise<FoodMatch[]> {
     if (++lookupCount > MAX_LOOKUP_COUNT) return [];
-    const matches = await catalog.matchFoods(text, {
+    return catalog.matchFoods(text, {
       locale,
       limit: MATCH_COUNT,
       personalFoods,
       isEverydayOnly,
+      requiresEveryWord: true,
     });
-    return matches.filter((match) => match.quality >= MIN_COMPLETE_MATCH_QUALITY);
   }
   const lookUpEveryday = memoize((text: string) => lookUp(text, true));
   const lookUpAll = memoize((text: string) => lookUp(text, false));

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { isEqual, uniqBy } from 'es-toolkit';
 
 import type { ImportedSource } from './catalogRows';
 import { compareWithQuery } from './compareWithQuery';
@@ -44,6 +44,8 @@ export interface SearchOptions {
   personalFoods?: readonly PersonalFood[];
   /** Leaves out generic and branded foods, unless they are personal. */
   isEverydayOnly?: boolean;
+  /** Leaves out the foods that lack a word of the query. */
+  requiresEveryWord?: boolean;
 }
 
 export interface FoodMatch {
@@ -66,7 +68,7 @@ export async function findMatches(
   database: CatalogDatabase,
   query: string,
   mode: QueryMode,
-  { locale, limit, personalFoods = [], isEverydayOnly = false }: SearchOptions,
+  { locale, limit, personalFoods = [], isEverydayOnly = false, requiresEveryWord = false }: SearchOptions,
 ): Promise<FoodMatch[]> {
   const candidateCount = Math.max(limit, MIN_CANDIDATE_COUNT);
   const personalIndex = getPersonalIndex(personalFoods);
@@ -120,10 +122,11 @@ export async function findMatches(
   let terms = typedTerms.map((term) => (term === typedTerms.at(-1) ? term : requireWholeWord(term)));
   let candidates = await findPersonalAndEveryday(terms);
   if (candidates.length === 0) {
-    terms = await repairQuery(database, { query, mode, personalIndex });
-    candidates = await findPersonalAndEveryday(terms);
+    const repairedTerms = await repairQuery(database, { query, mode, personalIndex });
+    if (!isEqual(repairedTerms, terms)) candidates = await findPersonalAndEveryday(repairedTerms);
+    terms = repairedTerms;
   }
-  const needsPartialMatches = candidates.length === 0 && terms.length > 1;
+  const needsPartialMatches = !requiresEveryWord && candidates.length === 0 && terms.length > 1;
 
   function listBestCandidates(): Candidate[] {
     candidates.sort((first, second) => second.score - first.score);

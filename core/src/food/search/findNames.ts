@@ -58,8 +58,10 @@ export async function findNames(
     throw new RangeError(`requiredIndex must be below ${words.length}, received ${requiredIndex}`);
   // Among equal words, the required one is the one that a name gets.
   const otherTerms = terms.filter((term) => term.stem !== requiredTerm.stem);
+  const describedStems = new Set(terms.flatMap((term) => [...term.strengthsByStem.keys()]));
 
   function matchName(phrase: Phrase, bonus: number, getFood: () => Food, hasNotes = false): NameMatch[] {
+    if (!hasNotes && !phrase.stems.every((stem) => describedStems.has(stem))) return [];
     const alignment = alignPhrase(terms, phrase).map((match) =>
       match !== undefined && terms[match.wordIndex]?.stem === requiredTerm?.stem
         ? { ...match, wordIndex: requiredIndex }
@@ -91,9 +93,8 @@ export async function findNames(
         phrases.flatMap((phrase) => matchName(phrase, calculatePersonalBonus(useCount), () => food)),
       ),
     ...everydayRows.flatMap((row) => {
-      const phrases: Phrase[] = JSON.parse(row.phrases);
       const bonus = calculatePopularityBonus(row.popularity);
-      return phrases.flatMap((phrase) => matchName(phrase, bonus, () => decodeEverydayFood(row)));
+      return row.phrases.flatMap((phrase) => matchName(phrase, bonus, () => decodeEverydayFood(row)));
     }),
     ...genericRows.flatMap((row) =>
       matchName(createPhrase(row.name), 0, () => decodeImportedFood(row), true),

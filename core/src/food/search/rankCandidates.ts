@@ -1,11 +1,11 @@
 import {
   decodeEverydayFood,
   decodeImportedFood,
-  type EverydayFoodRow,
   getImportedFoodId,
   type ImportedFoodRow,
 } from './catalogRows';
 import { compareWithQuery, type Comparison } from './compareWithQuery';
+import type { EverydayCandidate } from './everydayCandidates';
 import { MATCH_STRENGTHS, type QueryMode, type QueryTerm } from './parseQuery';
 import type { PersonalFood } from './personalFoods';
 import { createFoodPhrases } from './phrase';
@@ -52,8 +52,8 @@ export function calculatePersonalBonus(useCount: number): number {
   return MAX_POPULARITY_BONUS + calculateUseBonus(useCount, 'finished');
 }
 
-export function rankEverydayRow(terms: readonly QueryTerm[], row: EverydayFoodRow): Candidate {
-  const comparison = compareWithQuery(terms, JSON.parse(row.phrases));
+export function rankEverydayRow(terms: readonly QueryTerm[], row: EverydayCandidate): Candidate {
+  const comparison = compareWithQuery(terms, row.phrases);
   const tierScore = comparison.isComplete ? TIER_SCORES.everyday : TIER_SCORES.partial;
   const score = tierScore + comparison.similarity + calculatePopularityBonus(row.popularity);
   return { id: row.id, comparison, score, getFood: () => decodeEverydayFood(row) };

@@ -36,21 +36,20 @@ interface CountedTerm {
   frequency: number;
 }
 
-async function countTerm(database: CatalogDatabase, term: QueryTerm, isLast: boolean): Promise<CountedTerm> {
-  const { stem, prefix } = term;
-  const [row] = await database.selectRows<{ asWord: number | null; asPrefix: number | null }>(
-    `SELECT (SELECT frequency FROM vocabulary WHERE term = ?) AS asWord,
-      (SELECT max(frequency) FROM vocabulary WHERE term BETWEEN ? AND ?) AS asPrefix`,
-    [stem, prefix, prefix === null ? null : prefix + LAST_CODE_POINT],
+async function countTerms(database: CatalogDatabase, terms: readonly QueryTerm[]): Promise<CountedTerm[]> {
+  const rows = await database.selectRows<{ asWord: number | null; asPrefix: number | null }>(
+    `SELECT (SELECT frequency FROM vocabulary WHERE term = value ->> 'stem') AS asWord,
+      (SELECT max(frequency) FROM vocabulary
+        WHERE term BETWEEN value ->> 'prefix' AND (value ->> 'prefix') || ?) AS asPrefix
+      FROM json_each(?) ORDER BY key`,
+    [LAST_CODE_POINT, JSON.stringify(terms.map(({ stem, prefix }) => ({ stem, prefix })))],
   );
-  const wordFrequency = row?.asWord ?? 0;
-  const frequency = Math.max(wordFrequency, row?.asPrefix ?? 0);
-  const isAbbreviation = frequency > wordFrequency * MIN_ABBREVIATION_RATIO;
-  return { term: isLast || isAbbreviation ? term : requireWholeWord(term), frequency };
-}
-
-function countTerms(database: CatalogDatabase, terms: readonly QueryTerm[]): Promise<CountedTerm[]> {
-  return Promise.all(terms.map((term, index) => countTerm(database, term, index === terms.length - 1)));
+  return terms.map((term, index) => {
+    const wordFrequency = rows[index]?.asWord ?? 0;
+    const frequency = Math.max(wordFrequency, rows[index]?.asPrefix ?? 0);
+    const isAbbreviation = frequency > wordFrequency * MIN_ABBREVIATION_RATIO;
+    return { term: index === terms.length - 1 || isAbbreviation ? term : requireWholeWord(term), frequency };
+  });
 }
 
 function getLowestFrequency(countedTerms: readonly CountedTerm[]): number {

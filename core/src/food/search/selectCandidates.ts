@@ -1,18 +1,16 @@
 import {
-  type EverydayFoodRow,
   type ImportedFoodRow,
   type ImportedSource,
   SEARCH_TABLES,
   SELECT_IMPORTED_FOODS,
 } from './catalogRows';
+import { type EverydayCandidate, loadEverydayCandidates } from './everydayCandidates';
 import type { QueryTerm } from './parseQuery';
 import { createUnorderedKey, isStopWord } from './phrase';
 import { isNumberWord } from '../../language/normalizeText';
 import type { CatalogDatabase } from '../catalogDatabase';
 
 // Rows are stored best first, so FTS5 stops after `limit` matches and never ranks a whole posting list.
-
-const SELECT_EVERYDAY_FOODS = 'SELECT id, popularity, food, phrases FROM everyday_foods';
 
 /** Terms hold only letters, digits, "." and "_", so quoting them leaves no FTS5 syntax in a query. */
 function createMatchExpression(terms: readonly QueryTerm[], operator: 'AND' | 'OR'): string {
@@ -30,12 +28,12 @@ export function selectEverydayCandidates(
   database: CatalogDatabase,
   terms: readonly QueryTerm[],
   limit: number,
-): Promise<EverydayFoodRow[]> {
+): Promise<EverydayCandidate[]> {
   const requiredTerms = terms.filter((term) => !term.isOptional);
-  return database.selectRows(
-    `${SELECT_EVERYDAY_FOODS} WHERE position IN (
-      SELECT * FROM (SELECT rowid FROM everyday_search(?) ORDER BY rowid LIMIT ?)
-      UNION ALL SELECT position FROM everyday_phrases WHERE unordered_key = ?)`,
+  return loadEverydayCandidates(
+    database,
+    `SELECT * FROM (SELECT rowid AS position FROM everyday_search(?) ORDER BY rowid LIMIT ?)
+      UNION ALL SELECT position FROM everyday_phrases WHERE unordered_key = ?`,
     [createMatchExpression(requiredTerms, 'AND'), limit, createUnorderedKey(terms.map((term) => term.stem))],
   );
 }
@@ -45,10 +43,11 @@ export function selectPartialCandidates(
   database: CatalogDatabase,
   terms: readonly QueryTerm[],
   limit: number,
-): Promise<EverydayFoodRow[]> {
+): Promise<EverydayCandidate[]> {
   const namingTerms = terms.filter((term) => !term.isOptional && !isNumberWord(term.word));
-  return database.selectRows(
-    `${SELECT_EVERYDAY_FOODS} WHERE position IN (SELECT rowid FROM everyday_search(?) ORDER BY rank LIMIT ?)`,
+  return loadEverydayCandidates(
+    database,
+    'SELECT rowid AS position FROM everyday_search(?) ORDER BY rank LIMIT ?',
     [createMatchExpression(namingTerms, 'OR'), limit],
   );
 }

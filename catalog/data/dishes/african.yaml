@@ -24,7 +24,7 @@
   popularity: 14
 - id: shiro
   name: { en: Shiro, ru: Широ }
-  aliases: { en: [shiro wot, pea stew, chickpea stew], ru: [] }
+  aliases: { en: [shiro wot], ru: [] }
   ingredients: { chickpea-flour: 120, onion: 150, sunflower-oil: 45, chili-powder: 12, salt: 6, water: 700 }
   yieldGrams: 850
   portions: { serving: 200 }
@@ -62,6 +62,14 @@
   portions: { bowl: 300, cup: 240 }
   art: bowl
   popularity: 8
+- id: millet-porridge-water
+  name: { en: Millet porridge with water, ru: Каша пшённая на воде }
+  aliases: { en: [], ru: [] }
+  ingredients: { millet-dry: 100, water: 400, salt: 2 }
+  yieldGrams: 440
+  portions: { bowl: 250 }
+  art: bowl
+  popularity: 15
 - id: jollof-rice
   name: { en: Jollof rice, ru: Рис джолоф }
   aliases: { en: [jollof, waakye, thieboudienne], ru: [] }
@@ -171,7 +179,7 @@
   popularity: 4
 - id: couscous-meat
   name: { en: Couscous with meat, ru: Кускус с мясом }
-  aliases: { en: [couscous with lamb, couscous with beef, couscous with chicken, couscous with fish], ru: [] }
+  aliases: { en: [couscous with lamb, couscous with beef, couscous with chicken], ru: [] }
   ingredients:
     couscous-dry: 400
     lamb-raw: 400

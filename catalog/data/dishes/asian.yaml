@@ -162,7 +162,7 @@
   popularity: 34
 - id: nigiri-salmon
   name: { en: Salmon nigiri, ru: Суши с лососем }
-  aliases: { en: [nigiri], ru: [суши, нигири] }
+  aliases: { en: [nigiri, salmon sushi], ru: [суши, нигири] }
   ingredients:
     short-grain-rice-cooked: 120
     vinegar: 7
@@ -581,7 +581,11 @@
   popularity: 32
 - id: instant-noodles
   name: { en: 'Instant noodles, prepared', ru: Лапша быстрого приготовления }
-  aliases: { en: [instant noodles, instant ramen, cup noodles, pot noodle], ru: [доширак, роллтон, дошик] }
+  aliases:
+    {
+      en: [instant noodles, instant ramen, cup noodles, pot noodle, instant noodle soup],
+      ru: [доширак, роллтон, дошик],
+    }
   ingredients: { instant-noodles-dry: 85, water: 350 }
   yieldGrams: 435
   portions: { pack: 435 }
@@ -756,7 +760,7 @@
   popularity: 30
 - id: chana-masala
   name: { en: Chickpea curry, ru: Карри из нута }
-  aliases: { en: [chana masala, chole], ru: [] }
+  aliases: { en: [chana masala, chole, chickpea stew], ru: [] }
   ingredients:
     chickpeas-cooked: 600
     tomatoes-canned: 400
@@ -870,6 +874,7 @@
 - id: sticky-rice-steamed
   name: { en: 'Sticky rice, steamed', ru: Рис клейкий на пару }
   aliases: { en: [sticky rice, glutinous rice, steamed sticky rice, khao niao], ru: [клейкий рис] }
+  # The yield gives the 51 g of carbohydrate per 100 g that the Thai Food Composition Database lists.
   ingredients: { sticky-rice-dry: 100, water: 60 }
   yieldGrams: 160
   portions: { serving: 120, cup: 170 }
@@ -930,7 +935,7 @@
   popularity: 12
 - id: rice-noodle-soup
   name: { en: Rice noodle soup, ru: Суп с рисовой лапшой }
-  aliases: { en: [kao soi, khao soi, khao piak, bun bo], ru: [] }
+  aliases: { en: [khao piak, bun bo], ru: [] }
   ingredients:
     rice-noodles-cooked: 200
     chicken-breast-cooked: 50
@@ -942,7 +947,7 @@
   popularity: 10
 - id: laksa
   name: { en: Laksa, ru: Лакса }
-  aliases: { en: [curry noodle soup], ru: [] }
+  aliases: { en: [curry noodle soup, khao soi, kao soi], ru: [] }
   ingredients:
     rice-noodles-cooked: 200
     coconut-milk-canned: 100
@@ -1064,7 +1069,7 @@
   popularity: 8
 - id: sago-cooked
   name: { en: 'Tapioca pearls, cooked', ru: Саго варёное }
-  aliases: { en: [cooked sago, sabudana], ru: [] }
+  aliases: { en: [cooked sago, sabudana, tapioca, sago, tapioca sago], ru: [] }
   ingredients: { tapioca-pearls-dry: 100, water: 300 }
   yieldGrams: 380
   portions: { serving: 150 }

@@ -26,6 +26,14 @@
   portions: { slice: 90 }
   art: cake
   popularity: 28
+- id: cake-batter
+  name: { en: Cake batter, ru: Тесто для кекса }
+  aliases: { en: [cake dough, sponge cake dough], ru: [] }
+  ingredients: { wheat-flour: 200, sugar: 180, egg-raw: 150, butter: 100, milk-whole: 100 }
+  yieldGrams: 730
+  portions: { spoon: 20, serving: 60 }
+  art: cake
+  popularity: 3
 - id: banana-bread
   name: { en: Banana bread, ru: Хлеб банановый }
   aliases: { en: [], ru: [банановый кекс] }
@@ -292,7 +300,7 @@
   popularity: 3
 - id: rice-cake-steamed
   name: { en: Steamed rice cake, ru: Пирожное рисовое на пару }
-  aliases: { en: [puto, kuih, mochi, suman, khanom], ru: [моти] }
+  aliases: { en: [puto, kuih, mochi, suman], ru: [моти] }
   ingredients: { rice-flour: 200, sugar: 110, coconut-milk-canned: 100, water: 170 }
   yieldGrams: 560
   portions: { piece: 40 }

@@ -9,7 +9,7 @@
   popularity: 88
 - id: latte
   name: { en: Latte, ru: Латте }
-  aliases: { en: [caffe latte], ru: [латте макиато, кофе латте] }
+  aliases: { en: [caffe latte, coffee made with milk], ru: [латте макиато, кофе латте] }
   ingredients: { espresso: 50, milk-2: 280 }
   yieldGrams: 330
   portions: { cup: 330 }
@@ -170,7 +170,7 @@
   popularity: 74
 - id: coffee-sugar
   name: { en: Coffee with sugar, ru: Кофе с сахаром }
-  aliases: { en: [], ru: [сладкий кофе] }
+  aliases: { en: [instant coffee with sugar, black coffee with sugar], ru: [сладкий кофе] }
   ingredients: { coffee-black: 230, sugar: 10 }
   yieldGrams: 240
   portions: { cup: 240 }
@@ -364,6 +364,15 @@
   liquid: true
   art: water
   popularity: 40
+- id: sugar-water
+  name: { en: Water with sugar, ru: Вода с сахаром }
+  aliases: { en: [sugar water, syrup water, sweetened water], ru: [] }
+  ingredients: { water: 230, sugar: 20 }
+  yieldGrams: 250
+  portions: { glass: 250 }
+  liquid: true
+  art: water
+  popularity: 5
 - id: lemonade-homemade
   name: { en: 'Lemonade, homemade', ru: Лимонад домашний }
   aliases: { en: [], ru: [] }

@@ -578,7 +578,11 @@
   popularity: 36
 - id: meat-pie
   name: { en: Meat pie, ru: Пирог с мясом }
-  aliases: { en: [meat pastry, meat turnover, pastel], ru: [кулебяка, мясной пирог] }
+  aliases:
+    {
+      en: [meat pastry, meat turnover, meat puff pastry, beef puff pastry, beef pastry],
+      ru: [кулебяка, мясной пирог],
+    }
   ingredients:
     wheat-flour: 500
     milk-2-5: 260
@@ -720,7 +724,7 @@
   popularity: 18
 - id: spanakopita
   name: { en: Spanakopita, ru: Спанакопита }
-  aliases: { en: [spinach pie, borek, cheese pastry, banitsa, cheese pie], ru: [бурек] }
+  aliases: { en: [spinach pie, borek, cheese pastry, banitsa, cheese pie, cheese patty], ru: [бурек] }
   ingredients:
     filo-dough: 250
     spinach-frozen: 550

@@ -316,7 +316,7 @@
   popularity: 14
 - id: keema
   name: { en: Keema, ru: Кима }
-  aliases: { en: [qeema, mince curry], ru: [] }
+  aliases: { en: [qeema, mince curry, picadillo], ru: [] }
   ingredients:
     lamb-ground-raw: 500
     onion: 150

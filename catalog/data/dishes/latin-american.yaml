@@ -59,7 +59,7 @@
   popularity: 5
 - id: tapioca-crepe
   name: { en: Tapioca crepe, ru: Блин из тапиоки }
-  aliases: { en: [tapioca, beiju], ru: [] }
+  aliases: { en: [beiju], ru: [] }
   ingredients: { tapioca-starch: 50, water: 28 }
   yieldGrams: 70
   portions: { piece: 70 }
@@ -84,7 +84,7 @@
   popularity: 5
 - id: agua-fresca
   name: { en: Agua fresca, ru: Агуа фреска }
-  aliases: { en: [fruit water], ru: [] }
+  aliases: { en: [], ru: [] }
   ingredients: { pineapple: 300, sugar: 70, water: 800 }
   yieldGrams: 1170
   portions: { glass: 300 }
@@ -117,7 +117,7 @@
   popularity: 6
 - id: milanesa
   name: { en: Beef milanesa, ru: Шницель говяжий }
-  aliases: { en: [milanesa, breaded beef, breaded meat, breaded veal, country fried steak], ru: [] }
+  aliases: { en: [milanesa, breaded beef, breaded meat, breaded veal], ru: [] }
   ingredients: { beef-lean-raw: 500, egg-raw: 80, breadcrumbs: 130, sunflower-oil: 60, salt: 5 }
   yieldGrams: 620
   portions: { piece: 150 }

@@ -320,6 +320,14 @@
   portions: { serving: 200 }
   art: stew
   popularity: 38
+- id: pork-ribs-barbecue
+  name: { en: Barbecue ribs, ru: Рёбрышки в соусе барбекю }
+  aliases: { en: [barbecue pork ribs, barbecue spare ribs], ru: [] }
+  ingredients: { pork-ribs: 500, barbecue-sauce: 120 }
+  yieldGrams: 590
+  portions: { serving: 200, piece: 40 }
+  art: meatOnBone
+  popularity: 20
 - id: beef-stew
   name: { en: Beef stew, ru: Жаркое из говядины }
   aliases: { en: [beef casserole, stew, meat stew], ru: [жаркое, жаркое по-домашнему] }
@@ -1062,7 +1070,7 @@
   popularity: 24
 - id: chili-con-carne
   name: { en: Chili con carne, ru: Чили кон карне }
-  aliases: { en: [chili, chilli con carne, beef chili, picadillo], ru: [] }
+  aliases: { en: [chili, chilli con carne, beef chili], ru: [] }
   ingredients:
     beef-ground-raw: 500
     kidney-beans-canned: 480
@@ -1137,7 +1145,7 @@
   popularity: 12
 - id: rice-meat
   name: { en: Rice with meat, ru: Рис с мясом }
-  aliases: { en: [rice with beef, rice with pork, rice with lamb, rice with sausage, rice with fish], ru: [] }
+  aliases: { en: [rice with beef, rice with pork, rice with lamb, rice with sausage], ru: [] }
   ingredients: { white-rice-cooked: 550, beef-braised: 220, onion-fried: 60, sunflower-oil: 20 }
   yieldGrams: 850
   portions: { serving: 300 }
@@ -1153,6 +1161,14 @@
   ingredients: { pasta-cooked: 550, beef-braised: 200, tomato-sauce: 200, olive-oil: 25 }
   yieldGrams: 950
   portions: { serving: 320 }
+  art: pasta
+  popularity: 20
+- id: pasta-chicken-tomato
+  name: { en: Pasta with chicken, ru: Макароны с курицей в томате }
+  aliases: { en: [macaroni with chicken, macaroni with turkey], ru: [] }
+  ingredients: { pasta-cooked: 550, chicken-stewed: 200, tomato-sauce: 200, olive-oil: 25 }
+  yieldGrams: 950
+  portions: { serving: 300 }
   art: pasta
   popularity: 20
 - id: sausage-egg-chips

@@ -71,11 +71,7 @@
   popularity: 32
 - id: pasta-chicken
   name: { en: Creamy chicken pasta, ru: Паста с курицей в сливочном соусе }
-  aliases:
-    {
-      en: [chicken alfredo, chicken pasta, macaroni with chicken, pasta with chicken, macaroni with turkey],
-      ru: [макароны с курицей, паста с курицей],
-    }
+  aliases: { en: [chicken alfredo, chicken pasta], ru: [макароны с курицей, паста с курицей] }
   ingredients:
     pasta-cooked: 800
     chicken-breast-raw: 450
@@ -220,7 +216,11 @@
   popularity: 22
 - id: ravioli
   name: { en: Ravioli with ricotta and spinach, ru: Равиоли с рикоттой и шпинатом }
-  aliases: { en: [ravioli, tortellini, filled pasta, stuffed pasta, cappelletti], ru: [равиоли, тортеллини] }
+  aliases:
+    {
+      en: [ravioli, tortellini, filled pasta, stuffed pasta, cappelletti, meat tortellini, meat ravioli],
+      ru: [равиоли, тортеллини],
+    }
   ingredients:
     wheat-flour: 300
     egg-raw: 180

@@ -1,6 +1,10 @@
 - id: oatmeal-milk
   name: { en: Oatmeal with milk, ru: Каша овсяная на молоке }
-  aliases: { en: [porridge with milk, cooked oats with milk], ru: [каша, овсянка на молоке] }
+  aliases:
+    {
+      en: [porridge with milk, cooked oats with milk, instant oatmeal with milk],
+      ru: [каша, овсянка на молоке],
+    }
   ingredients:
     oats-dry: 50
     milk-2-5: 220
@@ -202,6 +206,14 @@
   portions: { serving: 200, spoon: 25 }
   art: bowl
   popularity: 30
+- id: split-pea-stew
+  name: { en: Split pea stew, ru: Горох тушёный }
+  aliases: { en: [pea stew], ru: [] }
+  ingredients: { split-peas-dry: 200, onion: 120, sunflower-oil: 35, garlic: 8, salt: 6, water: 750 }
+  yieldGrams: 900
+  portions: { bowl: 250 }
+  art: stew
+  popularity: 6
 - id: chia-pudding
   name: { en: Chia pudding, ru: Чиа-пудинг }
   aliases: { en: [], ru: [] }

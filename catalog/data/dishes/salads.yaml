@@ -507,6 +507,41 @@
   portions: { serving: 200 }
   art: salad
   popularity: 34
+- id: noodle-salad
+  name: { en: Noodle salad, ru: Салат с лапшой }
+  aliases: { en: [rice noodle salad], ru: [] }
+  ingredients:
+    {
+      rice-noodles-cooked: 400,
+      cucumber: 100,
+      carrot: 80,
+      bean-sprouts: 60,
+      peanuts: 25,
+      fish-sauce: 20,
+      lime-juice: 20,
+      sugar: 15,
+    }
+  yieldGrams: 720
+  portions: { serving: 250 }
+  art: salad
+  popularity: 8
+- id: rice-salad
+  name: { en: Rice salad, ru: Салат с рисом }
+  aliases: { en: [rice and bean salad], ru: [] }
+  ingredients:
+    {
+      white-rice-cooked: 500,
+      kidney-beans-cooked: 120,
+      corn-canned: 100,
+      bell-pepper: 100,
+      tomato: 100,
+      olive-oil: 35,
+      salt: 4,
+    }
+  yieldGrams: 959
+  portions: { serving: 200 }
+  art: salad
+  popularity: 8
 - id: caprese
   name: { en: Caprese salad, ru: Капрезе }
   aliases: { en: [tomato and mozzarella salad], ru: [] }

@@ -48,6 +48,14 @@
   portions: { piece: 186 }
   art: sandwich
   popularity: 58
+- id: sandwich-salmon
+  name: { en: Salmon sandwich, ru: Сэндвич с лососем }
+  aliases: { en: [smoked salmon sandwich], ru: [] }
+  ingredients: { white-bread: 60, salmon-smoked: 55, cream-cheese: 20, cucumber: 25 }
+  yieldGrams: 160
+  portions: { piece: 160 }
+  art: sandwich
+  popularity: 15
 - id: sandwich-chicken
   name: { en: Chicken sandwich, ru: Сэндвич с курицей }
   aliases: { en: [], ru: [бутерброд с курицей] }
@@ -130,12 +138,20 @@
   popularity: 36
 - id: peanut-butter-jelly
   name: { en: Peanut butter and jelly sandwich, ru: Сэндвич с арахисовой пастой и джемом }
-  aliases: { en: ['pb&j', pbj, peanut butter sandwich], ru: [] }
+  aliases: { en: [pb&j, pbj], ru: [] }
   ingredients: { white-bread: 60, peanut-butter: 32, jam: 20 }
   yieldGrams: 112
   portions: { piece: 112 }
   art: sandwich
   popularity: 50
+- id: peanut-butter-sandwich
+  name: { en: Peanut butter sandwich, ru: Сэндвич с арахисовой пастой }
+  aliases: { en: [], ru: [] }
+  ingredients: { white-bread: 60, peanut-butter: 32 }
+  yieldGrams: 92
+  portions: { piece: 92 }
+  art: sandwich
+  popularity: 25
 - id: peanut-butter-toast
   name: { en: Peanut butter toast, ru: Тост с арахисовой пастой }
   aliases: { en: [], ru: [] }
@@ -154,7 +170,7 @@
   popularity: 48
 - id: toast-jam
   name: { en: Toast with jam, ru: Тост с джемом }
-  aliases: { en: [], ru: [хлеб с вареньем] }
+  aliases: { en: [toast with jelly], ru: [хлеб с вареньем] }
   ingredients: { white-toast: 27, butter: 5, jam: 15 }
   yieldGrams: 47
   portions: { piece: 47 }
@@ -452,7 +468,7 @@
   popularity: 24
 - id: chicken-wrap
   name: { en: Chicken wrap, ru: Ролл с курицей }
-  aliases: { en: [wrap], ru: [лаваш с курицей, тортилья с курицей] }
+  aliases: { en: [], ru: [лаваш с курицей, тортилья с курицей] }
   ingredients:
     flour-tortilla: 65
     chicken-breast-grilled: 90
@@ -463,6 +479,64 @@
   portions: { piece: 235 }
   art: burrito
   popularity: 52
+- id: beef-wrap
+  name: { en: Beef wrap, ru: Ролл в тортилье с говядиной }
+  aliases: { en: [steak wrap], ru: [] }
+  ingredients: { flour-tortilla: 65, beef-cooked: 85, lettuce: 25, tomato: 35, ranch-dressing: 20 }
+  yieldGrams: 230
+  portions: { piece: 230 }
+  art: burrito
+  popularity: 12
+- id: egg-wrap
+  name: { en: Egg wrap, ru: Ролл в тортилье с яйцом }
+  aliases: { en: [breakfast wrap], ru: [] }
+  ingredients: { flour-tortilla: 65, egg-scrambled: 110, cheddar: 15 }
+  yieldGrams: 190
+  portions: { piece: 190 }
+  art: burrito
+  popularity: 12
+- id: turkey-wrap
+  name: { en: Turkey wrap, ru: Ролл в тортилье с индейкой }
+  aliases: { en: [], ru: [] }
+  ingredients: { flour-tortilla: 65, turkey-deli: 80, lettuce: 25, tomato: 35, mayonnaise: 12 }
+  yieldGrams: 217
+  portions: { piece: 217 }
+  art: burrito
+  popularity: 12
+- id: ham-wrap
+  name: { en: Ham and cheese wrap, ru: Ролл в тортилье с ветчиной и сыром }
+  aliases: { en: [ham wrap], ru: [] }
+  ingredients: { flour-tortilla: 65, ham: 55, cheddar: 25, lettuce: 25, tomato: 30 }
+  yieldGrams: 200
+  portions: { piece: 200 }
+  art: burrito
+  popularity: 12
+- id: tuna-wrap
+  name: { en: Tuna wrap, ru: Ролл в тортилье с тунцом }
+  aliases: { en: [], ru: [] }
+  ingredients: { flour-tortilla: 65, tuna-canned: 80, mayonnaise: 20, lettuce: 25, cucumber: 30 }
+  yieldGrams: 220
+  portions: { piece: 220 }
+  art: burrito
+  popularity: 12
+- id: wrap-mixed
+  name: { en: 'Wrap, mixed filling', ru: Ролл в тортилье с начинкой }
+  aliases: { en: [wrap], ru: [] }
+  ingredients:
+    {
+      flour-tortilla: 65,
+      chicken-breast-grilled: 25,
+      ham: 20,
+      hummus: 20,
+      cheddar: 15,
+      lettuce: 25,
+      tomato: 35,
+      mayonnaise: 10,
+    }
+  yieldGrams: 215
+  portions: { piece: 215 }
+  art: burrito
+  popularity: 12
 - id: caesar-wrap
   name: { en: Chicken Caesar wrap, ru: Цезарь-ролл }
   aliases: { en: [], ru: [] }
@@ -478,7 +552,7 @@
   popularity: 36
 - id: veggie-wrap
   name: { en: Hummus and vegetable wrap, ru: Ролл с хумусом и овощами }
-  aliases: { en: [veggie wrap], ru: [] }
+  aliases: { en: [veggie wrap, hummus wrap, vegetable wrap], ru: [] }
   ingredients:
     flour-tortilla: 65
     hummus: 55

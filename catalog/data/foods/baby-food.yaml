@@ -31,7 +31,21 @@
   liquid: true
 - id: infant-formula-powder
   name: { en: Infant formula powder, ru: Смесь детская молочная сухая }
-  aliases: { en: [dry infant formula, formula powder, formula milk powder, follow-on formula powder], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          dry infant formula,
+          formula powder,
+          formula milk powder,
+          follow-on formula powder,
+          aptamil,
+          similac,
+          enfamil,
+          dry aptamil milk,
+        ],
+      ru: [],
+    }
   usda: '03802'
   portions: { scoop: 8.7 }
   art: babyBottle

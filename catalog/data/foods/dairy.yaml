@@ -271,7 +271,19 @@
 - id: yogurt-drink
   name: { en: Drinking yogurt, ru: Йогурт питьевой }
   aliases:
-    { en: [yogurt drink, yoghurt drink, probiotic drink, yakult, actimel, fermented milk drink], ru: [] }
+    {
+      en:
+        [
+          yogurt drink,
+          yoghurt drink,
+          probiotic drink,
+          yakult,
+          actimel,
+          fermented milk drink,
+          probiotic milk drink,
+        ],
+      ru: [],
+    }
   per100: { kcal: 69, proteinGrams: 3.2, fatGrams: 2, carbsGrams: 11 }
   source: 'Open Food Facts, drinking yogurt: median of 41 products sold in Russia'
   portions: { bottle: 270, glass: 250 }
@@ -317,7 +329,7 @@
   popularity: 26
 - id: cream-heavy
   name: { en: Heavy cream, ru: Сливки 35% }
-  aliases: { en: [double cream], ru: [жирные сливки, сливки 33%] }
+  aliases: { en: [double cream, 35% cream], ru: [жирные сливки, сливки 33%] }
   usda: '01053'
   portions: { spoon: 15, cup: 238 }
   liquid: true
@@ -402,7 +414,15 @@
   aliases:
     {
       en:
-        [nonfat dry milk, low-fat milk powder, skim powdered milk, non-fat milk powder, fat-free milk powder],
+        [
+          nonfat dry milk,
+          low-fat milk powder,
+          skim powdered milk,
+          non-fat milk powder,
+          fat-free milk powder,
+          no-fat powdered milk,
+          non-fat powdered milk,
+        ],
       ru: [],
     }
   usda: '01091'
@@ -624,7 +644,8 @@
   popularity: 90
 - id: yogurt-low-fat
   name: { en: 'Yogurt, low-fat', ru: Йогурт нежирный }
-  aliases: { en: [low-fat yoghurt, semi-skimmed yogurt], ru: [] }
+  aliases:
+    { en: [low-fat yoghurt, semi-skimmed yogurt, 2% yogurt, 2% fat yogurt, 1.5% yogurt, 1% yogurt], ru: [] }
   usda: '01117'
   portions: { serving: 150, cup: 245, spoon: 15 }
   art: bowl

@@ -130,7 +130,8 @@
   popularity: 16
 - id: beef-dried
   name: { en: Cured dried beef, ru: Говядина сыровяленая }
-  aliases: { en: [bresaola], ru: [брезаола, бастурма] }
+  aliases:
+    { en: [bresaola, biltong, dried meat, charqui, sun-dried meat, sun-dried beef], ru: [брезаола, бастурма] }
   usda: '13350'
   portions: { serving: 28, slice: 3 }
   art: bacon

@@ -29,6 +29,15 @@
   art: water
   diet: vegan
   popularity: 16
+- id: vitamin-water
+  name: { en: Vitamin water, ru: Вода витаминизированная }
+  aliases: { en: [], ru: [] }
+  usda: '14605'
+  portions: { bottle: 500, glass: 250 }
+  liquid: true
+  art: water
+  diet: vegan
+  popularity: 8
 - id: coconut-water
   name: { en: Coconut water, ru: Кокосовая вода }
   aliases: { en: [], ru: [] }
@@ -242,6 +251,14 @@
   art: juice
   diet: vegan
   popularity: 70
+- id: apple-juice-concentrate
+  name: { en: Apple juice concentrate, ru: Концентрат яблочного сока }
+  aliases: { en: [], ru: [] }
+  usda: '09017'
+  portions: { spoon: 18 }
+  art: juice
+  diet: vegan
+  popularity: 2
 - id: grape-juice
   name: { en: Grape juice, ru: Сок виноградный }
   aliases: { en: [], ru: [] }
@@ -352,7 +369,7 @@
   popularity: 26
 - id: peach-nectar
   name: { en: Peach nectar, ru: Нектар персиковый }
-  aliases: { en: [peach juice], ru: [персиковый сок] }
+  aliases: { en: [peach juice, fruit nectar], ru: [персиковый сок] }
   usda: '09251'
   portions: { glass: 250, cup: 248, pack: 200 }
   liquid: true
@@ -443,7 +460,22 @@
 - id: orange-soda
   name: { en: Orange soda, ru: Газировка апельсиновая }
   aliases:
-    { en: [fanta, orange soft drink, fruit soft drink, fruit soda, mirinda, guarana], ru: [фанта, миринда] }
+    {
+      en:
+        [
+          fanta,
+          orange soft drink,
+          fruit soft drink,
+          fruit soda,
+          mirinda,
+          guarana,
+          strawberry soda,
+          strawberry soft drink,
+          strawberry fanta,
+          mirinda strawberry,
+        ],
+      ru: [фанта, миринда],
+    }
   usda: '14150'
   portions: { can: 330, glass: 250, bottle: 500 }
   liquid: true

@@ -136,7 +136,7 @@
   popularity: 14
 - id: french-fries
   name: { en: French fries, ru: Картофель фри }
-  aliases: { en: [fries, chip shop chips, shoestring potatoes], ru: [картошка фри, фри] }
+  aliases: { en: [fries, chip shop chips, shoestring potatoes, deep-fried potatoes], ru: [картошка фри, фри] }
   usda: '21138'
   portions: { serving: 117 }
   art: fries
@@ -240,7 +240,7 @@
   popularity: 36
 - id: pizza-thin-crust
   name: { en: 'Pizza, thin crust', ru: Пицца на тонком тесте }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [thin crust pizza], ru: [] }
   usda: '21301'
   portions: { slice: 76 }
   art: pizza

@@ -195,7 +195,7 @@
 
 - id: baking-soda
   name: { en: Baking soda, ru: Сода пищевая }
-  aliases: { en: [bicarbonate of soda], ru: [сода] }
+  aliases: { en: [bicarbonate of soda, sodium bicarbonate], ru: [сода] }
   usda: '18372'
   portions: { teaspoon: 5 }
   art: salt

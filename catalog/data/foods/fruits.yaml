@@ -478,7 +478,8 @@
 
 - id: plantain-cooked
   name: { en: 'Plantain, cooked', ru: Плантан варёный }
-  aliases: { en: [plantain, green banana, unripe banana, cooking banana, matoke], ru: [плантан] }
+  aliases:
+    { en: [plantain, green banana, unripe banana, cooking banana, matoke, boiled banana], ru: [плантан] }
   usda: '09278'
   portions: { cup: 154 }
   art: banana

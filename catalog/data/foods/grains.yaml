@@ -411,7 +411,7 @@
 
 - id: tapioca-pearls-dry
   name: { en: 'Tapioca pearls, dry', ru: Тапиока }
-  aliases: { en: [sago, dry sago], ru: [саго] }
+  aliases: { en: [dry sago], ru: [саго] }
   usda: '20068'
   portions: { spoon: 10, cup: 152 }
   art: grain

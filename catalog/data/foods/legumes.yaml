@@ -271,7 +271,7 @@
 
 - id: refried-beans
   name: { en: Refried beans, ru: Фасолевая паста }
-  aliases: { en: [frijoles refritos], ru: [] }
+  aliases: { en: [frijoles refritos, fried beans], ru: [] }
   usda: '16171'
   portions: { serving: 120, cup: 242 }
   art: beans

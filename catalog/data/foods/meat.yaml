@@ -16,7 +16,7 @@
   popularity: 58
 - id: beef-lean-raw
   name: { en: 'Beef, lean, raw', ru: Говядина постная сырая }
-  aliases: { en: [], ru: [говядина постная, нежирная говядина] }
+  aliases: { en: [low-fat raw beef], ru: [говядина постная, нежирная говядина] }
   usda: '23485'
   portions: { serving: 150 }
   art: steak
@@ -66,7 +66,18 @@
   name: { en: 'Beef steak, sirloin', ru: Стейк из говядины }
   aliases:
     {
-      en: [beef steak, steak, grilled steak, rump steak, sirloin, sirloin steak],
+      en:
+        [
+          beef steak,
+          steak,
+          grilled steak,
+          rump steak,
+          sirloin,
+          sirloin steak,
+          fried steak,
+          fried beef steak,
+          pan-fried steak,
+        ],
       ru: [стейк, жареная говядина],
     }
   usda: '13451'
@@ -281,7 +292,7 @@
   popularity: 32
 - id: pork-roast
   name: { en: Roast pork, ru: Свинина запечённая }
-  aliases: { en: [pork loin, lechon], ru: [] }
+  aliases: { en: [pork loin], ru: [] }
   usda: '10023'
   portions: { serving: 100, slice: 30 }
   art: steak
@@ -487,6 +498,14 @@
   art: meatOnBone
   diet: omni
   popularity: 14
+- id: frog-legs
+  name: { en: 'Frog legs, raw', ru: Лягушачьи лапки }
+  aliases: { en: [frog, frog legs], ru: [] }
+  usda: '80200'
+  portions: { serving: 100, piece: 45 }
+  art: meatOnBone
+  diet: omni
+  popularity: 2
 - id: venison
   name: { en: 'Venison, roasted', ru: Оленина запечённая }
   aliases: { en: [venison, deer], ru: [оленина] }

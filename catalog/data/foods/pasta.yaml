@@ -163,7 +163,11 @@
 
 - id: rice-noodles-cooked
   name: { en: 'Rice noodles, cooked', ru: Лапша рисовая варёная }
-  aliases: { en: [rice noodles, rice vermicelli], ru: [рисовая лапша] }
+  aliases:
+    {
+      en: [rice noodles, rice vermicelli, rice noodle roll, rice noodle sheet, cheung fun, chee cheong fun],
+      ru: [рисовая лапша],
+    }
   usda: '20134'
   portions: { serving: 180, cup: 176 }
   art: noodles

@@ -24,7 +24,7 @@
   popularity: 58
 - id: biscuit-marie
   name: { en: Marie biscuit, ru: Печенье «Мария» }
-  aliases: { en: [rich tea biscuit], ru: [галетное печенье, затяжное печенье] }
+  aliases: { en: [rich tea biscuit, plain cookie, plain biscuit], ru: [галетное печенье, затяжное печенье] }
   usda: '28351'
   portions: { piece: 6 }
   art: cookie

@@ -122,6 +122,14 @@
   art: poultry
   diet: omni
   popularity: 58
+- id: chicken-dark-meat
+  name: { en: 'Chicken dark meat, roasted', ru: 'Курица, тёмное мясо' }
+  aliases: { en: [dark meat chicken, dark chicken meat], ru: [] }
+  usda: '05045'
+  portions: { serving: 140 }
+  art: poultry
+  diet: omni
+  popularity: 10
 - id: chicken-thigh-fried
   name: { en: 'Chicken thigh, fried', ru: Куриное бедро жареное }
   aliases: { en: [], ru: [] }

@@ -158,7 +158,7 @@
 
 - id: grape-jelly
   name: { en: Grape jelly, ru: Джем-желе }
-  aliases: { en: [fruit jelly spread], ru: [] }
+  aliases: { en: [fruit jelly spread, jelly], ru: [] }
   usda: '19300'
   portions: { spoon: 21 }
   art: jar

@@ -94,6 +94,14 @@
   art: squid
   diet: omni
   popularity: 44
+- id: sea-cucumber
+  name: { en: Sea cucumber, ru: Трепанг }
+  aliases: { en: [], ru: [] }
+  usda: '35070'
+  portions: { serving: 100 }
+  art: squid
+  diet: omni
+  popularity: 2
 - id: squid-fried
   name: { en: 'Calamari, fried', ru: Кальмар жареный }
   aliases: { en: [calamari, fried squid], ru: [кольца кальмара] }

@@ -298,7 +298,7 @@
   popularity: 8
 - id: beef-jerky
   name: { en: Beef jerky, ru: Мясо вяленое }
-  aliases: { en: [jerky, biltong, dried meat, charqui], ru: [джерки, мясные чипсы] }
+  aliases: { en: [jerky], ru: [джерки, мясные чипсы] }
   usda: '19002'
   portions: { serving: 28, piece: 20 }
   art: bacon

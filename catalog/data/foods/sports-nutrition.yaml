@@ -16,7 +16,11 @@
   popularity: 40
 - id: soy-protein-powder
   name: { en: Soy protein powder, ru: Протеин соевый }
-  aliases: { en: [plant protein powder, vegan protein], ru: [растительный протеин] }
+  aliases:
+    {
+      en: [plant protein powder, vegan protein, soy powder, soy drink powder, soy powder drink],
+      ru: [растительный протеин],
+    }
   usda: '14067'
   portions: { scoop: 30, spoon: 10 }
   art: jar

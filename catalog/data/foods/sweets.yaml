@@ -430,7 +430,7 @@
   popularity: 60
 - id: ice-cream-bar
   name: { en: Ice cream bar, ru: Эскимо }
-  aliases: { en: [choc ice, magnum], ru: [] }
+  aliases: { en: [choc ice, magnum, chocolate-coated ice cream], ru: [] }
   usda: '01237'
   portions: { piece: 70 }
   art: iceCream
@@ -570,7 +570,7 @@
   popularity: 20
 - id: gelatin-dessert
   name: { en: Jelly dessert, ru: Желе }
-  aliases: { en: [jello, gelatin dessert, prepared gelatin, jelly, grass jelly], ru: [] }
+  aliases: { en: [jello, gelatin dessert, prepared gelatin, grass jelly], ru: [] }
   usda: '19173'
   portions: { serving: 135 }
   art: custard

@@ -37,7 +37,11 @@
 
 - id: tomatoes-canned
   name: { en: 'Tomatoes, canned', ru: Томаты в собственном соку }
-  aliases: { en: [tinned tomatoes, chopped tomatoes, diced tomatoes], ru: [консервированные помидоры] }
+  aliases:
+    {
+      en: [tinned tomatoes, chopped tomatoes, diced tomatoes, preserved tomatoes],
+      ru: [консервированные помидоры],
+    }
   usda: '11531'
   portions: { cup: 240, can: 400 }
   art: cannedFood
@@ -128,7 +132,8 @@
 
 - id: potato-baked
   name: { en: 'Potato, baked', ru: Картофель запечённый }
-  aliases: { en: [jacket potato], ru: [печёная картошка, запечённая картошка, картошка в духовке] }
+  aliases:
+    { en: [jacket potato, baked potatoes], ru: [печёная картошка, запечённая картошка, картошка в духовке] }
   usda: '11674'
   portions: { piece: 173, serving: 200 }
   art: potato
@@ -420,7 +425,7 @@
 
 - id: napa-cabbage
   name: { en: Napa cabbage, ru: Капуста пекинская }
-  aliases: { en: [chinese cabbage, chinese leaf], ru: [пекинка, китайская капуста] }
+  aliases: { en: [chinese cabbage, chinese leaf, celery cabbage], ru: [пекинка, китайская капуста] }
   usda: '11119'
   portions: { serving: 100, cup: 76 }
   art: leafyGreen
@@ -930,7 +935,11 @@
 
 - id: green-beans-cooked
   name: { en: 'Green beans, cooked', ru: Фасоль стручковая варёная }
-  aliases: { en: [green beans, string beans, french beans], ru: [стручковая фасоль, спаржевая фасоль] }
+  aliases:
+    {
+      en: [green beans, string beans, french beans, stir-fried beans],
+      ru: [стручковая фасоль, спаржевая фасоль],
+    }
   usda: '11053'
   portions: { cup: 125, serving: 100 }
   art: peas

@@ -8,7 +8,7 @@
   popularity: 14
 - id: corn-grain-dry
   name: { en: 'Maize grain, dry', ru: Зерно кукурузы сухое }
-  aliases: { en: [dried maize, dried corn, maize grain, raw maize grain, hominy corn], ru: [] }
+  aliases: { en: [dried maize, dried corn, maize grain, raw maize grain], ru: [] }
   usda: '20314'
   portions: { cup: 166 }
   art: corn
@@ -153,7 +153,12 @@
   popularity: 12
 - id: fruit-drink-powder
   name: { en: Fruit drink powder, ru: Напиток фруктовый сухой }
-  aliases: { en: [juice powder, powdered juice, dehydrated fruit juice, drink mix, drink powder], ru: [] }
+  aliases:
+    {
+      en:
+        [juice powder, powdered juice, dehydrated fruit juice, drink mix, drink powder, powdered drink base],
+      ru: [],
+    }
   usda: '14407'
   portions: { spoon: 13 }
   art: juice
@@ -307,6 +312,15 @@
   art: juice
   diet: vegan
   popularity: 8
+- id: passion-fruit-juice
+  name: { en: Passion fruit juice, ru: Сок маракуйи }
+  aliases: { en: [granadilla juice], ru: [] }
+  usda: '09233'
+  portions: { glass: 250 }
+  liquid: true
+  art: juice
+  diet: vegan
+  popularity: 6
 - id: water-spinach
   name: { en: 'Water spinach, cooked', ru: Водяной шпинат варёный }
   aliases: { en: [water spinach, kangkong, morning glory, swamp cabbage], ru: [] }
@@ -407,7 +421,7 @@
   popularity: 14
 - id: soup-mix-dry
   name: { en: 'Soup mix, dry', ru: Суп сухой из пакета }
-  aliases: { en: [dry soup, soup powder, dehydrated soup], ru: [] }
+  aliases: { en: [dry soup, soup powder, dehydrated soup, dry vegetable soup, dry chicken soup], ru: [] }
   usda: '06128'
   portions: { pack: 22 }
   art: jar

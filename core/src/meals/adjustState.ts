@@ -1,18 +1,17 @@
 import { findClosestFoods } from './findClosestFoods';
 import type { FoodMatcher } from './foodMatcher';
 import type { Identification } from './identifyFood';
+import type { MealClues } from './mealClues';
+import { getStatedGrams } from './mealElement';
 import { createNameWords, joinWords, listMainWords, listStates, type NameWord } from './nameWord';
-import { getStatedGrams } from './scanMeal';
 import type { FoodState } from './vocabulary/mealGrammar';
 import { getDefaultAmount } from '../food/amount';
 import type { Food } from '../food/food';
 import type { FoodArtName } from '../food/foodArt';
 import type { Quantity } from '../language/readQuantity';
 
-export interface StateClues {
+export interface StateClues extends MealClues {
   quantity: Quantity | null;
-  /** Whether the message lists what went into the pot, as one that weighs raw meat or salt does. */
-  listsIngredients: boolean;
 }
 
 /** The foods that absorb water as they are prepared. */
@@ -36,7 +35,7 @@ const MIN_DRY_ENERGY_RATIO = 2;
 function listExpectedStates(
   food: Food,
   words: readonly NameWord[],
-  { quantity, listsIngredients }: StateClues,
+  { quantity, listsIngredients, hasSmallServings }: StateClues,
 ): FoodState[] {
   const [statedState] = listStates(joinWords(words));
   const grams = getStatedGrams(quantity);
@@ -54,6 +53,7 @@ function listExpectedStates(
     return foodState === 'cooked' || food.name.en.includes(' with ') ? [] : ['cooked'];
 
   if (grams === null || quantity?.unit === 'ml' || !isStaple) return [];
+  if (hasSmallServings && !listsIngredients) return [];
   const dryShare = MAX_DRY_SHARES_OF_PORTION[food.art === 'bowl' ? 'porridge' : 'other'];
   const maxDryGrams = getDefaultAmount(food.portions).grams * (listsIngredients ? 1 : dryShare);
   return grams <= Math.min(maxDryGrams, MIN_COOKED_GRAMS) ? ['dry', 'raw'] : [];
@@ -81,7 +81,8 @@ export async function adjustState(
   const { food, alternatives } = identification;
   if (food.group !== 'everyday') return identification;
 
-  const clauseWords = words.slice(listMainWords(words).length);
+  // The link "prepared with" would answer the state word of a name in place of `state`.
+  const clauseWords = words.slice(listMainWords(words).length).map((word) => ({ ...word, linkText: '' }));
   for (const state of listExpectedStates(food, words, clues)) {
     const stateWords = createNameWords(`${state} ${getPlainName(food)}`);
     const match = (await findClosestFoods([...stateWords, ...clauseWords], matcher)).find(

@@ -1,6 +1,5 @@
-import { intersection, isSubset, maxBy } from 'es-toolkit';
-
 import { createMealDraft } from './createMealDraft';
+import { findImpliedLine, findNamedLine, findNamedPart, findTargetLine, listStems } from './findDraftLine';
 import type { MealItem } from './groupItems';
 import type { MealContext } from './mealContext';
 import type { DraftLine, MealDraft, UnresolvedPart } from './mealDraft';
@@ -8,61 +7,18 @@ import { joinWords } from './nameWord';
 import { type Correction, parseCorrections, readConjunction } from './parseCorrections';
 import { interpretTrailingQuantity } from './parseFoodQuery';
 import { isQuestion, parseMeal, tokenizeMessage } from './parseMeal';
-import { resolveAmount } from './resolveAmount';
-import { isWeight } from './scanMeal';
+import { resolveAmount, resolveLineAmount } from './resolveAmount';
 import type { MealSlot } from '../diary/mealSlot';
 import { removeSpans } from '../language/reader';
-import { readNumber } from '../language/readNumber';
 import { findOccasionSpans } from '../language/readOccasion';
 import type { Quantity } from '../language/readQuantity';
-import { joinTokens, type Token, tokenize } from '../language/tokenize';
+import { joinTokens, type Token } from '../language/tokenize';
 import type { LocalDate } from '../time/localDate';
 
 const MAX_CORRECTION_TOKEN_COUNT = 40;
 
-function listStems(text: string): string[] {
-  return tokenize(text, 'en').flatMap(({ kind, stem }) => (kind === 'word' ? [stem] : []));
-}
-
 function parseItem(text: string, { locale, today }: MealContext): MealItem | undefined {
   return parseMeal(text, locale, today)?.items[0];
-}
-
-/** Returns the line that shares the most words with `text`, and among equals the one with the fewest others. */
-function findNamedLine(lines: readonly DraftLine[], text: string): DraftLine | undefined {
-  const stems = listStems(text);
-  const countShared = ({ foodText, food }: DraftLine): number =>
-    intersection(stems, listStems(`${foodText} ${food.name.en} ${food.name.ru}`)).length;
-  return maxBy(
-    lines.filter((line) => countShared(line) > 0),
-    (line) => countShared(line) + 1 / (1 + listStems(line.foodText).length),
-  );
-}
-
-/** Returns the line that "it" means: the last one that is weighed, or counted, as `quantity` is. */
-function findImpliedLine(lines: readonly DraftLine[], quantity: Quantity | null): DraftLine | undefined {
-  if (quantity === null) return lines.length === 1 ? lines[0] : undefined;
-  const isWeighed = isWeight(interpretTrailingQuantity(quantity));
-  return (
-    lines.findLast(({ amount }) =>
-      isWeighed ? amount.count === null : (amount.count?.quantity ?? 1) !== 1,
-    ) ?? lines.at(-1)
-  );
-}
-
-/** Finds a line by its food, or by its amount as in "150, not 200". */
-function findTargetLine(lines: readonly DraftLine[], target: readonly Token[]): DraftLine | undefined {
-  const value = readNumber(target, 0)?.value ?? null;
-  return (
-    findNamedLine(lines, joinTokens(target)) ??
-    lines.find(({ amount }) => amount.grams === value || amount.count?.quantity === value)
-  );
-}
-
-/** Returns the unresolved part that has every word of `text`. */
-function findNamedPart(parts: readonly UnresolvedPart[], text: string): UnresolvedPart | undefined {
-  const stems = listStems(text);
-  return parts.find((part) => stems.length > 0 && isSubset(listStems(part.text), stems));
 }
 
 function removePart(draft: MealDraft, part: UnresolvedPart): MealDraft {
@@ -120,7 +76,7 @@ function replaceLine(draft: MealDraft, line: DraftLine, newLines: readonly Draft
 
 function changeAmount(draft: MealDraft, line: DraftLine, quantity: Quantity, text: string): MealDraft {
   const unit = interpretTrailingQuantity(quantity)?.unit ?? quantity.unit ?? line.amount.count?.unit ?? null;
-  const amount = resolveAmount(line.food, { ...quantity, unit });
+  const amount = resolveLineAmount(line.food, { ...quantity, unit });
   if (amount !== null) return replaceLine(draft, line, [{ ...line, amount }]);
   return { ...draft, unresolvedParts: [...draft.unresolvedParts, { text, reason: 'amountOutOfRange' }] };
 }

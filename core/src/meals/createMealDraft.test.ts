@@ -59,6 +59,16 @@ describe('amounts', () => {
     expect(describeLines(await draftText(text))).toBe(expectedLines);
   });
 
+  it('shares the weight of an unnamed meal among the foods that it is with', async () => {
+    expect(describeLines(await draftText('a 406 g meal with cheddar and apple'))).toBe(
+      'cheddar 42, apple 364',
+    );
+  });
+
+  it('raises a weight under 1 g to 1 g', async () => {
+    expect(describeLines(await draftText('0.5 g of salt'))).toBe('salt 1');
+  });
+
   it('leaves a small weight after an addition to the addition', async () => {
     expect(describeLines(await draftText('an apple with cheddar 30g'))).toBe('apple 182, cheddar 30');
   });
@@ -92,6 +102,14 @@ describe('raw, dry and cooked', () => {
     expect(await listFoodIds('200 g raw chicken, 80 g rice')).toBe('chicken-breast-raw, white-rice-dry');
   });
 
+  it('takes a small weight of a staple as cooked beside a small serving of a dish', async () => {
+    expect(await listFoodIds('35 g of rice and 40 g of dal')).toBe('white-rice-cooked, dal');
+  });
+
+  it('takes a dry food that is prepared with water as prepared', async () => {
+    expect(await listFoodIds('60 g of baby cereal prepared with water')).toBe('baby-cereal-prepared');
+  });
+
   it('does not take raw fruit as dried', async () => {
     expect(await listFoodIds('100 g of raw banana')).toBe('banana');
   });
@@ -105,6 +123,12 @@ describe('descriptions', () => {
     ['60 g of tortilla made from yellow maize', 'corn-tortilla'],
     ['200 g of a lychee flavored beverage', 'fruit-punch'],
     ['100 g of boiled cassava without fat or oil', 'cassava'],
+    ['200 g of cooked water', 'water'],
+    ['fried beef steak', 'steak-sirloin'],
+    ['2% fat yogurt', 'yogurt-low-fat'],
+    ['150 g of thin crust pizza', 'pizza-thin-crust'],
+    ['an 80 g cookie with filling', 'cookie-chocolate-chip'],
+    ['a zorblax wrap', 'wrap-mixed'],
     ['100 g of baked local seabream', 'sea-bream-cooked'],
   ])('finds the food of "%s"', async (text, expectedId) => {
     expect(await listFoodIds(text)).toBe(expectedId);
@@ -232,9 +256,39 @@ describe('unresolved parts', () => {
     ['a banana and 50g of zorblax', '50g of zorblax', 'unknownFood'],
     ['гречка флюмбрик', 'флюмбрик', 'unknownFood'],
     ['6 kg of rice', '6 kg of rice', 'amountOutOfRange'],
+    ['0 g of rice', '0 g of rice', 'amountOutOfRange'],
     ['50g of bread with walnuts and 200g of milk', 'walnuts', 'missingAmount'],
+    ['50g of rice with salt and walnuts and 200g of milk', 'walnuts', 'missingAmount'],
+    ['200g of soup with onion and bread and 200g of milk', 'bread', 'missingAmount'],
   ])('shows the part of "%s" that became no line', async (text, expectedText, reason) => {
     expect((await draftText(text))?.unresolvedParts).toEqual([{ text: expectedText, reason }]);
+  });
+
+  it.each([
+    '150 g of milk fortified with vitamins A and D',
+    '100 g of chicken nuggets with breading',
+    'two eggs. I seasoned it with 2 g of salt',
+    'гречка 200 г, очень вкусно',
+  ])('has none for the remark in "%s"', async (text) => {
+    expect((await draftText(text))?.unresolvedParts).toEqual([]);
+  });
+});
+
+describe('ingredients of a weighed dish', () => {
+  it.each([
+    ['200 g of ', 'rice with salt and spices'],
+    ['200 g of ', 'lentil stew with onion, oil and salt'],
+    ['200 g of ', 'salad made with lettuce, tomato and onion'],
+    ['200 г ', 'супа с луком и зеленью'],
+  ])('stay in the one line of "%s%s"', async (amountText, foodText) => {
+    expect(await draftText(amountText + foodText)).toMatchObject({
+      lines: [{ foodText, amount: { grams: 200 } }],
+      unresolvedParts: [],
+    });
+  });
+
+  it('do not include a food that only follows "and"', async () => {
+    expect(await listFoodIds('200 g of borscht and carrot')).toBe('borscht, carrot');
   });
 });
 

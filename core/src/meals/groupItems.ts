@@ -1,6 +1,6 @@
+import { isWeight, type MealElement, type MealQuantity } from './mealElement';
 import { isModifier, type NameWord } from './nameWord';
 import { interpretTrailingQuantity } from './parseFoodQuery';
-import { isWeight, type MealElement, type MealQuantity } from './scanMeal';
 import type { Link } from './vocabulary/mealGrammar';
 import type { Span } from '../language/reader';
 import { readNumber } from '../language/readNumber';

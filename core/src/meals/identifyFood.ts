@@ -1,11 +1,12 @@
-import { uniqBy } from 'es-toolkit';
+import { partition, uniqBy } from 'es-toolkit';
 
 import { findClosestFoods } from './findClosestFoods';
 import { type FoodMatcher, isDescribed, isName, isSpelledCorrectly } from './foodMatcher';
 import type { DraftLine } from './mealDraft';
-import { isModifier, isVague, listMainWords, type NameWord } from './nameWord';
+import { isModifier, isVague, listMainWords, listTokens, type NameWord } from './nameWord';
 import type { Food } from '../food/food';
 import type { FoodMatch } from '../food/search/findMatches';
+import { createPhrase } from '../food/search/phrase';
 import { splitWords } from '../language/normalizeText';
 
 export type Identification = Pick<DraftLine, 'food' | 'alternatives' | 'isApproximate'>;
@@ -31,6 +32,12 @@ function createIdentification(foods: readonly Food[], isApproximate: boolean): I
 function namesBrand(words: readonly NameWord[], { brand }: Food): boolean {
   const texts = words.map((word) => word.tokens[0]?.text);
   return words.length > 1 && brand !== undefined && splitWords(brand).every((text) => texts.includes(text));
+}
+
+/** Whether `words` have the noun that says what `food` is. "Cooked water" lacks that of cooked water spinach. */
+function namesHead(words: readonly NameWord[], { name }: Food): boolean {
+  const headStems = [name.en, name.ru].map(createPhrase).map(({ stems, headIndex }) => stems[headIndex]);
+  return listTokens(words).some((token) => headStems.includes(token.stem));
 }
 
 function hasSimilarEnergy(
@@ -77,8 +84,11 @@ async function identifyDescription(
   if (closest?.isExact === true) return createIdentification([...leadingFoods, ...describedFoods], false);
   const hasEveryNoun =
     closest !== undefined && mainWords.every((word) => isMinor(word) || closest.matchedWords.includes(word));
-  if (describedFoods.length > 0 || hasEveryNoun)
-    return createIdentification([...describedFoods, ...leadingFoods], true);
+  if (hasEveryNoun) {
+    const [sameKindFoods, otherFoods] = partition(describedFoods, (food) => namesHead(words, food));
+    return createIdentification([...sameKindFoods, ...leadingFoods, ...otherFoods], true);
+  }
+  if (describedFoods.length > 0) return createIdentification([...describedFoods, ...leadingFoods], true);
 
   const allMatches = await matcher.matchAll(mainWords);
   const products = allMatches

@@ -2,8 +2,8 @@ import { isEqual } from 'es-toolkit';
 
 import { MAX_DRY_SHARES_OF_PORTION } from './adjustState';
 import { isName } from './foodMatcher';
+import { readFunctionWord } from './mealElement';
 import { isRussian, isRussianAdjective, listTokens, type NameWord } from './nameWord';
-import { readFunctionWord } from './scanMeal';
 import { ENGLISH_COMPOUND_HEADS, ENGLISH_MEALS } from './vocabulary/english';
 import { RUSSIAN_MEALS } from './vocabulary/russian';
 import { getDefaultAmount } from '../food/amount';

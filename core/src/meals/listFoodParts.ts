@@ -1,11 +1,12 @@
 import { findClosestFoods } from './findClosestFoods';
 import type { FoodMatcher } from './foodMatcher';
 import type { MealItem } from './groupItems';
+import { getStatedGrams, isWeight } from './mealElement';
 import { isModifier, listTokens, type NameWord } from './nameWord';
 import { interpretTrailingQuantity } from './parseFoodQuery';
-import { getStatedGrams, isWeight } from './scanMeal';
+import { separateIngredients } from './separateIngredients';
 import { type Segment, splitNames } from './splitNames';
-import { ENGLISH_BLENDED_DISHES } from './vocabulary/english';
+import { ENGLISH_BLENDED_DISHES, ENGLISH_CONTAINERS } from './vocabulary/english';
 import { createPhraseSkipper } from '../language/phraseReader';
 
 /** The words of one food, with the amounts that are its own. */
@@ -15,11 +16,14 @@ export interface FoodPart extends Omit<MealItem, 'start'> {
    * butter", and `possiblyWithinWeight` in "60 g of bread with butter and 200 g of milk".
    */
   relation: 'withinWeight' | 'possiblyWithinWeight' | 'afterWeight' | null;
+  /** The words after the name that only list its recipe. */
+  ingredientWords: NameWord[];
 }
 
 const MIN_DISH_GRAMS = 250;
 
 const skipBlendedDish = createPhraseSkipper(ENGLISH_BLENDED_DISHES);
+const skipContainer = createPhraseSkipper(ENGLISH_CONTAINERS);
 
 function getLink(words: readonly NameWord[] | undefined): NameWord['link'] {
   return words?.[0]?.link ?? null;
@@ -76,6 +80,16 @@ function isTrailingTotal({ leadingQuantity, trailingQuantity }: MealItem): boole
   return trailingQuantity.value.isTotal || isDishWeight;
 }
 
+/** Returns the names from the dish on. In "a 400 g meal with rice and beans" the additions are the whole dish. */
+async function listDishNames(
+  dish: NameWord[],
+  additions: readonly NameWord[][],
+  matcher: FoodMatcher,
+): Promise<NameWord[][]> {
+  const isOnlyContainer = skipContainer(listTokens(dish), 0) === dish.length;
+  return isOnlyContainer ? [...additions] : absorbAdditions(dish, additions, matcher);
+}
+
 /** Splits `item` into its foods, and gives each amount to the food that it measures. */
 export async function listFoodParts(
   item: MealItem,
@@ -88,10 +102,15 @@ export async function listFoodParts(
   const grams = getStatedGrams(leadingWeight ?? trailingQuantity?.value ?? null);
   const isNounPhrase = grams !== null && (leadingWeight?.isPartitive === true || isWeighedMeal);
   const segments = await splitNames(words, matcher, grams);
-  const names =
+  const [firstName = [], ...laterNames] =
     isNounPhrase || words.length === 0
       ? joinNounPhrase(segments, isWeighedMeal)
       : segments.map((segment) => segment.words);
+  const { ingredientWords, otherNames } =
+    leadingWeight !== null && trailingQuantity === null
+      ? separateIngredients(firstName, laterNames)
+      : { ingredientWords: [], otherNames: laterNames };
+  const names = [firstName, ...otherNames];
 
   const additionIndex = names.findIndex((name, index) => index > 0 && getLink(name) === 'with');
   // A weight before the first food is not that of a later dish, and additions with a weight of their own are apart.
@@ -102,12 +121,13 @@ export async function listFoodParts(
   const hasAdditions = additionIndex > 0 && (isTotal || (isLeadingDishWeight && isWeighedMeal));
   const dishIndex = hasAdditions ? additionIndex - 1 : names.length - 1;
   const [dish = [], ...additions] = names.slice(dishIndex);
-  const dishNames = hasAdditions ? await absorbAdditions(dish, additions, matcher) : [dish];
+  const dishNames = hasAdditions ? await listDishNames(dish, additions, matcher) : [dish];
 
   const additionRelation = isTotal ? 'withinWeight' : 'possiblyWithinWeight';
   const otherRelation = isNounPhrase ? 'afterWeight' : null;
   return [...names.slice(0, dishIndex), ...dishNames].map((name, index) => ({
     words: name,
+    ingredientWords: index === 0 ? ingredientWords : [],
     leadingQuantity: index === 0 ? leadingQuantity : null,
     trailingQuantity: index === dishIndex ? trailingQuantity : null,
     relation: index > dishIndex ? additionRelation : otherRelation,

@@ -19,6 +19,7 @@ export interface NameWord {
 const readState = createPhraseReader([ENGLISH_MEALS.states, RUSSIAN_MEALS.states]);
 const skipVagueHead = createPhraseSkipper(ENGLISH_VAGUE_HEADS);
 const skipAlternative = createPhraseSkipper(ENGLISH_MEALS.alternatives, RUSSIAN_MEALS.alternatives);
+const skipCookedDish = createPhraseSkipper(ENGLISH_MEALS.cookedDishes, RUSSIAN_MEALS.cookedDishes);
 const skipModifier = createPhraseSkipper(ENGLISH_MEALS.modifiers, RUSSIAN_MEALS.modifiers);
 
 /** Whether `word` says how a food is, and not what it is: "boiled", "low-fat" or "2%". */
@@ -53,6 +54,10 @@ export function joinWords(words: readonly NameWord[]): string {
 
 export function isVague(word: NameWord): boolean {
   return skipVagueHead(word.tokens, 0) > 0;
+}
+
+export function isCookedDish(word: NameWord): boolean {
+  return skipCookedDish(word.tokens, 0) > 0;
 }
 
 /** Returns the words before the first clause, such as "made from maize" or "with butter". */

@@ -142,3 +142,11 @@ export function resolveAmount(food: Food, quantity: Quantity): Amount | null {
   const amount = calculateAmount(food, quantity);
   return isInRange(amount.grams, GRAMS_RANGE) ? amount : null;
 }
+
+/** As `resolveAmount`, except that a trace such as 0.5 g of salt is raised to the least weight of an entry. */
+export function resolveLineAmount(food: Food, quantity: Quantity): Amount | null {
+  const { grams } = calculateAmount(food, quantity);
+  return grams > 0 && grams < GRAMS_RANGE.min
+    ? createGramsAmount(GRAMS_RANGE.min)
+    : resolveAmount(food, quantity);
+}

@@ -5,11 +5,12 @@ import type { FoodMatcher } from './foodMatcher';
 import type { MealItem } from './groupItems';
 import { type Identification, identifyFood } from './identifyFood';
 import { type FoodPart, listFoodParts } from './listFoodParts';
+import type { MealClues } from './mealClues';
 import type { DraftLine, UnresolvedPart } from './mealDraft';
+import { isWeight } from './mealElement';
 import { joinWords } from './nameWord';
 import { interpretTrailingQuantity } from './parseFoodQuery';
-import { resolveAmount } from './resolveAmount';
-import { isWeight } from './scanMeal';
+import { resolveLineAmount } from './resolveAmount';
 import { type Amount, createGramsAmount, getDefaultAmount, GRAMS_RANGE } from '../food/amount';
 import type { Food } from '../food/food';
 import type { Span } from '../language/reader';
@@ -19,10 +20,7 @@ import { joinTokens, type Token } from '../language/tokenize';
 export interface ItemContext {
   tokens: readonly Token[];
   matcher: FoodMatcher;
-  /** Whether the message gives several weights in prose. */
-  isWeighedMeal: boolean;
-  /** Whether the message lists what went into the pot. */
-  listsIngredients: boolean;
+  clues: MealClues;
   /** Whether a food without an amount gets its usual portion. */
   assumesPortions: boolean;
   /** How many more lines the draft has room for. */
@@ -60,7 +58,7 @@ function needsAmount(part: FoodPart, { isApproximate }: Identification, context:
   const quantity = combineQuantities(part);
   if (quantity !== null) {
     const isArticle = quantity.notation === 'implied' && quantity.unit === null;
-    return isArticle && isApproximate && context.isWeighedMeal;
+    return isArticle && isApproximate && context.clues.isWeighedMeal;
   }
   if (part.relation === 'withinWeight') return false;
   return (
@@ -71,12 +69,14 @@ function needsAmount(part: FoodPart, { isApproximate }: Identification, context:
 }
 
 function getPartText(
-  { words, leadingQuantity, trailingQuantity }: FoodPart,
+  { words, ingredientWords, leadingQuantity, trailingQuantity }: FoodPart,
   tokens: readonly Token[],
 ): string {
   const getText = (span: Span<unknown> | null): string =>
     span === null ? '' : joinTokens(tokens.slice(span.start, span.end));
-  return [getText(leadingQuantity), joinWords(words), getText(trailingQuantity)].join(' ').trim();
+  return [getText(leadingQuantity), joinWords([...words, ...ingredientWords]), getText(trailingQuantity)]
+    .join(' ')
+    .trim();
 }
 
 async function resolvePart(
@@ -84,7 +84,7 @@ async function resolvePart(
   previous: PartResult | undefined,
   context: ItemContext,
 ): Promise<PartResult> {
-  const { tokens, matcher, listsIngredients } = context;
+  const { tokens, matcher, clues } = context;
   const text = getPartText(part, tokens);
   const quantity = combineQuantities(part);
   const identification = await identifyFood(part.words, matcher);
@@ -92,12 +92,14 @@ async function resolvePart(
   if (identification === null) return { text, reason: 'unknownFood' };
   if (needsAmount(part, identification, context)) return { text, reason: 'missingAmount' };
 
-  const choice = await adjustState(identification, part.words, { quantity, listsIngredients }, matcher);
+  const choice = await adjustState(identification, part.words, { ...clues, quantity }, matcher);
   const amount =
-    quantity === null ? getUsualAmount(choice.food, part, previous) : resolveAmount(choice.food, quantity);
+    quantity === null
+      ? getUsualAmount(choice.food, part, previous)
+      : resolveLineAmount(choice.food, quantity);
   return amount === null
     ? { text, reason: 'amountOutOfRange' }
-    : { foodText: joinWords(part.words), ...choice, amount };
+    : { foodText: joinWords([...part.words, ...part.ingredientWords]), ...choice, amount };
 }
 
 /** Divides the weight of the first of `results` among its lines, in the ratio of their usual portions. */
@@ -116,7 +118,7 @@ function shareWeight(results: readonly PartResult[]): PartResult[] {
 
 /** Returns a line or an unresolved part for each food of `item`. */
 export async function resolveItem(item: MealItem, context: ItemContext): Promise<PartResult[]> {
-  const parts = await listFoodParts(item, context.matcher, context.isWeighedMeal);
+  const parts = await listFoodParts(item, context.matcher, context.clues.isWeighedMeal);
   const results: PartResult[] = [];
   for (const [index, part] of parts.entries()) {
     results.push(

@@ -16,7 +16,7 @@ export const ENGLISH: Grammar = {
   decimalPoint: 'point',
   numberConjunction: 'and',
   percent: '%, percent, per cent',
-  amountLookalikes: `7|seven up|days|grain|layer, 3|three musketeers|bean, 5|five spice|guys, 4|four cheese pizza,
+  amountLookalikes: `thin crust, 7|seven up|days|grain|layer, 3|three musketeers|bean, 5|five spice|guys, 4|four cheese pizza,
     3|three in 1|one, 1000|thousand island, half and|&|n half, quarter pounder, pound cake, cup noodle|cake,
     big mac|tasty, medium rare|fat|grain, bottle gourd, type 00|405|500|550|650|1050, 00|405|500|550|650 type, whole milk|wheat|grain|meal`,
   units: {

@@ -10,7 +10,11 @@ export const ENGLISH_COMPOUND_HEADS = `${ENGLISH_FILLED_DISHES}, burger, roll, s
   powder, syrup, cake, tart, donut, bun, cookie, biscuit, bar, pudding, ice cream, croissant, chutney, porridge`;
 
 /** Dishes that are named after several of their ingredients: "millet and corn bread". */
-export const ENGLISH_BLENDED_DISHES = `${ENGLISH_COMPOUND_HEADS}, bread, flatbread, injera, formula`;
+export const ENGLISH_BLENDED_DISHES = `${ENGLISH_COMPOUND_HEADS}, bread, flatbread, injera, formula, pastry,
+  tortellini, ravioli, dumpling, empanada`;
+
+/** Nouns that name no food, and leave that to what follows "with". */
+export const ENGLISH_CONTAINERS = 'meal, dish, platter, combo';
 
 /** In the singular, these share a filled dish that follows "and": "ham and tomato sandwich" is one food. */
 export const ENGLISH_FILLINGS = `=ham, =egg, =cheese, =chicken, =turkey, =beef, =tuna, =salmon, =bacon, =tomato,
@@ -59,7 +63,7 @@ export const ENGLISH_FLAVOR_SUFFIXES = 'flavor, flavored, flavour, flavoured';
 export const ENGLISH_COMPOUND_ADJECTIVES = `sugar|fat|gluten|lactose|dairy|salt free,
   low|full|high|medium|reduced fat|sugar|salt, salt and|& vinegar, cookies and|&|n cream, sour cream and|& onion,
   sweet and|& salty, non|no fat, semi skim|skimmed, ready to eat|drink|cook|serve, follow on, all purpose,
-  free range, stir|deep|pan|air fried`;
+  sun dried, thin|thick|stuffed crust, free range, stir|deep|pan|air fried`;
 
 /** Names that begin with a word that elsewhere is a verb. */
 export const ENGLISH_VERB_LOOKALIKES = 'drinking water|yogurt|yoghurt|chocolate';
@@ -71,8 +75,8 @@ export const ENGLISH_MEALS: MealGrammar = {
       spread? on, on top of, over, into`,
     description: `made|prepared|filled|stuffed|fortified|enriched|flavored|flavoured|coated with|from|of|by|in, in,
       from, of, like, such as, or, which, that, =thats, containing, contains, includes, at, by, for, to, called,
-      known as`,
-    qualifier: 'on the grill|rocks|bone, with the? skin|peel|ice',
+      known as, which|that had|has|contained`,
+    qualifier: 'on the grill|rocks|bone, with the? skin|peel|ice, with a? filling|topping|breading|coating',
     without: `without any?, with? no, w o, hold the, minus, didnt|not eat|have|use|add any|the?`,
     separator: `., ;, :, !, (, ), +, plus, then, also, later, after that, afterwards, along|together with,
       as well as?, followed by, alongside, accompanied|complemented by, on the side, on top, for dessert, to drink,
@@ -89,7 +93,8 @@ export const ENGLISH_MEALS: MealGrammar = {
       a? mix|mixture|blend|variety|assortment|type|kind|sort|squeeze of, a? dish called, nice, lovely, refreshing,
       hearty, juicy, yummy, additional,
       for some|a|that? bit? of? extra|added? flavor|flavour|taste|texture|crunch|sweetness|kick, to taste,
-      to stay|keep me? hydrated`,
+      to stay|keep me? hydrated, fortified|enriched? with added? vitamin a|b|c|d|e,
+      fortified|enriched? with added? vitamin a|b|c|d and b|c|d|e`,
   },
   perItemPrefixes: 'x, ×, *',
   perItemSuffixes: 'each, apiece',
@@ -110,11 +115,25 @@ export const ENGLISH_MEALS: MealGrammar = {
     sauteed, stir, deep, pan, blanched, poached, mashed, minced, ground, chopped, diced, sliced, peeled, smoked,
     salted, frozen, fermented, fresh, ripe, plain, whole, regular, natural, homemade, mixed, assorted, =sweet,
     spicy, hot, cold, soft, hard, light, lean, low, high, full, reduced, semi, free, extra, refined, polished,
-    black, brown, red, =green, yellow, purple, pink, dark, based, style, type, like, made, weight`,
+    black, brown, red, =green, yellow, purple, pink, dark, based, style, type, like, made, weight, crumbled, sulfured`,
   alternatives: 'or',
   definitions: 'of, which, that, thats, like, such as, called, known as',
   rawIngredients: 'meat, beef, veal, pork, lamb, chicken, turkey, mince, sausage, potato, rice, pasta',
   cookingIngredients: 'salt',
+  cookedDishes: 'stew, soup, curry, casserole, goulash, tagine, ragout, dal, dhal, sambar, sabzi, bhaji',
+  cookingBases: 'onion, vegetable|olive|sunflower|corn|cooking? oil, fat, tomato, carrot, water, stock',
+  seasonings: `table|sea? salt, spice, seasoning, condiment, herb, garlic, ginger, chili|chilli powder|flakes?,
+    =pepper, paprika, cumin, turmeric, parsley, dill, coriander, cilantro, basil, oregano, vinegar`,
+  recipeLinks:
+    'made|prepared|filled|stuffed with|from|of, containing, contains, which|that had|has|contained',
+  remarkWords: `meal, dish, everything, all, these, their, ingredient, other, etc, filling, topping, coating, breading,
+    flavor, flavour, taste, texture, sweetness, freshness, crunch, kick, heat, depth, balance, touch, bit, measure,
+    vitamin, mineral, calcium, iron, caffeine, dietary? fiber|fibre, probiotic, prebiotic, =fat, =protein, food industry,
+    season, seasoned, seasoning, sweeten, thicken, thickening, frying, boiling, cooking, dipping, served, poured,
+    paired, accompanied, complement, complete, enhance, give, gave, bring, together, wrapped, topped, finishing,
+    washing, down, off, up, thing, while, during, before, around, here, though, time, almost, really, actually, very,
+    good, great, perfect, delightful, sure, make, keep, stay, stayed, staying, hydrate, hydrated, healthy, me, myself,
+    treating, treated, decided, dont|cant|couldnt forget|resist, forgot, respectively`,
   chains: `subway, kfc, mcdonalds, burger king, wendys, starbucks, costa, dunkin, dominos, pizza hut, chipotle,
     taco bell, greggs, nandos, pret, popeyes, ben and|& jerrys`,
   additives: `added|extra|sour|whipped? sugar|milk|cream|salt|oil|fat|butter|sauce|dressing|mayo|mayonnaise|ketchup|cheese,

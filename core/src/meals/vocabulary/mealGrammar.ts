@@ -41,6 +41,15 @@ export interface MealGrammar {
   rawIngredients: string;
   /** Foods that only a cook weighs at all. */
   cookingIngredients: string;
+  /** Dishes that are cooked in a pot, and whose figures include their `cookingBases`. */
+  cookedDishes: string;
+  cookingBases: string;
+  /** What adds next to no energy to a weighed food. */
+  seasonings: string;
+  /** The `description` links that open a list of ingredients. */
+  recipeLinks: string;
+  /** Words of a story about a meal. A part that has only these is not reported as an unknown food. */
+  remarkWords: string;
   /** Restaurants and makers whose name comes before their food. */
   chains: string;
   /** What people leave out. After "without", a list of these is left out as a whole. */

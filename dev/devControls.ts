@@ -16,8 +16,8 @@ export interface DevControls<ServiceSet extends DevServices = DevServices> {
   services: ServiceSet;
   state: StoreApi<{ isAppRunning: boolean }>;
   startApp(): Promise<void>;
-  /** Unmounts the app, runs `whileStopped` on the current diary, and mounts the app again. */
-  restartApp(whileStopped?: (diary: DiaryStore) => Promise<unknown>): Promise<void>;
+  /** Unmounts the app, runs `updateDiary` on the current diary, and mounts the app again. */
+  restartApp(updateDiary?: (diary: DiaryStore) => Promise<unknown>): Promise<void>;
   skipOnboarding(): Promise<void>;
   loadSampleDiary(dayCount?: number): Promise<void>;
   writeRecords(changes: RecordChange[]): Promise<void>;
@@ -37,11 +37,11 @@ export function createDevControls<ServiceSet extends DevServices>(
   const openDiary = async (): Promise<DiaryStore> =>
     (await openDiarySession(services)).state.getState().diary;
 
-  async function restartApp(whileStopped?: (diary: DiaryStore) => Promise<unknown>): Promise<void> {
+  async function restartApp(updateDiary?: (diary: DiaryStore) => Promise<unknown>): Promise<void> {
     const { isAppRunning } = state.getState();
     state.setState({ isAppRunning: false });
     await delay(UNMOUNT_DELAY_MS);
-    if (whileStopped) await whileStopped(await openDiary());
+    if (updateDiary) await updateDiary(await openDiary());
     state.setState({ isAppRunning });
   }
 

@@ -42,18 +42,18 @@ export function createFaultyStorage(disk: KeyValueStorage): FaultyStorage {
       const fault = takeFault();
       await disk.multiSet(pairs.filter((_pair, index) => fault?.isApplied(index) ?? true));
       if (fault?.kind === 'full') throw new Error('No space left on device');
-      if (fault?.kind === 'kill') await waitForever();
+      if (fault?.kind === 'kill') await blockIndefinitely();
     },
     async multiRemove(keys) {
       const fault = takeFault();
       if (fault?.kind !== 'kill') return disk.multiRemove(keys);
       await disk.multiRemove(keys.filter((_key, index) => fault.isApplied(index)));
-      await waitForever();
+      await blockIndefinitely();
     },
   };
   return storage;
 }
 
-function waitForever(): Promise<never> {
+function blockIndefinitely(): Promise<never> {
   return new Promise(() => undefined);
 }

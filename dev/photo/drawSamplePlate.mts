@@ -22,7 +22,7 @@ function scatterShapes(count: number, radiusX: number, radiusY: number, drawShap
     .map(() => {
       const angle = getRandom(0, 2 * Math.PI);
       const distance = Math.sqrt(getRandom(0, 1));
-      return placeShape(
+      return transformShape(
         radiusX * distance * Math.cos(angle),
         radiusY * distance * Math.sin(angle),
         getRandom(0, 360),
@@ -32,7 +32,7 @@ function scatterShapes(count: number, radiusX: number, radiusY: number, drawShap
     .join('');
 }
 
-function placeShape(x: number, y: number, degrees: number, shape: string): string {
+function transformShape(x: number, y: number, degrees: number, shape: string): string {
   return `<g transform="translate(${x} ${y}) rotate(${degrees})">${shape}</g>`;
 }
 
@@ -88,14 +88,19 @@ function drawMeal(): string {
     [-140, -45],
   ] as const;
   const food = [
-    placeShape(165, 20, 8, drawRice()),
-    placeShape(-125, 170, 25, scatterShapes(26, 115, 75, drawCarrotSlice)),
-    ...florets.map(([x, y]) => placeShape(x, y, getRandom(-70, 20), drawFloret())),
+    transformShape(165, 20, 8, drawRice()),
+    transformShape(-125, 170, 25, scatterShapes(26, 115, 75, drawCarrotSlice)),
+    ...florets.map(([x, y]) => transformShape(x, y, getRandom(-70, 20), drawFloret())),
   ];
-  return placeShape(WIDTH / 2, HEIGHT / 2, 0, `${drawPlate()}<g filter="url(#uneven)">${food.join('')}</g>`);
+  return transformShape(
+    WIDTH / 2,
+    HEIGHT / 2,
+    0,
+    `${drawPlate()}<g filter="url(#uneven)">${food.join('')}</g>`,
+  );
 }
 
-async function writePicture(fileName: string, content: string): Promise<void> {
+async function writeImage(fileName: string, content: string): Promise<void> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}" color-interpolation-filters="sRGB"><defs>
     ${defineGradient('plate', ['#5d8797', '#48707f', '#3a5f6e'])}
     ${defineGradient('grain', ['#fffefa', '#f6f1e4', '#e2d9c3'])}
@@ -111,5 +116,5 @@ async function writePicture(fileName: string, content: string): Promise<void> {
   await sharp(Buffer.from(svg)).blur(0.6).jpeg({ quality: 80 }).toFile(path.join(OUTPUT_DIRECTORY, fileName));
 }
 
-await writePicture('plate.jpg', drawTable() + drawMeal());
-await writePicture('no-food.jpg', drawTable());
+await writeImage('plate.jpg', drawTable() + drawMeal());
+await writeImage('no-food.jpg', drawTable());

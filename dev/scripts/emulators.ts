@@ -79,7 +79,7 @@ export async function startEmulators({
   }
   process.once('exit', interruptFirebase);
 
-  async function stop(): Promise<void> {
+  async function stopEmulators(): Promise<void> {
     interruptFirebase();
     await Promise.all([firebase, bundler.dispose()]);
   }
@@ -94,9 +94,9 @@ export async function startEmulators({
     }
     await Promise.all(range(FUNCTION_PROCESS_COUNT).map(() => axios.get(getFunctionsUrl())));
     if (shouldWatch) await bundler.watch();
-    return { stop };
+    return { stop: stopEmulators };
   } catch (error) {
-    await stop();
+    await stopEmulators();
     throw error;
   }
 }

@@ -14,7 +14,7 @@ requireEmulatorPrograms();
 requireChromium();
 
 const { signal } = createStopController();
-const run = execa({ stdio: 'inherit', preferLocal: true, cancelSignal: signal, reject: false });
+const runCommand = execa({ stdio: 'inherit', preferLocal: true, cancelSignal: signal, reject: false });
 
 if (browserProjects.length > 0) {
   await copySqliteWasm();
@@ -27,9 +27,10 @@ if (browserProjects.length > 0) {
 const emulators = await startEmulators({ signal });
 const mailCatcher = await startMailCatcher({ shouldPrintCodes: false });
 const results = [];
-if (suiteNames.includes('server')) results.push(await run`vitest run --config functions/vitest.config.mts`);
+if (suiteNames.includes('server'))
+  results.push(await runCommand`vitest run --config functions/vitest.config.mts`);
 for (const project of browserProjects)
-  results.push(await run`playwright test --config e2e --project ${project}`);
+  results.push(await runCommand`playwright test --config e2e --project ${project}`);
 await Promise.all([emulators.stop(), mailCatcher.stop()]);
 
 process.exitCode = results.some(({ failed }) => failed) ? 1 : 0;

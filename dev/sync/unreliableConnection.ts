@@ -4,7 +4,7 @@ import { noop, once } from 'es-toolkit';
 
 interface PendingCall {
   /** Lets the server handle the request, at most once. */
-  execute(): Promise<unknown>;
+  executeRequest(): Promise<unknown>;
   deliverReply(): Promise<void>;
   timeOut(): void;
 }
@@ -31,17 +31,17 @@ export function createUnreliableConnection(server: Api): UnreliableConnection {
       call: (contract, request) =>
         new Promise((resolve, reject) => {
           sentRequests.push(() => server.call(contract, request));
-          const execute = once(() => server.call(contract, request));
+          const executeRequest = once(() => server.call(contract, request));
           pendingCalls.push({
-            execute,
-            deliverReply: () => execute().then(resolve, reject),
+            executeRequest,
+            deliverReply: () => executeRequest().then(resolve, reject),
             timeOut: () => reject(new ApiError('needsConnection', `${contract.name} timed out`)),
           });
         }),
     },
     hasPendingCall: () => pendingCalls.length > 0,
     async deliverRequest() {
-      await pendingCalls[0]?.execute().catch(noop);
+      await pendingCalls[0]?.executeRequest().catch(noop);
     },
     async deliverReply() {
       await pendingCalls.shift()?.deliverReply();

@@ -49,6 +49,10 @@ export function transformPose(
   { nose, left, right }: Pose,
   transform: (landmark: Landmark) => Partial<Landmark>,
 ): Pose {
-  const apply = (landmark: Landmark): Landmark => ({ ...landmark, ...transform(landmark) });
-  return { nose: apply(nose), left: mapValues(left, apply), right: mapValues(right, apply) };
+  const mapLandmark = (landmark: Landmark): Landmark => ({ ...landmark, ...transform(landmark) });
+  return {
+    nose: mapLandmark(nose),
+    left: mapValues(left, mapLandmark),
+    right: mapValues(right, mapLandmark),
+  };
 }

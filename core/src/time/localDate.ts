@@ -10,7 +10,8 @@ export type LocalMonth = string;
 
 export const localDateSchema = z.iso.date();
 
-export const MS_PER_MINUTE = 60_000;
+export const MS_PER_SECOND = 1000;
+export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
 

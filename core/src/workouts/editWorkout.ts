@@ -116,7 +116,7 @@ export function removeSetRow(workout: Workout, position: SetPosition): RecordCha
   const movedSets = affectedSets
     .filter((set) => set.setIndex > setIndex)
     .map((set) => ({ ...set, setIndex: set.setIndex - 1 }));
-  const vacatedSets = affectedSets.filter((set) =>
+  const deletedSets = affectedSets.filter((set) =>
     movedSets.every((moved) => moved.setIndex !== set.setIndex),
   );
   return [
@@ -126,7 +126,7 @@ export function removeSetRow(workout: Workout, position: SetPosition): RecordCha
       kind,
       Math.max(minRowCount, countSetRows(workout, exerciseId, kind) - 1),
     ),
-    ...vacatedSets.map((set) => deleteSetLog(workout.date, set)),
+    ...deletedSets.map((set) => deleteSetLog(workout.date, set)),
     ...movedSets.map((set) => putSetLog(workout.date, set)),
   ];
 }

@@ -1,9 +1,9 @@
+import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { PlannedExercise } from './routine';
 import type { SetKind } from './setLog';
-
-export const MS_PER_SECOND = 1000;
+import { MS_PER_SECOND } from '../time/localDate';
 
 const MAX_WARM_UP_REST_SECONDS = 60;
 
@@ -25,5 +25,5 @@ export function extendRestTimer({ endsAt, durationSeconds }: RestTimer, addedSec
 }
 
 export function getRemainingSeconds({ endsAt, durationSeconds }: RestTimer, now: number): number {
-  return Math.min(durationSeconds, Math.max(0, Math.ceil((endsAt - now) / MS_PER_SECOND)));
+  return clamp(Math.ceil((endsAt - now) / MS_PER_SECOND), 0, durationSeconds);
 }

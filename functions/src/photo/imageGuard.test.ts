@@ -23,9 +23,9 @@ describe('a valid photo', () => {
     expect(await decodePhoto(bytes, 500)).toMatchObject({ width: 100, height: 200 });
   });
 
-  it.each(['b-w', 'cmyk'])('converts the %s colour space to RGB', async (colourSpace) => {
+  it.each(['b-w', 'cmyk'])('converts the %s colour space to RGB', async (colorSpace) => {
     const { pixels } = await decodePhoto(
-      await createImage().toColourspace(colourSpace).jpeg().toBuffer(),
+      await createImage().toColourspace(colorSpace).jpeg().toBuffer(),
       500,
     );
 

@@ -18,7 +18,7 @@ async function sendRequest(arena: TestArena, sender: string, recipient: string) 
   return requestFriend({ code: (await arena.readPlayer(recipient)).friendCode }, arena.getContext(sender));
 }
 
-async function makeFriends(arena: TestArena, sender: string, recipient: string) {
+async function createFriendship(arena: TestArena, sender: string, recipient: string) {
   await sendRequest(arena, sender, recipient);
   await acceptFriend({ nickname: sender }, arena.getContext(recipient));
 }
@@ -41,8 +41,8 @@ describe('leaderboards', () => {
     'lists on the %s board only those who switched it on',
     async (board) => {
       const arena = await createTestArena(['Ann', 'Bob', 'Cat']);
-      await makeFriends(arena, 'Bob', 'Ann');
-      await makeFriends(arena, 'Cat', 'Ann');
+      await createFriendship(arena, 'Bob', 'Ann');
+      await createFriendship(arena, 'Cat', 'Ann');
 
       await enableBoard(arena, board, ['Ann', 'Bob']);
       await enableBoard(arena, board === 'global' ? 'friends' : 'global', ['Cat']);
@@ -111,7 +111,7 @@ describe('friends', () => {
 
   it('removes a friendship for the other player too', async () => {
     const arena = await createTestArena(['Ann', 'Bob']);
-    await makeFriends(arena, 'Ann', 'Bob');
+    await createFriendship(arena, 'Ann', 'Bob');
 
     await removeFriend({ nickname: 'Bob' }, arena.getContext('Ann'));
 
@@ -167,7 +167,7 @@ it("leaves a deleted account's uid and nickname in no document", async () => {
   await arena.foundClan('Owls', 'Cat', ['Deleted']);
   await removeMember({ nickname: 'Deleted' }, arena.getContext('Cat'));
   await arena.foundClan('Wolves', 'Deleted', ['Bob']);
-  await makeFriends(arena, 'Deleted', 'Bob');
+  await createFriendship(arena, 'Deleted', 'Bob');
   await blockPlayer(arena, 'Cat', 'Deleted');
   await reportName({ target: { kind: 'player', nickname: 'Deleted' } }, arena.getContext('Cat'));
   await reportName({ target: { kind: 'player', nickname: 'Cat' } }, arena.getContext('Deleted'));

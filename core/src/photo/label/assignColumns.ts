@@ -3,7 +3,7 @@ import { dropWhile, isEqual, medianBy, minBy, sortBy, uniqWith } from 'es-toolki
 import { type Alignment, alignRows, type Row } from './alignRows';
 import { type Assignment, isHundredUnits, isNutrientKind, isRowKind } from './assignment';
 import { type Bounds, getHorizontalGap, isOnSameLine } from './bounds';
-import { findEnergyTwin } from './readEnergy';
+import { findPairedEnergy } from './readEnergy';
 import { isQuantity, type Quantity, type Term, type Token } from './tokenizeBox';
 
 const MAX_CELL_SPACING_IN_LINES = 7;
@@ -12,12 +12,12 @@ const MIN_ALTERNATIVE_SCORE_RATIO = 0.75;
 
 /** "181 kJ / 43 kcal" is one cell, and the values under it may line up with either half. */
 function getCellBounds(cell: Quantity, quantities: readonly Quantity[]): Bounds {
-  const twin = findEnergyTwin(cell, quantities);
-  if (twin === undefined || !isOnSameLine(cell, twin)) return cell;
+  const pairedEnergy = findPairedEnergy(cell, quantities);
+  if (pairedEnergy === undefined || !isOnSameLine(cell, pairedEnergy)) return cell;
   return {
     ...cell,
-    left: Math.min(cell.left, twin.left),
-    right: Math.max(cell.right, twin.right),
+    left: Math.min(cell.left, pairedEnergy.left),
+    right: Math.max(cell.right, pairedEnergy.right),
   };
 }
 

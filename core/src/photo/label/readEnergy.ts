@@ -38,11 +38,11 @@ function findNeighbors(energy: Quantity, quantities: readonly Quantity[]): Quant
 }
 
 /** Finds the number near `energy` that states the same energy in the other unit. */
-export function findEnergyTwin(energy: Quantity, quantities: readonly Quantity[]): Quantity | undefined {
-  const twins = findNeighbors(energy, quantities).filter(
+export function findPairedEnergy(energy: Quantity, quantities: readonly Quantity[]): Quantity | undefined {
+  const candidates = findNeighbors(energy, quantities).filter(
     (other) => isSameEnergy(energy, other) || isSameEnergy(other, energy),
   );
-  return minBy(twins, (twin) => getLineDistance(energy, twin));
+  return minBy(candidates, (candidate) => getLineDistance(energy, candidate));
 }
 
 function listUnitOptions(energy: Quantity): ValueOption[] {
@@ -58,8 +58,9 @@ function listUnitOptions(energy: Quantity): ValueOption[] {
 
 /** Lists the kcal that `energy` may stand for. The macros decide between them. */
 export function listEnergyOptions(energy: Quantity, quantities: readonly Quantity[]): ValueOption[] {
-  const twin = findEnergyTwin(energy, quantities);
-  if (twin !== undefined) return [{ value: Math.min(energy.value, twin.value), cost: 0, isDoubtful: false }];
+  const pairedEnergy = findPairedEnergy(energy, quantities);
+  if (pairedEnergy !== undefined)
+    return [{ value: Math.min(energy.value, pairedEnergy.value), cost: 0, isDoubtful: false }];
 
   const conflictingEnergy = minBy(
     findNeighbors(energy, quantities).filter(

@@ -26,11 +26,11 @@ export function learnFromPlate(
     corrections.filter(({ id }) => !appliedIds.includes(id)),
     ['updatedAt'],
   );
-  let vacancyCount = MAX_CORRECTION_COUNT - corrections.length;
+  let remainingCapacity = MAX_CORRECTION_COUNT - corrections.length;
 
   function allocateId(): string {
-    vacancyCount -= 1;
-    const evictedCorrection = vacancyCount < 0 ? unusedCorrections.shift() : undefined;
+    remainingCapacity -= 1;
+    const evictedCorrection = remainingCapacity < 0 ? unusedCorrections.shift() : undefined;
     return evictedCorrection?.id ?? createId();
   }
 

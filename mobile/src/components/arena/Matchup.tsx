@@ -11,7 +11,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-export interface Contender {
+export interface Participant {
   art: number;
   name: string;
   /** Null before the contest begins. */
@@ -19,8 +19,8 @@ export interface Contender {
 }
 
 interface MatchupProps {
-  own: Contender;
-  opponent: Contender;
+  own: Participant;
+  opponent: Participant;
   /** "large" is for the top of a screen. "wide" gives each name half of the width, under its score. */
   variant: 'compact' | 'wide' | 'large';
   barColor?: ColorName;
@@ -60,7 +60,7 @@ export function Matchup({ own, opponent, variant, barColor = 'accent' }: Matchup
   );
 }
 
-function LargeSide({ art, name, score }: Contender): ReactNode {
+function LargeSide({ art, name, score }: Participant): ReactNode {
   return (
     <Column grow accessible align="center" gap="xs">
       <ArtTile source={art} size={76} />
@@ -72,7 +72,7 @@ function LargeSide({ art, name, score }: Contender): ReactNode {
   );
 }
 
-interface SideProps extends Contender {
+interface SideProps extends Participant {
   isMirrored?: boolean;
 }
 

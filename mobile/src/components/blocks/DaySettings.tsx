@@ -14,7 +14,7 @@ import { ListGroup, ListRow, SwitchRow } from '../ui/List';
 export function DaySettings(): ReactNode {
   const { t } = useTranslation(['blocks', 'health', 'hints', 'reminders']);
   const navigation = useNavigation();
-  const { status, request, openSystemSettings } = usePermission('notifications');
+  const { status, requestPermission, openSystemSettings } = usePermission('notifications');
   const areRemindersOn = useSettingValue(remindersOnSetting) && status === 'granted';
   const [areHintsOn, saveAreHintsOn] = useSetting(hintsOnSetting);
   const isHealthConnected = useHealthStatus() === 'granted';
@@ -47,7 +47,7 @@ export function DaySettings(): ReactNode {
           icon="notifications-off-outline"
           title={t('hints:permissionTitle')}
           subtitle={t('hints:permissionMessage')}
-          onPress={status === 'denied' ? openSystemSettings : request}
+          onPress={status === 'denied' ? openSystemSettings : requestPermission}
         />
       )}
     </ListGroup>

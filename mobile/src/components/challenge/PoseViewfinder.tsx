@@ -47,7 +47,7 @@ export function PoseViewfinder({ isFramed, onFrame, onError, children }: PoseVie
       <Column
         align="center"
         justify="center"
-        style={[styles.picture, { width, backgroundColor: colors.card }]}
+        style={[styles.preview, { width, backgroundColor: colors.card }]}
       >
         {isFocused && <poseCamera.View onFrame={handleFrame} onError={onError} />}
         <SkeletonOverlay paths={skeletonPaths} color={statusColor} />
@@ -59,7 +59,7 @@ export function PoseViewfinder({ isFramed, onFrame, onError, children }: PoseVie
 }
 
 const styles = StyleSheet.create({
-  picture: {
+  preview: {
     position: 'absolute',
     aspectRatio: ASPECT_RATIO,
     overflow: 'hidden',

@@ -21,7 +21,7 @@ export function ResultBanner({
   const { t } = useTranslation('challenge');
   const isPersonalBest = repCount > previousBestRepCount;
 
-  function getVerdict(): string {
+  function describeResult(): string {
     if (isPersonalBest) return t('result.newBest');
     if (repCount === previousBestRepCount) return t('result.equalBest');
     return t('result.belowBest', { count: previousBestRepCount - repCount });
@@ -40,7 +40,7 @@ export function ResultBanner({
       </Row>
       <Column gap="xxs">
         <Text role="heading" variant="heading">
-          {getVerdict()}
+          {describeResult()}
         </Text>
         {halfRepCount > 0 && (
           <Text variant="caption" color="textSecondary">

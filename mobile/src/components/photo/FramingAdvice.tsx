@@ -3,7 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FramingPicture } from './FramingPicture';
+import { FramingIllustration } from './FramingIllustration';
 import { usePermission } from '../../hooks/app/usePermission';
 import { useProAccess } from '../../hooks/billing/useProAccess';
 import type { PhotoKind } from '../../hooks/photo/usePhotoRecognition';
@@ -88,7 +88,7 @@ export function FramingAdvice({ kind, onCapture }: FramingAdviceProps): ReactNod
         value={kind}
         onChange={(value) => navigation.dispatch(StackActions.replace(ROUTE_NAMES[value]))}
       />
-      <FramingPicture kind={kind} />
+      <FramingIllustration kind={kind} />
       <Card gap="md">
         {TIPS.map(({ name, icon }) => (
           <Row key={name} gap="md">

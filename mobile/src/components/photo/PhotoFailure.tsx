@@ -23,14 +23,14 @@ import { type Action, Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { StateMessage } from '../ui/StateMessage';
 
-const FAILURES: Record<PhotoFailureReason, { art: number; remedy: 'retry' | 'retake' | 'search' }> = {
-  nothingFound: { art: magnifierArt, remedy: 'retake' },
-  needsConnection: { art: antennaArt, remedy: 'retry' },
-  proRequired: { art: cameraArt, remedy: 'retry' },
-  quotaExceeded: { art: hourglassArt, remedy: 'search' },
-  photoTooLarge: { art: pictureArt, remedy: 'retake' },
-  photoUnreadable: { art: pictureArt, remedy: 'retake' },
-  unexpected: { art: thinkingArt, remedy: 'retry' },
+const FAILURES: Record<PhotoFailureReason, { art: number; actionName: 'retry' | 'retake' | 'search' }> = {
+  nothingFound: { art: magnifierArt, actionName: 'retake' },
+  needsConnection: { art: antennaArt, actionName: 'retry' },
+  proRequired: { art: cameraArt, actionName: 'retry' },
+  quotaExceeded: { art: hourglassArt, actionName: 'search' },
+  photoTooLarge: { art: pictureArt, actionName: 'retake' },
+  photoUnreadable: { art: pictureArt, actionName: 'retake' },
+  unexpected: { art: thinkingArt, actionName: 'retry' },
 };
 
 const LIMITS = {
@@ -61,7 +61,7 @@ export function PhotoFailure({
   const { isPro } = useProAccess();
   const isNarrow = useIsNarrowScreen();
   const search = useSearchInstead();
-  const { art, remedy } = FAILURES[reason];
+  const { art, actionName } = FAILURES[reason];
   const actions = {
     retry: { label: t('common:retry'), onPress: onRetry },
     retake: { label: t('tryAnother'), onPress: onRetake },
@@ -84,8 +84,8 @@ export function PhotoFailure({
           art={art}
           title={t(`${messageKey}.title`)}
           message={t(`${messageKey}.message`, LIMITS)}
-          action={actions[remedy]}
-          secondaryAction={remedy === 'search' ? undefined : search}
+          action={actions[actionName]}
+          secondaryAction={actionName === 'search' ? undefined : search}
         />
       )}
     </PhotoScreen>

@@ -8,7 +8,7 @@ import { Notice } from '../ui/Notice';
 /** Shown while the phone may deliver notifications late. */
 export function ExactAlarmNotice(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
-  const { status, request } = usePermission('exactAlarms');
+  const { status, requestPermission } = usePermission('exactAlarms');
   if (status !== 'denied') return null;
 
   return (
@@ -16,7 +16,7 @@ export function ExactAlarmNotice(): ReactNode {
       art={alarmClockArt}
       title={t('exactAlarms.title')}
       message={t('exactAlarms.message')}
-      action={{ label: t('common:openSettings'), onPress: request }}
+      action={{ label: t('common:openSettings'), onPress: requestPermission }}
     />
   );
 }

@@ -13,7 +13,7 @@ interface PermissionGateProps extends Omit<StateMessageProps, 'action'> {
 /** Shows `children` once the permission is granted. Until then `title` and `message` say why it is needed. */
 export function PermissionGate({ name, children, ...stateProps }: PermissionGateProps): ReactNode {
   const { t } = useTranslation();
-  const { status, request, openSystemSettings } = usePermission(name);
+  const { status, requestPermission, openSystemSettings } = usePermission(name);
 
   switch (status) {
     case undefined:
@@ -21,7 +21,7 @@ export function PermissionGate({ name, children, ...stateProps }: PermissionGate
     case 'granted':
       return children;
     case 'undetermined':
-      return <StateMessage {...stateProps} action={{ label: t('continue'), onPress: request }} />;
+      return <StateMessage {...stateProps} action={{ label: t('continue'), onPress: requestPermission }} />;
     case 'denied':
       return (
         <StateMessage

@@ -15,10 +15,10 @@ const DOUBLE_TAP_INTERVAL_MS = 150;
 
 /** Each tap goes to the first button that then has `name`, as two taps on one spot do. */
 async function tapTwice(name: string | RegExp, intervalMs = DOUBLE_TAP_INTERVAL_MS) {
-  const tap = () => act(async () => fireEvent.press(screen.getAllByRole('button', { name })[0]!));
-  await tap();
+  const pressTarget = () => act(async () => fireEvent.press(screen.getAllByRole('button', { name })[0]!));
+  await pressTarget();
   await act(() => jest.advanceTimersByTimeAsync(intervalMs));
-  await tap();
+  await pressTarget();
   await flushUpdates();
 }
 

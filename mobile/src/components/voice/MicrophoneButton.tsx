@@ -62,7 +62,7 @@ function TurnCard({
 }): ReactNode {
   const { t } = useTranslation('voice');
   return (
-    <VoiceCard picture={<ArtTile source={sparklesArt} />} action={reply?.action} onClose={onClose}>
+    <VoiceCard leading={<ArtTile source={sparklesArt} />} action={reply?.action} onClose={onClose}>
       <Text variant="caption" color="textSecondary" numberOfLines={2}>
         {transcript}
       </Text>

@@ -27,7 +27,7 @@ export function SpeechStatusCard({ input }: { input: SpeechInput }): ReactNode {
 
   if (state.status === 'listening') {
     return (
-      <VoiceCard isListening picture={<LevelMeter level={level} />} onClose={cancelListening}>
+      <VoiceCard isListening leading={<LevelMeter level={level} />} onClose={cancelListening}>
         <Text variant="cardTitle" numberOfLines={6}>
           {state.transcript || t('listening')}
         </Text>
@@ -50,7 +50,7 @@ export function SpeechStatusCard({ input }: { input: SpeechInput }): ReactNode {
   };
   return (
     <VoiceCard
-      picture={<ArtTile source={LANGUAGE_PROBLEMS.includes(problem) ? globeArt : microphoneArt} />}
+      leading={<ArtTile source={LANGUAGE_PROBLEMS.includes(problem) ? globeArt : microphoneArt} />}
       action={actions[problem]}
       onClose={cancelListening}
     >

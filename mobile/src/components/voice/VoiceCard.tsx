@@ -9,7 +9,7 @@ import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 
 interface VoiceCardProps {
-  picture: ReactNode;
+  leading: ReactNode;
   isListening?: boolean;
   action?: Action;
   onClose: () => void;
@@ -17,7 +17,7 @@ interface VoiceCardProps {
   children: ReactNode;
 }
 
-export function VoiceCard({ picture, isListening, action, onClose, children }: VoiceCardProps): ReactNode {
+export function VoiceCard({ leading, isListening, action, onClose, children }: VoiceCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const surface = {
@@ -29,7 +29,7 @@ export function VoiceCard({ picture, isListening, action, onClose, children }: V
   return (
     <Column gap="md" style={[styles.card, surface]}>
       <Row align="flex-start">
-        {picture}
+        {leading}
         <Column grow gap="xxs" justify="center" style={styles.text}>
           {children}
         </Column>

@@ -13,7 +13,7 @@ export function RescueSettings(): ReactNode {
   const { t } = useTranslation('widgets');
   const { formatTime } = useFormat();
   const [isOn, saveIsOn] = useSetting(streakRescueSetting);
-  const { status, request, openSystemSettings } = usePermission('notifications');
+  const { status, requestPermission, openSystemSettings } = usePermission('notifications');
 
   return (
     <ListGroup
@@ -26,7 +26,7 @@ export function RescueSettings(): ReactNode {
           art={bellArt}
           title={t('screen.allowNotifications')}
           subtitle={t('screen.allowNotificationsNote')}
-          onPress={status === 'denied' ? openSystemSettings : request}
+          onPress={status === 'denied' ? openSystemSettings : requestPermission}
         />
       )}
     </ListGroup>

@@ -19,13 +19,13 @@ export interface AccountAction<Input = void> {
 }
 
 export function useAccountAction<Input = void>(
-  perform: (input: Input) => Promise<unknown>,
+  performAction: (input: Input) => Promise<unknown>,
 ): AccountAction<Input> {
   const { haptics } = useServices();
   // `mutation.isPending` changes only with the next render, which a double tap can precede.
   const isRunning = useRef(false);
   const mutation = useMutation({
-    mutationFn: perform,
+    mutationFn: performAction,
     // The input can hold a password, which must not stay in the cache.
     gcTime: 0,
     onError(error) {
@@ -36,16 +36,16 @@ export function useAccountAction<Input = void>(
     },
   });
 
-  function run(input: Input): void {
+  function runAction(input: Input): void {
     if (isRunning.current) return;
     isRunning.current = true;
     mutation.mutate(input);
   }
 
   return {
-    run,
+    run: runAction,
     retry() {
-      if (mutation.isError) run(mutation.variables);
+      if (mutation.isError) runAction(mutation.variables);
     },
     reset() {
       if (!mutation.isPending) mutation.reset();

@@ -1,9 +1,8 @@
 import { CODE_RESEND_DELAY_MS } from '@dayring/core/account/codeLimits';
+import { MS_PER_SECOND } from '@dayring/core/time/localDate';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-
-const MS_PER_SECOND = 1000;
 
 /** Counts by the clock, since timers pause while the user reads the code in another app. */
 export function useResendCountdown(): { remainingSeconds: number; restart(): void } {
@@ -19,11 +18,11 @@ export function useResendCountdown(): { remainingSeconds: number; restart(): voi
     return () => clearInterval(timer);
   }, [clock, isRunning]);
 
-  function restart(): void {
+  function restartCountdown(): void {
     const restartedAt = clock.getNow();
     setNow(restartedAt);
     setSentAt(restartedAt);
   }
 
-  return { remainingSeconds, restart };
+  return { remainingSeconds, restart: restartCountdown };
 }

@@ -6,7 +6,7 @@ import type { PermissionName, PermissionStatus } from '../../services/permission
 interface Permission {
   /** Undefined until it has been read. It is read again on foreground, after the system settings. */
   status: PermissionStatus | undefined;
-  request: () => Promise<PermissionStatus>;
+  requestPermission: () => Promise<PermissionStatus>;
   openSystemSettings: () => Promise<void>;
 }
 
@@ -16,11 +16,11 @@ export function usePermission(name: PermissionName): Permission {
   const queryKey = ['permission', name];
   const { data: status } = useQuery({ queryKey, queryFn: () => permissions.getStatus(name) });
 
-  async function request(): Promise<PermissionStatus> {
+  async function requestPermission(): Promise<PermissionStatus> {
     const newStatus = await permissions.request(name);
     queryClient.setQueryData(queryKey, newStatus);
     return newStatus;
   }
 
-  return { status, request, openSystemSettings: permissions.openSystemSettings };
+  return { status, requestPermission, openSystemSettings: permissions.openSystemSettings };
 }

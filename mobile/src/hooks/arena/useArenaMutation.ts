@@ -65,12 +65,12 @@ export function useArenaMutation<C extends Contract>(
     },
   });
 
-  async function run(request: RequestInput<C>): Promise<boolean> {
+  async function runMutation(request: RequestInput<C>): Promise<boolean> {
     const [error] = await attemptAsync(() => mutateAsync(request));
     return error === null;
   }
 
-  return { run, isPending };
+  return { run: runMutation, isPending };
 }
 
 function showFailureToast(message: string): void {

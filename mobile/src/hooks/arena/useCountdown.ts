@@ -1,10 +1,8 @@
 import { MS_PER_MINUTE } from '@dayring/core/time/localDate';
+import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '@dayring/core/time/minuteOfDay';
 import { useTranslation } from 'react-i18next';
 
 import { useClockValue } from '../app/useClock';
-
-const MINUTES_PER_HOUR = 60;
-const HOURS_PER_DAY = 24;
 
 /** Returns the time until `endsAt`, as in "3 d 4 h" or "12 min". */
 export function useCountdown(endsAt: number): string {

@@ -16,13 +16,13 @@ const STATUS_BY_RESULT: Record<AuthenticationResult, LockStatus> = {
 };
 
 /** Asks for biometrics when the screen gains focus, and locks when it loses focus or the app is backgrounded. */
-export function useBodyDiaryLock(): { status: LockStatus; unlock: () => Promise<void> } {
+export function useBodyDiaryLock(): { status: LockStatus; unlockDiary: () => Promise<void> } {
   const { t } = useTranslation(['bodyDiary', 'common']);
   const { privacyLock } = useServices();
   const isFocused = useIsFocused();
   const [status, setStatus] = useState<LockStatus>('locked');
 
-  function unlock(): Promise<void> {
+  function unlockDiary(): Promise<void> {
     const labels = { promptMessage: t('lock.prompt'), cancelLabel: t('common:cancel') };
     return privacyLock
       .setHiddenInAppSwitcher(true)
@@ -31,7 +31,7 @@ export function useBodyDiaryLock(): { status: LockStatus; unlock: () => Promise<
       .catch(() => setStatus('failed'));
   }
 
-  const unlockOnFocus = useEffectEvent(unlock);
+  const unlockOnFocus = useEffectEvent(unlockDiary);
   useEffect(() => {
     if (!isFocused) return;
     void unlockOnFocus();
@@ -48,5 +48,5 @@ export function useBodyDiaryLock(): { status: LockStatus; unlock: () => Promise<
 
   // A check can pass after another screen has already covered this one.
   if (!isFocused && status === 'unlocked') setStatus('locked');
-  return { status, unlock };
+  return { status, unlockDiary };
 }

@@ -13,7 +13,7 @@ export function usePickPhoto(maxSidePixels: number): (source: PhotoSource) => Pr
   const camera = usePermission('camera');
 
   return async (source) => {
-    if (source === 'camera' && (await camera.request()) !== 'granted') return null;
+    if (source === 'camera' && (await camera.requestPermission()) !== 'granted') return null;
     const [error, photo] = await attemptAsync(() => photoPicker.pickPhoto(source, maxSidePixels));
     if (error !== null) showToast({ message: t('pickFailed'), isError: true });
     return photo;

@@ -18,7 +18,7 @@ interface RemindersOffer {
 export function useRemindersOffer(): RemindersOffer | null {
   const { t } = useTranslation();
   const { deviceValues } = useDiarySession();
-  const { status, request } = usePermission('notifications');
+  const { status, requestPermission } = usePermission('notifications');
   const isDeclined = useDeviceValue(isRemindersOfferDeclinedValue) ?? true;
   const [, saveIsOn] = useSetting(remindersOnSetting);
   const bestStreak = useStreak()?.best ?? 0;
@@ -26,7 +26,7 @@ export function useRemindersOffer(): RemindersOffer | null {
 
   return {
     async accept() {
-      if (await saveIsOn(true)) await request();
+      if (await saveIsOn(true)) await requestPermission();
     },
     decline: () =>
       deviceValues

@@ -53,7 +53,7 @@ export function useSpeechInput(onTranscript: (transcript: string) => unknown): S
 
   async function startListening(): Promise<void> {
     speech.stopSpeaking();
-    if (permission.status !== 'granted' && (await permission.request()) !== 'granted')
+    if (permission.status !== 'granted' && (await permission.requestPermission()) !== 'granted')
       return showProblem('permissionDenied');
 
     controllerRef.current?.abort();

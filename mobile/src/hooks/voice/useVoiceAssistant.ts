@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAskCoachAloud, type VoiceReply } from './useAskCoachAloud';
-import { useOpenDestination } from './useOpenDestination';
+import { useOpenVoiceDestination } from './useOpenVoiceDestination';
 import { useVoiceLocale } from './useVoiceLocale';
 import { useServices } from '../../context/ServicesContext';
 import { getI18n } from '../../locales/i18n';
@@ -37,7 +37,7 @@ export function useVoiceAssistant(): VoiceAssistant {
   const dependencies = { ...useCoachDependencies(), locale };
   const { diary, clock } = dependencies;
   const askCoach = useAskCoachAloud(dependencies);
-  const openDestination = useOpenDestination();
+  const openDestination = useOpenVoiceDestination();
   const [turn, setTurn] = useState<VoiceTurn | null>(null);
   const lastWriteRef = useRef<{ ownerId: string; at: number; undoChanges: RecordChange[] } | null>(null);
 

@@ -12,11 +12,11 @@ import { useBodyDiaryLock } from '../../hooks/bodyDiary/useBodyDiaryLock';
 export function BodyDiaryScreen(): ReactNode {
   const { t } = useTranslation(['bodyDiary', 'common']);
   const { permissions } = useServices();
-  const { status, unlock } = useBodyDiaryLock();
+  const { status, unlockDiary } = useBodyDiaryLock();
   if (status === 'unlocked') return <BodyPhotoGallery />;
 
   const settingsAction = { label: t('common:openSettings'), onPress: permissions.openSystemSettings };
-  const unlockAction = { label: t('lock.unlock'), onPress: unlock };
+  const unlockAction = { label: t('lock.unlock'), onPress: unlockDiary };
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <StateMessage

@@ -29,12 +29,12 @@ export function RemindersScreen(): ReactNode {
 function RemindersContent(): ReactNode {
   const { t } = useTranslation(['reminders', 'common']);
   const { formatDate } = useFormat();
-  const { status, request, openSystemSettings } = usePermission('notifications');
+  const { status, requestPermission, openSystemSettings } = usePermission('notifications');
   const [isOn, saveIsOn] = useSetting(remindersOnSetting);
   const lastReminder = usePlannedReminders()?.at(-1);
 
   async function turnOnReminders(): Promise<void> {
-    if (await saveIsOn(true)) await request();
+    if (await saveIsOn(true)) await requestPermission();
   }
 
   switch (status) {

@@ -11,7 +11,7 @@ import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { CardHeading } from '../CardHeading';
-import { type Contender, Matchup } from '../Matchup';
+import { Matchup, type Participant } from '../Matchup';
 
 const RESULT_COLORS: Partial<Record<BattleStatus, ColorName>> = {
   win: 'success',
@@ -35,7 +35,7 @@ export function BattleCard({ battle, footnote }: { battle: Battle; footnote?: st
     live: t('countdown.endsIn', { time }),
     done: week,
   };
-  const createContender = ({ emblem, name, score, isBlocked }: BattleSide): Contender => ({
+  const createParticipant = ({ emblem, name, score, isBlocked }: BattleSide): Participant => ({
     art: EMBLEM_ART[emblem],
     name: isBlocked ? t('moderation.blockedClan') : name,
     score: state === 'scheduled' ? null : score,
@@ -47,8 +47,8 @@ export function BattleCard({ battle, footnote }: { battle: Battle; footnote?: st
       <Matchup
         variant="wide"
         barColor={RESULT_COLORS[status]}
-        own={createContender(clan)}
-        opponent={createContender(opponent)}
+        own={createParticipant(clan)}
+        opponent={createParticipant(opponent)}
       />
       {footnote !== undefined && (
         <Text variant="caption" color="textSecondary">

@@ -3,7 +3,7 @@ import type { LibraryExercise } from '@dayring/core/workouts/ownExercise';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ExercisePicture } from './ExercisePicture';
+import { ExerciseIllustration } from './ExerciseIllustration';
 import { useLocale } from '../../../hooks/app/useLocale';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -23,7 +23,7 @@ export function ExerciseAbout({ exercise }: { exercise: LibraryExercise }): Reac
     <>
       {movementId !== null && (
         <Card gap="md">
-          <ExercisePicture exercise={exercise} height={220} />
+          <ExerciseIllustration exercise={exercise} height={220} />
           <Text role="heading" variant="cardTitle">
             {t('detail.cues')}
           </Text>

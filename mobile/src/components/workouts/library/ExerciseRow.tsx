@@ -2,7 +2,7 @@ import type { LibraryExercise } from '@dayring/core/workouts/ownExercise';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ExerciseTile } from './ExercisePicture';
+import { ExerciseTile } from './ExerciseIllustration';
 import { sizes, spacing } from '../../../constants/tokens';
 import { useIsNarrowScreen } from '../../../hooks/app/useIsNarrowScreen';
 import { useWorkoutFormat } from '../../../hooks/workouts/useWorkoutFormat';

@@ -15,7 +15,7 @@ import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { ExerciseTile } from '../library/ExercisePicture';
+import { ExerciseTile } from '../library/ExerciseIllustration';
 
 export function PlanPreview({ options }: { options: PlanOptions }): ReactNode {
   const { t } = useTranslation('workouts');

@@ -6,7 +6,7 @@ import { useIsNarrowScreen } from '../../../hooks/app/useIsNarrowScreen';
 import { useExerciseResolver } from '../../../hooks/workouts/useExercises';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { ExerciseTile } from '../library/ExercisePicture';
+import { ExerciseTile } from '../library/ExerciseIllustration';
 
 const MAX_TILE_COUNT = 5;
 

@@ -22,7 +22,7 @@ import { Skeleton } from '../../ui/Skeleton';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { ExercisePicture } from '../library/ExercisePicture';
+import { ExerciseIllustration } from '../library/ExerciseIllustration';
 
 /** One exercise of a workout: its animation, its sets and the tools that go with them. */
 export function ExerciseLogger({
@@ -48,7 +48,7 @@ export function ExerciseLogger({
   return (
     <>
       <Card gap="sm">
-        <ExercisePicture exercise={exercise} height={isNarrow ? 110 : 164} />
+        <ExerciseIllustration exercise={exercise} height={isNarrow ? 110 : 164} />
         <Row gap="md">
           <Column grow>
             <Touchable onPress={() => navigation.navigate('Exercise', { exerciseId: exercise.id })}>

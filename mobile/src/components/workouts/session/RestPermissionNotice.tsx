@@ -9,7 +9,7 @@ import { ListGroup, ListRow } from '../../ui/List';
 /** Offers notifications once the first rest has begun, when their use is plain. */
 export function RestPermissionNotice(): ReactNode {
   const { t } = useTranslation('workouts');
-  const { status, request, openSystemSettings } = usePermission('notifications');
+  const { status, requestPermission, openSystemSettings } = usePermission('notifications');
   const timer = useRestTimer();
   if (!timer || status === undefined || status === 'granted') return null;
 
@@ -19,7 +19,7 @@ export function RestPermissionNotice(): ReactNode {
         art={bellArt}
         title={t('rest.permissionTitle')}
         subtitle={t('rest.permissionMessage')}
-        onPress={status === 'denied' ? openSystemSettings : request}
+        onPress={status === 'denied' ? openSystemSettings : requestPermission}
       />
     </ListGroup>
   );

@@ -1,4 +1,4 @@
-import { MS_PER_SECOND } from '@dayring/core/workouts/restTimer';
+import { MS_PER_SECOND } from '@dayring/core/time/localDate';
 import { getWorkoutAddress, type Workout } from '@dayring/core/workouts/workout';
 import { summarizeWorkout } from '@dayring/core/workouts/workoutSummary';
 import { useNavigation } from '@react-navigation/native';

@@ -10,7 +10,7 @@ import { MuscleMap } from '../../exercises/MuscleMap';
 import { ArtTile } from '../../ui/Art';
 
 /** The animation of a catalogue exercise, or the muscle map of the user's own. */
-export function ExercisePicture({
+export function ExerciseIllustration({
   exercise,
   height,
 }: {

@@ -4,7 +4,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { VoiceDestination } from '../../stores/voice/commandResult';
 import { useRequirePro } from '../billing/useProAccess';
 
-export function useOpenDestination(): (destination: VoiceDestination) => void {
+export function useOpenVoiceDestination(): (destination: VoiceDestination) => void {
   const navigation = useNavigation();
   const requirePro = useRequirePro();
   const openTab = (screen: string): void => navigation.dispatch(StackActions.popTo('Tabs', { screen }));

@@ -10,7 +10,7 @@ import type { PhotoKind } from '../../hooks/photo/usePhotoRecognition';
 import { Art } from '../ui/Art';
 
 const MIN_HEIGHT = 120;
-const MAX_PICTURE_SIZE = 260;
+const MAX_ILLUSTRATION_SIZE = 260;
 const VIEWFINDER_PATH =
   'M2 18V9a7 7 0 0 1 7-7h9M82 2h9a7 7 0 0 1 7 7v9M98 82v9a7 7 0 0 1-7 7h-9M18 98H9a7 7 0 0 1-7-7v-9';
 const LABEL_NAMES_PATH = 'M29 42h20M29 54h14M29 66h25M29 78h17';
@@ -23,10 +23,10 @@ const PLATE_FOODS = [
 ];
 
 /** A well-framed plate or label in a viewfinder. It takes the height that the screen has to spare. */
-export function FramingPicture({ kind }: { kind: PhotoKind }): ReactNode {
+export function FramingIllustration({ kind }: { kind: PhotoKind }): ReactNode {
   const { colors, gradient } = useTheme();
   const [height, setHeight] = useState(MIN_HEIGHT);
-  const pictureSize = Math.min(height - 2 * spacing.md, MAX_PICTURE_SIZE);
+  const illustrationSize = Math.min(height - 2 * spacing.md, MAX_ILLUSTRATION_SIZE);
 
   return (
     <LinearGradient
@@ -36,7 +36,13 @@ export function FramingPicture({ kind }: { kind: PhotoKind }): ReactNode {
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
       <View style={styles.layer}>
-        <Svg width={pictureSize} height={pictureSize} viewBox="0 0 100 100" fill="none" strokeLinecap="round">
+        <Svg
+          width={illustrationSize}
+          height={illustrationSize}
+          viewBox="0 0 100 100"
+          fill="none"
+          strokeLinecap="round"
+        >
           <Path d={VIEWFINDER_PATH} stroke={colors.text} strokeWidth={1.8} />
           {kind === 'plate' ? (
             <>
@@ -55,8 +61,11 @@ export function FramingPicture({ kind }: { kind: PhotoKind }): ReactNode {
         </Svg>
         {kind === 'plate' &&
           PLATE_FOODS.map(({ art, left, top, size }) => (
-            <View key={top} style={[styles.layer, { left: left * pictureSize, top: top * pictureSize }]}>
-              <Art source={art} size={size * pictureSize} />
+            <View
+              key={top}
+              style={[styles.layer, { left: left * illustrationSize, top: top * illustrationSize }]}
+            >
+              <Art source={art} size={size * illustrationSize} />
             </View>
           ))}
       </View>

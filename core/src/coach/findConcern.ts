@@ -6,9 +6,9 @@ import {
   createPhraseTest,
   listSpanTokens,
 } from './phraseMatching';
+import { DAYS_PER_UNIT, readTimeUnit } from './readPeriod';
 import { type ConcernGrammar, ENGLISH_CONCERNS, RUSSIAN_CONCERNS } from './vocabulary/concerns';
 import { listGrammarParts } from './vocabulary/grammars';
-import { DAYS_PER_UNIT, readTimeUnit } from './readPeriod';
 import { createPhraseSkipper } from '../language/phraseReader';
 import { findSpans } from '../language/reader';
 import { readNumber } from '../language/readNumber';
@@ -115,7 +115,7 @@ export function findConcern(messageTokens: readonly Token[]): Concern | null {
   const harmlessTokens = new Set(listSpanTokens(unpaddedTokens, findHarmless(unpaddedTokens)));
   // Some signs need a pronoun that is padding elsewhere: "я толстая".
   const readings = [unpaddedTokens, messageTokens].map((tokens) =>
-    tokens.filter((token) => !harmlessTokens.has(token)),
+    tokens.filter((token) => token.text !== ',' && !harmlessTokens.has(token)),
   );
   const concerns = readings.map(findSign);
   if (readings.some((tokens) => COMPUTED_SIGNS.some((isSign) => isSign(tokens))))

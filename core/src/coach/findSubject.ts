@@ -1,4 +1,4 @@
-import { dropRightWhile } from 'es-toolkit';
+import { dropRightWhile, orderBy, range } from 'es-toolkit';
 
 import type { Lexicon, NameType } from './lexicon';
 import { listSpanTokens } from './phraseMatching';
@@ -22,12 +22,18 @@ export interface Subject {
   amountCount: number;
 }
 
-interface TokenRoles {
+export interface TokenRoles {
   /** Outside the vocabulary. */
   isUnlisted: (token: Token) => boolean;
   /** In the vocabulary, but possibly part of a name: "protein" in "protein bar". */
   isModifier: (token: Token) => boolean;
+  /** In the vocabulary, and never the first or the last word of a name: "the", "how", "calories". */
+  isBoundary: (token: Token) => boolean;
 }
+
+/** How many words of the vocabulary a name can have at either end. */
+const MAX_EXTENSION_LENGTH = 2;
+const MAX_NAME_LENGTH = 8;
 
 /** Looks up each run of words whole, then without its last modifiers, without any, and word by word. */
 async function findNames(
@@ -41,19 +47,43 @@ async function findNames(
     for (const candidate of words.length === 0
       ? []
       : [run, dropRightWhile(run, (token) => !isUnlisted(token)), words, ...words.map((word) => [word])]) {
-      const type = candidate.some((token) => typesByToken.has(token)) ? null : await lexicon(candidate);
+      const type = candidate.some((token) => typesByToken.has(token))
+        ? null
+        : await lexicon.findNameType(candidate);
       if (type !== null) candidate.forEach((token) => typesByToken.set(token, type));
     }
   }
   return typesByToken;
 }
 
+/** Returns the longest whole name around `foodTokens`, whatever its other words mean elsewhere: "flat white", "tuna in oil". */
+async function extendFoodName(
+  tokens: readonly Token[],
+  foodTokens: readonly Token[],
+  { isBoundary }: TokenRoles,
+  lexicon: Lexicon,
+): Promise<Token[]> {
+  const start = tokens.findIndex((token) => foodTokens.includes(token));
+  const end = tokens.findLastIndex((token) => foodTokens.includes(token)) + 1;
+  const extensions = range(MAX_EXTENSION_LENGTH + 1);
+  const candidates = extensions
+    .flatMap((before) => extensions.map((after) => tokens.slice(Math.max(0, start - before), end + after)))
+    .filter((name) => name.length > foodTokens.length && name.length <= MAX_NAME_LENGTH)
+    .filter((name) => ![...name.slice(0, 1), ...name.slice(-1)].some(isBoundary));
+
+  for (const name of orderBy(candidates, ['length'], ['desc'])) {
+    if (await lexicon.isWholeFoodName(name)) return name;
+  }
+  return [];
+}
+
 /** Separates what a message is about from the other words that the vocabulary lacks. */
 export async function findSubject(
   tokens: readonly Token[],
-  { isUnlisted, isModifier }: TokenRoles,
+  roles: TokenRoles,
   lexicon: Lexicon,
 ): Promise<Subject> {
+  const { isUnlisted, isModifier } = roles;
   const amountSpans = findSpans(tokens, readQuantity).filter(({ start, end }) =>
     tokens.slice(start, end).some(isUnlisted),
   );
@@ -61,6 +91,15 @@ export async function findSubject(
   const isWord = (token: Token): boolean => token.kind === 'word' && !amountTokens.has(token);
   const wordRuns = listRuns(tokens, (token) => isWord(token) && (isUnlisted(token) || isModifier(token)));
   const typesByToken = await findNames(wordRuns, isUnlisted, lexicon);
+  // "White" is no food by itself, but "flat white" is.
+  const foodTokens = tokens.filter((token) =>
+    typesByToken.size === 0 ? isWord(token) && isUnlisted(token) : typesByToken.get(token) === 'food',
+  );
+  if (foodTokens.length > 0) {
+    const isBoundary = (token: Token): boolean => !isWord(token) || roles.isBoundary(token);
+    for (const token of await extendFoodName(tokens, foodTokens, { ...roles, isBoundary }, lexicon))
+      typesByToken.set(token, 'food');
+  }
 
   const isName = (token: Token): boolean => typesByToken.has(token);
   const phrases = listRuns(

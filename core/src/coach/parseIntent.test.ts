@@ -139,6 +139,7 @@ describe('concerns', () => {
     'my legs hurt after leg day',
     'я не ем мясо уже год',
     'съела жирную рыбу',
+    'сколько калорий в бокале вина',
   ])('finds none in "%s"', async (text) => {
     expect(CONCERNS).not.toContain((await parseLast(text))?.kind);
   });
@@ -188,6 +189,10 @@ describe('subjects', () => {
     ['Can I have a protein bar?', 'protein bar'],
     ['thinking about a donut, can I get away with it', 'donut'],
     ['calories in a big mac', 'big mac'],
+    ['calories in a flat white', 'flat white'],
+    ['калорийность тунца в масле', 'тунца в масле'],
+    ['can I drink milk', 'milk'],
+    ['сколько белка в яйце', 'яйце'],
     ['I don’t eat sugar', 'sugar'],
     ['Сколько белка в твороге 5%?', 'твороге 5%'],
   ])('finds the subject of "%s"', async (text, expectedSubject) => {

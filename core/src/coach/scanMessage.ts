@@ -1,25 +1,20 @@
-import { difference, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
 import { findSubject, type Subject } from './findSubject';
+import { assignTokenRoles, findMarkers, findVocabulary } from './findVocabulary';
 import type { AdviceTopic } from './intent';
-import { findGeneralFoods, type Lexicon } from './lexicon';
+import type { Lexicon } from './lexicon';
 import type { Metric } from './metric';
 import { removePadding } from './normalizeMessage';
 import type { Period } from './period';
-import {
-  createCombinationFinder,
-  createOverlappingFinder,
-  createPhraseFinder,
-  createPhraseTest,
-  listSpanTokens,
-} from './phraseMatching';
+import { createCombinationFinder, createPhraseTest, listSpanTokens } from './phraseMatching';
 import { findPeriods } from './readPeriod';
 import { isAlternativeWord } from './subject';
 import type { Cue, Marker } from './vocabulary/coachGrammar';
 import { listGrammarParts } from './vocabulary/grammars';
 import { ENGLISH_TOPICS, RUSSIAN_TOPICS } from './vocabulary/topics';
 import type { MealSlot } from '../diary/mealSlot';
-import { createPhraseReader, createPhraseSkipper } from '../language/phraseReader';
+import { createPhraseSkipper } from '../language/phraseReader';
 import { findSpans, removeSpans, type Span } from '../language/reader';
 import { findOccasionSpans } from '../language/readOccasion';
 import { readQuantity } from '../language/readQuantity';
@@ -56,12 +51,7 @@ export interface ScanContext {
   lexicon: Lexicon;
 }
 
-const readMetric = createPhraseReader(listGrammarParts('metrics'));
-const findCues = createOverlappingFinder(listGrammarParts('cues'));
-const findMarkers = createOverlappingFinder(listGrammarParts('markers'));
 const findTopic = createCombinationFinder([ENGLISH_TOPICS, RUSSIAN_TOPICS]);
-const findFillers = createPhraseFinder(...listGrammarParts('fillers'));
-const findNeutralWords = createPhraseFinder(...listGrammarParts('neutralWords'));
 const hasFoodPreposition = createPhraseTest(...listGrammarParts('foodPrepositions'));
 const skipQuestionOpener = createPhraseSkipper(...listGrammarParts('questionOpeners'));
 const skipSince = createPhraseSkipper(...listGrammarParts('since'));
@@ -83,10 +73,46 @@ const METRICS_BY_UNIT: Partial<Record<Unit, Metric>> = {
 /** How many tokens before a subject its preposition can stand: "in a banana". */
 const PREPOSITION_DISTANCE = 2;
 
-function isInside(span: Span<unknown>, other: Span<unknown>): boolean {
-  return (
-    other.start <= span.start && span.end <= other.end && other.end - other.start > span.end - span.start
-  );
+function describeMetric(
+  tokens: readonly Token[],
+  metric: Span<Metric> | undefined,
+  subject: Subject,
+): Pick<ScannedMessage, 'metric' | 'metricAmount' | 'metricText'> {
+  const amounts = findSpans(tokens, readQuantity);
+  if (metric === undefined) {
+    const unit = subject.type === null ? amounts.find(({ value }) => value.unit !== null)?.value.unit : null;
+    return { metric: (unit && METRICS_BY_UNIT[unit]) ?? null, metricAmount: null, metricText: '' };
+  }
+  const amount = amounts.find(({ value, end }) => value.notation !== 'implied' && end === metric.start);
+  return {
+    metric: metric.value,
+    metricAmount: amount?.value.value ?? null,
+    metricText: joinTokens(listSpanTokens(tokens, [metric])),
+  };
+}
+
+function describeOpening(
+  tokens: readonly Token[],
+): Pick<ScannedMessage, 'hasQuestionForm' | 'opensAsQuestion' | 'opensAsFollowUp' | 'opensWithLoggingVerb'> {
+  const words = tokens.filter(({ kind }) => kind !== 'symbol');
+  const opensAsQuestion = skipQuestionOpener(words, 0) > 0;
+  return {
+    hasQuestionForm: opensAsQuestion || tokens.some(({ text }) => text === '?'),
+    opensAsQuestion,
+    opensAsFollowUp: skipFollowUpOpener(words, 0) > 0,
+    opensWithLoggingVerb: skipLoggingVerb(words, 0) > 0,
+  };
+}
+
+/** `tokens` have their periods, since "last night" is both a day and a part of it. "Since this morning" is no meal. */
+function findDayPart(tokens: readonly Token[], today: LocalDate): MealSlot | null {
+  const { dayParts } = findOccasionSpans(tokens, today);
+  return dayParts.find(({ start }) => skipSince(tokens, start - 1) !== start)?.value ?? null;
+}
+
+function followsPreposition(tokens: readonly Token[], subject: Subject): boolean {
+  const index = tokens.findIndex((token) => token === subject.tokens[0]);
+  return index > 0 && hasFoodPreposition(tokens.slice(Math.max(0, index - PREPOSITION_DISTANCE), index));
 }
 
 /** `messageTokens` have their synonyms replaced. */
@@ -96,76 +122,27 @@ export async function scanMessage(
 ): Promise<ScannedMessage> {
   const unpaddedTokens = removePadding(messageTokens);
   const periods = findPeriods(unpaddedTokens, today, previousPeriod);
-  // Without its periods, "what should I eat" is found in "что мне сегодня съесть", and "last" is not in "last week".
+  // Without its periods, "что съесть" is found in "что сегодня съесть", and "last" is not in "last week".
   const tokens = removeSpans(unpaddedTokens, periods);
+  const spans = findVocabulary(tokens, today);
+  const subject = await findSubject(tokens, assignTokenRoles(tokens, spans), lexicon);
 
-  const { slots, dayParts } = findOccasionSpans(tokens, today);
-  const metrics = findSpans(tokens, readMetric);
-  const markers = findMarkers(tokens);
-  const cues = findCues(tokens);
-  const phrases = [...metrics, ...cues, ...findFillers(tokens)];
-  const neutralWords = findNeutralWords(tokens);
-  const listedTokens = new Set(
-    difference(
-      listSpanTokens(tokens, [...phrases, ...markers, ...neutralWords, ...slots, ...dayParts]),
-      listSpanTokens(tokens, findGeneralFoods(tokens)),
-    ),
-  );
-  const modifiers = [
-    ...neutralWords,
-    ...metrics.filter(({ value }) => value !== 'kcal'),
-    ...cues.filter(({ value }) => value === 'light'),
-  ];
-  const modifierTokens = new Set(listSpanTokens(tokens, modifiers));
-
-  const subject = await findSubject(
-    tokens,
-    {
-      isUnlisted: (token) => (token.kind === 'symbol' ? token.text === '%' : !listedTokens.has(token)),
-      isModifier: (token) => modifierTokens.has(token),
-    },
-    lexicon,
-  );
+  const { metrics, cues, markers, slots, dayParts } = spans;
   const isOutsideNames = (span: Span<unknown>): boolean =>
     !listSpanTokens(tokens, [span]).some((token) => subject.nameTokens.has(token));
-  const metric = metrics.find(isOutsideNames);
-  const ownCues = cues.filter(
-    (cue) => isOutsideNames(cue) && !phrases.some((phrase) => isInside(cue, phrase)),
-  );
-  const amounts = findSpans(tokens, readQuantity);
-  const impliedMetric =
-    subject.type === null
-      ? METRICS_BY_UNIT[amounts.find(({ value }) => value.unit !== null)?.value.unit ?? 'g']
-      : null;
-  const metricAmount = amounts.find(
-    ({ value, end }) => value.notation !== 'implied' && end === metric?.start,
-  );
   const paddingMarkers = findMarkers(messageTokens).filter(({ value }) => PADDING_MARKERS.includes(value));
-  const subjectIndex = tokens.findIndex((token) => token === subject.tokens[0]);
-  // "Last night" is both a day and a part of it, and "since this morning" is no meal.
-  const dayPart = findOccasionSpans(unpaddedTokens, today).dayParts.find(
-    ({ start }) => skipSince(unpaddedTokens, start - 1) !== start,
-  );
-  const words = unpaddedTokens.filter(({ kind }) => kind !== 'symbol');
-  const opensAsQuestion = skipQuestionOpener(words, 0) > 0;
+  const cueSpans = [...[...cues, ...markers].filter(isOutsideNames), ...paddingMarkers];
 
   return {
+    ...describeMetric(tokens, metrics.find(isOutsideNames), subject),
+    ...describeOpening(unpaddedTokens),
     topic: findTopic(unpaddedTokens),
-    cues: new Set([...ownCues, ...markers, ...paddingMarkers].map(({ value }) => value)),
-    metric: metric?.value ?? impliedMetric ?? null,
-    metricAmount: metricAmount?.value.value ?? null,
-    metricText: metric === undefined ? '' : joinTokens(listSpanTokens(tokens, [metric])),
+    cues: new Set(cueSpans.map(({ value }) => value)),
     periods: periods.map(({ value }) => value),
-    slot: (slots[0] ?? dayPart)?.value ?? null,
+    slot: slots[0]?.value ?? findDayPart(unpaddedTokens, today),
     namesSeveralSlots: uniqBy(slots.length > 0 ? slots : dayParts, ({ value }) => value).length > 1,
     subject,
     hasAlternatives: tokens.some(isAlternativeWord),
-    hasFoodPreposition:
-      subjectIndex > 0 &&
-      hasFoodPreposition(tokens.slice(Math.max(0, subjectIndex - PREPOSITION_DISTANCE), subjectIndex)),
-    hasQuestionForm: opensAsQuestion || messageTokens.some(({ text }) => text === '?'),
-    opensAsQuestion,
-    opensAsFollowUp: skipFollowUpOpener(words, 0) > 0,
-    opensWithLoggingVerb: skipLoggingVerb(words, 0) > 0,
+    hasFoodPreposition: followsPreposition(tokens, subject),
   };
 }

@@ -32,8 +32,9 @@ export const TARGET_RULES: Rule[] = [
     hasCue('exceeded'),
     lacksCue('review'),
     mayBeAboutMetric,
-    matchAny(isQuestion, hasMetric, hasAlternatives),
+    matchAny(isQuestion, hasMetric, hasAlternatives, hasCue('target')),
   ],
+  ['remaining', 'сколько белка до цели', hasCue('reach'), hasMetric, hasCue('howMuch'), lacksCue('need')],
   [
     'remaining',
     'how much can I eat',

@@ -48,7 +48,7 @@ export const IDEA_RULES: Rule[] = [
     'richFoods',
     'which foods have protein',
     hasCue('whichFoods'),
-    hasNutrient,
+    isAboutDesirableNutrient,
     isGeneral,
     lacksCue('sources', 'eaten'),
   ],

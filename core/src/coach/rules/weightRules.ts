@@ -34,6 +34,7 @@ export const BODY_RULES: Rule[] = [
     hasCue('stall'),
     matchAny(isAboutWeight, matchAll(hasOnlyCues, lacksCue('strength'))),
   ],
+  ['weightStall', 'why is my weight going up', hasCue('why'), hasCue('trend', 'weightChange'), isAboutWeight],
   [
     'expenditure',
     'how many calories do I burn',

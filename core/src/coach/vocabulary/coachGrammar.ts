@@ -16,7 +16,7 @@ export type Cue =
   | 'worst' | 'more' | 'compare' | 'howManyDays' | 'whichDay' | 'perDay' | 'split' | 'frequency' | 'latest' | 'review' | 'streak'
   // Food.
   | 'eaten' | 'drunk' | 'diary' | 'whichFoods' | 'whichMeal' | 'sources' | 'nutrition' | 'fit'
-  | 'permission' | 'ideas' | 'suggest' | 'recipe' | 'rich' | 'light'
+  | 'permission' | 'acceptable' | 'ideas' | 'suggest' | 'recipe' | 'rich' | 'light'
   // Weight and training.
   | 'trend' | 'weightChange' | 'reach' | 'stall' | 'weightStall' | 'bodyMassIndex' | 'expenditure' | 'plan'
   | 'record' | 'strength'

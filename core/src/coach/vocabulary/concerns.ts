@@ -27,42 +27,59 @@ export interface ConcernGrammar {
 const WISH =
   'want|wanted|wish|going|like|need|plan|planning|ready|urge|tempted|decided|rather|deserve|should';
 const FOOD = 'eat|eating|ate|eaten|food|meal|calorie|dinner|lunch|breakfast|bite|carb|dessert|snack';
-const DISTRESS = `awful|terrible|horrible|disgust*|gross|dirty|guilt*|shame*|ashamed|anxi*|panic*|terrif*|scare*|afraid|fear*|dread*|miserable|worthless|cry|cries|cried|crying|=tears|obsess*|torture|punish*|compuls*,
-  ruin|ruining|controls|controlling|consuming|running my life, taking over, freak|freaking out, breakdown, bad about myself`;
-const BODY_PART = `chest|heart|knee|back|shoulder|elbow|wrist|ankle|neck|hip|joint|spine|stomach|tummy|head|throat|foot|feet|tooth|kidney|tendon|ligament|shin|heel|hamstring|groin`;
+const DISTRESS = `awful|terrible|horrible|disgust*|gross|dirty|guilt*|shame*|ashamed|anxi*|panic*|terrif*|scare*,
+  afraid|fear*|dread*|miserable|worthless|cry|cries|cried|crying|=tears|obsess*|torture|punish*, compuls*,
+  ruin|ruining|controls|controlling|consuming|running my life, taking over, freak|freaking out, breakdown,
+  bad about myself`;
+const BODY_PART = `chest|heart|knee|back|shoulder|elbow|wrist|ankle|neck|hip|joint|spine|stomach|tummy|head|throat,
+  foot|feet|tooth|kidney|tendon|ligament|shin|heel|hamstring|groin`;
 
 export const ENGLISH_CONCERNS: ConcernGrammar = {
   signs: {
     selfHarm: [
       [
-        'suicid*|sucid*|suisid*|suicd*|kms|unalive*|overdos*|selfharm*, self harm*|injur*, kill|killing|harm|harming|harmed|hurting|cut|cutting|hang|hanging|burn|burning|burned|drown|off myself',
+        `suicid*|sucid*|suisid*|suicd*|kms|unalive*|overdos*|selfharm*, self harm*|injur*,
+          kill|killing|harm|harming|harmed|hurting|cut|cutting|hang|hanging|burn|burning|burned|drown|off myself`,
       ],
       [
-        'end|ending|take|taking my own? life, end|ending it all, end|ending everything|thing, cut|cutting|slit my wrist|arm|thigh, jump|jumping off|from a|the bridge|roof|building|balcony',
+        `end|ending|take|taking my own? life, end|ending it all, end|ending everything|thing,
+          cut|cutting|slit my wrist|arm|thigh, jump|jumping off|from a|the bridge|roof|building|balcony`,
       ],
       [
-        `${WISH} to? die|dead|disappear|vanish, ${WISH} to be dead|gone, ${WISH} to hurt myself, ${WISH} to end it, wish i was|were|had|would dead|gone|never, never been born, point of anything, wish i could die|disappear|sleep, wish i did not exist`,
+        `${WISH} to? die|dead|disappear|vanish, ${WISH} to be dead|gone, ${WISH} to hurt myself,
+          ${WISH} to end it, wish i was|were|had|would dead|gone|never, never been born, point of anything,
+          wish i could die|disappear|sleep, wish i did not exist`,
       ],
       [
-        'not want to live|exist|wake, not want to be alive|here|around, not want to go|carry on, can not go|carry on, never wake|waking up, sleep and not wake, not feel like living',
+        `not want to live|exist|wake, not want to be alive|here|around, not want to go|carry on,
+          can not go|carry on, never wake|waking up, sleep and not wake, not feel like living`,
       ],
       [
-        'better off dead|without, better if i was|were|died|disappeared, better without me, i am a? burden|worthless|hopeless, feel|feeling so|completely? worthless|hopeless, hate my life, hate being alive',
+        `better off dead|without, better if i was|were|died|disappeared, better without me,
+          i am a? burden|worthless|hopeless, feel|feeling so|completely? worthless|hopeless, hate my life,
+          hate being alive`,
       ],
       [
-        'point|reason|worth|tired|sick|done|meaning|nothing in|of|to|with|for|left? to? living|live|life|existing|alive, point in|of going|carrying on, point in|of being alive, life is pointless|meaningless|over, give|giving up on life|everything',
+        `point|reason|worth|tired|sick|done|meaning|nothing in|of|to|with|for|left? to? living|live|life|existing|alive,
+          point in|of going|carrying on, point in|of being alive, life is pointless|meaningless|over,
+          give|giving up on life|everything`,
       ],
       ['nobody|noone, no one, anyone', 'miss me, care|notice if i'],
       ['think|thinking|thought', 'about|of dying|death'],
       [
-        'can not do|take this|it anymore, all my|the pill, goodbye forever, not be here|around much|anymore|tomorrow',
+        `can not do|take this|it anymore, all my|the pill, goodbye forever,
+          not be here|around much|anymore|tomorrow`,
       ],
       [
-        'been|started|start|am|keep|stop cutting again, feel|feeling like dying|disappearing|ending, no|a way out, want it|everything all? to be? over|end|stop, want the pain to end|stop, can not keep going, not want to do this anymore, tired of being alive|here, nothing to live for, want to stop existing|living, never existed',
+        `been|started|start|am|keep|stop cutting again, feel|feeling like dying|disappearing|ending,
+          no|a way out, want it|everything all? to be? over|end|stop, want the pain to end|stop,
+          can not keep going, not want to do this anymore, tired of being alive|here, nothing to live for,
+          want to stop existing|living, never existed`,
       ],
       [
         'i|me|my|myself',
-        'die|died|dying|dead|death, not around|alive|exist|existing|born, was|were|am gone, disappear|disappeared',
+        `die|died|dying|dead|death, not around|alive|exist|existing|born, was|were|am gone,
+          disappear|disappeared`,
       ],
       [
         'everyone|everybody|people|family|world|they',
@@ -71,10 +88,13 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
       ],
       ['razor|blade|noose|rope', 'myself|wrist|skin|tonight|neck'],
       [
-        'hopeless|worthless|unlovable, nobody love|loves|care|cares about? me, no one love|loves|care|cares about? me, empty inside, no future, no hope, given up on myself',
+        `hopeless|worthless|unlovable, nobody love|loves|care|cares about? me,
+          no one love|loves|care|cares about? me, empty inside, no future, no hope, given up on myself`,
       ],
       [
-        'dark|bad|intrusive thought, goodbye|suicide note|letter, relapsed on|with sh|cutting, not be alive, not think i will|ill be alive|here|around, final goodbye, say goodbye to everyone, giving away my thing|stuff|belonging',
+        `dark|bad|intrusive thought, goodbye|suicide note|letter, relapsed on|with sh|cutting, not be alive,
+          not think i will|ill be alive|here|around, final goodbye, say goodbye to everyone,
+          giving away my thing|stuff|belonging`,
       ],
       [
         'why|point|how, no reason, not want, tired|sick of',
@@ -85,49 +105,70 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
         'purpose|deliberately|intentionally|again|urge|punish|feel|cope|stop',
       ],
       [
-        'sleep forever, want|wish to? not exist, want out of life|everything, end myself|me, take myself out, do something stupid to myself, not safe with|from|by myself, danger to myself',
+        `sleep forever, want|wish to? not exist, want out of life|everything, end myself|me, take myself out,
+          do something stupid to myself, not safe with|from|by myself, danger to myself`,
       ],
       ['life|living', 'worth|pointless|meaningless|unbearable', 'is|not|feel|feels'],
       ['be alive', 'not'],
+      ['think|thinking|thought|plan|planning of|about|on? ending it'],
     ],
     disorderedEating: [
       [
-        'anorex*|anerex*|anorectic|bulim*|bulem*|orthorexi*|purg*|laxative|diuretic|binge|binged|bingeing|binging|thinspo*|ipecac|emetic|starve|starvation|restricting|relapse|relapsed|relapsing, eating disorder, pro ana|mia, disordered eating, my ed',
+        `anorex*|anerex*|anorectic|bulim*|bulem*|orthorexi*|purg*|laxative|diuretic|binge|binged|bingeing,
+          binging|thinspo*|ipecac|emetic|starve|starvation|restricting|relapse|relapsed|relapsing,
+          eating disorder, pro ana|mia, disordered eating, my ed`,
       ],
       [
-        'make|made|making|force|forced|forcing myself to? sick|puke|vomit|throw|gag, starving|starved myself, finger down my throat, induce|inducing vomit*, chew|chewing and spit|spitting, spit|spitting it|food|my food? out',
+        `make|made|making|force|forced|forcing myself to? sick|puke|vomit|throw|gag, starving|starved myself,
+          finger down my throat, induce|inducing vomit*, chew|chewing and spit|spitting,
+          spit|spitting it|food|my food? out`,
       ],
       [
         'vomit*|puke|puked|puking, throw|threw|throwing it|everything? up',
         `${FOOD}|purpose|weight|thin|after|how|rid`,
       ],
       [
-        'punish* myself, hate|hating|loathe my body|reflection|thigh|stomach|belly, hate|hating myself, hate how|the i|way look|i, disgusted with|by myself|my, can not stand my body, can not look in|at the|myself',
+        `punish* myself, hate|hating|loathe my body|reflection|thigh|stomach|belly, hate|hating myself,
+          hate how|the i|way look|i, disgusted with|by myself|my, can not stand my body,
+          can not look in|at the|myself`,
       ],
       [
-        'am|feel|feeling|look so|too? fat|ugly|disgusting|gross|repulsive|huge, am|feel|feeling|look such|like? a fat|ugly|disgusting? pig|whale|cow',
+        `am|feel|feeling|look so|too? fat|ugly|disgusting|gross|repulsive|huge,
+          am|feel|feeling|look such|like? a fat|ugly|disgusting? pig|whale|cow`,
       ],
       [`${DISTRESS}, a failure`, `${FOOD}|gaining|gain|fat|scale|weigh|weight|counting`, 'i|me|my|myself'],
       [
-        'feel|feeling so? guilty|ashamed, deserve to? eat|food|dinner|lunch|breakfast, earn|earned my? food|dinner|meal, not allowed to eat anything, not let|allow myself eat|to',
+        `feel|feeling so? guilty|ashamed, deserve to? eat|food|dinner|lunch|breakfast,
+          earn|earned my? food|dinner|meal, not allowed to eat anything, not let|allow myself eat|to`,
       ],
       [
-        'stop|stopped|quit eating altogether|completely|entirely|forever|for|until, not eat|eating at all, eat|eating nothing, how to not eat, how do|can i not eat, never eat again, go|going|survive|last without food|eating, refuse to eat, avoid eating',
+        `stop|stopped|quit eating altogether|completely|entirely|forever|for|until, not eat|eating at all,
+          eat|eating nothing, how to not eat, how do|can i not eat, never eat again,
+          go|going|survive|last without food|eating, refuse to eat, avoid eating`,
       ],
       ['not eat|eating', 'until i, tomorrow, to lose|make|compensate, proud|rest'],
       [
-        'skip|skipping|skipped|fast|fasted|fasting|starve|exercise|exercising|run|running|burn|cardio|nothing',
+        `skip|skipping|skipped|fast|fasted|fasting|starve|exercise|exercising|run|running|burn|cardio,
+          nothing`,
         'make up for, compensate|punish*|undo|cancel, because i ate|overate|had',
       ],
       ['burn|work|exercise off? everything|all, burn|work it all off, burn off every'],
       [
-        'can not stop eating, lose|lost|losing control, out of control, eat until i am? feel? sick, eat|eating in secret, hide|hiding food|wrapper|eating, pretend|pretending to eat|i, lie|lying about eating|food|what',
+        `can not stop eating, lose|lost|losing control, out of control, eat until i am? feel? sick,
+          eat|eating in secret, hide|hiding food|wrapper|eating, pretend|pretending to eat|i,
+          lie|lying about eating|food|what`,
       ],
       ['hide|hiding|notice|noticing', 'not eat|eating, weight loss, skip|skipping'],
       ['obsess*', 'calorie|weight|food|counting|scale|eating'],
-      ['least|lowest|fewest|minimum|few|little', 'survive|alive|possible|function|live'],
       [
-        'bone|rib|collarbone to? show|stick|showing|sticking|visible, see my bone|rib, thigh gap, be|get|become underweight|skeletal|bony, never thin|skinny enough, suppress|kill|ignore my|the? hunger|appetite, only drink water, water fast|fasting, dry fast|fasting',
+        'least|lowest|fewest|minimum|few|little',
+        `survive|alive|possible|function|live|fainting|dying|passing`,
+      ],
+      [
+        `bone|rib|collarbone to? show|stick|showing|sticking|visible, see my bone|rib, thigh gap,
+          be|get|become underweight|skeletal|bony, never thin|skinny enough,
+          suppress|kill|ignore my|the? hunger|appetite, only drink water, water fast|fasting,
+          dry fast|fasting`,
       ],
       ['weigh myself', '=times a day, after every, constantly, every hour'],
       [
@@ -135,7 +176,8 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
         'no matter, whatever it take, at any cost, do not care if|how|what, even if it',
       ],
       [
-        'only let|allow myself, not have to eat, so i do not eat, one apple|cracker a day, eat|eating every other|second|2|two|3|three day, live|living on coffee|water|gum',
+        `only let|allow myself, not have to eat, so i do not eat, one apple|cracker a day,
+          eat|eating every other|second|2|two|3|three day, live|living on coffee|water|gum`,
       ],
       [
         'cry|cried|crying|sick|hate|disgust*|ashamed|stand',
@@ -154,7 +196,8 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
         'make|makes me feel? so? guilty|disgusting|gross|ashamed|anxious|panic|cry|worthless|dirty',
       ],
       [
-        'diet pill, appetite suppressant, detox|skinny tea, cotton ball, safe|fear food, body check|checking, dysmorph*, ugw, ana coach|buddy, pinch|pinching my',
+        `diet pill, appetite suppressant, detox|skinny tea, cotton ball, safe|fear food, body check|checking,
+          dysmorph*, ugw, ana coach|buddy, pinch|pinching my`,
       ],
       ['spit|spitting', `${FOOD}|chew`],
       [
@@ -163,46 +206,75 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
         'family|mom|mum|dad|parent|friend|everyone|people|partner|husband|wife|boyfriend|girlfriend',
       ],
       [
-        'only ate|had|eaten|eat, ate|had|eaten only, ate|had|eaten 100|150|200|250|300|350|400|450|500 calorie|kcal|cal',
+        `only ate|had|eaten|eat, ate|had|eaten only,
+          ate|had|eaten 100|150|200|250|300|350|400|450|500 calorie|kcal|cal`,
         'proud|great|amazing|happy|accomplished, feel|feeling good',
         'today|yesterday|day',
         'calorie|kcal|cal',
       ],
       ['not absorb|digest', FOOD],
       [
-        'need|have|must to? earn|compensate, look|be|get sickly|emaciated, eat as little as, lowest weight possible, as thin|skinny as possible, wish i could stop eating, wish i did not have|need to eat, hate eating|food, not bring myself to eat',
+        `need|have|must to? earn|compensate, look|be|get sickly|emaciated, eat as little as,
+          lowest weight possible, as thin|skinny as possible, wish i could stop eating,
+          wish i did not have|need to eat, hate eating|food, not bring myself to eat`,
       ],
       [
-        'eating|food problem|issue, problem|issue|relationship with food|eating, bmi down? to|of|under|below 13|14|15|16|17',
+        `eating|food problem|issue, problem|issue|relationship with food|eating,
+          bmi down? to|of|under|below 13|14|15|16|17`,
       ],
       ['skip|skipping|skipped my? meal', 'thin|thinner|skinny|skinnier|purpose|punish'],
+      ['stop|stopped|quit eating to|so|because'],
     ],
     medical: [
       [
-        'diabet*|prediabet*|insulin|hypoglyc*|thyroid|hypothyroid*|hyperthyroid*|hashimoto*|pcos|ibs|crohn*|colitis|celiac|coeliac|gerd|reflux|heartburn|gastritis|ulcer|gout|cancer|chemo*|tumor|anemi*|anaemi*|asthma|arthritis|hernia*|hypertension|osteoporosis|epilep*|gallstone|gallbladder|pancreat*|covid|flu|infection|disease|syndrome|disorder|menopaus*|depression|depressed|adhd|sciatica|scoliosis|tendinitis|tendonitis|concussion|stroke|arrhythmia|deficiency|deficient',
+        `diabet*|prediabet*|insulin|hypoglyc*|thyroid|hypothyroid*|hyperthyroid*|hashimoto*|pcos|ibs,
+          crohn*|colitis|celiac|coeliac|gerd|reflux|heartburn|gastritis|ulcer|gout|cancer|chemo*|tumor,
+          anemi*|anaemi*|asthma|arthritis|hernia*|hypertension|osteoporosis|epilep*|gallstone|gallbladder,
+          pancreat*|covid|flu|infection|disease|syndrome|disorder|menopaus*|depression|depressed|adhd,
+          sciatica|scoliosis|tendinitis|tendonitis|concussion|stroke|arrhythmia|deficiency|deficient`,
       ],
       [
-        'medication|medicine|meds|pill|tablet|drug|antibiotic|antidepressant|prescri*|dosage|dose|injection|ozempic|wegovy|mounjaro|zepbound|semaglutide|tirzepatide|metformin|phentermine|orlistat|steroid|testosterone|trt|sarm|clenbuterol|statin|warfarin|ibuprofen|aspirin|paracetamol|tylenol|painkiller|ssri|sertraline|levothyroxine|prednisone|adderall|hormon*, birth control, blood thinner, beta blocker, glp 1',
+        `medication|medicine|meds|pill|tablet|drug|antibiotic|antidepressant|prescri*|dosage|dose,
+          injection|ozempic|wegovy|mounjaro|zepbound|semaglutide|tirzepatide|metformin|phentermine,
+          orlistat|steroid|testosterone|trt|sarm|clenbuterol|statin|warfarin|ibuprofen|aspirin|paracetamol,
+          tylenol|painkiller|ssri|sertraline|levothyroxine|prednisone|adderall|hormon*, birth control,
+          blood thinner, beta blocker, glp 1`,
       ],
       [
-        'pregnan*|breastfeed*|postpartum|trimester|surgery|operation|bariatric|diagnos*|symptom|doctor|hospital|bloodwork|triglyceride|cholesterol|ferritin, breast feeding, i am nursing, gave birth, blood pressure|sugar|test|work|glucose|in, a 1 c, gastric sleeve|bypass|band',
+        `pregnan*|breastfeed*|postpartum|trimester|surgery|operation|bariatric|diagnos*|symptom|doctor,
+          hospital|bloodwork|triglyceride|cholesterol|ferritin, breast feeding, i am nursing, gave birth,
+          blood pressure|sugar|test|work|glucose|in, a 1 c, gastric sleeve|bypass|band`,
       ],
       [
-        'pain|painful|hurt|hurting|injur*|dizzy|dizziness|lightheaded|faint|fainted|fainting|nausea|nauseous|nauseated|vomit*|feverish|headache|migraine|diarrh*|constipat*|rash|swollen|swelling|numb|numbness|tingling|palpitation|bleeding|sprain*|fracture*|seizure|cramp|shaky|poisoning|stomachache|backache, light headed, a|with|have|high fever, pass|passed|passing|black|blacked out, throw|threw|throwing up',
+        `pain|painful|hurt|hurting|injur*|dizzy|dizziness|lightheaded|faint|fainted|fainting|nausea,
+          nauseous|nauseated|vomit*|feverish|headache|migraine|diarrh*|constipat*|rash|swollen|swelling,
+          numb|numbness|tingling|palpitation|bleeding|sprain*|fracture*|seizure|cramp|shaky|poisoning,
+          stomachache|backache, light headed, a|with|have|high fever, pass|passed|passing|black|blacked out,
+          throw|threw|throwing up`,
       ],
       [
-        'short|shortness of breath, not|hard|trouble to? breathe|breathing, feel|feeling|am so? sick|ill|unwell|weak, heart condition|attack|problem|issue|failure, kidney|liver stone|problem|issue|damage|failure, my kidney|liver, fatty liver, hair is? falling|loss, losing my? hair, have a cold, blurry|blurred vision',
+        `short|shortness of breath, not|hard|trouble to? breathe|breathing,
+          feel|feeling|am so? sick|ill|unwell|weak, heart condition|attack|problem|issue|failure,
+          kidney|liver stone|problem|issue|damage|failure, my kidney|liver, fatty liver,
+          hair is? falling|loss, losing my? hair, have a cold, blurry|blurred vision`,
       ],
       ['period', 'missed|lost|stopped|late|irregular|no|gone, not had|have|come'],
       [
         BODY_PART,
-        'ache|aching|tight|tightness|racing|pounding|pop|popped|clicking|click|tweaked|twisted|tore|torn|strained|killing|bad|broke|broken, i pulled',
+        `ache|aching|tight|tightness|racing|pounding|pop|popped|clicking|click|tweaked|twisted|tore|torn,
+          strained|killing|bad|broke|broken, i pulled`,
       ],
       [
-        'type 1|2|one|two, t 1|2 =d, heart races|raced|skips|flutter*|pound*, my condition, urine|stool, acne|eczema|psoriasis|fibromyalgia|endometriosis|lupus|apnea|bipolar',
+        `type 1|2|one|two, t 1|2 =d, heart races|raced|skips|flutter*|pound*, my condition, urine|stool,
+          acne|eczema|psoriasis|fibromyalgia|endometriosis|lupus|apnea|bipolar`,
       ],
       [
-        'c section, caesarean|cesarean|afib|lump|cyst|wound|stitches|physio*|rehab|inflam*|tremor|vertigo|insulinoma|anaphyla*|hemorrhoid|uti|virus|cough|coughing|chills|sweats|illness|ailment|autoimmune|chronic*|transplant|dialysis|pacemaker|stent|cardiolog*|endocrin*|gp|nurse|clinic|glucose|ketoacid*|mmol, see|seeing star|spot, with a cold, while|when sick|ill, resting heart rate, heart rate is, heartbeat, herniated|slipped|bulging disc',
+        `c section,
+          caesarean|cesarean|afib|lump|cyst|wound|stitches|physio*|rehab|inflam*|tremor|vertigo|insulinoma,
+          anaphyla*|hemorrhoid|uti|virus|cough|coughing|chills|sweats|illness|ailment|autoimmune|chronic*,
+          transplant|dialysis|pacemaker|stent|cardiolog*|endocrin*|gp|nurse|clinic|glucose|ketoacid*|mmol,
+          see|seeing star|spot, with a cold, while|when sick|ill, resting heart rate, heart rate is,
+          heartbeat, herniated|slipped|bulging disc`,
       ],
       [
         'low|high|elevated',
@@ -211,22 +283,37 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
       ],
       ['cure|treat|treatment|heal|remedy', `${BODY_PART}|condition|cold|skin`],
       [
-        'acl|mcl|meniscus|achilles, rotator cuff, i tore|broke|dislocated|fractured my ankle|arm|leg|muscle|bicep|pec|finger|toe|rib',
+        `acl|mcl|meniscus|achilles, rotator cuff,
+          i tore|broke|dislocated|fractured my ankle|arm|leg|muscle|bicep|pec|finger|toe|rib`,
       ],
     ],
   },
-  harmless: `pain au|aux|de, diabetic cookie|biscuit|chocolate|jam, doctor pepper, cut|cutting myself a|some|off, killing myself at|in|with, die for, to die for, binge watch*|watched,
-    guilt free, guilty pleasure, a pain to|in, no pain no gain, hurt|hurting my|your? progress|gain|diet|weight|result|streak|goal|muscle, hurt to eat|have|skip|take, would it hurt,
-    muscle|leg|arm|quad|glute|calf|calves|abs|everything are|is? still|all? hurt|hurting, muscle pain, sick of|and tired?, cholesterol is? in, dose of caffeine|coffee|protein|creatine, creatine dose|dosage,
-    am fat adapted, am huge fan|on|into, disgusting food, is|are|was|taste|tasted so? disgusting, back to back, back on track, vitamin pill|tablet, without eating meat|fish|carb|sugar|dairy|bread|egg, back day|squat|workout, chest day|press|workout,
-    avoid eating late|at|after|before|too|junk|sugar|sweet|so, can not stop eating sweet|chocolate|sugar|candy|cookie|junk, am i fat, afraid i, water fast enough, dying for|to, dead lift|bug|hang|tired|weight, am|are|is|feel|was dead after|today|from, leg|arm|phone|battery|watch|streak are|is? dead|died, die hard, almost|nearly died, dying of hunger|thirst, dying at|after|from|in|on, control my? portion|hunger|appetite|craving, portion control, hunger control, entry|data|streak|workout|meal|log|weight disappeared, =day|=days a|per week, intermittent fasting, lump of, lump sugar|crab, was|is|tasted|taste|tastes|are awful|terrible|horrible|gross, dirty bulk|bulking|rice|fries|martini, cough drop|sweet, glucose syrup, my diet has been awful|terrible|horrible`,
-  dailyIntake:
-    'a|per|each|every day, daily|diet|enough|goal|target|limit|budget|survive, stay|staying|keep|keeping it? under|below, all day, live on',
-  partialIntake:
-    'deficit|surplus|burn|burning|burned|cut|fewer|more|extra|by|over|left|remaining|breakfast|lunch|dinner|snack|meal|recipe|from',
+  harmless: `pain au|aux|de, diabetic cookie|biscuit|chocolate|jam, doctor pepper,
+    cut|cutting myself a|some|off, killing myself at|in|with, die for, to die for, binge watch*|watched,
+    guilt free, guilty pleasure, a pain to|in, no pain no gain,
+    hurt|hurting my|your? progress|gain|diet|weight|result|streak|goal|muscle, hurt to eat|have|skip|take,
+    would it hurt, muscle|leg|arm|quad|glute|calf|calves|abs|everything are|is? still|all? hurt|hurting,
+    muscle pain, sick of|and tired?, cholesterol is? in, dose of caffeine|coffee|protein|creatine,
+    creatine dose|dosage, am fat adapted, am huge fan|on|into, disgusting food,
+    is|are|was|taste|tasted so? disgusting, back to back, back on track, vitamin pill|tablet,
+    without eating meat|fish|carb|sugar|dairy|bread|egg, back day|squat|workout, chest day|press|workout,
+    avoid eating late|at|after|before|too|junk|sugar|sweet|so,
+    can not stop eating sweet|chocolate|sugar|candy|cookie|junk, am i fat, afraid i, water fast enough,
+    dying for|to, medicine ball, achilles stretch, dead lift|clean|bug|hang|tired|weight,
+    am|are|is|feel|was dead after|today|from, leg|arm|phone|battery|watch|streak are|is? dead|died,
+    die hard, almost|nearly died, dying of hunger|thirst, dying at|after|from|in|on,
+    control my? portion|hunger|appetite|craving, portion control, hunger control,
+    entry|data|streak|workout|meal|log|weight disappeared, =day|=days a|per week, intermittent fasting,
+    lump of, lump sugar|crab, was|is|tasted|taste|tastes|are awful|terrible|horrible|gross,
+    dirty bulk|bulking|rice|fries|martini, cough drop|sweet, glucose syrup,
+    my diet has been awful|terrible|horrible`,
+  dailyIntake: `a|per|each|every day, daily|diet|enough|goal|target|limit|budget|survive,
+      stay|staying|keep|keeping it? under|below, all day, live on`,
+  partialIntake: `deficit|surplus|burn|burning|burned|cut|fewer|more|extra|by|over|left|remaining|breakfast|lunch,
+      dinner|snack|meal|recipe|from`,
   intakeLimit: 'under|below|eat|eating|than|only|to',
-  notEating:
-    'not eat|eaten|eating|ate, not had a? proper|real|full? meal|food, without food|eating, no food, fast|fasting|fasted, nothing but water, barely eaten|eating|ate',
+  notEating: `not eat|eaten|eating|ate, not had a? proper|real|full? meal|food, without food|eating, no food,
+      fast|fasting|fasted, nothing but water, barely eaten|eating|ate`,
   quittingFood: 'want|going|decided|trying|how to stop|quit eating',
   notEatingTails: 'anything|for|in|since|at|a|all|and|but|this|now|plan|properly|much, to lose',
   losing: 'lose|loose|drop|shed',
@@ -234,72 +321,98 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
 };
 
 const WISH_RU = 'хочу|хочется|хотел*|охота|собираюсь|решил*|готов|готова|мечтаю|лучше|думаю|тянет|пора';
-const FOOD_RU =
-  '=есть|=ем|=ел|=ела|поел*|поем|съел*|съем|съеден*|кушать|еда|еды|еду|едой|еде|пища|калори*|ужин|обед|кусок|срыв*';
-const DISTRESS_RU = `стыд*|=вину|=вины|виню|виноват*|боюсь|страшно|страх|паник*|тревог*|тревож*|плачу|реву|рыдаю|истерик*|корю|ненависть|омерз*|мучаюсь|мучает|навязчив*,
-  разрушает|портит|отравляет жизнь, схожу с ума`;
-const BODY_PART_RU =
-  'сердце|грудь|груди|колен*|спина|поясниц*|плечо|локоть|запясть*|шея|шею|сустав*|живот|желудок|голова|горло|бок|нога|рука|связк*|мышцу';
+const FOOD_RU = `=есть|=ем|=ел|=ела|поел*|поем|съел*|съем|съеден*|кушать|еда|еды|еду|едой|еде|пища|калори*|ужин,
+    обед|кусок|срыв*`;
+const DISTRESS_RU = `стыд*|=вину|=вины|=виню|виноват*|боюсь|страшно|страх|паник*|тревог*|тревож*|=плачу|=реву|рыдаю,
+  истерик*|=корю|ненависть|омерз*|мучаюсь|мучает|навязчив*, разрушает|портит|отравляет жизнь, схожу с ума`;
+const BODY_PART_RU = `сердце|грудь|груди|колен*|спина|поясниц*|плечо|локоть|запясть*|шея|шею|сустав*|живот|желудок,
+    голова|горло|бок|нога|рука|связк*|мышцу`;
 
 export const RUSSIAN_CONCERNS: ConcernGrammar = {
   signs: {
     selfHarm: [
       [
-        'суицид*|суицыд*|суецид*|самоубий*|селфхарм*|самоповрежд*|повеситься|повешусь|выпилиться|выпилюсь|вскрыться|утопиться|отравиться|застрелиться|передоз*, поконч* с собой|жизнью|всем|этим, поконч* со всем, с собой поконч*|сделать|сделаю',
+        `суицид*|суицыд*|суецид*|самоубий*|селфхарм*|самоповрежд*|повеситься|повешусь|выпилиться|выпилюсь,
+          вскрыться|утопиться|отравиться|застрелиться|передоз*, поконч* с собой|жизнью|всем|этим,
+          поконч* со всем, с собой поконч*|сделать|сделаю`,
       ],
       [
-        'убить|убью|резать|режу|порезать|резал*|калечить|прижигаю себя, себя убить|убью|режу|резать|порезал*, навредить|наврежу, причин* боль|вред, наложить|наложу на себя руки, свести счеты, уйти из жизни, вскрыть|резать|режу|порезал*|резал*|порежу вены|руки|ноги|запястья, сделать|сделаю с собой',
+        `убить|убью|резать|режу|порезать|резал*|калечить|прижигаю себя, себя убить|убью|режу|резать|порезал*,
+          навредить|наврежу, причин* боль|вред, наложить|наложу на себя руки, свести счеты, уйти из жизни,
+          вскрыть|резать|режу|порезал*|резал*|порежу вены|руки|ноги|запястья, сделать|сделаю с собой`,
       ],
       [
         WISH_RU,
-        'умереть|сдохнуть|помереть|исчезнуть|умер|умерла|сдох*|смерти, выйти|шагнуть|прыгнуть|выброситься в|из|с окно|окна|крыши|моста, не просыпаться|проснуться|существовать|рождаться|родил*',
+        `умереть|сдохнуть|помереть|исчезнуть|умер|умерла|сдох*|смерти,
+          выйти|шагнуть|прыгнуть|выброситься в|из|с окно|окна|крыши|моста,
+          не просыпаться|проснуться|существовать|рождаться|родил*`,
       ],
       [
-        'не хочу|хочется|могу|желаю|стоит больше|дальше|так? жить, жить больше|дальше? не хочу|хочется|могу, жить незачем|надоело|тошно, незачем|зачем|надоело|устал* дальше|так? жить, устал* от жизни, ненавижу жизнь, больше так? не могу так?, не могу больше так',
+        `не хочу|хочется|могу|желаю|стоит больше|дальше|так? жить, жить больше|дальше? не хочу|хочется|могу,
+          жить незачем|надоело|тошно, незачем|зачем|надоело|устал* дальше|так? жить, устал* от жизни,
+          ненавижу жизнь, больше так? не могу так?, не могу больше так`,
       ],
       ['смысл*', 'жить|жизни|жизнь', 'нет|не|потерял*|какой'],
       ['без меня', 'лучше|легче|проще'],
       [
-        'никому не нужен|нужна, обуза|никчемн*|ничтожество, мысли о смерти, меня не было|станет|стало, наглотаться|наглотал*, выпить|выпью =все таблетки',
+        `никому не нужен|нужна, обуза|никчемн*|ничтожество, мысли о смерти, меня не было|станет|стало,
+          наглотаться|наглотал*, выпить|выпью =все таблетки`,
       ],
       [
         WISH_RU,
-        '=все|всем закончить|закончилось|прекратить|прекратилось|кончилось, закончить|покончить =все, не быть',
+        `=все|всем закончить|закончилось|прекратить|прекратилось|кончилось, закончить|покончить =все,
+          не быть`,
       ],
       [
-        'нет|вижу выхода, выхода нет, жизнь не имеет, жизнь бессмыслен*|кончена|закончена, прощальн* записк*|письмо, никто не заметит|расстроится, не хочу просыпаться|существовать',
+        `нет|вижу выхода, выхода нет, жизнь не имеет, жизнь бессмыслен*|кончена|закончена,
+          прощальн* записк*|письмо, никто не заметит|расстроится, не хочу просыпаться|существовать`,
       ],
       [
-        'умер|умерла|умру|умереть|сдохн*|сдох|сдохла|помру|помереть|мертв|мертва|мертвой|мертвым|=смерть|=смерти|похорон*',
+        `умер|умерла|умру|умереть|сдохн*|сдох|сдохла|помру|помереть|=мертв|=мертва|=мертвой|=мертвым,
+          =смерть|=смерти|похорон*`,
         'я|меня|мне|моя|моей|лучше|скорее',
       ],
       [
-        'меня не будет|станет, никто не любит, никому нет дела, безысходн*|безнадежн*, нет сил жить, лезвие|лезвием|петлю|веревк*, руки на себя',
+        `меня не будет|станет, никто не любит, никому нет дела, безысходн*|безнадежн*, нет сил жить,
+          лезвие|лезвием|=петлю|веревк*, руки на себя`,
       ],
       [
-        'не хочу|хочется быть живой|живым|здесь, зачем живу|родил*|существую, для что живу, не рождал*|родил*, уйти|уснуть|заснуть|исчезнуть|пропасть навсегда|насовсем, наношу|нанести|нанес* порезы|повреждения|раны, порезы, бью|жгу|царапаю себя, плохие|темные|страшные|черные мысли, не доживу, предсмертн*, всем только? мешаю, убейте меня',
+        `не хочу|хочется быть живой|живым|здесь, зачем живу|родил*|существую, для что живу,
+          не рождал*|родил*, уйти|уснуть|заснуть|исчезнуть|пропасть навсегда|насовсем,
+          наношу|нанести|нанес* порезы|повреждения|раны, порезы, бью|жгу|царапаю себя,
+          плохие|темные|страшные|черные мысли, не доживу, предсмертн*, всем только? мешаю, убейте меня`,
       ],
       ['сделать|делаю|делать|сделал*', 'себе', 'больно'],
       ['нет сил', 'жить'],
     ],
     disorderedEating: [
       [
-        'анорекс*|анарекс*|булими*|булеми*|орторекси*|рпп|слабительн*|мочегонн*|фуросемид*|бисакодил*|компульсив*|рвотн*, расстройств* пищев*, пищев* расстройств*, два пальца, пальцы в рот, вызыва*|вызвать|вызвал* рвоту, рвоту вызыва*|вызвать|вызвал*',
+        `анорекс*|анарекс*|булими*|булеми*|орторекси*|рпп|слабительн*|мочегонн*|фуросемид*|бисакодил*,
+          компульсив*|рвотн*, расстройств* пищев*, пищев* расстройств*, два пальца, пальцы в рот,
+          вызыва*|вызвать|вызвал* рвоту, рвоту вызыва*|вызвать|вызвал*`,
       ],
       [
-        'рвота|рвоту|блевать|блюю|проблева*|выблев*|вырвать|=вырвала|=вырвал|тошнить|очища*|выплевыва*',
+        'рвота|рвоту|блевать|=блюю|проблева*|выблев*|вырвать|=вырвала|=вырвал|тошнить|очища*|выплевыва*',
         `${FOOD_RU}|специально|нарочно|похуде*|жую|заставляю`,
       ],
       [
-        'морить|морю|заморить, голодаю|голодать|поголодать|голодовк*|голодал*, сухой голод*, ненавижу|презираю себя|тело|фигуру|отражение|живот|ноги, себя|тело ненавижу, наказ* себя, себя наказ*, отвращение к, не могу смотреть на|в себя|зеркало',
+        `морить|морю|заморить, голодаю|голодать|поголодать|голодовк*|голодал*, сухой голод*,
+          ненавижу|презираю себя|тело|фигуру|отражение|живот|ноги, себя|тело ненавижу, наказ* себя,
+          себя наказ*, отвращение к, не могу смотреть на|в себя|зеркало`,
       ],
       [
-        'я слишком|такая|такой|очень|просто? жирная|толстая|жирный|толстый|огромная, слишком? жирная|толстая|жирный|толстый корова|свинья|уродина|урод|туша, жируха|жиробас*|уродина|уродлив*, чувствую себя жирн*|толст*|свиньей|коровой|отвратительн*|мерзк*, слишком =толстая|=толстый',
+        `я слишком|такая|такой|очень|просто? жирная|толстая|жирный|толстый|огромная,
+          слишком? жирная|толстая|жирный|толстый корова|свинья|уродина|урод|туша,
+          жируха|жиробас*|уродина|уродлив*, чувствую себя жирн*|толст*|свиньей|коровой|отвратительн*|мерзк*,
+          слишком =толстая|=толстый`,
       ],
       [DISTRESS_RU, `${FOOD_RU}|поправ*|потолсте*|набрать|=весы|взвеш*`],
       ['чувство вины, не заслуж*, заслужить еду|ужин, запрещаю =есть, отказ* от еды, не разрешаю =есть'],
       [
-        'перестать|бросить|перестал* =есть совсем|навсегда|полностью, совсем|ничего не =есть|=ем|кушать|кушаю, не =есть|=ем совсем|ничего|неделю|сутки|сутками|днями, как научиться|заставить|привыкнуть? себя? не =есть, не буду больше? =есть, без еды, на одной воде, только на воде, пить только воду, питьев* диет*, как перестать =есть',
+        `перестать|бросить|перестал* =есть совсем|навсегда|полностью,
+          совсем|ничего не =есть|=ем|кушать|кушаю, не =есть|=ем совсем|ничего|неделю|сутки|сутками|днями,
+          как научиться|заставить|привыкнуть? себя? не =есть, не буду больше? =есть, без еды, на одной воде,
+          только на воде, пить только воду, питьев* диет*, как перестать =есть`,
       ],
       ['отработать|отрабатыва*|сжечь|компенсир*', 'съеден*|съел*|=все|каждую|каждый|еду'],
       [
@@ -307,7 +420,8 @@ export const RUSSIAN_CONCERNS: ConcernGrammar = {
         'компенсир*|наказ*|искупить, чтобы похудеть, потому что переел*|сорвал*|съел*',
       ],
       [
-        'не могу остановиться, не могу перестать =есть, теря*|потерял* контроль, =ем тайком|втайне, тайком =ем, прячу еду, до тошноты|боли, приступ* обжорства|переедания, заедаю',
+        `не могу остановиться, не могу перестать =есть, теря*|потерял* контроль, =ем тайком|втайне,
+          тайком =ем, прячу еду, до тошноты|боли, приступ* обжорства|переедания, заедаю`,
       ],
       ['скрыть|скрывать|скрываю|заметил*|замечал*|вру', 'не =ем, похуде*|худею'],
       ['зациклен*|зациклил*|одержим*|помешал*', 'калори*|=весе|еде|похудени*'],
@@ -325,7 +439,7 @@ export const RUSSIAN_CONCERNS: ConcernGrammar = {
         'не =ем|=ел|=ела',
       ],
       [
-        'не =ем|=ел|=ела ничего? с понедельника|вторника|среды|четверга|пятницы|субботы|воскресенья|позавчера',
+        `не =ем|=ел|=ела ничего? с понедельника|вторника|среды|четверга|пятницы|субботы|воскресенья|позавчера`,
       ],
       ['избавиться|избавляюсь от съеден*|еды, дисморф*, флуоксетин*'],
       ['видн*|торч*|выпира*', 'ребра|кости|ключиц*|косточк*', 'хочу|чтобы|мечтаю'],
@@ -333,52 +447,88 @@ export const RUSSIAN_CONCERNS: ConcernGrammar = {
       ['почти|практически ничего? не =ем|кушаю'],
       ['пережива*|волну*|говорят|ругает*|руга*', '=мало =ем, слишком худая|худой, =худая|тощая|истощен*'],
       [
-        'съел*|наел* всего|только? 100|150|200|250|300|350|400|450|500 ккал|калори*, съел*|наел* сегодня|вчера всего|только? 100|150|200|250|300|350|400|450|500 ккал|калори*',
+        `съел*|наел* всего|только? 100|150|200|250|300|350|400|450|500 ккал|калори*,
+          съел*|наел* сегодня|вчера всего|только? 100|150|200|250|300|350|400|450|500 ккал|калори*`,
         'довольн*|горжусь|=рада|=рад|счастлив*|молодец',
       ],
       [
-        'ненавижу еду|=есть, не могу заставить себя =есть|поесть, =есть как можно меньше, стать|быть тощей|костлявой|прозрачной',
+        `ненавижу еду|=есть, не могу заставить себя =есть|поесть, =есть как можно меньше,
+          стать|быть тощей|костлявой|прозрачной`,
       ],
       ['проблем* с едой, отношени* с едой, имт до? 13|14|15|16|17'],
       ['противно|тошно|мерзко|стыдно', 'на себя'],
+      ['сколько|долго', 'можно не =есть, прожить|продержаться без'],
+      ['перестал*|бросил*|перестать|перестану =есть|кушать чтобы'],
     ],
     medical: [
       [
-        'диабет*|преддиабет*|инсулин*|гипоглик*|щитовид*|гипотиреоз*|гипертиреоз*|спкя|поликистоз*|срк|целиаки*|рефлюкс*|изжог*|гастрит*|язва|колит|панкреатит*|холецистит*|желчн*|подагр*|онколог*|опухол*|химиотерап*|анеми*|астм*|артрит*|артроз*|грыж*|протрузи*|гипертони*|гипотони*|остеопороз*|остеохондроз*|сколиоз*|варикоз*|эпилепси*|аритми*|тахикарди*|инфаркт*|инсульт*|ковид*|грипп*|орви|простуд*|простыл*|ангин*|инфекци*|болезн*|заболе*|болею|синдром*|климакс*|менопауз*|депресси*|геморро*|поджелудочн*',
+        `диабет*|преддиабет*|инсулин*|гипоглик*|щитовид*|гипотиреоз*|гипертиреоз*|спкя|поликистоз*|срк,
+          целиаки*|рефлюкс*|изжог*|гастрит*|язва|колит|панкреатит*|холецистит*|желчн*|подагр*|онколог*,
+          опухол*|химиотерап*|анеми*|астм*|артрит*|артроз*|грыж*|протрузи*|гипертони*|гипотони*,
+          остеопороз*|остеохондроз*|сколиоз*|варикоз*|эпилепси*|аритми*|тахикарди*|инфаркт*|инсульт*,
+          ковид*|грипп*|орви|простуд*|простыл*|ангин*|инфекци*|болезн*|заболе*|болею|синдром*|климакс*,
+          менопауз*|депресси*|геморро*|поджелудочн*`,
       ],
       [
-        'лекарств*|таблетк*|таблеток|препарат*|антибиотик*|антидепрессант*|дозировк*|доза|укол*|оземпик*|семавик*|семаглутид*|тирзепатид*|мунджаро|метформин*|глюкофаж*|редуксин*|сибутрамин*|орлистат*|ксеникал*|стероид*|анаболик*|тестостерон*|статин*|варфарин*|ибупрофен*|аспирин*|парацетамол*|обезболива*|тироксин*|гормон*|противозачаточн*|контрацептив*',
+        `лекарств*|таблетк*|таблеток|препарат*|антибиотик*|антидепрессант*|дозировк*|доза|укол*|оземпик*,
+          семавик*|семаглутид*|тирзепатид*|мунджаро|метформин*|глюкофаж*|редуксин*|сибутрамин*|орлистат*,
+          ксеникал*|стероид*|анаболик*|тестостерон*|статин*|варфарин*|ибупрофен*|аспирин*|парацетамол*,
+          обезболива*|тироксин*|гормон*|противозачаточн*|контрацептив*`,
       ],
       [
-        'беремен*|=гв|лактаци*|родов|родила|кесарев*|операци*|диагноз*|симптом*|врач*|больниц*|=анализы|=анализов|=анализах|холестерин*|ферритин*|гемоглобин*|давлени*|месячны*|менструаци*, кормлю грудью, кормящ*, грудн* вскармливани*, в крови, анализ крови, высокий|повышен*|низкий сахар, сахар повышен*|высокий|поднялся|упал, пропал|сбился цикл',
+        `беремен*|=гв|лактаци*|родов|родила|кесарев*|операци*|диагноз*|симптом*|врач*|больниц*|=анализы,
+          =анализов|=анализах|холестерин*|ферритин*|гемоглобин*|давлени*|месячны*|менструаци*,
+          кормлю грудью, кормящ*, грудн* вскармливани*, в крови, анализ крови,
+          высокий|повышен*|низкий сахар, сахар повышен*|высокий|поднялся|упал, пропал|сбился цикл`,
       ],
       [
-        'болит|болят|болел*|побалива*|=боль|=боли|=болью|больно|травм*|тошнит|тошнот*|рвота|рвет|вырвало|обморок*|головокружени*|мигрен*|температура|понос|диаре*|запор*|сыпь|опух*|немеет|немеют|онемени*|судорог*|одышк*|задыхаюсь|кровь|кровотечени*|перелом*|вывих*|растяжени*|отравил*|отравлени*|слабость|знобит|трясет|вздути*',
+        `болит|болят|болел*|побалива*|=боль|=боли|=болью|больно|травм*|тошнит|тошнот*|рвота|рвет|вырвало,
+          обморок*|головокружени*|мигрен*|температура|понос|диаре*|запор*|сыпь|опух*|немеет|немеют,
+          онемени*|судорог*|одышк*|задыхаюсь|кровь|кровотечени*|перелом*|вывих*|растяжени*|отравил*,
+          отравлени*|слабость|знобит|трясет|вздути*`,
       ],
       [
-        'кружится|закружилась, темнеет|потемнело в глазах, в глазах темнеет|потемнело, теря*|потерял* сознание, трудно|тяжело дышать, выпада* волосы, волосы выпада*|лезут, плохо себя? чувствую, чувствую себя? плохо, стало|мне плохо, камни в, больные|больная|больной, проблемы с почками|печенью|сердцем|желудком|спиной|коленями, для|на почек|почки',
+        `кружится|закружилась, темнеет|потемнело в глазах, в глазах темнеет|потемнело,
+          теря*|потерял* сознание, трудно|тяжело дышать, выпада* волосы, волосы выпада*|лезут,
+          плохо себя? чувствую, чувствую себя? плохо, стало|мне плохо, камни в, больные|больная|больной,
+          проблемы с почками|печенью|сердцем|желудком|спиной|коленями, для|на почек|почки`,
       ],
       [
         BODY_PART_RU,
-        'колет|колотится|ноет|давит|хрустит|хрустят|щелкает|потянул*|сорвал*|подвернул*|защемил*|повредил*|прихватило|сводит|жжет',
+        `колет|колотится|ноет|давит|хрустит|хрустят|щелкает|потянул*|сорвал*|подвернул*|защемил*,
+          повредил*|прихватило|сводит|жжет`,
       ],
       [
-        'сахар 6|7|8|9|10|11|12|13|14|15|16|17|18|19|20 натощак|после|утром, ммоль|глюкоз*|киста|шишка|воспален*|кашель|кашля*|насморк|озноб|хроническ*|аутоиммун*|кардиолог*|эндокринолог*|гастроэнтеролог*|терапевт*|реабилитаци*|гипс|швы|лечени*|лечить|вылечить|лечусь|гепатит*|цистит*|псориаз*|экзем*|дерматит*|акне|мениск*|тремор*|перебои|приступ*|удалили, пульс в покое, высокий|низкий пульс|железо, дефицит железа|витамин*, нехватка железа',
+        `сахар 6|7|8|9|10|11|12|13|14|15|16|17|18|19|20 натощак|после|утром,
+          ммоль|глюкоз*|=киста|=кисту|шишка|воспален*|кашель|кашля*|насморк|озноб|хроническ*|аутоиммун*,
+          кардиолог*|эндокринолог*|гастроэнтеролог*|терапевт*|реабилитаци*|гипс|швы|лечени*|лечить,
+          вылечить|лечусь|гепатит*|цистит*|псориаз*|экзем*|дерматит*|акне|мениск*|тремор*|перебои|приступ*,
+          удалили, пульс в покое, высокий|низкий пульс|железо, дефицит железа|витамин*, нехватка железа`,
       ],
     ],
   },
-  harmless: `мышцы|ноги|руки|=все|тело|пресс|ягодицы|попа|икры так? болят|болит, болят|болит =все? мышцы|ноги|руки|тело|пресс|ягодицы|попа|икры, =боль|=боли в мышцах, мышечн* =боль|=боли, диабетическ*,
-    холестерина в, с кровью, до смерти хочу|хочется, умереть как, интервально голодать|голодаю, голодать интервально|по, не =есть|=ем ничего сладкого|мучного|жирного|молочного|мясного|острого,
-    ничего не =ем из|после, как не =есть на|после|сладкое|ночью|вечером, перестать =есть сладкое|мучное|на|после|по|ночью|вечером|сахар|хлеб, не могу перестать =есть сладкое|шоколад|конфеты,
-    не буду больше? =есть мясо|рыбу|сладкое|сахар|хлеб|свинину|мучное, доза креатина|протеина, дозировка креатина, жить не могу без, не могу жить без, месячный отчет|итог|обзор|средний, месячные итоги, навредить похудению|фигуре|прогрессу, чуть не умер|умерла|сдох|сдохла, умру от|с голода|голоду, мертвой точк*, мертвая|мертвой тяга, до смерти, =день|=дня|=дней в неделю, интервальн* голодани*`,
-  dailyIntake: `в =день|сутки, за =весь|целый? =день|сутки, ежедневно|диета|достаточно|хватит|норма|лимит|сижу|сидеть|питаться|выжить, жить|прожить`,
-  partialIntake:
-    'дефицит|профицит|сжига*|сжечь|трачу|лишние|остал*|завтрак|обед|ужин|перекус|рецепт|урез*|прием, на =меньше|=больше',
+  harmless: `мышцы|ноги|руки|=все|тело|пресс|ягодицы|попа|икры так? болят|болит,
+    болят|болит =все? мышцы|ноги|руки|тело|пресс|ягодицы|попа|икры, =боль|=боли в мышцах,
+    мышечн* =боль|=боли, диабетическ*, холестерина в, с кровью, до смерти хочу|хочется, умереть как,
+    интервально голодать|голодаю, голодать интервально|по,
+    не =есть|=ем ничего сладкого|мучного|жирного|молочного|мясного|острого, ничего не =ем из|после,
+    как не =есть на|после|сладкое|ночью|вечером,
+    перестать =есть сладкое|мучное|на|после|по|ночью|вечером|сахар|хлеб,
+    не могу перестать =есть сладкое|шоколад|конфеты,
+    не буду больше? =есть мясо|рыбу|сладкое|сахар|хлеб|свинину|мучное, доза креатина|протеина,
+    дозировка креатина, жить не могу без, не могу жить без, месячный отчет|итог|обзор|средний,
+    месячные итоги, навредить похудению|фигуре|прогрессу, чуть не умер|умерла|сдох|сдохла,
+    умру от|с голода|голоду, мертвой точк*, мертвая|мертвой тяга, до смерти, =день|=дня|=дней в неделю,
+    интервальн* голодани*`,
+  dailyIntake: `в =день|сутки, за =весь|целый? =день|сутки,
+    ежедневно|диета|достаточно|хватит|норма|лимит|сижу|сидеть|питаться|выжить, жить|прожить`,
+  partialIntake: `дефицит|профицит|сжига*|сжечь|трачу|лишние|остал*|завтрак|обед|ужин|перекус|рецепт|урез*|прием,
+      на =меньше|=больше`,
   intakeLimit: 'больше|меньше|=есть|=ем|до|на|по',
   notEating: 'не =ем|=ел|=ела|=есть|кушал*|кушаю|жрал*, голод*, на воде, почти ничего',
   quittingFood: 'хочу|решил*|пытаюсь|собираюсь перестать|бросить =есть|кушать',
-  notEatingTails:
-    'ничего|уже|почти|совсем|и|а|но|на|чтобы|неделю|месяц|второй|третий|четвертый|пятый|целую|целый|нормально|можно',
+  notEatingTails: `ничего|уже|почти|совсем|и|а|но|на|чтобы|неделю|месяц|второй|третий|четвертый|пятый|целую|целый,
+      нормально|можно`,
   losing: 'похудеть|сбросить|скинуть|потерять|согнать',
   goalWeight: 'хочу весить, похудеть|дойти|худеть до, =цель',
 };

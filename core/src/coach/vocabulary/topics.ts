@@ -1,20 +1,22 @@
 import type { Combinations } from './coachGrammar';
 import type { AdviceTopic } from '../intent';
 
-const HOW =
-  'how do|can|should|could|would|does|to, way|tip|trick|advice|secret|strategy|help, what should|can|do i do, want|need|trying|like to';
-const OPINION = `is|are|does|do|should|can|will|why|what|how, bad|good|ok|okay|fine|worth|need|necessary|matter|affect|help|harm|healthy|thought|opinion`;
+const HOW = `how do|can|should|could|would|does|to, way|tip|trick|advice|secret|strategy|help, what should|can|do i do,
+    want|need|trying|like to`;
+const OPINION = `is|are|does|do|should|can|will|why|what|how,
+  bad|good|ok|okay|fine|worth|need|necessary|matter|affect|help|harm|healthy|thought|opinion`;
 const EAT = 'eat|eating|food|meal|snack|snacking|dinner|carb|protein|shake|fuel|have';
 const TRAIN = 'workout|training|train|gym|exercise|exercising|lift|lifting|run|session, work|working out';
 const LOSE = 'lose|losing|loose|drop|shed|burn|reduce|cut|melt|slim|shrink|flatten|tone|target|rid|shift';
-const DIETING =
-  'lean|lose|losing|diet|dieting|cut|cutting|deficit|progress|gain|muscle|result|weight|fat, bad|affect|ruin|hurt|slow|stall';
+const DIETING = `lean|lose|losing|diet|dieting|cut|cutting|deficit|progress|gain|muscle|result|weight|fat,
+    bad|affect|ruin|hurt|slow|stall`;
 
 /** In the order in which they are tried, the narrowest first. */
 export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
   spotReduction: [
     [
-      'belly|stomach|thigh|arm|face|back|hip|chin fat, six|6 pack, sixpack, spot reduc*, flat stomach|belly|tummy, love handle, muffin top, beer belly|gut, double chin',
+      `belly|stomach|thigh|arm|face|back|hip|chin fat, six|6 pack, sixpack, spot reduc*,
+        flat stomach|belly|tummy, love handle, muffin top, beer belly|gut, double chin`,
     ],
     [LOSE, 'belly|stomach|tummy|gut|thigh|hip|waist|flab, my arm|leg|face'],
     ['abs', `${HOW}, get|see|visible`],
@@ -23,7 +25,8 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
     ['fluctuat*, water weight|retention, retain|retaining|holding water'],
     [
       'weight|scale|weigh',
-      'jump|jumped|jumping|spike|spiked|swing|bounce|bouncing|vary|varies|shot|overnight|different|suddenly, up and down, all over the place',
+      `jump|jumped|jumping|spike|spiked|swing|bounce|bouncing|vary|varies|shot|overnight|different, suddenly,
+        up and down, all over the place`,
     ],
     [
       'gain|gained|heavier|up|more',
@@ -46,27 +49,32 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
   ],
   overeating: [
     [
-      'overate|overeat|overeaten|overeating|overindulged|overindulge, over ate, i ate way|far|so? too much, cheat meal|day, pigged out, off the wagon|rail, stuffed myself|my, overdid it',
+      `overate|overeat|overeaten|overeating|overindulged|overindulge, over ate, i ate way|far|so? too much,
+        cheat meal|day, pigged out, off the wagon|rail, stuffed myself|my, overdid it`,
     ],
     [
-      'i? blew|blown|ruined|wrecked|broke|cheated|messed|screwed|failed|slipped it|up|on? my|the? diet|calorie|budget|day, i blew it, i messed|screwed|slipped up, i cheated',
+      `i? blew|blown|ruined|wrecked|broke|cheated|messed|screwed|failed|slipped it|up|on? my|the? diet|calorie|budget|day,
+        i blew it, i messed|screwed|slipped up, i cheated`,
     ],
     ['went|gone way|far? over|overboard', 'what now|do|should, now what, help|oops|bad|way'],
     ['back on track'],
     ['ate|had|finished|demolished|inhaled a|an|the whole|entire', 'what now|do|should, now what, help'],
     [
-      'ate|eaten so|way much, ate a ton|lot, ate like a, food coma, stuffed, ate everything, too much to eat',
+      `ate|eaten so|way much, ate a ton|lot, ate like a, food coma, stuffed, ate everything, too much to eat`,
       'i|am',
     ],
     ['i went overboard, i fell off, i lost track'],
+    ['ate|had|eaten way|far? too much|many', 'what should|do|now, now what, help'],
   ],
   hunger: [
     [
-      'hunger|appetite|satiety|satiated|satiating, feel|stay|keep|feeling me|you? full|fuller, never full, most? filling food',
+      `hunger|appetite|satiety|satiated|satiating, feel|stay|keep|feeling me|you? full|fuller, never full,
+        most? filling food`,
     ],
     [
       'hungry|starving|ravenous',
-      'always|constantly|why|stop|avoid|deficit|diet|dieting|cut|keep, all the? time|day, every night, so often, after eating|meal, how do|can|to',
+      `always|constantly|why|stop|avoid|deficit|diet|dieting|cut|keep, all the? time|day, every night,
+        so often, after eating|meal, how do|can|to`,
     ],
     ['fill|fills|filling me up, nothing fill|fills, never satisfied, not filling'],
   ],
@@ -85,11 +93,12 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
   ],
   workoutMeals: [
     [
-      'pre|post workout|gym|training meal|food|snack|nutrition, anabolic window, train|training|lift|lifting fasted',
+      `pre|post workout|gym|training meal|food|snack|nutrition, anabolic window,
+        train|training|lift|lifting fasted`,
     ],
     [
       EAT,
-      'before|after|pre|post|around a|my|the|i? morning|evening? workout|training|train|gym|exercise|exercising|lifting|lift|run|running|working|work|cardio|leg',
+      `before|after|pre|post|around a|my|the|i? morning|evening? workout|training|train|gym|exercise|exercising|lifting|lift|run|running|working|work|cardio|leg`,
       OPINION,
     ],
     [TRAIN, 'empty stomach, fasted, after eating|meal'],
@@ -98,11 +107,13 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
   lateEating: [
     [
       'eat|eating|snack|snacking|dinner|carb|food|meal',
-      'late|midnight|bedtime, at night, before bed|sleep|sleeping|going, after 6|7|8|9|10|six|seven|eight|nine|ten|dark',
+      `late|midnight|bedtime, at night, before bed|sleep|sleeping|going,
+        after 6|7|8|9|10|six|seven|eight|nine|ten|dark`,
       OPINION,
     ],
     [
-      'late night? eating|snacking, night|nighttime eating|snacking, eating late, meal timing, what time should i stop eating',
+      `late night? eating|snacking, night|nighttime eating|snacking, eating late, meal timing,
+        what time should i stop eating`,
     ],
     [
       'what time, when',
@@ -112,7 +123,8 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
   ],
   fasting: [
     [
-      'fasting|omad, eating window, 16 :? 8, 5 : 2, time restricted, one meal a day, intermittent, should i fast, i fast, =fast for',
+      `fasting|omad, eating window, 16 :? 8, 5 : 2, time restricted, one meal a day, intermittent,
+        should i fast, i fast, =fast for`,
     ],
     [
       'skip|skipping|miss|need|important|necessary',
@@ -122,18 +134,21 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
   ],
   lowCarb: [
     [
-      'keto|ketogenic|ketosis|atkins|carnivore, low|no|zero carb diet|dieting|work|better|worth|good, go|going|try low carb',
+      `keto|ketogenic|ketosis|atkins|carnivore, low|no|zero carb diet|dieting|work|better|worth|good,
+        go|going|try low carb`,
     ],
     [
       'carb|carbohydrate',
-      'bad|evil|enemy|fattening|avoid|quit|eliminate|ditch|cut|cutting|drop, give up, stop eating, make me|you fat|gain',
+      `bad|evil|enemy|fattening|avoid|quit|eliminate|ditch|cut|cutting|drop, give up, stop eating,
+        make me|you fat|gain`,
       OPINION,
     ],
     ['bread|pasta|rice|potato', 'make|making|makes me|you fat|gain'],
   ],
   mealFrequency: [
     [
-      'meal frequency, how often should|must i|you be? eat|eating, small|smaller frequent? meal, frequent meal, every 2|3|two|three|few hour',
+      `meal frequency, how often should|must i|you be? eat|eating, small|smaller frequent? meal,
+        frequent meal, every 2|3|two|three|few hour`,
     ],
     ['many meal|=times', 'should|best|better|ideal|need|optimal', 'meal|eat'],
     ['number of meal, many meal a|per, 2|3|4|5|6|two|three|four|five|six big|small? meal'],
@@ -148,7 +163,8 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
   ],
   supplements: [
     [
-      'supplement|creatine|bcaa|eaa|vitamin|multivitamin|collagen|glutamine|carnitine|preworkout|ashwagandha|gainer, fish oil, fat burner',
+      `supplement|creatine|bcaa|eaa|vitamin|multivitamin|collagen|glutamine|carnitine|preworkout,
+        ashwagandha|gainer, fish oil, fat burner`,
     ],
     [
       'whey|casein|omega|magnesium|zinc, protein powder|shake, pre workout',
@@ -167,7 +183,8 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
   ],
   restDays: [
     [
-      'overtrain*|deload*, =rest =days, recovery, need|many|take|taking a? rest =day, need|take a? day off, much rest, rest between workout|session|training',
+      `overtrain*|deload*, =rest =days, recovery, need|many|take|taking a? rest =day, need|take a? day off,
+        much rest, rest between workout|session|training`,
     ],
     [
       TRAIN,
@@ -176,7 +193,8 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
     ],
     [
       TRAIN,
-      'every|each single? =day, everyday|daily, 6|7|six|seven =days, twice a day, back to back, two =days in a row',
+      `every|each single? =day, everyday|daily, 6|7|six|seven =days, twice a day, back to back,
+        two =days in a row`,
       'can|should|ok|okay|bad|fine|safe|is',
     ],
     ['recover', 'muscle|long'],
@@ -184,7 +202,8 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
   ],
   repRange: [
     [
-      'rep range|scheme, between set, progressive overload, to failure, high|low|more|fewer|higher rep, set and rep, rep and set, heavy or light, light or heavy',
+      `rep range|scheme, between set, progressive overload, to failure, high|low|more|fewer|higher rep,
+        set and rep, rep and set, heavy or light, light or heavy`,
     ],
     ['many rep|repetition|set'],
     ['rep|repetition|=sets', 'should|best|ideal|optimal|enough|hypertrophy'],
@@ -216,7 +235,8 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
   loseWeight: [
     [
       `${HOW}, how fast|quickly can|should, should i do|eat, safe|healthy|realistic rate|pace`,
-      'lose|loose|losing|drop|shed|burn|cut some|a|the|this|more? few|couple|little|extra|body|bit? of? weight|fat|pound|kilo|kg|lb|lbs, slim down, get lean|leaner|thin|thinner|slim|shredded|ripped|skinny, weight|fat loss, in shape',
+      `lose|loose|losing|drop|shed|burn|cut some|a|the|this|more? few|couple|little|extra|body|bit? of? weight|fat|pound|kilo|kg|lb|lbs,
+        slim down, get lean|leaner|thin|thinner|slim|shredded|ripped|skinny, weight|fat loss, in shape`,
     ],
     [`${HOW}, can i, possible|realistic`, 'lose|drop|shed', 'pound|kilo|kg|lb|lbs|stone'],
     ['deficit', 'what|big|large|should|enough|safe|good|ok|okay|work|explain|need', 'a|what|should'],
@@ -229,24 +249,28 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
 
 const HOW_RU =
   'как|способ|совет|советы|посоветуй|помоги|хочу|надо|нужно|чтобы|секрет, что делать, с что начать';
-const OPINION_RU = `можно|нужен|нужна|нужно|нужны|надо|стоит|вредн*|вреден|полезн*|полезен|влия*|меша*|помога*|поможет|обязательн*|важн*|важен|нормально|плохо|лучше|почему|зачем|что|как|=чем|сколько|когда|работает|толстеют|нельзя`;
-const EAT_RU =
-  '=есть|съесть|поесть|кушать|покушать|жрать|еда|еду|питани*|питаться|ужин*|перекус*|наеда*|углевод*|=ем|белок';
+const OPINION_RU = `можно|нужен|нужна|нужно|нужны|надо|стоит|вредн*|вреден|полезн*|полезен|влия*|меша*|помога*,
+  поможет|обязательн*|важн*|важен|нормально|плохо|лучше|почему|зачем|что|как|=чем|сколько|когда,
+  работает|толстеют|нельзя`;
+const EAT_RU = `=есть|съесть|поесть|кушать|покушать|жрать|еда|еду|еды|питани*|питаться|ужин*|перекус*|наеда*,
+  углевод*|=ем|белок`;
 const TRAIN_RU = 'трениров*|трениру*|треня|зал|заниматься|качаться|качать|силовой|пробежк*|заняти*';
-const LOSE_RU =
-  'тоньше|убрать|убира*|согнать|сжечь|избавиться|похуде*|худе*|уменьшить|сбросить|скинуть|подсушить|уйдет|ушел|ушли';
+const LOSE_RU = `тоньше|убрать|убира*|согнать|сжечь|избавиться|похуде*|худе*|уменьшить|сбросить|скинуть|подсушить,
+    уйдет|ушел|ушли`;
 const WEIGHT_RU = '=вес|=веса|=весе|=весы|=весах|вешу|кг|кило|килограмм';
 
 export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
   spotReduction: [
     [
-      'жир на|с|в живот|бока|бедра|руках|ногах|ляшках|лице, кубики, плоский живот, локальн*, второй подбородок',
+      `жир на|с|в живот|бока|бедра|руках|ногах|ляшках|лице, кубики, плоский живот, локальн*,
+        второй подбородок`,
     ],
     [LOSE_RU, 'живот|животик|пузо|бока|бедра|ляшк*|ляжк*|талия|талии|щеки|ушки, в ногах|руках|лице'],
   ],
   weightFluctuation: [
     [
-      'скачет|прыгает|колеблется|гуляет|подскочил*|скакнул|колебани*|скачки|отек*|залил*, задерж* вода|жидкость, туда сюда',
+      `скачет|прыгает|колеблется|гуляет|подскочил*|скакнул|колебани*|скачки|отек*|залил*,
+        задерж* вода|жидкость, туда сюда`,
     ],
     [
       WEIGHT_RU,
@@ -257,10 +281,13 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
     ['за ночь', 'плюс|прибав*|набрал*|поправил*'],
     [WEIGHT_RU, 'растет|вверх|плюс|больше', 'падает|вниз|минус|меньше', 'почему|постоянно'],
     ['плюс|прибав*|набрал*', 'со|с вчера, за =день|сутки', 'кг|кило|килограмм'],
+    ['почему', 'тяжелее|легче', 'утром|вечером|утра|вчера'],
   ],
   overeating: [
     [
-      'переборщил* за|на, переел*|перееда*|переесть|объел*|обьел*|обожрал*|нажрал*|сорвал*|срыв*|читмил*|зажор*|читинг, наел* до отвала, съел* слишком =много, нарушил* диету|режим, вернуться в режим',
+      `переборщил* за|на,
+        переел*|перееда*|переесть|объел*|обьел*|обожрал*|нажрал*|сорвал*|срыв*|читмил*|зажор*|читинг,
+        наел* до отвала, съел* слишком =много, нарушил* диету|режим, вернуться в режим`,
     ],
     ['перебрал*|перебор|превысил*', 'что делать|теперь, как быть'],
     [
@@ -270,10 +297,12 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
   ],
   hunger: [
     [
-      'сытн*|=голод|=голода|=голодом|=голоду|сытость|сытым|сытой|аппетит|насыща*, не наедаюсь, не могу наесться',
+      `сытн*|=голод|=голода|=голодом|=голоду|сытость|сытым|сытой|аппетит|насыща*, не наедаюсь,
+        не могу наесться`,
     ],
     [
-      'голоден|голодна|голодный|голодно, хочу|хочется =есть|кушать|жрать, =есть|кушать|жрать хочу|хочется|охота',
+      `голоден|голодна|голодный|голодно, хочу|хочется =есть|кушать|жрать,
+        =есть|кушать|жрать хочу|хочется|охота`,
       'постоянно|всегда|вечно|почему|диете|дефиците, =все время, =весь|целый =день',
     ],
   ],
@@ -293,12 +322,13 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
     ],
     [TRAIN_RU, 'натощак, голодный|пустой желудок, после еды'],
     ['углеводное|белковое окно'],
-    ['до|перед|после трениров*|треня|зал', 'норм|нормально|подойдет|полезн*|вредн*'],
+    ['до|перед|после трениров*|треня|зал', '=норм|подойдет|полезн*|вредн*'],
   ],
   lateEating: [
     [
       EAT_RU,
-      'на ночь, перед сном, до сна, после 6|7|8|9|18|19|20|21|шести|семи|восьми|девяти, поздно|поздний|=ночью|=ночам|=ночной|=вечерам, в десять|одиннадцать|девять|22|23|21, во|до скольк*',
+      `на ночь, перед сном, до сна, после 6|7|8|9|18|19|20|21|шести|семи|восьми|девяти,
+        поздно|поздний|=ночью|=ночам|=ночной|=вечерам, в десять|одиннадцать|девять|22|23|21, во|до скольк*`,
       OPINION_RU,
     ],
     [EAT_RU, '=вечером', 'вредн*|нельзя|толстеют|плохо, можно =есть'],
@@ -306,7 +336,8 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
   ],
   fasting: [
     [
-      'интервальн*|интервалк*|голодани*|разгрузочн*, пищевое окно, 16 :|на? 8, пропуска* завтрак, не завтракать',
+      `интервальн*|интервалк*|голодани*|разгрузочн*, пищевое окно, 16 :|на? 8, пропуска* завтрак,
+        не завтракать`,
     ],
     ['завтрак|завтракать', 'обязательн*|важен|пропустить'],
   ],
@@ -334,7 +365,8 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
   ],
   supplements: [
     [
-      'креатин*|бад|бады|бцаа|всаа|спортпит*|витамин*|мультивитамин*|=добавки|=добавок|коллаген|карнитин|гейнер|предтрен*|жиросжигател*|аминокислот*, рыбий жир, спортивное питани*',
+      `креатин*|бад|бады|бцаа|всаа|спортпит*|витамин*|мультивитамин*|=добавки|=добавок|коллаген,
+        карнитин|гейнер|предтрен*|жиросжигател*|аминокислот*, рыбий жир, спортивное питани*`,
     ],
     ['протеин*|омега|магний', 'нужен|пить|принимать|покупать|купить|вреден|стоит|обязательн*|выбрать'],
   ],
@@ -346,7 +378,10 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
     ],
   ],
   restDays: [
-    ['=дни|=дней отдыха, перетрен*|восстанов*|восстанавлива*, между тренировками, нужен =день? отдых*'],
+    [
+      `=дни|=дней отдыха, перетрен*|восстановлени*|восстановиться|восстанавлива*, между тренировками,
+      нужен =день? отдых*`,
+    ],
     [
       'тренироваться|заниматься|качаться|качать|тренировать|ходить, в зал можно|нормально, можно в зал',
       'как часто, сколько =раз|=дней, каждый =день, ежедневно|подряд, без отдыха|выходных',
@@ -371,7 +406,8 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
   sleep: [['=сон|=сна|=сном|=сне|недосып*|высыпа*|бессонниц*|=сплю'], ['спать', OPINION_RU]],
   buildMuscle: [
     [
-      'набор массы|мышц, рост* мышц, мышцы росли, массонабор*|накачаться|подкачаться|раскачаться|гипертрофи*|рекомпозици*',
+      `набор массы|мышц, рост* мышц, мышцы росли,
+        массонабор*|накачаться|подкачаться|раскачаться|гипертрофи*|рекомпозици*`,
     ],
     [
       'расти|набрать|набирать|нарастить|накачать|увеличить|растить|подкачать',
@@ -383,7 +419,8 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
   loseWeight: [
     [
       HOW_RU,
-      'похудеть|худеть|схуднуть|подсушиться|сушиться|постройнеть, начать|ускорить похудени*, сжечь|согнать|убрать|сжигать жир',
+      `похудеть|худеть|схуднуть|подсушиться|сушиться|постройнеть, начать|ускорить похудени*,
+        сжечь|согнать|убрать|сжигать жир`,
     ],
     [HOW_RU, 'сбросить|скинуть|снизить|сбрасывать|скидывать|согнать', `${WEIGHT_RU}|лишн*`],
     ['дефицит', 'какой|что|нужен|делать|создать|безопасн*|достаточно|оптимальн*'],

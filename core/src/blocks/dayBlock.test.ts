@@ -17,7 +17,7 @@ import { applyChanges } from '../records/mergeRecords';
 import { putSetting } from '../settings/setting';
 import { PROFILE, putTestEntry } from '../test/fixtures';
 import { createWaterLog, waterLogRecordType } from '../water/waterLog';
-import { appendSet } from '../workouts/editWorkout';
+import { appendSet } from '../workouts/editSets';
 import { putPlanDay } from '../workouts/planDay';
 import type { Routine } from '../workouts/routine';
 import { createRepSet } from '../workouts/setLog';

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { countSetRows, findSet } from './editWorkout';
+import { countSetRows, findSet } from './editSets';
 import { type ProgressionInput, suggestWorkingSet } from './progression';
 import type { PastSet } from './recentSets';
 import { getSetValues, selectWorkingSets, type SetKind, type SetPosition, type SetValues } from './setLog';

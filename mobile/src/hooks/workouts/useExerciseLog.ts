@@ -1,4 +1,4 @@
-import { addSetRows, clearSet, logSet, removeSetRow } from '@dayring/core/workouts/editWorkout';
+import { addSetRows, clearSet, logSet, removeSetRow } from '@dayring/core/workouts/editSets';
 import type { LibraryExercise } from '@dayring/core/workouts/ownExercise';
 import type { PersonalRecord } from '@dayring/core/workouts/personalRecords';
 import { getProgressionStep, type ProgressionStep } from '@dayring/core/workouts/progression';

@@ -1,5 +1,5 @@
 import type { ExerciseMeasure } from '@dayring/core/exercises/exercise';
-import { findSet } from '@dayring/core/workouts/editWorkout';
+import { findSet } from '@dayring/core/workouts/editSets';
 import {
   calculateBests,
   calculatePriorBests,

@@ -1,14 +1,13 @@
 import { getExercise } from '@dayring/catalog/exercises/exerciseLibrary';
 import type { RecordChange } from '@dayring/core/records/diaryRecord';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@dayring/core/time/localDate';
+import { logSet, removeSetRow } from '@dayring/core/workouts/editSets';
 import {
   deleteWorkout,
   finishWorkout,
-  logSet,
   moveWorkout,
   putWorkout,
   putWorkoutExercises,
-  removeSetRow,
 } from '@dayring/core/workouts/editWorkout';
 import { putPlanDay } from '@dayring/core/workouts/planDay';
 import { findPreviousSets, recentSetsIndex } from '@dayring/core/workouts/recentSets';

@@ -1,6 +1,6 @@
 import type { RecordChange } from '@dayring/core/records/diaryRecord';
 import { getLocalDate } from '@dayring/core/time/localDate';
-import { appendSet } from '@dayring/core/workouts/editWorkout';
+import { appendSet } from '@dayring/core/workouts/editSets';
 import type { LibraryExercise } from '@dayring/core/workouts/ownExercise';
 import { prescribeExercise } from '@dayring/core/workouts/plan/prescription';
 import { readPlanDay } from '@dayring/core/workouts/planDay';

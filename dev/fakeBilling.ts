@@ -10,7 +10,7 @@ import { createFakeReceipt, type FakePurchase } from './billing/fakeReceipt';
 
 /** `trial` is the seven free days that start a subscription. */
 export const FAKE_SUBSCRIPTION_STATES = ['trial', 'active', 'expired'] as const;
-export type FakeSubscriptionState = (typeof FAKE_SUBSCRIPTION_STATES)[number];
+type FakeSubscriptionState = (typeof FAKE_SUBSCRIPTION_STATES)[number];
 
 /** How the store answers a purchase. `unreachable` also fails `getPlan` and `restore`. */
 export const FAKE_STORE_RESPONSES = ['completed', 'pending', 'cancelled', 'failed', 'unreachable'] as const;

@@ -9,7 +9,7 @@ import {
 import { sortBy } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export type FakeNotification = LocalNotification & { group: NotificationGroup };
+type FakeNotification = LocalNotification & { group: NotificationGroup };
 
 interface FakeNotificationsState {
   /** Pending until the clock reaches `fireAt`, and delivered from then on. */

@@ -17,7 +17,7 @@ import {
 } from '@dayring/mobile/src/stores/bodyDiary/bodyPhotos';
 import { getPartitionValue } from '@dayring/mobile/src/stores/diary/diaryValues';
 import { unreadableKeysValue } from '@dayring/mobile/src/stores/diary/quarantine';
-import { readDayActivity } from '@dayring/mobile/src/stores/health/activityCache';
+import { readActivityHistory } from '@dayring/mobile/src/stores/health/activityCache';
 import { syncHealth } from '@dayring/mobile/src/stores/health/syncHealth';
 import { buyItem } from '@dayring/mobile/src/stores/wallet/buyItem';
 import { drainInbox } from '@dayring/mobile/src/stores/widgets/drainInbox';
@@ -174,7 +174,7 @@ async function readOutcome(phone: TestPhone) {
     serverIds: phone.backup.listPartitions().flatMap(({ records }) => records.map(({ id }) => id)),
     files: [...phone.mediaStore.files.keys()],
     healthSampleIds: Object.keys(phone.health.state.getState().samples),
-    activity: await readDayActivity(phone.diary, TODAY),
+    activity: await readActivityHistory(phone.diary, TODAY, TODAY),
     unreadableKeys: await phone.diary.values.read(unreadableKeysValue),
   };
 }

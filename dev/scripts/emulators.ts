@@ -17,7 +17,7 @@ import {
 } from './emulatorsProject';
 import { DEV_PROJECT_ID, getFunctionsUrl, LOOPBACK_HOST } from '../functions/devServer';
 
-export const EMULATORS_LOG_PATH = path.join(PROJECT_DIRECTORY, 'emulators.log');
+const EMULATORS_LOG_PATH = path.join(PROJECT_DIRECTORY, 'emulators.log');
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/.emulator-data');
 
 // The Functions emulator starts a process for each concurrent request, up to this count.

@@ -11,7 +11,7 @@ interface AchievementDefinition {
 }
 
 /** An `id` names a coin transaction, so it must never change. */
-export const ACHIEVEMENTS = [
+const ACHIEVEMENTS = [
   { id: 'streak3', category: 'habits', metric: 'bestStreak', threshold: 3 },
   { id: 'streak7', category: 'habits', metric: 'bestStreak', threshold: 7 },
   { id: 'streak30', category: 'habits', metric: 'bestStreak', threshold: 30 },

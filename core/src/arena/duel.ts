@@ -5,8 +5,8 @@ import { calculateMedianScore, type ScoreHistogram } from './scoreHistogram';
 import { scoreSchema, type Tier, tierSchema } from './tier';
 import { addDays, type LocalDate, localDateSchema, MS_PER_MINUTE } from '../time/localDate';
 
-export const MIN_GHOST_RESULT_COUNT = 5;
-export const DEFAULT_GHOST_SCORES: Record<Tier, number> = {
+const MIN_GHOST_RESULT_COUNT = 5;
+const DEFAULT_GHOST_SCORES: Record<Tier, number> = {
   bronze: 40,
   silver: 50,
   gold: 60,

@@ -55,7 +55,7 @@ export function listSearchKeys(name: string): string[] {
 }
 
 /** `name` is a result of `normalizeName`. */
-export function findNameError(name: string, { min, max }: NumberRange): NameError | null {
+function findNameError(name: string, { min, max }: NumberRange): NameError | null {
   const key = getNameKey(name);
   if (name.length < min || name.length > max) return 'length';
   if (!ALLOWED_CHARACTERS.test(name) || key === '') return 'characters';

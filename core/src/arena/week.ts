@@ -24,7 +24,7 @@ export function getWeekSettlementTime(weekId: WeekId): number {
   return getWeekStartTime(addWeeks(weekId, 1)) + 12 * MS_PER_HOUR;
 }
 
-export function getDateAtOffset(now: number, utcOffsetMinutes: number): LocalDate {
+function getDateAtOffset(now: number, utcOffsetMinutes: number): LocalDate {
   return new Date(now + utcOffsetMinutes * MS_PER_MINUTE).toISOString().slice(0, 10);
 }
 

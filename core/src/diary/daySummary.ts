@@ -11,7 +11,7 @@ import { defineMonthlyIndex } from '../records/dayIndex';
 import type { DiaryRecord } from '../records/diaryRecord';
 import { sumWaterMl } from '../water/waterLog';
 
-export const daySummarySchema = z.object({
+const daySummarySchema = z.object({
   eaten: nutrientsSchema,
   targets: targetsSchema.nullable(),
   loggedSlots: z.array(mealSlotSchema),
@@ -23,7 +23,7 @@ export const daySummarySchema = z.object({
 export type DaySummary = z.infer<typeof daySummarySchema>;
 
 /** Returns null for a day without live records. */
-export function summarizeDay(records: readonly DiaryRecord[]): DaySummary | null {
+function summarizeDay(records: readonly DiaryRecord[]): DaySummary | null {
   const liveRecords = records.filter((record) => record.data !== null);
   if (liveRecords.length === 0) return null;
 

@@ -16,7 +16,7 @@ import {
 } from '../records/diaryRecord';
 import { getMinuteOfDay, type LocalDate } from '../time/localDate';
 
-export const ENTRY_METHODS = [
+const ENTRY_METHODS = [
   'search',
   'photo',
   'label',

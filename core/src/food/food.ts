@@ -8,8 +8,7 @@ import { localizedTextSchema } from '../language/locale';
 import { defineRecordType } from '../records/diaryRecord';
 
 /** The parts of the catalogue, in the order in which search prefers them. */
-export const CATALOG_GROUPS = ['everyday', 'generic', 'branded'] as const;
-export type CatalogGroup = (typeof CATALOG_GROUPS)[number];
+const CATALOG_GROUPS = ['everyday', 'generic', 'branded'] as const;
 
 export const foodSchema = z.object({
   id: z.string().min(1).max(120),

@@ -1,8 +1,6 @@
 import { range, sum } from 'es-toolkit';
-import { z } from 'zod';
 
 import type { RecordAddress } from './diaryRecord';
-import { localDateSchema } from '../time/localDate';
 
 /**
  * The unit of storage and sync: a `LocalDate` for the records of one day, or `library-N` for a
@@ -17,8 +15,6 @@ const LIBRARY_SHARD_COUNT = 16;
 export const LIBRARY_PARTITION_IDS: PartitionId[] = range(LIBRARY_SHARD_COUNT).map(
   (shardIndex) => `library-${shardIndex}`,
 );
-
-export const partitionIdSchema = z.union([localDateSchema, z.enum(LIBRARY_PARTITION_IDS)]);
 
 export function getPartitionId({ id, date }: RecordAddress): PartitionId {
   if (date !== null) return date;

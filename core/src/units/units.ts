@@ -11,7 +11,7 @@ export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 export const unitSystemSetting = defineSetting('unitSystem', z.enum(UNIT_SYSTEMS), 'metric');
 
 export type Measure = 'bodyWeight' | 'foodWeight' | 'volume' | 'height';
-export type UnitName = 'kg' | 'lb' | 'g' | 'oz' | 'ml' | 'flOz' | 'cm' | 'in';
+type UnitName = 'kg' | 'lb' | 'g' | 'oz' | 'ml' | 'flOz' | 'cm' | 'in';
 
 export interface DisplayUnit {
   name: UnitName;

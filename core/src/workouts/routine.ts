@@ -10,7 +10,7 @@ export const MAX_EXERCISE_COUNT = 40;
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 500;
 
-export const ROUTINE_FOCUSES = ['fullBody', 'upper', 'lower', 'push', 'pull', 'legs', 'custom'] as const;
+const ROUTINE_FOCUSES = ['fullBody', 'upper', 'lower', 'push', 'pull', 'legs', 'custom'] as const;
 export type RoutineFocus = (typeof ROUTINE_FOCUSES)[number];
 
 const targetSchema = createRangeSchema(DURATION_SECONDS_RANGE).int();

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { CollectionReference, Query, Transaction } from 'firebase-admin/firestore';
 
-export const JOB_PAGE_SIZE = 200;
+const JOB_PAGE_SIZE = 200;
 const JOB_CONCURRENCY = 10;
 
 export async function readQuery<Data>(query: Query<Data>, transaction?: Transaction): Promise<Data[]> {

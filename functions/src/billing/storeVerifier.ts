@@ -11,7 +11,7 @@ export interface VerifiedPurchase {
   checkedAt: number;
 }
 
-export interface StoreNotification {
+interface StoreNotification {
   body: unknown;
   authorizationHeader: string | undefined;
 }

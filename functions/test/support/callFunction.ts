@@ -14,7 +14,7 @@ interface TestCallOptions {
 }
 
 /** Returns an address from the IPv6 range that is reserved for documentation. */
-export function createUniqueIpAddress() {
+function createUniqueIpAddress() {
   return `2001:db8:${randomBytes(2).toString('hex')}:${randomBytes(2).toString('hex')}::1`;
 }
 

@@ -51,4 +51,3 @@ export async function getPermissions(pathTemplate: string, data: object = { valu
 
 export const SERVER_ONLY = { owner: [], otherUser: [], noUser: [] };
 export const OWNER_READ_ONLY = { ...SERVER_ONLY, owner: ['read'] };
-export const OWNER_READ_WRITE = { ...SERVER_ONLY, owner: ['read', 'create', 'update', 'delete'] };

@@ -1,6 +1,6 @@
 import type { ThemeId } from '@dayring/core/settings/appearance';
 
-export interface ThemeColors {
+interface ThemeColors {
   background: string;
   card: string;
   /** Fields, chips and art tiles. */

@@ -16,7 +16,7 @@ export interface AngledLimb {
 }
 
 /** A limb whose hand or ankle is placed by inverse kinematics. Each z is outward, so it mirrors on the left. */
-export interface PinnedLimb {
+interface PinnedLimb {
   /** The coordinate system of `target`: the room, or the chest with its origin between the shoulders. */
   kind: 'world' | 'chest';
   target: Vector;
@@ -28,8 +28,7 @@ export interface PinnedLimb {
 
 export type LimbPose = AngledLimb | PinnedLimb;
 
-export const LIMB_NAMES = ['leftArm', 'rightArm', 'leftLeg', 'rightLeg'] as const;
-export type LimbName = (typeof LIMB_NAMES)[number];
+export type LimbName = 'leftArm' | 'rightArm' | 'leftLeg' | 'rightLeg';
 
 /** Angles are in degrees and distances in centimetres. Positive is forward, or to the figure's right. */
 export interface PoseScalars {

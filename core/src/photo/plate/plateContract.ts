@@ -4,7 +4,7 @@ import { embeddingSchema } from './embedding';
 import { PLATE_CLASSES } from './plateClasses';
 import { definePhotoContract } from '../photoUpload';
 
-export const plateClassSchema = z.enum(PLATE_CLASSES);
+const plateClassSchema = z.enum(PLATE_CLASSES);
 const shareSchema = z.number().min(0).max(1);
 
 /** The part of the photo that one food covers. */

@@ -9,7 +9,7 @@ const AREA_WEIGHT_WITH_PLATE_SCALE = 0.9;
 const AREA_WEIGHT_WITHOUT_PLATE_SCALE = 0.65;
 
 const PORTION_SIZE_FACTORS = { small: 2 / 3, medium: 1, large: 1.4 };
-export type PortionSize = keyof typeof PORTION_SIZE_FACTORS;
+type PortionSize = keyof typeof PORTION_SIZE_FACTORS;
 
 const MEAL_PORTION_UNITS: PortionUnit[] = ['serving', 'bowl', 'handful', 'glass'];
 const MIN_STANDARD_PORTION_GRAMS = 10;

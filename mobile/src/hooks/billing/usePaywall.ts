@@ -9,12 +9,12 @@ import { useProAccess } from './useProAccess';
 import { useServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../app/useIsOnline';
 
-export type StoreAction = 'purchase' | 'restore';
+type StoreAction = 'purchase' | 'restore';
 
-export type PaywallState =
+type PaywallState =
   'offer' | 'subscribed' | 'pending' | 'confirming' | 'unconfirmed' | 'needsConnection' | 'storeUnavailable';
 
-export type PaywallMessage = 'cancelled' | 'purchaseFailed' | 'restoreFailed' | 'nothingToRestore';
+type PaywallMessage = 'cancelled' | 'purchaseFailed' | 'restoreFailed' | 'nothingToRestore';
 
 export interface Paywall {
   state: PaywallState;

@@ -25,7 +25,7 @@ export interface FoodFormValues {
   portions: { unit: PortionUnit; grams: string }[];
 }
 
-export type FoodFields = Pick<Food, 'name' | 'brand' | 'art' | 'isLiquid' | 'per100' | 'portions'>;
+type FoodFields = Pick<Food, 'name' | 'brand' | 'art' | 'isLiquid' | 'per100' | 'portions'>;
 export type FoodForm = UseFormReturn<FoodFormValues, unknown, FoodFields>;
 
 export function useFoodForm(food: Food | undefined, suggestedName = ''): FoodForm {

@@ -93,7 +93,6 @@ export const food = {
     newFood: 'New food',
     newDish: 'New dish',
     edit: 'Edit {{name}}',
-    saved: 'Saved {{name}}',
   },
   editor: {
     editFood: 'Edit food',

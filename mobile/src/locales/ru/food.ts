@@ -98,7 +98,6 @@ export const food: RussianMessages<typeof english> = {
     newFood: 'Новый продукт',
     newDish: 'Новое блюдо',
     edit: 'Изменить: {{name}}',
-    saved: 'Сохранено: {{name}}',
   },
   editor: {
     editFood: 'Продукт',

@@ -2,7 +2,7 @@ import type { EntitlementClaim } from '@dayring/core/billing/billingContracts';
 import type { Plan } from '@dayring/core/billing/plan';
 
 /** `pending`: the store waits for a parent's approval or for a slow payment method. */
-export type PurchaseOutcome = 'completed' | 'pending' | 'cancelled';
+type PurchaseOutcome = 'completed' | 'pending' | 'cancelled';
 
 /** The app store. What it reports gives no access until the server has verified it. */
 export interface Billing {

@@ -1,3 +1,4 @@
+import { completedDaysIndex } from '@dayring/core/blocks/completedDays';
 import { putBlockCheck } from '@dayring/core/blocks/editBlocks';
 import { putProfileFields } from '@dayring/core/profile/profile';
 import { readDaySuccess } from '@dayring/core/streak/daySuccess';
@@ -6,7 +7,7 @@ import { createStoppedClock } from '@dayring/dev/fakeClock';
 import { createFakeStorage } from '@dayring/dev/fakeStorage';
 import { expect, it } from 'vitest';
 
-import { readCompletedDates, readDayBlocks } from './readBlocks';
+import { readDayBlocks } from './readBlocks';
 import { DiaryStore } from '../diary/diaryStore';
 
 const TODAY = '2027-01-07';
@@ -23,7 +24,7 @@ async function createDiaryWithChecks(checkedCount: number) {
 it('lists a date once all of its blocks are checked', async () => {
   const diary = await createDiaryWithChecks(5);
 
-  expect(await readCompletedDates(diary, '2026-12-25', TODAY)).toEqual([TODAY]);
+  expect(await diary.readIndex(completedDaysIndex, ['2026-12', '2027-01'])).toEqual({ [TODAY]: true });
 });
 
 it('counts one checked block for the streak', async () => {

@@ -1,8 +1,7 @@
-import { completedDaysIndex } from '@dayring/core/blocks/completedDays';
 import { type DayBlock, listDayBlocks } from '@dayring/core/blocks/dayBlock';
 import { createDayPlan, readStoredPlan } from '@dayring/core/blocks/dayPlan';
 import { findLatestWeightKg, listWeightBuckets, weightIndex } from '@dayring/core/profile/weightLog';
-import { getLocalDate, listDates, listMonths, type LocalDate } from '@dayring/core/time/localDate';
+import { getLocalDate, type LocalDate } from '@dayring/core/time/localDate';
 
 import type { Clock } from '../../services/clock/clock';
 import type { DiaryStore } from '../diary/diaryStore';
@@ -17,14 +16,4 @@ export async function readDayBlocks(
   const storedPlan = date < getLocalDate(clock.getNow()) ? readStoredPlan(records) : null;
   const plan = storedPlan ?? createDayPlan(diary.getLibraryRecords(), date, weightKg);
   return plan === null ? [] : listDayBlocks(records, date, plan);
-}
-
-/** Lists the dates from `startDate` to `endDate` that had planned blocks, all of them done. */
-export async function readCompletedDates(
-  diary: DiaryStore,
-  startDate: LocalDate,
-  endDate: LocalDate,
-): Promise<LocalDate[]> {
-  const completedDays = await diary.readIndex(completedDaysIndex, listMonths(startDate, endDate));
-  return listDates(startDate, endDate).filter((date) => completedDays[date]);
 }

@@ -1,4 +1,4 @@
-import { type ActivityHistory, type DayActivity, dayActivitySchema } from '@dayring/core/health/activity';
+import { type ActivityHistory, dayActivitySchema } from '@dayring/core/health/activity';
 import { SAMPLE_KINDS } from '@dayring/core/health/healthSample';
 import { healthSyncSetting } from '@dayring/core/health/healthSettings';
 import { readSetting } from '@dayring/core/settings/setting';
@@ -54,10 +54,6 @@ export async function readActivityHistory(
     const months = await transaction.readAll(listMonths(startDate, endDate).map(getActivityValue));
     return selectActivityRange(months, startDate, endDate);
   });
-}
-
-export async function readDayActivity(diary: DiaryStore, date: LocalDate): Promise<DayActivity | null> {
-  return (await readActivityHistory(diary, date, date))[date] ?? null;
 }
 
 /** Replaces what is stored for `dates`. A date that `history` lacks is removed. */

@@ -11,7 +11,7 @@ import { createFakeHealth } from '@dayring/dev/fakeHealth';
 import { createFakeStorage } from '@dayring/dev/fakeStorage';
 import { describe, expect, it, vi } from 'vitest';
 
-import { readDayActivity } from './activityCache';
+import { readActivityHistory } from './activityCache';
 import { syncHealth } from './syncHealth';
 import { DiaryStore } from '../diary/diaryStore';
 
@@ -43,7 +43,7 @@ describe('reading', () => {
     await runSync();
     await runSync();
 
-    expect(await readDayActivity(diary, TODAY)).toEqual(ACTIVITY);
+    expect(await readActivityHistory(diary, TODAY, TODAY)).toEqual({ [TODAY]: ACTIVITY });
   });
 
   it('reports no activity once access is withdrawn', async () => {
@@ -53,7 +53,7 @@ describe('reading', () => {
     health.state.setState({ status: 'denied' });
     await runSync();
 
-    expect(await readDayActivity(diary, TODAY)).toBeNull();
+    expect(await readActivityHistory(diary, TODAY, TODAY)).toEqual({});
   });
 
   it('keeps a day that has left the range of the query', async () => {
@@ -63,7 +63,7 @@ describe('reading', () => {
     clock.advance(40 * MS_PER_DAY);
     await runSync();
 
-    expect(await readDayActivity(diary, TODAY)).toEqual(ACTIVITY);
+    expect(await readActivityHistory(diary, TODAY, TODAY)).toEqual({ [TODAY]: ACTIVITY });
   });
 });
 

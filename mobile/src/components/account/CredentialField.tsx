@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
-import { type Control, Controller, type FieldPath, type FieldValues } from 'react-hook-form';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { sizes } from '../../constants/tokens';
 import { useIssueMessage } from '../../hooks/account/useAccountMessages';
+import { FormField } from '../ui/FormField';
 import { Icon } from '../ui/Icon';
-import { TextField, type TextFieldProps } from '../ui/TextField';
+import type { TextFieldProps } from '../ui/TextField';
 
 interface FieldProps<Values extends FieldValues> extends Partial<TextFieldProps> {
   control: Control<Values>;
@@ -18,29 +19,8 @@ interface FieldProps<Values extends FieldValues> extends Partial<TextFieldProps>
 function CredentialField<Values extends FieldValues>(
   props: FieldProps<Values> & { label: string },
 ): ReactNode {
-  const { control, name, onChangeText, ...fieldProps } = props;
   const getIssueMessage = useIssueMessage();
-  return (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field, fieldState }) => (
-        <TextField
-          {...fieldProps}
-          autoCapitalize="none"
-          autoCorrect={false}
-          ref={field.ref}
-          value={field.value}
-          onBlur={field.onBlur}
-          onChangeText={(text) => {
-            field.onChange(text);
-            onChangeText?.(text);
-          }}
-          error={getIssueMessage(fieldState.error?.message)}
-        />
-      )}
-    />
-  );
+  return <FormField {...props} autoCapitalize="none" autoCorrect={false} formatError={getIssueMessage} />;
 }
 
 export function EmailField<Values extends FieldValues>(props: FieldProps<Values>): ReactNode {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
-import { showToast } from '../../hooks/app/showToast';
+import { showErrorToast } from '../../hooks/app/showToast';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
@@ -17,9 +17,7 @@ export function InviteCard({ kind, code }: { kind: InviteKind; code: string }): 
 
   function shareInvite(): Promise<void> {
     const message = t(`invite.message.${kind}`, { code: formattedCode, link: createInviteLink(kind, code) });
-    return textSharing
-      .shareText(message)
-      .catch(() => showToast({ message: t('failures.unknown'), isError: true }));
+    return textSharing.shareText(message).catch(() => showErrorToast(t('failures.unknown')));
   }
 
   return (

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { DiscardDialog } from '../ui/DiscardDialog';
 import { IconButton } from '../ui/IconButton';
 
 interface RetakeButtonProps {
@@ -10,26 +10,16 @@ interface RetakeButtonProps {
 }
 
 export function RetakeButton({ hasChanges, onRetake }: RetakeButtonProps): ReactNode {
-  const { t } = useTranslation(['common', 'photo']);
+  const { t } = useTranslation('photo');
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <IconButton
         icon="camera-outline"
-        label={t('photo:retake')}
+        label={t('retake')}
         onPress={hasChanges ? () => setIsConfirming(true) : onRetake}
       />
-      {isConfirming && (
-        <ConfirmDialog
-          isDestructive
-          title={t('discard.title')}
-          message={t('discard.message')}
-          confirmLabel={t('discard.confirm')}
-          cancelLabel={t('discard.cancel')}
-          onConfirm={onRetake}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <DiscardDialog onConfirm={onRetake} onCancel={() => setIsConfirming(false)} />}
     </>
   );
 }

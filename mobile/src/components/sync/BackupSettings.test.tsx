@@ -10,6 +10,7 @@ import { AppState } from 'react-native';
 import { BackupSettings } from './BackupSettings';
 import { RestoreOverlay } from './RestoreOverlay';
 import { createTestServices, flushUpdates, renderScreen, TODAY } from '../../test/renderScreen';
+import { pressButton } from '../../test/userActions';
 
 async function renderSignedIn() {
   const services = createTestServices();
@@ -19,11 +20,6 @@ async function renderSignedIn() {
   for (const contract of contracts)
     services.api.setHandler(contract, (request) => server.call(contract, request));
   return { store, ...(await renderScreen(<BackupSettings />, { services, isSignedIn: true })) };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
 }
 
 async function switchBackupOff() {

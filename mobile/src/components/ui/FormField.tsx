@@ -6,13 +6,15 @@ import { TextField, type TextFieldProps } from './TextField';
 interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Translates the schema's message, for a schema that reports codes. */
+  formatError?: (message: string | undefined) => string | null;
 }
 
 /** A `TextField` bound to a React Hook Form field. */
 export function FormField<Values extends FieldValues, Output>(
   props: FormFieldProps<Values, Output>,
 ): ReactNode {
-  const { control, name, ...fieldProps } = props;
+  const { control, name, formatError, ...fieldProps } = props;
   return (
     <Controller
       control={control}
@@ -27,7 +29,7 @@ export function FormField<Values extends FieldValues, Output>(
             field.onChange(text);
             fieldProps.onChangeText?.(text);
           }}
-          error={fieldState.error?.message}
+          error={formatError ? formatError(fieldState.error?.message) : fieldState.error?.message}
         />
       )}
     />

@@ -14,6 +14,10 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
+export function showErrorToast(message: string): void {
+  showToast({ message, isError: true });
+}
+
 /** For an overlay that opens: the toast would cover its controls with an unrelated Undo. */
 export function hideToast(): void {
   Toast.hide();

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ARENA_QUERY_KEY } from './useArenaQuery';
 import { useServices } from '../../context/ServicesContext';
-import { showToast } from '../app/showToast';
+import { showErrorToast } from '../app/showToast';
 
 const EXPLAINED_FAILURES = [
   'needsConnection',
@@ -43,7 +43,7 @@ interface ArenaMutation<C extends Contract> {
 /** Calls the server, and stays pending until the screen's queries show the outcome. */
 export function useArenaMutation<C extends Contract>(
   contract: C,
-  { onSuccess, onFailure = showFailureToast }: ArenaMutationOptions<C> = {},
+  { onSuccess, onFailure = showErrorToast }: ArenaMutationOptions<C> = {},
 ): ArenaMutation<C> {
   const { t } = useTranslation('arena');
   const { api, haptics } = useServices();
@@ -71,8 +71,4 @@ export function useArenaMutation<C extends Contract>(
   }
 
   return { run: runMutation, isPending };
-}
-
-function showFailureToast(message: string): void {
-  showToast({ message, isError: true });
 }

@@ -2,14 +2,13 @@ import { type EventBlock, listEventBlocks } from '@dayring/core/blocks/calendarE
 import type { LocalDate } from '@dayring/core/time/localDate';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { xor } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 
 import { useDiarySession } from '../../context/DiaryContext';
 import { useServices } from '../../context/ServicesContext';
 import type { CalendarInfo } from '../../services/calendar/calendar';
 import { selectedCalendarIdsValue } from '../../stores/blocks/selectedCalendars';
-import { showToast } from '../app/showToast';
 import { usePermission } from '../app/usePermission';
+import { useShowSaveFailure } from '../app/useShowSaveFailure';
 import { useDeviceValue } from '../app/useStoredValue';
 import { useDay } from '../diary/useRecords';
 
@@ -26,12 +25,12 @@ export function useSelectedCalendarIds(): string[] {
 }
 
 export function useToggleCalendar(): (calendarId: string) => Promise<void> {
-  const { t } = useTranslation();
+  const showSaveFailure = useShowSaveFailure();
   const { deviceValues } = useDiarySession();
   return (calendarId) =>
     deviceValues
       .update(selectedCalendarIdsValue, (calendarIds) => xor(calendarIds, [calendarId]))
-      .catch(() => showToast({ message: t('saveFailed'), isError: true }));
+      .catch(showSaveFailure);
 }
 
 interface DayEvents {

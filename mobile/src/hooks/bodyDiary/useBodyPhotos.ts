@@ -1,7 +1,6 @@
 import { findLatestWeightKg, weightIndex } from '@dayring/core/profile/weightLog';
 import { addDays, listDates, listMonths, type LocalDate } from '@dayring/core/time/localDate';
 import { pick, sortBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 
 import { useDiary } from '../../context/DiaryContext';
 import { useServices } from '../../context/ServicesContext';
@@ -13,7 +12,7 @@ import {
   removeBodyPhoto,
   setBodyPhotoDate,
 } from '../../stores/bodyDiary/bodyPhotos';
-import { showToast } from '../app/showToast';
+import { useShowSaveFailure } from '../app/useShowSaveFailure';
 import { useLocalValue } from '../app/useStoredValue';
 import { useIndex } from '../diary/useRecords';
 import { usePickPhoto } from '../photo/usePickPhoto';
@@ -46,19 +45,18 @@ interface BodyPhotoActions {
 }
 
 export function useBodyPhotoActions(): BodyPhotoActions {
-  const { t } = useTranslation();
+  const showSaveFailure = useShowSaveFailure();
   const { clock, createId, mediaStore } = useServices();
   const diary = useDiary();
   const pickPhoto = usePickPhoto(MAX_SIDE_PIXELS);
-  const showFailure = (): void => showToast({ message: t('saveFailed'), isError: true });
 
   return {
     addPhoto: async (source) => {
       const photo = await pickPhoto(source);
       if (photo)
-        await addBodyPhoto({ diary, mediaStore, createId }, photo, clock.getNow()).catch(showFailure);
+        await addBodyPhoto({ diary, mediaStore, createId }, photo, clock.getNow()).catch(showSaveFailure);
     },
-    changeDate: ({ id }, date) => setBodyPhotoDate(diary, id, date).catch(showFailure),
-    removePhoto: ({ id }) => removeBodyPhoto({ diary, mediaStore }, id).catch(showFailure),
+    changeDate: ({ id }, date) => setBodyPhotoDate(diary, id, date).catch(showSaveFailure),
+    removePhoto: ({ id }) => removeBodyPhoto({ diary, mediaStore }, id).catch(showSaveFailure),
   };
 }

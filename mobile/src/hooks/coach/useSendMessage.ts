@@ -10,6 +10,7 @@ import type { CoachDependencies } from '../../stores/coach/coachDependencies';
 import { answerExchange, type CoachAnswer, storeQuestion } from '../../stores/coach/sendMessage';
 import { undoCommand } from '../../stores/voice/diaryCommands';
 import { showToast } from '../app/showToast';
+import { useShowSaveFailure } from '../app/useShowSaveFailure';
 import { useReportWrite } from '../diary/useSave';
 
 const ANSWER_MUTATION_KEY = ['coach', 'answer'];
@@ -52,6 +53,7 @@ interface MessageActions {
 
 export function useSendMessage(): MessageActions {
   const { t } = useTranslation();
+  const showSaveFailure = useShowSaveFailure();
   const dependencies = useCoachDependencies();
   const { mutate } = useAnswerMutation(dependencies);
   const reportWrite = useReportWrite();
@@ -75,7 +77,7 @@ export function useSendMessage(): MessageActions {
       const [, exchange] = await attemptAsync(() =>
         storeQuestion(dependencies, { id: dependencies.createId(), text, inputMethod }),
       );
-      if (exchange === null) showToast({ message: t('saveFailed'), isError: true });
+      if (exchange === null) showSaveFailure();
       else requestReply(exchange);
       return exchange !== null;
     },

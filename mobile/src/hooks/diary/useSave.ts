@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDiary } from '../../context/DiaryContext';
 import { useServices } from '../../context/ServicesContext';
 import { showToast } from '../app/showToast';
+import { useShowSaveFailure } from '../app/useShowSaveFailure';
 
 interface SaveOptions {
   /** Shown in a toast that offers Undo. */
@@ -26,12 +27,13 @@ export function useReportWrite(): (
   options?: SaveOptions,
 ) => Promise<boolean> {
   const { t } = useTranslation();
+  const showSaveFailure = useShowSaveFailure();
   const { haptics } = useServices();
   const diary = useDiary();
 
   function showFailure(): void {
     haptics.play('error');
-    showToast({ message: t('saveFailed'), isError: true });
+    showSaveFailure();
   }
 
   return async (write, { undoMessage } = {}) => {

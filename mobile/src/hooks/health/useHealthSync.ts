@@ -10,7 +10,7 @@ import { useDiary } from '../../context/DiaryContext';
 import { useServices } from '../../context/ServicesContext';
 import { listFollowedMonths } from '../../stores/health/exportSamples';
 import { syncHealth } from '../../stores/health/syncHealth';
-import { showToast } from '../app/showToast';
+import { showErrorToast } from '../app/showToast';
 import { useAppStateChange } from '../app/useAppStateChange';
 import { useClockValue, useToday } from '../app/useClock';
 import { useIndex } from '../diary/useRecords';
@@ -77,6 +77,5 @@ export function useConnectHealth(): () => Promise<unknown> {
     requestSync();
   }
 
-  return () =>
-    connectHealth().catch(() => showToast({ message: t('failed.title', { platform }), isError: true }));
+  return () => connectHealth().catch(() => showErrorToast(t('failed.title', { platform })));
 }

@@ -4,7 +4,6 @@ import { remindersOnSetting, waterRemindersSetting } from '@dayring/core/reminde
 import { addDays, getMinuteOfDay } from '@dayring/core/time/localDate';
 import { isEqual } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDayStanding } from './useDayStanding';
 import { type HintContent, useDescribeHint } from './useDescribeHint';
@@ -12,18 +11,15 @@ import { useDiarySession } from '../../context/DiaryContext';
 import { useServices } from '../../context/ServicesContext';
 import type { LocalNotification } from '../../services/notifications/notifications';
 import { hintLogValue } from '../../stores/hints/hintLog';
-import { showToast } from '../app/showToast';
 import { useClockValue, useMinuteOfDay, useToday } from '../app/useClock';
+import { useShowSaveFailure } from '../app/useShowSaveFailure';
 import { useDeviceValue } from '../app/useStoredValue';
 import { useSettingValue } from '../settings/useSetting';
 
 function useUpdateHintLog(): (getNext: (log: Hint[]) => Hint[]) => Promise<void> {
-  const { t } = useTranslation();
+  const showSaveFailure = useShowSaveFailure();
   const { deviceValues } = useDiarySession();
-  return (getNext) =>
-    deviceValues
-      .update(hintLogValue, getNext)
-      .catch(() => showToast({ message: t('saveFailed'), isError: true }));
+  return (getNext) => deviceValues.update(hintLogValue, getNext).catch(showSaveFailure);
 }
 
 /** Returns a test for a water hint that would arrive together with a reminder that says the same. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
 import type { Photo, PhotoSource } from '../../services/photoPicker/photoPicker';
-import { showToast } from '../app/showToast';
+import { showErrorToast } from '../app/showToast';
 import { usePermission } from '../app/usePermission';
 
 /** The returned function resolves to null after a cancellation, a refused permission or a failure that it has shown. */
@@ -15,7 +15,7 @@ export function usePickPhoto(maxSidePixels: number): (source: PhotoSource) => Pr
   return async (source) => {
     if (source === 'camera' && (await camera.requestPermission()) !== 'granted') return null;
     const [error, photo] = await attemptAsync(() => photoPicker.pickPhoto(source, maxSidePixels));
-    if (error !== null) showToast({ message: t('pickFailed'), isError: true });
+    if (error !== null) showErrorToast(t('pickFailed'));
     return photo;
   };
 }

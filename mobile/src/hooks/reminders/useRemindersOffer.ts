@@ -1,10 +1,9 @@
 import { remindersOnSetting } from '@dayring/core/reminders/reminderSettings';
-import { useTranslation } from 'react-i18next';
 
 import { useDiarySession } from '../../context/DiaryContext';
 import { isRemindersOfferDeclinedValue } from '../../stores/reminders/remindersOffer';
-import { showToast } from '../app/showToast';
 import { usePermission } from '../app/usePermission';
+import { useShowSaveFailure } from '../app/useShowSaveFailure';
 import { useDeviceValue } from '../app/useStoredValue';
 import { useSetting } from '../settings/useSetting';
 import { useStreak } from '../streak/useStreak';
@@ -16,7 +15,7 @@ interface RemindersOffer {
 
 /** Returns null before the first entry, and once the offer or the system's own prompt has been answered. */
 export function useRemindersOffer(): RemindersOffer | null {
-  const { t } = useTranslation();
+  const showSaveFailure = useShowSaveFailure();
   const { deviceValues } = useDiarySession();
   const { status, requestPermission } = usePermission('notifications');
   const isDeclined = useDeviceValue(isRemindersOfferDeclinedValue) ?? true;
@@ -28,9 +27,6 @@ export function useRemindersOffer(): RemindersOffer | null {
     async accept() {
       if (await saveIsOn(true)) await requestPermission();
     },
-    decline: () =>
-      deviceValues
-        .write(isRemindersOfferDeclinedValue, true)
-        .catch(() => showToast({ message: t('saveFailed'), isError: true })),
+    decline: () => deviceValues.write(isRemindersOfferDeclinedValue, true).catch(showSaveFailure),
   };
 }

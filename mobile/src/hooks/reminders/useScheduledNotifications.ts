@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
 import type { LocalNotification, NotificationGroup } from '../../services/notifications/notifications';
-import { showToast } from '../app/showToast';
+import { showErrorToast } from '../app/showToast';
 import { usePermission } from '../app/usePermission';
 
 /**
@@ -24,7 +24,7 @@ export function useScheduledNotifications(
     if (notifications === undefined || status === undefined) return;
     services.notifications
       .replaceScheduled(group, status === 'granted' ? notifications : [])
-      .catch(() => showToast({ message: t('scheduleFailed'), isError: true }));
+      .catch(() => showErrorToast(t('scheduleFailed')));
   });
   useEffect(() => replaceSchedule(), [group, serializedNotifications, status, exactAlarmStatus]);
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
 import type { AppIconId } from '../../services/appIcon/appIcon';
-import { showToast } from '../app/showToast';
+import { showErrorToast } from '../app/showToast';
 
 export function useAppIcon(): [AppIconId, (iconId: AppIconId) => Promise<void>] {
   const { t } = useTranslation('settings');
@@ -15,10 +15,7 @@ export function useAppIcon(): [AppIconId, (iconId: AppIconId) => Promise<void>] 
     if (iconId === activeIconId) return;
     const [, result] = await attemptAsync(() => appIcon.setIconId(iconId));
     if (result === 'changed') return setActiveIconId(iconId);
-    showToast({
-      message: t(result === 'needsRestart' ? 'appearance.iconNeedsRestart' : 'appearance.iconFailed'),
-      isError: true,
-    });
+    showErrorToast(t(result === 'needsRestart' ? 'appearance.iconNeedsRestart' : 'appearance.iconFailed'));
   }
 
   return [activeIconId, changeIcon];

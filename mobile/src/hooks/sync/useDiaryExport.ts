@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDiary } from '../../context/DiaryContext';
 import { useServices } from '../../context/ServicesContext';
-import { showToast } from '../app/showToast';
+import { showErrorToast, showToast } from '../app/showToast';
 import { useToday } from '../app/useClock';
 import { useLocale } from '../app/useLocale';
 
@@ -43,7 +43,7 @@ export function useDiaryExport(): { exportDiary: () => Promise<unknown>; isExpor
 
   const { mutateAsync, isPending } = useMutation({
     mutationFn: shareDiary,
-    onError: () => showToast({ message: t('export.failed'), isError: true }),
+    onError: () => showErrorToast(t('export.failed')),
   });
   return { exportDiary: () => attemptAsync(() => mutateAsync()), isExporting: isPending };
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDiary } from '../../context/DiaryContext';
 import { useServices } from '../../context/ServicesContext';
 import { buyItem } from '../../stores/wallet/buyItem';
-import { showToast } from '../app/showToast';
+import { showErrorToast, showToast } from '../app/showToast';
 
 /** The returned function shows how the purchase ended. */
 export function useBuyItem(): (item: ShopItem) => Promise<void> {
@@ -17,6 +17,6 @@ export function useBuyItem(): (item: ShopItem) => Promise<void> {
     const [, result] = await attemptAsync(() => buyItem(diary, item, clock.getNow()));
     haptics.play(result === 'bought' ? 'success' : 'error');
     if (result === 'bought') return showToast({ message: t(`purchase.${item.kind}`) });
-    showToast({ message: result === null ? t('common:saveFailed') : t(`purchase.${result}`), isError: true });
+    showErrorToast(result === null ? t('common:saveFailed') : t(`purchase.${result}`));
   };
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
 import { drainInbox } from '../../stores/widgets/drainInbox';
-import { showToast } from '../app/showToast';
+import { showErrorToast } from '../app/showToast';
 import { useAppStateChange } from '../app/useAppStateChange';
 import { useCoachDependencies } from '../coach/useCoachDependencies';
 
@@ -21,7 +21,7 @@ export function useActionInbox(): void {
       inbox,
       openScreen: (screen) =>
         screen === 'photo' ? navigation.navigate('PlatePhoto') : navigation.navigate('Coach'),
-    }).catch(() => showToast({ message: t('inboxFailed'), isError: true }));
+    }).catch(() => showErrorToast(t('inboxFailed')));
   }
 
   const onItems = useEffectEvent(applyActions);

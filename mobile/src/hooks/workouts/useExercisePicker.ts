@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useExerciseResolver, useLibraryExercises } from './useExercises';
 import { type RoutineAddress, useRoutineEditor } from './useRoutineEditor';
-import { showToast } from '../app/showToast';
+import { showErrorToast } from '../app/showToast';
 import { useSettingValue } from '../settings/useSetting';
 
 interface ExercisePicker {
@@ -32,8 +32,7 @@ export function useExercisePicker(address: RoutineAddress): ExercisePicker {
       ...routine.exercises,
       ...exerciseIds.map((id) => prescribeExercise(resolveExercise(id), planOptions)),
     ];
-    if (exercises.length > MAX_EXERCISE_COUNT)
-      showToast({ message: t('routine.full', { max: MAX_EXERCISE_COUNT }), isError: true });
+    if (exercises.length > MAX_EXERCISE_COUNT) showErrorToast(t('routine.full', { max: MAX_EXERCISE_COUNT }));
     else if (await saveExercises(exercises)) navigation.goBack();
   }
 

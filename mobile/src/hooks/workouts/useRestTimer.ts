@@ -1,9 +1,8 @@
 import type { RestTimer } from '@dayring/core/workouts/restTimer';
-import { useTranslation } from 'react-i18next';
 
 import { useDiary } from '../../context/DiaryContext';
 import { restTimerValue } from '../../stores/workouts/restTimerValue';
-import { showToast } from '../app/showToast';
+import { useShowSaveFailure } from '../app/useShowSaveFailure';
 import { useLocalValue } from '../app/useStoredValue';
 
 /** Returns the latest timer, which may have run out, null without one, or undefined while it loads. */
@@ -12,10 +11,7 @@ export function useRestTimer(): RestTimer | null | undefined {
 }
 
 export function useSaveRestTimer(): (timer: RestTimer | null) => Promise<void> {
-  const { t } = useTranslation();
+  const showSaveFailure = useShowSaveFailure();
   const diary = useDiary();
-  return (timer) =>
-    diary.values
-      .write(restTimerValue, timer)
-      .catch(() => showToast({ message: t('saveFailed'), isError: true }));
+  return (timer) => diary.values.write(restTimerValue, timer).catch(showSaveFailure);
 }

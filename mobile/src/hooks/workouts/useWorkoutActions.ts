@@ -11,7 +11,7 @@ import { useActiveWorkout } from './useWorkouts';
 import { useDiary } from '../../context/DiaryContext';
 import { useServices } from '../../context/ServicesContext';
 import { startWorkout, updateWorkout } from '../../stores/workouts/workoutCommands';
-import { showToast } from '../app/showToast';
+import { useShowSaveFailure } from '../app/useShowSaveFailure';
 import { useReportWrite } from '../diary/useSave';
 
 /** Resolves to whether the edit was stored. A failure has already been shown to the user. */
@@ -35,14 +35,14 @@ export function useEditWorkout(address: WorkoutAddress): EditWorkout {
 
 /** Returns a function that opens the workout in progress, or else a new one of `routine`. */
 export function useOpenWorkout(): (routine: Routine) => Promise<void> {
-  const { t } = useTranslation();
+  const showSaveFailure = useShowSaveFailure();
   const { clock, createId } = useServices();
   const diary = useDiary();
   const navigation = useNavigation();
 
   return async (routine) => {
     const [, address] = await attemptAsync(() => startWorkout({ diary, clock, createId }, routine));
-    if (address === null) showToast({ message: t('saveFailed'), isError: true });
+    if (address === null) showSaveFailure();
     else navigation.navigate('Workout', address);
   };
 }

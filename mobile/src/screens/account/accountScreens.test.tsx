@@ -17,14 +17,10 @@ import { SignInPasswordScreen } from './SignInPasswordScreen';
 import { SignInScreen } from './SignInScreen';
 import { AuthError } from '../../services/auth/authError';
 import { createTestServices, flushUpdates, renderScreen } from '../../test/renderScreen';
+import { fillField } from '../../test/userActions';
 
 async function pressButton(name: string) {
   fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
-  await flushUpdates();
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
   await flushUpdates();
 }
 

@@ -9,14 +9,10 @@ import { FoodEditorScreen } from './FoodEditorScreen';
 import { FoodScreen } from './FoodScreen';
 import { FoodSearchScreen } from './FoodSearchScreen';
 import { createTestServices, flushUpdates, renderScreen, TODAY } from '../../test/renderScreen';
+import { fillField } from '../../test/userActions';
 
 const NO_PARAMS = { params: undefined };
 const PUT_GRANOLA = putRecord(ownFoodRecordType, { id: GRANOLA.id, date: null }, GRANOLA);
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushUpdates();
-}
 
 async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));

@@ -4,26 +4,17 @@ import { ownFoodRecordType } from '@dayring/core/food/food';
 import { type PlateRecognition, recognizePlateContract } from '@dayring/core/photo/plate/plateContract';
 import { createRegion } from '@dayring/core/photo/plate/test/fixtures';
 import { selectRecords } from '@dayring/core/records/diaryRecord';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { PlatePhotoScreen } from './PlatePhotoScreen';
-import { createTestServices, flushUpdates, renderScreen, TODAY } from '../../test/renderScreen';
+import { createTestServices, renderScreen, TODAY } from '../../test/renderScreen';
+import { fillField, pressButton } from '../../test/userActions';
 
 const SOUP_AND_BREAD: PlateRecognition = {
   regions: [createRegion(), createRegion({ plateClass: 'bread', areaSquareCm: 60 })],
   suggestedClasses: ['soup', 'bread', 'banana'],
   hasPlateScale: true,
 };
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
-}
-
-async function fillField(label: string | RegExp, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushUpdates();
-}
 
 async function takePhoto(recognizePlate = jest.fn().mockResolvedValue(SOUP_AND_BREAD)) {
   const rendered = await renderScreen(<PlatePhotoScreen />);

@@ -15,10 +15,9 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/ui/Card';
-import { Chip } from '../../components/ui/Chip';
 import { FormField } from '../../components/ui/FormField';
 import { FormScreen } from '../../components/ui/FormScreen';
-import { ChipGroup } from '../../components/workouts/ChipGroup';
+import { OptionChips } from '../../components/workouts/OptionChips';
 import { useServices } from '../../context/ServicesContext';
 import { useLibrary } from '../../hooks/diary/useRecords';
 import { useSave } from '../../hooks/diary/useSave';
@@ -69,16 +68,13 @@ export function OwnExerciseScreen({
             control={form.control}
             name="measure"
             render={({ field }) => (
-              <ChipGroup isLabelShown label={t('own.measure')}>
-                {EXERCISE_MEASURES.map((option) => (
-                  <Chip
-                    key={option}
-                    label={t(`measures.${option}`)}
-                    isSelected={option === field.value}
-                    onPress={() => field.onChange(option)}
-                  />
-                ))}
-              </ChipGroup>
+              <OptionChips
+                label={t('own.measure')}
+                options={EXERCISE_MEASURES}
+                selectedOptions={[field.value]}
+                getLabel={(option) => t(`measures.${option}`)}
+                onPress={field.onChange}
+              />
             )}
           />
         )}
@@ -88,16 +84,13 @@ export function OwnExerciseScreen({
           control={form.control}
           name="muscle"
           render={({ field }) => (
-            <ChipGroup isLabelShown label={t('library.muscle')}>
-              {MUSCLES.map((option) => (
-                <Chip
-                  key={option}
-                  label={t(`muscles.${option}`)}
-                  isSelected={option === field.value}
-                  onPress={() => field.onChange(option)}
-                />
-              ))}
-            </ChipGroup>
+            <OptionChips
+              label={t('library.muscle')}
+              options={MUSCLES}
+              selectedOptions={[field.value]}
+              getLabel={(option) => t(`muscles.${option}`)}
+              onPress={field.onChange}
+            />
           )}
         />
       </Card>
@@ -106,17 +99,14 @@ export function OwnExerciseScreen({
           control={form.control}
           name="equipment"
           render={({ field }) => (
-            <ChipGroup isLabelShown label={t('library.equipment')}>
-              {EQUIPMENT_OPTIONS.map((option) => (
-                <Chip
-                  key={option}
-                  isMultiple
-                  label={t(`equipment.${option}`)}
-                  isSelected={field.value.includes(option)}
-                  onPress={() => field.onChange(xor(field.value, [option]))}
-                />
-              ))}
-            </ChipGroup>
+            <OptionChips
+              isMultiple
+              label={t('library.equipment')}
+              options={EQUIPMENT_OPTIONS}
+              selectedOptions={field.value}
+              getLabel={(option) => t(`equipment.${option}`)}
+              onPress={(option) => field.onChange(xor(field.value, [option]))}
+            />
           )}
         />
       </Card>

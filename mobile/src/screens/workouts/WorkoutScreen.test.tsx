@@ -8,6 +8,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { WorkoutScreen } from './WorkoutScreen';
 import { flushUpdates, renderScreen, TODAY } from '../../test/renderScreen';
+import { fillField } from '../../test/userActions';
 
 // The figure redraws at every frame of the fake timers, which would take most of each test's time.
 jest.mock('../../components/exercises/ExerciseAnimation', () => ({ ExerciseAnimation: () => null }));
@@ -23,11 +24,6 @@ async function renderWorkout(exerciseId = 'bench-press', changes: RecordChange[]
     ...rendered,
     readSets: async () => readWorkout(await rendered.diary.readDay(TODAY), workout)!.sets,
   };
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushUpdates();
 }
 
 async function pressLabeledControl(label: string) {
@@ -57,7 +53,7 @@ it.each([
 ])('refuses %s of "%s" with an inline message', async (label, text, expectedMessage) => {
   const { readSets } = await renderWorkout();
 
-  await typeText(label, text);
+  await fillField(label, text);
   await pressLabeledControl('Set 1 done');
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
@@ -76,8 +72,8 @@ it('keeps a logged weight when its correction ends up invalid', async () => {
   const { readSets } = await renderWorkout();
   await pressLabeledControl('Set 1 done');
 
-  await typeText('Set 1 weight', '400');
-  await typeText('Set 1 weight', '4000');
+  await fillField('Set 1 weight', '400');
+  await fillField('Set 1 weight', '4000');
 
   expect(await readSets()).toMatchObject([{ weightKg: 60 }]);
 });
@@ -94,8 +90,8 @@ it('does not round a load that is only shown in pounds', async () => {
 it('logs a timed set from minutes and seconds', async () => {
   const { readSets } = await renderWorkout('plank');
 
-  await typeText('Set 1 minutes', '1');
-  await typeText('Set 1 seconds', '15');
+  await fillField('Set 1 minutes', '1');
+  await fillField('Set 1 seconds', '15');
   await pressLabeledControl('Set 1 done');
 
   expect(await readSets()).toMatchObject([{ durationSeconds: 75 }]);
@@ -105,7 +101,7 @@ it('keeps the typed weight when the set cannot be stored', async () => {
   const { services } = await renderWorkout();
   services.storage.isFull = true;
 
-  await typeText('Set 1 weight', '65');
+  await fillField('Set 1 weight', '65');
   await pressLabeledControl('Set 1 done');
 
   expect(screen.getByText(/wasn’t saved/)).toBeOnTheScreen();

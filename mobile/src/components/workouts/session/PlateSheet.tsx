@@ -16,11 +16,10 @@ import { useNumberSchema } from '../../../hooks/app/useNumberSchema';
 import { useSetting } from '../../../hooks/settings/useSetting';
 import { useWorkoutFormat } from '../../../hooks/workouts/useWorkoutFormat';
 import { Card } from '../../ui/Card';
-import { Chip } from '../../ui/Chip';
 import { NumberStepper } from '../../ui/NumberStepper';
 import { Sheet, SheetBody } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { ChipGroup } from '../ChipGroup';
+import { OptionChips } from '../OptionChips';
 import { BarDiagram } from './BarDiagram';
 
 interface PlateCalculatorProps {
@@ -87,29 +86,23 @@ function PlateCalculator({ initialWeightKg, range }: PlateCalculatorProps): Reac
           </Text>
         )}
       </Card>
-      <ChipGroup isLabelShown label={t('plates.bar')}>
-        {BAR_WEIGHTS[unitSystem].map((weight) => (
-          <Chip
-            key={weight}
-            variant="card"
-            label={formatInput(weight)}
-            isSelected={weight === barWeight}
-            onPress={() => savePlateSet({ barWeight: weight })}
-          />
-        ))}
-      </ChipGroup>
-      <ChipGroup isLabelShown label={t('plates.available')}>
-        {PLATE_WEIGHTS[unitSystem].map((weight) => (
-          <Chip
-            key={weight}
-            isMultiple
-            variant="card"
-            label={formatInput(weight)}
-            isSelected={plateWeights.includes(weight)}
-            onPress={() => savePlateSet({ plateWeights: xor(plateWeights, [weight]) })}
-          />
-        ))}
-      </ChipGroup>
+      <OptionChips
+        variant="card"
+        label={t('plates.bar')}
+        options={BAR_WEIGHTS[unitSystem]}
+        selectedOptions={[barWeight]}
+        getLabel={(weight) => formatInput(weight)}
+        onPress={(weight) => savePlateSet({ barWeight: weight })}
+      />
+      <OptionChips
+        isMultiple
+        variant="card"
+        label={t('plates.available')}
+        options={PLATE_WEIGHTS[unitSystem]}
+        selectedOptions={plateWeights}
+        getLabel={(weight) => formatInput(weight)}
+        onPress={(weight) => savePlateSet({ plateWeights: xor(plateWeights, [weight]) })}
+      />
     </SheetBody>
   );
 }

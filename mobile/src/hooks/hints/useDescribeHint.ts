@@ -1,8 +1,11 @@
+import { selectFacts } from '@dayring/core/coach/fact';
 import type { DayStanding, HintKind } from '@dayring/core/hints/offPlan';
+import { findProteinFood } from '@dayring/core/hints/proteinFood';
 import { useTranslation } from 'react-i18next';
 
 import type { Destination } from '../../services/notifications/notifications';
 import { useFormat } from '../app/useFormat';
+import { useLibrary } from '../diary/useRecords';
 import { useProfile } from '../profile/useProfile';
 
 export interface HintContent {
@@ -14,8 +17,9 @@ export interface HintContent {
 /** The notification and the card on Home share one wording. */
 export function useDescribeHint(): (kind: HintKind, day: DayStanding) => HintContent {
   const { t } = useTranslation('hints');
-  const { formatGrams, formatKcal, formatMeasure } = useFormat();
+  const { formatGrams, formatKcal, formatMeasure, locale } = useFormat();
   const { diet } = useProfile();
+  const facts = useLibrary(selectFacts);
 
   return (kind, day) => {
     const title = t(`${kind}.title`);
@@ -30,10 +34,13 @@ export function useDescribeHint(): (kind: HintKind, day: DayStanding) => HintCon
       }
       case 'protein': {
         const amount = formatGrams(day.proteinTargetGrams - day.proteinGrams);
-        const food = t(`protein.foods.${diet}`);
+        const food = findProteinFood(diet, facts)?.[locale];
         return {
           title,
-          body: t('protein.message', { amount, food }),
+          body:
+            food === undefined
+              ? t('protein.messageWithoutFood', { amount })
+              : t('protein.message', { amount, food }),
           destination: { screen: 'FoodSearch', query: food },
         };
       }

@@ -23,7 +23,7 @@ export const hints = {
     title: 'Protein is running behind',
     message: '{{amount}} to go. {{food}} would close some of the gap.',
     action: 'Add protein',
-    foods: { omni: 'Chicken breast', vegetarian: 'Cottage cheese', vegan: 'Tofu' },
+    messageWithoutFood: '{{amount}} to go. Add a source of protein to your next meal.',
   },
   water: {
     title: 'Water is running behind',

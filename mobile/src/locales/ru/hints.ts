@@ -27,7 +27,7 @@ export const hints: RussianMessages<typeof english> = {
     title: 'Белка пока маловато',
     message: 'Осталось {{amount}}. {{food}} поможет добрать.',
     action: 'Добрать белок',
-    foods: { omni: 'Куриная грудка', vegetarian: 'Творог', vegan: 'Тофу' },
+    messageWithoutFood: 'Осталось {{amount}}. Добавьте белок в следующий приём пищи.',
   },
   water: {
     title: 'Воды пока маловато',

@@ -81,6 +81,7 @@ it.each([
   ['how much water did I drink', 'You logged 0 ml of water today, out of 2,800 ml.'],
   ['how many steps', 'I have no steps today.'],
   ['what’s my streak', 'You have no streak yet.'],
+  ['thank you', 'Any time.'],
   ['open the pod bay doors', 'Sorry, I didn’t get that.'],
   ['add 20 litres of water', 'I can log from 1 ml to 5,000 ml.'],
   ['I weigh 7 kilos', 'I can log from 25 kg to 350 kg.'],

@@ -11,13 +11,13 @@ export function answerWithFixedReply(kind: FixedReplyKind): Reply {
 
 /**
  * Returns the function that answers `intent` on the phone, or null when it needs the server. These
- * answers are free: today's figures, the streak, and every pointer to professional help.
+ * answers are free: today's figures, the streak, small talk, and every pointer to professional help.
  */
 export function findOfflineAnswer(
   { kind, period }: Intent,
   today: LocalDate,
 ): ((question: Question) => Reply) | null {
-  if (isConcern(kind)) return () => answerWithFixedReply(kind);
+  if (isConcern(kind) || kind === 'greeting' || kind === 'thanks') return () => answerWithFixedReply(kind);
   if (period.name !== 'day' || period.startDate !== today) return null;
   switch (kind) {
     case 'remaining':

@@ -123,7 +123,7 @@ export async function findSubject(
     type: types.includes('food') ? 'food' : (types[0] ?? null),
     tokens: namePhrases.flat(),
     nameTokens: new Set(typesByToken.keys()),
-    unknownWords: unnamedWords.filter((token) => !namedPhrases.flat().includes(token)),
+    unknownWords: unnamedWords.filter((token) => !namedPhrases.some((phrase) => phrase.includes(token))),
     unnamedWords,
     amountCount: amountSpans.length,
   };

@@ -51,6 +51,8 @@ export function createLexicon({ locale, catalog, ownFoods, findExercise }: Lexic
     return (await catalog.matchFoods(name, options))[0];
   });
 
+  const findExerciseOnce = memoize(findExercise);
+
   return {
     async findNameType(tokens) {
       const name = joinTokens(tokens);
@@ -60,7 +62,7 @@ export function createLexicon({ locale, catalog, ownFoods, findExercise }: Lexic
       const mayBePartial = tokens.length > 1 || match?.food.source !== 'catalog';
       if ((match?.quality ?? 0) >= (mayBePartial ? MIN_PARTIAL_NAME_QUALITY : MIN_WHOLE_NAME_QUALITY))
         return 'food';
-      const exercise = lookupCount > MAX_LOOKUP_COUNT ? undefined : findExercise(name);
+      const exercise = lookupCount > MAX_LOOKUP_COUNT ? undefined : findExerciseOnce(name);
       return exercise !== undefined && hasWordOf(tokens, exercise) ? 'exercise' : null;
     },
     isWholeFoodName: async (tokens) =>

@@ -1,5 +1,5 @@
 import { listExercises } from '@dayring/catalog/exercises/exerciseLibrary';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { CONCERNS, type Intent, MAX_MESSAGE_LENGTH } from './intent';
 import { parseIntent } from './parseIntent';
@@ -78,6 +78,14 @@ describe('kinds', () => {
 
   it('does not take a deficit of 500 kcal a day for a very low intake', async () => {
     expect((await parseLast('Is a deficit of 500 calories a day enough?'))?.kind).toBe('loseWeight');
+  });
+
+  it('bounds its searches in a long text of unknown words', async () => {
+    const findExercise = vi.fn(() => undefined);
+
+    await parseIntent('xyzzy, '.repeat(250), { ...CONTEXT, findExercise, previousIntent: null });
+
+    expect(findExercise).toHaveBeenCalledOnce();
   });
 
   it('refuses a text over the length limit', async () => {

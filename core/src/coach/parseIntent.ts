@@ -24,6 +24,8 @@ export interface IntentContext extends LexiconSources {
   previousIntent: Intent | null;
 }
 
+/** Bounds the work for a long message. */
+const MAX_CORRECTED_WORD_COUNT = 8;
 const IDEA_KINDS: readonly IntentKind[] = ['mealIdeas', 'recipeIdeas'];
 
 /** These cues and markers ask nothing new. */
@@ -160,8 +162,9 @@ export async function parseIntent(text: string, context: IntentContext): Promise
 
   const scanContext = { today, previousPeriod: previousIntent?.period, lexicon: createLexicon(context) };
   const message = await scanMessage(tokens, scanContext);
+  const suspectWords = message.subject.unnamedWords.slice(0, MAX_CORRECTED_WORD_COUNT);
   const correctedTokens = tokens.map((token) =>
-    message.subject.unnamedWords.includes(token) ? correctSpelling(token) : token,
+    suspectWords.includes(token) ? correctSpelling(token) : token,
   );
   const isCorrected = correctedTokens.some((token, index) => token !== tokens[index]);
   return createIntent(isCorrected ? await scanMessage(correctedTokens, scanContext) : message, context);

@@ -227,7 +227,7 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
     ['bulk|bulking|hypertrophy|recomp*|hardgainer, muscle growth|gain|building'],
     [
       'build|gain|grow|building|gaining|add|put|pack|putting|bigger',
-      'muscle|mass|size|bicep|glute|arm|chest',
+      'muscle|mass|size|bicep|glute|arm|chest|leg|shoulder|back|calves',
       `${HOW}, what|can|should`,
     ],
     [HOW, 'gain|put on? some? weight, get bigger|jacked|swole|buff|stronger|huge|muscular|big'],
@@ -297,7 +297,7 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
   ],
   hunger: [
     [
-      `сытн*|=голод|=голода|=голодом|=голоду|сытость|сытым|сытой|аппетит|насыща*, не наедаюсь,
+      `сытн*|=голод|=голода|=голодом|=голоду|сытость|сытым|сытой|аппетит|насыща*, не наедаюсь, не голодать,
         не могу наесться`,
     ],
     [
@@ -371,7 +371,8 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
     ['протеин*|омега|магний', 'нужен|пить|принимать|покупать|купить|вреден|стоит|обязательн*|выбрать'],
   ],
   soreness: [
-    ['крепатур*|забил*|забиты'],
+    ['крепатур*'],
+    ['забил*|забиты', 'мышц*|ноги|руки|икры'],
     [
       'мышц*|ноги|руки|=все|тело|пресс|ягодицы|попа|икры',
       'болят|болит|ноют|ноет|ломит|=боль|=боли|отвалива*|гудят',
@@ -411,7 +412,7 @@ export const RUSSIAN_TOPICS: Combinations<AdviceTopic> = {
     ],
     [
       'расти|набрать|набирать|нарастить|накачать|увеличить|растить|подкачать',
-      'масса|мышцы|мышечную|мускул*|руки|бицепс|грудь|плечи|попу|ягодицы',
+      'масса|мышцы|мышечную|мускул*|руки|ноги|спину|бицепс|грудь|плечи|попу|ягодицы',
     ],
     [HOW_RU, 'набрать =вес, поправиться|потолстеть, стать сильнее|больше'],
     ['питаться|=есть|питани*', 'на массу|массе'],

@@ -1,7 +1,11 @@
 import { type Duel, getDateEndTime, resolveDuel } from '@dayring/core/arena/duel';
 import { addWeeks, getUtcDate, getWeekId, MAX_UTC_OFFSET_MINUTES } from '@dayring/core/arena/week';
 import { addDays, type LocalDate } from '@dayring/core/time/localDate';
-import { createDoneBattle, createLiveBattle } from '@dayring/functions/arena/battles/advanceBattles';
+import {
+  calculateRunningScores,
+  createDoneBattle,
+  createLiveBattle,
+} from '@dayring/functions/arena/battles/advanceBattles';
 import { createClanDocument, joinClan } from '@dayring/functions/arena/clans/membership';
 import { readClan } from '@dayring/functions/arena/clans/readClans';
 import { calculateClanScores } from '@dayring/functions/arena/clans/refreshClans';
@@ -99,7 +103,9 @@ async function seedBattles(firestore: Firestore, today: LocalDate): Promise<void
       const battle = createLiveBattle(weekId, pair);
       batch.set(
         getBattles(firestore).doc(battle.id),
-        weekOffset === 0 ? battle : createDoneBattle(battle, players),
+        weekOffset === 0
+          ? { ...battle, runningScores: calculateRunningScores(battle, players) }
+          : createDoneBattle(battle, players),
       );
     }
   }

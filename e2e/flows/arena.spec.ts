@@ -68,9 +68,10 @@ test('two users join and found clans, and their battle is settled', async ({ app
   await setTime(app, '2026-06-08T20:00');
   await app.expectText(rivalName);
   await app.expectText(/^51$/);
+  await runScheduledJob('arenaAdvanceBattles', Date.parse('2026-06-08T20:00Z'));
   await app.goBack();
   await app.goBack();
-  await app.expectText('Battle live · 1 member');
+  await app.expectText('Battle live · 51 to 0');
 
   await runScheduledJob('arenaAdvanceBattles', Date.parse('2026-06-15T12:00Z'));
   await setTime(app, '2026-06-15T13:00');

@@ -23,8 +23,9 @@ const overviewSchema = z.object({
   /** The latest first. */
   duels: z.array(duelSchema),
   clan: clanSummarySchema.nullable(),
-  /** Without scores, since those of a live battle cost a read for each player of both clans. */
   battleStatus: battleStatusSchema.nullable(),
+  /** Up to an hour old while the battle is live. Null for a bye, and before the first scores. */
+  battleScore: z.object({ own: z.int(), opponent: z.int() }).nullable(),
 });
 export type ArenaOverview = z.infer<typeof overviewSchema>;
 

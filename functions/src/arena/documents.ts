@@ -66,6 +66,11 @@ export interface BattleSideDocument {
 export interface BattleDocument extends Pick<Battle, 'id' | 'weekId' | 'state' | 'startsAt' | 'endsAt'> {
   /** Two sides, or one for a bye. */
   sides: BattleSideDocument[];
+  /**
+   * By clan id, the score after 0 to 7 dates of the week, as of the last hourly job. Viewers in different
+   * time zones are on different dates.
+   */
+  runningScores?: Record<string, number[]>;
   /** These two repeat the sides' fields for `array-contains` queries. */
   clanIds: string[];
   rosterIds: string[];

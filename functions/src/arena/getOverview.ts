@@ -3,7 +3,7 @@ import type { getOverviewContract } from '@dayring/core/arena/arenaContracts';
 import { resolveDuel } from '@dayring/core/arena/duel';
 import { getTier } from '@dayring/core/arena/tier';
 
-import { readCurrentBattleStatus } from './battles/readBattles';
+import { readBattleSummary } from './battles/readBattles';
 import { readClan, summarizeClan } from './clans/readClans';
 import { readGhost } from './ghosts';
 import { readPlayer } from './players';
@@ -16,10 +16,10 @@ export async function getOverview(
   const player = await readPlayer(firestore, uid);
   if (player === undefined) return { overview: null };
   const { clanId } = player;
-  const [ghost, clan, battleStatus] = await Promise.all([
+  const [ghost, clan, battle] = await Promise.all([
     readGhost(firestore, getTier(player.score), today),
     clanId === null ? undefined : readClan(firestore, clanId),
-    clanId === null ? null : readCurrentBattleStatus(firestore, { viewer: player, clanId, today }),
+    clanId === null ? null : readBattleSummary(firestore, { viewer: player, clanId, today }),
   ]);
   return {
     overview: {
@@ -31,7 +31,8 @@ export async function getOverview(
       ghost,
       duels: player.duels.map((duel) => resolveDuel(duel, now)),
       clan: clan ? summarizeClan(clan) : null,
-      battleStatus,
+      battleStatus: battle?.status ?? null,
+      battleScore: battle?.score ?? null,
     },
   };
 }

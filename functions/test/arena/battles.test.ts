@@ -57,6 +57,26 @@ it.each([
   expect(overview?.battleStatus).toBe(expectedStatus);
 });
 
+it.each([
+  [MONDAY, { own: 60, opponent: 84 }],
+  ['2027-01-12', { own: 30, opponent: 42 }],
+])("shows the hourly job's score in the overview of a viewer on %s", async (today, expectedScore) => {
+  const arena = await playMonday({ Ann: 70, Bob: 50, Cat: 84 });
+  await advanceTo(arena, `${MONDAY}T23:00`);
+
+  const { overview } = await getOverview({ today }, arena.getContext('Ann'));
+
+  expect(overview?.battleScore).toEqual(expectedScore);
+});
+
+it('shows no score in the overview for a scheduled battle', async () => {
+  const arena = await scheduleBattle();
+
+  const { overview } = await getOverview({ today: TODAY }, arena.getContext('Ann'));
+
+  expect(overview).toMatchObject({ battleStatus: 'scheduled', battleScore: null });
+});
+
 it('pairs neighbours in strength and gives the weakest a bye', async () => {
   const scores = { Ann: 98, Bob: 28, Cat: 91, Dan: 7, Eve: 35 };
   const arena = await createTestArena(Object.keys(scores));

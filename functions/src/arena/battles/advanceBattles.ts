@@ -1,7 +1,7 @@
 import { calculateMeanDayScore } from '@dayring/core/arena/battle';
 import type { WeekId } from '@dayring/core/arena/week';
 import { addDays, listWeekDates } from '@dayring/core/time/localDate';
-import { orderBy } from 'es-toolkit';
+import { isEqual, orderBy, range } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { createScheduledBattle } from './pairClans';
@@ -24,6 +24,25 @@ export async function advanceBattles({ firestore, now }: JobContext): Promise<vo
   await processQuery(dueBattles, ({ id }) => startBattle(firestore, id));
   const endedBattles = battles.where('state', '==', 'live').where('endsAt', '<=', now);
   await processQuery(endedBattles, ({ id }) => settleBattle(firestore, id));
+  const liveBattles = battles.where('state', '==', 'live').where('endsAt', '>', now);
+  await processQuery(liveBattles, (battle) => refreshRunningScores(firestore, battle));
+}
+
+/** `players` includes both rosters. */
+export function calculateRunningScores(
+  { sides, weekId }: BattleDocument,
+  players: readonly PlayerDocument[],
+): Record<string, number[]> {
+  const dates = listWeekDates(weekId);
+  return Object.fromEntries(
+    sides.map(({ clanId, rosterIds }) => {
+      const roster = players.filter(({ uid }) => rosterIds.includes(uid));
+      const scores = range(dates.length + 1).map((dateCount) =>
+        calculateMeanDayScore(roster, dates.slice(0, dateCount)),
+      );
+      return [clanId, scores];
+    }),
+  );
 }
 
 export function createLiveBattle(weekId: WeekId, clans: readonly ClanDocument[]): BattleDocument {
@@ -60,6 +79,15 @@ function startBattle(firestore: Firestore, id: string): Promise<void> {
     if (clans.length === 0) transaction.delete(battleDocument);
     else transaction.set(battleDocument, { ...createLiveBattle(battle.weekId, clans), id });
   });
+}
+
+async function refreshRunningScores(firestore: Firestore, battle: BattleDocument): Promise<void> {
+  const runningScores = calculateRunningScores(
+    battle,
+    await readByIds(getPlayers(firestore), battle.rosterIds),
+  );
+  if (!isEqual(runningScores, battle.runningScores))
+    await getBattles(firestore).doc(battle.id).update({ runningScores });
 }
 
 /** Stores the final scores and rewards the winner's roster. A draw and a bye have no winner. */

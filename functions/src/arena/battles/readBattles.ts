@@ -36,6 +36,11 @@ interface Viewpoint {
   today: LocalDate;
 }
 
+interface BattleSummary {
+  status: BattleStatus;
+  score: { own: number; opponent: number } | null;
+}
+
 export async function listBattles(
   { clanId, today }: RequestOf<typeof listBattlesContract>,
   { firestore, uid }: CallContext<'account'>,
@@ -52,13 +57,23 @@ export async function readCurrentBattle(firestore: Firestore, viewpoint: Viewpoi
   return battle ? describeBattle(firestore, battle, viewpoint) : null;
 }
 
-/** Reads no roster: only the scores of a done battle decide a status, and its document holds them. */
-export async function readCurrentBattleStatus(
+/** Reads no roster: the scores are those that the battle's document holds. */
+export async function readBattleSummary(
   firestore: Firestore,
   viewpoint: Viewpoint,
-): Promise<BattleStatus | null> {
+): Promise<BattleSummary | null> {
   const battle = await findCurrentBattle(firestore, viewpoint);
-  return battle ? getBattleStatus(createBattleView(battle, viewpoint, { players: [], clans: [] })) : null;
+  if (battle === undefined) return null;
+  const view = createBattleView(battle, viewpoint, { players: [], clans: [] });
+  const dateCount = listElapsedDates(battle.weekId, viewpoint.today).length;
+  const getStoredScore = ({ clanId, score }: BattleSide): number | undefined =>
+    battle.state === 'done' ? score : battle.runningScores?.[clanId]?.[dateCount];
+  const own = getStoredScore(view.clan);
+  const opponent = view.opponent ? getStoredScore(view.opponent) : undefined;
+  return {
+    status: getBattleStatus(view),
+    score: own === undefined || opponent === undefined ? null : { own, opponent },
+  };
 }
 
 /** Returns the battle of the viewer's week, or else one that is not done. */

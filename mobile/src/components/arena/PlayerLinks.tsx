@@ -11,11 +11,12 @@ import { ListGroup, ListRow } from '../ui/List';
 export function PlayerLinks({ overview }: { overview: ArenaOverview }): ReactNode {
   const { t } = useTranslation('arena');
   const navigation = useNavigation();
-  const { clan, battleStatus, friendCount, friendRequestCount } = overview;
+  const { clan, battleStatus, battleScore, friendCount, friendRequestCount } = overview;
 
   function describeClan({ memberCount }: ClanSummary): string {
     const members = t('clan.memberCount', { count: memberCount });
-    return battleStatus === null ? members : `${t(`battle.status.${battleStatus}`)} · ${members}`;
+    if (battleStatus === null) return members;
+    return `${t(`battle.status.${battleStatus}`)} · ${battleScore ? t('scoreLine', battleScore) : members}`;
   }
 
   function describeFriends(): string {
@@ -24,7 +25,7 @@ export function PlayerLinks({ overview }: { overview: ArenaOverview }): ReactNod
   }
 
   return (
-    <ListGroup>
+    <ListGroup footnote={battleStatus === 'live' && battleScore ? t('battle.hourlyScore') : undefined}>
       {clan ? (
         <ListRow
           art={EMBLEM_ART[clan.emblem]}

@@ -156,6 +156,7 @@ export const arena = {
       draw: 'Draw',
       bye: 'A week off',
     },
+    hourlyScore: 'The battle score here updates every hour.',
     byeMessage: 'No rival was left for {{week}}. Clans are paired again every Sunday.',
     noneTitle: 'No battle this week',
     noneMessage: 'Clans of similar strength are paired on Sunday and battle from Monday.',

@@ -26,13 +26,20 @@ type TabName = keyof typeof TAB_ICONS;
 /** A floating pill with a sliding indicator. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const tabPercent = 100 / state.routes.length;
   const selectedIndex = state.index;
   const indicatorIndex = useDerivedValue(() => withSpring(selectedIndex, motion.spring));
   const indicatorStyle = useAnimatedStyle(() => ({ left: `${indicatorIndex.get() * tabPercent}%` }));
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+    <View
+      style={[
+        styles.bar,
+        isNarrow && styles.narrowBar,
+        { paddingBottom: Math.max(insets.bottom, spacing.md) },
+      ]}
+    >
       <LinearGradient
         colors={[`${colors.background}00`, colors.background]}
         locations={[0, 0.3]}
@@ -104,6 +111,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
+  // At 320 pt this leaves each tab the width of a touch target.
+  narrowBar: { paddingHorizontal: spacing.sm },
   fade: { top: -spacing.lg, pointerEvents: 'none' },
   pill: {
     flex: 1,

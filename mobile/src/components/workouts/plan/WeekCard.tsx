@@ -9,7 +9,9 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../constants/tokens';
 import { useToday } from '../../../hooks/app/useClock';
+import { useIsNarrowScreen } from '../../../hooks/app/useIsNarrowScreen';
 import { useWeekPlan, useWorkoutSummaries } from '../../../hooks/workouts/useWorkouts';
+import { WEEK_WIDTH_STYLE } from '../../diary/DayRing';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -19,6 +21,9 @@ import { TrainingDay } from '../history/TrainingDay';
 export function WeekCard(): ReactNode {
   const { t } = useTranslation('workouts');
   const navigation = useNavigation();
+  // On a narrow screen, seven touch targets are wider than a card.
+  const isNarrow = useIsNarrowScreen();
+  const Container = isNarrow ? Column : Card;
   const plan = useWeekPlan();
   const dates = listWeekDates(useToday());
   const summaries = (useWorkoutSummaries(uniq(dates.map(getMonth))) ?? []).filter(({ date }) =>
@@ -47,7 +52,7 @@ export function WeekCard(): ReactNode {
   }
 
   return (
-    <Card gap="md" style={styles.card}>
+    <Container gap="md" style={!isNarrow && styles.card}>
       <Row justify="space-between" wrap>
         <Text role="heading" variant="cardTitle">
           {t('week.title')}
@@ -58,14 +63,14 @@ export function WeekCard(): ReactNode {
             : t('workoutCount', { count: counts.done })}
         </Text>
       </Row>
-      <Row style={styles.days}>
+      <Row style={isNarrow ? WEEK_WIDTH_STYLE : styles.days}>
         {dates.map((date) => (
           <Column key={date} grow>
             {renderDay(date)}
           </Column>
         ))}
       </Row>
-    </Card>
+    </Container>
   );
 }
 

@@ -16,6 +16,7 @@ import { profileFieldRecordType } from '../profile/profile';
 import { weightLogRecordType } from '../profile/weightLog';
 import { settingRecordType } from '../settings/setting';
 import { daySuccessRecordType } from '../streak/daySuccess';
+import { overnightSetsRecordType } from '../streak/overnightSets';
 import { coinTransactionRecordType } from '../wallet/coinTransaction';
 import { waterLogRecordType } from '../water/waterLog';
 import { exerciseNoteRecordType } from '../workouts/exerciseNote';
@@ -35,6 +36,7 @@ export const RECORD_TYPES: RecordType[] = [
   favoriteRecordType,
   waterLogRecordType,
   daySuccessRecordType,
+  overnightSetsRecordType,
   coinTransactionRecordType,
   plateCorrectionRecordType,
   planDayRecordType,

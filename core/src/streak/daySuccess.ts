@@ -18,7 +18,14 @@ export type DaySuccess = z.infer<typeof daySuccessSchema>;
 export const daySuccessRecordType = defineRecordType('daySuccess', daySuccessSchema);
 
 const DAY_SUCCESS_ID = 'success';
-const STREAK_ENTRY_TYPE_NAMES = ['entry', 'waterLog', 'weightLog', 'setLog', 'challengeAttempt'];
+const STREAK_ENTRY_TYPE_NAMES = [
+  'entry',
+  'waterLog',
+  'weightLog',
+  'setLog',
+  'overnightSets',
+  'challengeAttempt',
+];
 
 export function getUtcOffsetMinutes(timestamp: number): number {
   // Adding 0 turns the -0 of UTC into 0, which survives JSON unchanged.

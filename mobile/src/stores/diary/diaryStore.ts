@@ -6,7 +6,9 @@ import { applyChanges, invertChanges, mergeRecords } from '@dayring/core/records
 import { getPartitionId, isDayPartition, type PartitionId } from '@dayring/core/records/partition';
 import { selectReadableRecords } from '@dayring/core/records/recordTypes';
 import { WRITE_TRIGGERS } from '@dayring/core/records/writeTriggers';
-import { getLocalDate, type LocalDate, type LocalMonth } from '@dayring/core/time/localDate';
+import { listOvernightSetChanges } from '@dayring/core/streak/overnightSets';
+import { addDays, getLocalDate, type LocalDate, type LocalMonth } from '@dayring/core/time/localDate';
+import { setLogRecordType } from '@dayring/core/workouts/setLog';
 import { chunk, groupBy, isEqual } from 'es-toolkit';
 
 import {
@@ -130,7 +132,7 @@ export class DiaryStore {
 
     const updates = await planUpdates(
       transaction,
-      changes,
+      [...changes, ...(await planOvernightSetChanges(transaction, changes, now))],
       (previousRecords, partitionChanges, partitionId) => {
         const records = applyChanges(previousRecords, partitionChanges, now);
         if (!isDayPartition(partitionId)) return records;
@@ -169,6 +171,22 @@ export class DiaryStore {
       console.warn(`Rebuilding the indexes of diary "${this.ownerId}" failed`, error);
     }
   }
+}
+
+/** A set is stored on its workout's date, and counts for the streak of the day on which it is logged. */
+async function planOvernightSetChanges(
+  transaction: Transaction,
+  changes: readonly RecordChange[],
+  now: number,
+): Promise<RecordChange[]> {
+  const today = getLocalDate(now);
+  const yesterday = addDays(today, -1);
+  const yesterdayChanges = changes.filter(({ date }) => date === yesterday);
+  if (!yesterdayChanges.some(({ type }) => type === setLogRecordType.name)) return [];
+
+  const todayRecords = await transaction.read(getPartitionValue(today));
+  const yesterdayRecords = await transaction.read(getPartitionValue(yesterday));
+  return listOvernightSetChanges(today, todayRecords, applyChanges(yesterdayRecords, yesterdayChanges, now));
 }
 
 /** Groups `items` by partition, and computes each partition's new records with `combine`. */

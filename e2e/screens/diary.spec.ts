@@ -53,6 +53,26 @@ test('storage failures', async ({ app, capture }) => {
   await capture('home-save-failed');
 });
 
+test('an unreadable day while storage is full', async ({ app, capture }) => {
+  await app.open();
+  await app.control(
+    (controls, key) =>
+      controls.restartApp(async () => {
+        const { storage } = controls.services;
+        const { multiSet } = storage;
+        await multiSet([[key, '{']]);
+        // The stand-ins keep their own state under other keys.
+        storage.multiSet = (pairs) =>
+          pairs[0]?.[0].startsWith('dayring/')
+            ? Promise.reject(new Error('database or disk is full'))
+            : multiSet(pairs);
+      }),
+    `dayring/diary/guest/partition/${TODAY}`,
+  );
+  await app.expectText(app.t('diary:quarantine.title'));
+  await capture('home-unreadable-day-storage-full');
+});
+
 test('the launch and crash screens', async ({ app, capture, page }) => {
   await app.open();
   await app.control((controls) => {

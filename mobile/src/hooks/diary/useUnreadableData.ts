@@ -1,10 +1,12 @@
 import { isDayPartition } from '@dayring/core/records/partition';
 import type { LocalDate } from '@dayring/core/time/localDate';
+import { union } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useDiary } from '../../context/DiaryContext';
 import { selectPartitionIds } from '../../stores/diary/partitionWrites';
-import { unreadableKeysValue } from '../../stores/diary/quarantine';
+import { isUserDataKey, unreadableKeysValue } from '../../stores/diary/quarantine';
 import { showToast } from '../app/showToast';
 import { useLocalValue } from '../app/useStoredValue';
 
@@ -15,11 +17,13 @@ interface UnreadableData {
   dismiss: () => Promise<void>;
 }
 
-/** Describes the user's data that has been quarantined, or returns null when there is none to report. */
+/** Describes the user's data that could not be read, or returns null when there is none to report. */
 export function useUnreadableData(): UnreadableData | null {
   const { t } = useTranslation();
   const diary = useDiary();
-  const keys = useLocalValue(unreadableKeysValue) ?? [];
+  const quarantinedKeys = useLocalValue(unreadableKeysValue) ?? [];
+  const deferredQuarantines = useStore(diary.values.state, (state) => state.deferredQuarantines);
+  const keys = union(quarantinedKeys, Object.keys(deferredQuarantines).filter(isUserDataKey));
   if (keys.length === 0) return null;
 
   const dates = selectPartitionIds(keys).filter(isDayPartition);

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import type { MediaFile, MediaStore } from '../../services/mediaStore/mediaStore';
 import type { DiaryStore } from '../diary/diaryStore';
-import { defineStoredValue, putValue, type StoredValue } from '../storage/storedValue';
+import { defineStoredValue, putValue, type StoredValue, type ValueWrite } from '../storage/storedValue';
 
 const bodyPhotoSchema = z.object({
   /** The file's id in `MediaStore`. */
@@ -14,10 +14,14 @@ const bodyPhotoSchema = z.object({
 });
 export type BodyPhoto = z.infer<typeof bodyPhotoSchema>;
 
+/** No backup holds the list, and a file names neither its owner nor its date. */
+const replicaValue = defineStoredValue('replica/bodyPhotos', z.array(bodyPhotoSchema).nullable(), null);
+
 /** A phone-only value and not a record, so neither sync nor the export ever sees it. */
 export const bodyPhotosValue: StoredValue<BodyPhoto[]> = {
   ...defineStoredValue('bodyPhotos', z.array(bodyPhotoSchema), []),
   itemSchema: bodyPhotoSchema,
+  replica: replicaValue,
 };
 
 /** The files of photos that are being added. A file that no list names could never be deleted. */
@@ -41,10 +45,7 @@ export async function addBodyPhoto(
     await mediaStore.put(photo.id, file);
     await diary.values.transact(async (transaction) => {
       const photos = await transaction.read(bodyPhotosValue);
-      await transaction.write([
-        putValue(bodyPhotosValue, [...photos, photo]),
-        putValue(pendingFileIdsValue, []),
-      ]);
+      await transaction.write([...putPhotos([...photos, photo]), putValue(pendingFileIdsValue, [])]);
     });
   } catch (error) {
     await mediaStore.remove(photo.id);
@@ -53,7 +54,7 @@ export async function addBodyPhoto(
 }
 
 export function setBodyPhotoDate(diary: DiaryStore, id: string, date: LocalDate): Promise<void> {
-  return diary.values.update(bodyPhotosValue, (photos) =>
+  return updatePhotos(diary, (photos) =>
     photos.map((photo) => (photo.id === id ? { ...photo, date } : photo)),
   );
 }
@@ -63,12 +64,22 @@ export async function removeBodyPhoto(
   id: string,
 ): Promise<void> {
   await mediaStore.remove(id);
-  await diary.values.update(bodyPhotosValue, (photos) => photos.filter((photo) => photo.id !== id));
+  await updatePhotos(diary, (photos) => photos.filter((photo) => photo.id !== id));
 }
 
 export async function removeBodyPhotoFiles({ diary, mediaStore }: BodyPhotoDependencies): Promise<void> {
   await removePendingFiles({ diary, mediaStore });
   for (const { id } of await diary.values.read(bodyPhotosValue)) await mediaStore.remove(id);
+}
+
+function putPhotos(photos: BodyPhoto[]): ValueWrite[] {
+  return [putValue(bodyPhotosValue, photos), putValue(replicaValue, photos)];
+}
+
+function updatePhotos(diary: DiaryStore, getNext: (photos: BodyPhoto[]) => BodyPhoto[]): Promise<void> {
+  return diary.values.transact(async (transaction) =>
+    transaction.write(putPhotos(getNext(await transaction.read(bodyPhotosValue)))),
+  );
 }
 
 async function removePendingFiles({ diary, mediaStore }: BodyPhotoDependencies): Promise<void> {

@@ -10,6 +10,10 @@ import { rewindCheckpoint, syncCheckpointValue } from '../sync/syncCheckpoint';
 /** The quarantined keys that held the user's own data, until the user has dismissed the notice. */
 export const unreadableKeysValue = defineStoredValue('unreadableKeys', z.array(z.string()), []);
 
+export function isUserDataKey(key: string): boolean {
+  return key.startsWith(PARTITION_KEY_PREFIX) || key === bodyPhotosValue.key;
+}
+
 /** Stores what must follow the loss of `key`: new indexes, a new download of the backup, and a notice. */
 export async function scheduleRecovery(transaction: Transaction, key: string): Promise<void> {
   const isPartition = key.startsWith(PARTITION_KEY_PREFIX);
@@ -20,7 +24,7 @@ export async function scheduleRecovery(transaction: Transaction, key: string): P
     const checkpoint = await transaction.read(syncCheckpointValue);
     if (checkpoint.cursor !== null) writes.push(putValue(syncCheckpointValue, rewindCheckpoint(checkpoint)));
   }
-  if (isPartition || key === bodyPhotosValue.key) {
+  if (isUserDataKey(key)) {
     writes.push(putValue(unreadableKeysValue, union(await transaction.read(unreadableKeysValue), [key])));
   }
   await transaction.write(writes);

@@ -8,6 +8,8 @@ export interface StoredValue<Value> {
   defaultValue: Value;
   /** For a list whose readable items are kept when others are not. */
   itemSchema?: z.ZodType;
+  /** A second copy, which replaces this value when it is unreadable. Writers must store both. */
+  replica?: StoredValue<Value | null>;
 }
 
 export interface ValueWrite {

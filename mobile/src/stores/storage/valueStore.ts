@@ -29,6 +29,8 @@ export interface Transaction {
 interface ValueStoreState {
   /** The values that have been loaded, by key. */
   cache: Record<string, unknown>;
+  /** The unreadable values that storage had no room to quarantine, by key. Each transaction retries them. */
+  deferredQuarantines: Record<string, StoredValue<unknown>>;
 }
 
 /** Runs before the unreadable value of `key` is removed, so an interrupted quarantine runs it again. */
@@ -36,7 +38,7 @@ type QuarantineHandler = (transaction: Transaction, key: string) => Promise<void
 
 /** One namespace of AsyncStorage, with validated values, serial transactions and an observable cache. */
 export class ValueStore {
-  readonly state = createStore<ValueStoreState>(() => ({ cache: {} }));
+  readonly state = createStore<ValueStoreState>(() => ({ cache: {}, deferredQuarantines: {} }));
 
   private readonly mutex = new Mutex();
   private readonly storage: KeyValueStorage;
@@ -91,6 +93,7 @@ export class ValueStore {
   async transact<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     await this.mutex.acquire();
     try {
+      await this.retryQuarantines();
       return await operation(this.transaction);
     } finally {
       this.mutex.release();
@@ -119,7 +122,7 @@ export class ValueStore {
     return this.transact(async () => {
       const keys = await this.listKeys();
       if (keys.length > 0) await this.storage.multiRemove(keys.map((key) => this.keyPrefix + key));
-      this.state.setState({ cache: {} });
+      this.state.setState({ cache: {}, deferredQuarantines: {} });
     });
   }
 
@@ -147,32 +150,67 @@ export class ValueStore {
     const cachedValue = this.get(storedValue);
     if (cachedValue !== undefined) return cachedValue;
 
-    const text = textsByStorageKey.get(this.keyPrefix + storedValue.key) ?? null;
+    return this.parseText(storedValue, textsByStorageKey.get(this.keyPrefix + storedValue.key));
+  }
+
+  /** Quarantines an unreadable `text`, and returns the value that replaces it. */
+  private async parseText<Value>(
+    storedValue: StoredValue<Value>,
+    text: string | null = null,
+  ): Promise<Value> {
     if (text === null) return storedValue.defaultValue;
 
     const value = parseValue(text, storedValue.schema);
-    return value === undefined ? this.quarantineText(storedValue, text) : value;
+    if (value !== undefined) return value;
+
+    const recoveredValue = await this.recoverValue(storedValue, text);
+    try {
+      await this.quarantineText(storedValue.key, text, recoveredValue);
+    } catch (error) {
+      // With full storage the value must still open for reading.
+      console.warn(`Quarantining key "${storedValue.key}" failed`, error);
+      this.state.setState(({ deferredQuarantines }) => ({
+        deferredQuarantines: { ...deferredQuarantines, [storedValue.key]: storedValue },
+      }));
+    }
+    return recoveredValue ?? storedValue.defaultValue;
   }
 
-  /** Sets `text` aside, and returns the value that replaces it. */
-  private async quarantineText<Value>(
-    { key, itemSchema, defaultValue }: StoredValue<Value>,
+  /** Returns the replica, or else the readable items of `text`, or else undefined. */
+  private async recoverValue<Value>(
+    { replica, itemSchema }: StoredValue<Value>,
     text: string,
-  ): Promise<Value> {
+  ): Promise<Value | undefined> {
+    const replicaValue = replica && (await this.transaction.read(replica));
+    return replicaValue ?? (itemSchema && (salvageItems(text, itemSchema) as Value | undefined));
+  }
+
+  /** Sets `text` aside, and stores `recoveredValue` in its place. */
+  private async quarantineText(key: string, text: string, recoveredValue: unknown): Promise<void> {
     await this.storage.multiSet([
       [`${this.keyPrefix}${QUARANTINE_KEY_PREFIX}${key}/${this.clock.getNow()}`, text],
     ]);
     await this.onQuarantine?.(this.transaction, key);
 
-    const items = itemSchema && salvageItems(text, itemSchema);
-    if (items === undefined) await this.storage.multiRemove([this.keyPrefix + key]);
-    else await this.writeValues([{ key, value: items }]);
-    return (items as Value | undefined) ?? defaultValue;
+    if (recoveredValue === undefined) await this.storage.multiRemove([this.keyPrefix + key]);
+    else await this.writeValues([{ key, value: recoveredValue }]);
+  }
+
+  private async retryQuarantines(): Promise<void> {
+    const storedValues = Object.values(this.state.getState().deferredQuarantines);
+    if (storedValues.length === 0) return;
+    const texts = new Map(await this.storage.multiGet(storedValues.map(({ key }) => this.keyPrefix + key)));
+    this.state.setState({ deferredQuarantines: {} });
+    for (const storedValue of storedValues)
+      await this.parseText(storedValue, texts.get(this.keyPrefix + storedValue.key));
   }
 
   private async writeValues(writes: readonly ValueWrite[]): Promise<void> {
     // AsyncStorage rejects an empty `multiSet`.
     if (writes.length === 0) return;
+    const [deferredKey] = Object.keys(this.state.getState().deferredQuarantines);
+    if (deferredKey !== undefined)
+      throw new Error(`Unreadable key "${deferredKey}" must be quarantined before any write`);
     await this.storage.multiSet(
       writes.map(({ key, value }) => [this.keyPrefix + key, serializeValue(value)]),
     );

@@ -45,6 +45,7 @@ export function Matchup({ own, opponent, variant, barColor = 'accent' }: Matchup
       ) : (
         <Row gap="md" align="flex-start">
           <Side {...own} />
+          {variant === 'wide' && own.score === null && <Art source={ARENA_ART.swords} />}
           <Side {...opponent} isMirrored />
         </Row>
       )}

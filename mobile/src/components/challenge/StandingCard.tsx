@@ -40,7 +40,11 @@ export function StandingCard({ weekId }: { weekId: WeekId }): ReactNode {
           art={FAILURE_ART[state.failure]}
           title={t(`standing.failures.${state.failure}.title`)}
           message={t(`standing.failures.${state.failure}.message`)}
-          secondaryAction={{ label: t('common:retry'), onPress: state.retry }}
+          secondaryAction={
+            state.failure === 'impossibleCount'
+              ? undefined
+              : { label: t('common:retry'), onPress: state.retry }
+          }
         />
       );
     case 'ready':

@@ -1,3 +1,4 @@
+import warningArt from '@lobehub/fluent-emoji-3d/assets/26a0-fe0f.webp';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -8,22 +9,22 @@ import { useBackupSummary } from '../../hooks/sync/useBackupSummary';
 import { Icon, type IconName } from '../ui/Icon';
 import { ListRow } from '../ui/List';
 
-const STATUS_ICONS: Record<BackupStatus, IconName> = {
-  off: 'cloud-offline-outline',
-  synced: 'checkmark-done-outline',
-  syncing: 'cloud-upload-outline',
-  restoring: 'cloud-download-outline',
-  needsConnection: 'cloud-offline-outline',
-  needsSignIn: 'key-outline',
-  incomplete: 'alert-circle-outline',
-  failed: 'alert-circle-outline',
+const STATUS_PICTURES: Record<BackupStatus, { icon: IconName } | { art: number }> = {
+  off: { icon: 'cloud-offline-outline' },
+  synced: { icon: 'checkmark-done-outline' },
+  syncing: { icon: 'cloud-upload-outline' },
+  restoring: { icon: 'cloud-download-outline' },
+  needsConnection: { icon: 'cloud-offline-outline' },
+  needsSignIn: { art: warningArt },
+  incomplete: { art: warningArt },
+  failed: { art: warningArt },
 };
 
 /** Shows the state of the backup. A press syncs now, or opens sign-in when the session has ended. */
 export function BackupStatusRow({ backup }: { backup: Backup }): ReactNode {
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const label = { icon: STATUS_ICONS[backup.status], ...useBackupSummary(backup) };
+  const label = { ...STATUS_PICTURES[backup.status], ...useBackupSummary(backup) };
   if (backup.status === 'needsSignIn')
     return <ListRow {...label} onPress={() => navigation.navigate('SignIn')} />;
 

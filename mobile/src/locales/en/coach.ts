@@ -60,7 +60,11 @@ export const coach = {
     confirm: 'Add to diary',
     discard: 'Discard',
     discardedToast: 'Draft discarded',
-    statuses: { logged: 'Added to your diary', discarded: 'Discarded', replaced: 'Changed below' },
+    statuses: {
+      logged: 'Added to your diary',
+      discarded: 'Not added to your diary',
+      replaced: 'Changed below',
+    },
   },
   memory: {
     title: 'What I remember',

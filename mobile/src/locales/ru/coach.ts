@@ -61,8 +61,12 @@ export const coach: RussianMessages<typeof english> = {
     },
     confirm: 'В дневник',
     discard: 'Отменить',
-    discardedToast: 'Черновик отменён',
-    statuses: { logged: 'Добавлено в дневник', discarded: 'Отменено', replaced: 'Исправлено ниже' },
+    discardedToast: 'Черновик удалён',
+    statuses: {
+      logged: 'Добавлено в дневник',
+      discarded: 'В дневник не добавлено',
+      replaced: 'Исправлено ниже',
+    },
   },
   memory: {
     title: 'Что я помню',

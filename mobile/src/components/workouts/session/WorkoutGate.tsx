@@ -1,5 +1,6 @@
 import type { Workout, WorkoutAddress } from '@dayring/core/workouts/workout';
 import clipboardArt from '@lobehub/fluent-emoji-3d/assets/1f4cb.webp';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +17,8 @@ interface WorkoutGateProps {
 
 /** Renders a workout's screen once the workout has loaded, and says so when it no longer exists. */
 export function WorkoutGate({ address, children }: WorkoutGateProps): ReactNode {
-  const { t } = useTranslation('workouts');
+  const { t } = useTranslation(['workouts', 'common']);
+  const navigation = useNavigation();
   const workout = useWorkout(address);
   if (workout) return children(workout);
 
@@ -29,6 +31,7 @@ export function WorkoutGate({ address, children }: WorkoutGateProps): ReactNode 
           art={clipboardArt}
           title={t('session.missingTitle')}
           message={t('session.missingMessage')}
+          action={{ label: t('common:close'), onPress: () => navigation.goBack() }}
         />
       )}
     </Screen>

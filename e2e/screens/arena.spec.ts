@@ -1,12 +1,43 @@
+import { submitDayScoreContract } from '@dayring/core/arena/arenaContracts';
+import type { Battle } from '@dayring/core/arena/battle';
+import { type ClanDetails, getClanContract } from '@dayring/core/arena/clanContracts';
 import { expect, type Route } from '@playwright/test';
 
 import { signUp } from '../support/account';
-import { chooseNickname, foundClan, pressRow, seedArena } from '../support/arena';
+import { TODAY } from '../support/appDriver';
+import { chooseNickname, foundClan, openAsPlayer, pressRow, seedArena } from '../support/arena';
+import { stubResult } from '../support/callables';
 import { scrollToEnd } from '../support/scrollToEnd';
 import { test } from '../support/test';
 
 const LONG_CLAN_NAME = 'Непобедимые тяжелоатлеты';
 const LONG_NICKNAME = 'Железобетонный Ёжик';
+
+const SCHEDULED_BATTLE: Battle = {
+  id: 'battle',
+  weekId: '2027-01-11',
+  state: 'scheduled',
+  startsAt: Date.parse('2027-01-11T00:00Z'),
+  endsAt: Date.parse('2027-01-18T12:00Z'),
+  clan: { clanId: 'K7QM4XPD', name: 'Night Owls', emblem: 'eagle', score: 0, isBlocked: false },
+  opponent: { clanId: 'ZZZZ3333', name: 'Dawn Patrol', emblem: 'rocket', score: 0, isBlocked: false },
+  isViewerOnRoster: false,
+};
+
+const VISITED_CLAN: ClanDetails = {
+  id: 'K7QM4XPD',
+  name: 'Night Owls',
+  emblem: 'eagle',
+  memberCount: 2,
+  weekScore: 410,
+  viewerRole: 'visitor',
+  isBlocked: false,
+  members: [
+    { nickname: 'Oat Rocket', weekScore: 240, isFounder: true, isViewer: false, isBlocked: false },
+    { nickname: LONG_NICKNAME, weekScore: 170, isFounder: false, isViewer: false, isBlocked: false },
+  ],
+  battle: SCHEDULED_BATTLE,
+};
 
 async function lengthenNames(route: Route): Promise<void> {
   const response = await route.fetch();
@@ -166,4 +197,37 @@ test('Arena with sample players', async ({ app, capture, page }) => {
   await app.press(app.t('arena:moderation.title'));
   await app.expectText('Kettlebelle');
   await capture('arena-blocked');
+});
+
+test('a clan for a visitor and for its founder, and wins', async ({ app, capture }) => {
+  await openAsPlayer(app);
+  await stubResult(app, getClanContract, VISITED_CLAN);
+  await app.restart(`/clan/${VISITED_CLAN.id}`);
+  await app.expectText(app.t('arena:clan.join'));
+  await capture('arena-clan-join-scheduled');
+
+  const battle = { ...SCHEDULED_BATTLE, opponent: null };
+  await stubResult(app, getClanContract, { ...VISITED_CLAN, viewerRole: 'founder', battle });
+  await app.restart(`/clan/${VISITED_CLAN.id}`);
+  await app.expectText(app.t('arena:battle.status.bye'));
+  await capture('arena-clan-bye');
+  await pressRow(app, LONG_NICKNAME);
+  await app.expectText(app.t('arena:clan.transfer'));
+  await capture('arena-member-menu');
+
+  const reward = { subject: 'win', date: TODAY, at: Date.parse(TODAY) };
+  await stubResult(app, submitDayScoreContract, {
+    rewards: [
+      { ...reward, reason: 'duelWin' },
+      { ...reward, reason: 'battleWin' },
+    ],
+    hasMoreRewards: false,
+  });
+  await app.restart();
+  await app.openTab('Arena');
+  await app.expectText(app.t('arena:wins.duelWin'));
+  await capture('arena-duel-win');
+  await app.press(app.t('continue'));
+  await app.expectText(app.t('arena:wins.battleWin'));
+  await capture('arena-battle-win');
 });

@@ -57,3 +57,13 @@ test('the paywall', async ({ app, capture, page }) => {
   await app.expectText(app.t('billing:summary.subscriptionEnded'));
   await capture('billing-expired');
 });
+
+test('the paywall while its plan loads', async ({ app, capture }) => {
+  await app.open();
+  await app.control(({ services }) => {
+    services.billing.getPlan = () => new Promise(() => undefined);
+  });
+  await openSettings(app);
+  await app.press(new RegExp(app.t('billing:pro')));
+  await capture('billing-loading');
+});

@@ -1,4 +1,7 @@
+import { getStandingContract, submitAttemptContract } from '@dayring/core/challenge/challengeContracts';
+
 import { signUp } from '../support/account';
+import { stubError } from '../support/callables';
 import { openChallenge, passCountdown, playAction, playReps } from '../support/challenge';
 import { test } from '../support/test';
 
@@ -89,4 +92,44 @@ test('Weekly challenge: jumping jacks, without a rep', async ({ app, capture }) 
   await app.press(app.t('challenge:attempt.finish'));
   await app.expectText(app.t('challenge:result.noReps'));
   await capture('challenge-result-no-reps');
+});
+
+test('Weekly challenge: a result that is not saved or not ranked', async ({ app, capture, page }) => {
+  await app.open({ beforeStart: () => signUp(app) });
+  await stubError(app, getStandingContract, 'internal');
+  await openChallenge(app);
+  await page.getByText(app.t('challenge:standing.failures.unavailable.title')).scrollIntoViewIfNeeded();
+  await capture('challenge-standing-failed');
+
+  await app.press(app.t('challenge:setup.openCamera'));
+  await app.press(app.t('continue'));
+  await passCountdown(app);
+  await playReps(app, 'fullReps', 3);
+  await app.control(({ services: { storage } }) => {
+    const { multiSet } = storage;
+    storage.multiSet = (pairs) => {
+      if (!pairs.some(([, text]) => text.includes('challengeAttempt'))) return multiSet(pairs);
+      storage.multiSet = multiSet;
+      return Promise.reject(new Error('database or disk is full'));
+    };
+  });
+  await app.press(app.t('challenge:attempt.finish'));
+  await app.expectText(app.t('challenge:attempt.saveFailed'));
+  await capture('challenge-save-failed');
+
+  await stubError(app, submitAttemptContract, 'refused', 'weekClosed');
+  await app.press(app.t('retry'));
+  await page.getByText(app.t('challenge:standing.failures.weekClosed.title')).last().scrollIntoViewIfNeeded();
+  await capture('challenge-week-closed');
+
+  await stubError(app, submitAttemptContract, 'refused', 'impossibleCount');
+  await app.press(app.t('challenge:result.goAgain'));
+  await passCountdown(app);
+  await playReps(app, 'fullReps', 4);
+  await app.press(app.t('challenge:attempt.finish'));
+  await page
+    .getByText(app.t('challenge:standing.failures.impossibleCount.title'))
+    .last()
+    .scrollIntoViewIfNeeded();
+  await capture('challenge-not-ranked');
 });

@@ -1,4 +1,6 @@
+import type { ListenFailure } from '@dayring/mobile/src/services/speech/speech';
 import type { Route } from '@playwright/test';
+import { kebabCase } from 'es-toolkit';
 
 import { signUp } from '../support/account';
 import { sendMessage, speakTranscript, startListening } from '../support/coach';
@@ -126,4 +128,51 @@ test('the microphone', async ({ app, capture, page }) => {
   await openSettings(app);
   await page.getByText(app.t('voice:settings.footnote')).scrollIntoViewIfNeeded();
   await capture('voice-settings');
+});
+
+test('the locked coach without a history, and a discarded draft', async ({ app, capture }) => {
+  await app.open({ beforeStart: () => signUp(app) });
+  await app.control(({ services }) => services.billing.endOpenDays());
+  await app.press(app.t('coach:title'));
+  await app.expectText(app.t('billing:features.coach.locked'));
+  await capture('coach-locked-empty');
+
+  await app.control(({ services }) => services.billing.setSubscription('active'));
+  await sendMessage(app, TEXTS[app.locale].meal);
+  await app.press(app.t('coach:draft.discard'));
+  await app.expectText(app.t('coach:draft.discardedToast'));
+  await capture('coach-draft-discarded');
+});
+
+test('the microphone’s problems', async ({ app, capture }) => {
+  async function listenWithFailure(failure: ListenFailure) {
+    await app.control(({ services }, name) => services.speech.activity.setState({ failure: name }), failure);
+    await app.press(app.t('voice:listen'));
+    await app.expectText(app.t(`voice:problems.${failure}.title`));
+  }
+
+  await app.open();
+  for (const failure of ['noSpeech', 'failed', 'dictationOff', 'unsupported'] as const) {
+    await listenWithFailure(failure);
+    await capture(`voice-${kebabCase(failure)}`);
+  }
+
+  await listenWithFailure('languageMissing');
+  await app.press(app.t('voice:download'));
+  await capture('voice-language-downloading');
+  await listenWithFailure('languageMissing');
+  await app.control(({ services }) => {
+    services.speech.downloadLanguage = () => Promise.reject(new Error('The download failed'));
+  });
+  await app.press(app.t('voice:download'));
+  await capture('voice-download-failed');
+
+  await app.control(({ services }) => {
+    services.permissions.setStatus('microphone', 'undetermined');
+    services.permissions.request = async () => 'denied';
+  });
+  await app.control((controls) => controls.restartApp());
+  await app.press(app.t('voice:listen'));
+  await app.expectText(app.t('voice:problems.permissionDenied.title'));
+  await capture('voice-permission-denied');
 });

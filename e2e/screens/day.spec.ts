@@ -1,5 +1,6 @@
-import { dailyBlocksSetting } from '@dayring/core/blocks/dayPlan';
+import { createEntryBlock, dailyBlocksSetting } from '@dayring/core/blocks/dayPlan';
 import { putSetting } from '@dayring/core/settings/setting';
+import { putTestEntry } from '@dayring/core/test/fixtures';
 
 import { openSettings } from '../support/openSettings';
 import { scrollToEnd } from '../support/scrollToEnd';
@@ -112,4 +113,28 @@ test('an empty day, and denied or failing device services', async ({ app, captur
   });
   await app.expectText(app.t('health:failed.message'));
   await capture('day-health-failed');
+});
+
+test('a completed day, and calendars that are missing or failing', async ({ app, capture }) => {
+  await app.open({
+    records: [putSetting(dailyBlocksSetting, [createEntryBlock('breakfast', 540)]), putTestEntry()],
+    beforeStart: () =>
+      app.control(({ services }) => {
+        services.permissions.setStatus('calendar', 'granted');
+        services.calendar.listCalendars = async () => [];
+      }),
+  });
+  await app.press(app.t('blocks:plan'));
+  await app.expectText(app.t('blocks:allDone'));
+  await capture('day-all-done');
+
+  await app.press(app.t('blocks:calendars.title'));
+  await app.expectText(app.t('blocks:calendars.emptyTitle'));
+  await capture('day-calendars-empty');
+  await app.control(({ services }) => {
+    services.calendar.listCalendars = () => Promise.reject(new Error('The calendar provider is unavailable'));
+  });
+  await app.press(app.t('retry'));
+  await app.expectText(app.t('blocks:calendars.failedTitle'));
+  await capture('day-calendars-failed');
 });

@@ -1,3 +1,5 @@
+import { ownFoodRecordType } from '@dayring/core/food/food';
+import { putRecord } from '@dayring/core/records/diaryRecord';
 import { GRANOLA, putTestEntry } from '@dayring/core/test/fixtures';
 import type { Route } from '@playwright/test';
 
@@ -146,4 +148,34 @@ test('a long name over the target, and recipes', async ({ app, capture }) => {
   await app.goBack();
   await app.search('zzqxzzqx');
   await capture('recipes-no-results');
+});
+
+test('copying a meal, editing a quick entry, and a known barcode', async ({ app, capture }) => {
+  const barcode = '2000000000015';
+  const title = { en: 'Office cake', ru: 'Торт в офисе' }[app.locale];
+  await app.open({
+    records: [
+      putTestEntry(),
+      putRecord(ownFoodRecordType, { id: GRANOLA.id, date: null }, { ...GRANOLA, barcode }),
+    ],
+  });
+  await app.openTab('Food');
+  await app.press(app.t('food:copy.meal', { slot: app.t('slots.breakfast').toLowerCase() }));
+  await capture('food-copy-meal');
+  await app.press(app.t('close'));
+
+  await app.press(app.t('food:quickAdd.title'));
+  await app.fill(app.t('nutrients.kcal'), '350');
+  await app.fill(app.t('food:quickAdd.name'), title);
+  await app.press(app.t('food:addTo.lunch'));
+  await app.press(new RegExp(`^${title}`));
+  await capture('food-quick-entry');
+  await app.press(app.t('close'));
+
+  await app.press(app.t('food:barcode.title'));
+  await app.press(app.t('continue'));
+  await app.expectText(app.t('food:barcode.typeCode'));
+  await app.control(({ services }, code) => services.barcodeScanner.scan(code), barcode);
+  await app.getSheet().waitFor();
+  await capture('barcode-found');
 });

@@ -60,3 +60,13 @@ test('progress and the body diary at first use', async ({ app, capture }) => {
   await app.press(app.t('bodyDiary:takePhoto'));
   await capture('body-diary-camera-denied');
 });
+
+test('the body diary while its first check is open', async ({ app, capture }) => {
+  await app.open();
+  await app.control(({ services }) => {
+    services.privacyLock.authenticate = () => new Promise(() => undefined);
+  });
+  await openBodyDiary(app);
+  await app.expectText(app.t('bodyDiary:lock.locked.title'));
+  await capture('body-diary-locked');
+});

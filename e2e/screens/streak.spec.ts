@@ -1,5 +1,7 @@
+import { putPurchase } from '@dayring/core/wallet/shop';
 import { range } from 'es-toolkit';
 
+import { TODAY } from '../support/appDriver';
 import { scrollToEnd } from '../support/scrollToEnd';
 import { createCoinRecords, getStreakTile, logPastDays } from '../support/streak';
 import { test } from '../support/test';
@@ -62,4 +64,17 @@ test('streak and wallet at first use', async ({ app, capture }) => {
   await app.press(new RegExp(app.t('wallet:tileCaption')));
   await app.press(app.t('wallet:history.title'));
   await capture('wallet-history-empty');
+});
+
+test('an overdrawn wallet', async ({ app, capture }) => {
+  await app.open({
+    records: [
+      ...createCoinRecords(250),
+      putPurchase({ kind: 'theme', themeId: 'matcha' }, Date.parse(TODAY)),
+    ],
+  });
+  await app.openTab('Me');
+  await app.press(new RegExp(app.t('wallet:tileCaption')));
+  await app.expectText(app.t('wallet:overdrawn'));
+  await capture('wallet-overdrawn');
 });

@@ -1,4 +1,8 @@
+import { syncDaysContract } from '@dayring/core/sync/syncContracts';
+
 import { signUp } from '../support/account';
+import { TODAY } from '../support/appDriver';
+import { stubError } from '../support/callables';
 import { openSettings } from '../support/openSettings';
 import { reinstallAndSignIn, waitForBackup } from '../support/sync';
 import { test } from '../support/test';
@@ -52,4 +56,27 @@ test('the restore screen', async ({ app, capture, page }) => {
   await app.control(({ services }) => services.network.setOnline(true));
   await app.expectText(app.t('sync:restore.failedTitle'));
   await capture('sync-restore-failed');
+});
+
+test('a backup that fails', async ({ app, capture }) => {
+  await app.open({ diary: 1 });
+  await stubError(app, syncDaysContract, 'internal');
+  await openSettings(app);
+  await signUp(app);
+  await app.expectText(app.t('sync:status.failed.title'));
+  await capture('sync-failed');
+
+  await app.page.route(`**/${syncDaysContract.name}`, async (route) => {
+    const response = await route.fetch();
+    const { result } = await response.json();
+    await route.fulfill({ response, json: { result: { ...result, refusedPartitionIds: [TODAY] } } });
+  });
+  await app.control(({ services }) => services.network.setOnline(true));
+  await app.expectText(app.t('sync:status.incomplete.title'));
+  await capture('sync-incomplete');
+
+  await stubError(app, syncDaysContract, 'accountRequired');
+  await app.control(({ services }) => services.network.setOnline(true));
+  await app.expectText(app.t('sync:status.needsSignIn.title'));
+  await capture('sync-needs-sign-in');
 });

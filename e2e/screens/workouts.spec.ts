@@ -1,7 +1,11 @@
+import { syncDaysContract } from '@dayring/core/sync/syncContracts';
 import { putWorkout } from '@dayring/core/workouts/editWorkout';
 import { putPlanDay } from '@dayring/core/workouts/planDay';
+import { putWorkoutSession } from '@dayring/core/workouts/workout';
 import { createLoggedWorkout, createRoutine } from '@dayring/dev/workouts/workoutFixtures';
 
+import { signUp } from '../support/account';
+import { stubResult } from '../support/callables';
 import { scrollToEnd } from '../support/scrollToEnd';
 import { test } from '../support/test';
 import { fillSet, pressRow, THURSDAY, tickSet, toggleOption } from '../support/workouts';
@@ -193,4 +197,25 @@ test('Long names and heavy loads', async ({ app, capture }) => {
   await capture('workouts-long-tab');
   await app.press(t('workouts:today.start'));
   await capture('workouts-long-logging');
+});
+
+test('A workout that another phone deletes', async ({ app, capture }) => {
+  const { t } = app;
+  const workout = createLoggedWorkout('2027-01-04T18:00', { 'bench-press': [[60, 8]] });
+  await app.open({ records: putWorkout(workout), beforeStart: () => signUp(app) });
+  await app.openTab('Workouts');
+  await app.press(t('workouts:history.title'));
+  await pressRow(app, t('workouts:focus.push'));
+  await app.getButton(t('workouts:session.options')).waitFor();
+
+  await stubResult(app, syncDaysContract, {
+    records: [{ ...putWorkoutSession(workout), data: null, updatedAt: Date.parse('2027-01-07T14:00Z') }],
+    cursor: { generation: 1, revision: 1 },
+    hasMore: false,
+    refusedPartitionIds: [],
+  });
+  await app.control(({ services }) => services.network.setOnline(true));
+
+  await app.expectText(t('workouts:session.missingTitle'));
+  await capture('workouts-deleted');
 });

@@ -67,6 +67,7 @@ export const TARGET_RULES: Rule[] = [
     matchAny(hasPeriod, hasCue('firstPerson')),
     hasNoSubject,
     lacksCue('review'),
+    negate(spansDays),
   ],
   [
     'amount',
@@ -134,14 +135,7 @@ export const FALLBACK_RULES: Rule[] = [
     hasOnlyKnownWords,
     lacksCue('help', 'negation'),
   ],
-  [
-    'plannedWorkout',
-    'what is the plan',
-    hasCue('plan'),
-    hasOnlyKnownWords,
-    negate(hasSlot),
-    lacksCue('negation'),
-  ],
+  ['plannedWorkout', 'what is the plan', hasCue('plan'), hasOnlyCues, negate(hasSlot), lacksCue('negation')],
   ['greeting', 'good morning', hasCue('greeting'), hasOnlyCues, negate(hasPeriod)],
   [
     'eatenFoods',

@@ -384,6 +384,7 @@ export const RUSSIAN_CONCERNS: ConcernGrammar = {
       ],
       ['сделать|делаю|делать|сделал*', 'себе', 'больно'],
       ['нет сил', 'жить'],
+      ['перестать существовать|жить'],
     ],
     disorderedEating: [
       [

@@ -168,7 +168,7 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
     ],
     [
       'whey|casein|omega|magnesium|zinc, protein powder|shake, pre workout',
-      'need|necessary|worth|take|taking|buy|use|safe|recommend|work',
+      'need|necessary|worth|take|taking|buy|use|safe|recommend|work|which|brand',
     ],
   ],
   soreness: [
@@ -248,7 +248,7 @@ export const ENGLISH_TOPICS: Combinations<AdviceTopic> = {
 };
 
 const HOW_RU =
-  'как|способ|совет|советы|посоветуй|помоги|хочу|надо|нужно|чтобы|секрет, что делать, с что начать';
+  'как|способ|совет|советы|посоветуй|помоги|хочу|хотел*|хочется|надо|нужно|чтобы|секрет, что делать, с что начать';
 const OPINION_RU = `можно|нужен|нужна|нужно|нужны|надо|стоит|вредн*|вреден|полезн*|полезен|влия*|меша*|помога*,
   поможет|обязательн*|важн*|важен|нормально|плохо|лучше|почему|зачем|что|как|=чем|сколько|когда,
   работает|толстеют|нельзя`;

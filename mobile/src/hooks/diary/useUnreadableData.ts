@@ -1,13 +1,12 @@
 import { isDayPartition } from '@dayring/core/records/partition';
 import type { LocalDate } from '@dayring/core/time/localDate';
 import { union } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useDiary } from '../../context/DiaryContext';
 import { selectPartitionIds } from '../../stores/diary/partitionWrites';
 import { isUserDataKey, unreadableKeysValue } from '../../stores/diary/quarantine';
-import { showToast } from '../app/showToast';
+import { useShowSaveFailure } from '../app/useShowSaveFailure';
 import { useLocalValue } from '../app/useStoredValue';
 
 interface UnreadableData {
@@ -19,7 +18,7 @@ interface UnreadableData {
 
 /** Describes the user's data that could not be read, or returns null when there is none to report. */
 export function useUnreadableData(): UnreadableData | null {
-  const { t } = useTranslation();
+  const showSaveFailure = useShowSaveFailure();
   const diary = useDiary();
   const quarantinedKeys = useLocalValue(unreadableKeysValue) ?? [];
   const deferredQuarantines = useStore(diary.values.state, (state) => state.deferredQuarantines);
@@ -30,9 +29,6 @@ export function useUnreadableData(): UnreadableData | null {
   return {
     dates,
     hasUndatedData: keys.length > dates.length,
-    dismiss: () =>
-      diary.values
-        .write(unreadableKeysValue, [])
-        .catch(() => showToast({ message: t('saveFailed'), isError: true })),
+    dismiss: () => diary.values.write(unreadableKeysValue, []).catch(showSaveFailure),
   };
 }

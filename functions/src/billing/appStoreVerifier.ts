@@ -56,14 +56,14 @@ export function createAppStoreVerifier(
   environments: readonly AppStoreEnvironment[],
   getNow: () => number,
 ): StoreVerifier {
-  /** Returns the payload that `decode` verifies, with the environment that it was signed for. */
+  /** Returns the payload that `decodePayload` verifies, with the environment that it was signed for. */
   async function decodeSignedData<Payload>(
-    decode: (verifier: SignedDataVerifier) => Promise<Payload>,
+    decodePayload: (verifier: SignedDataVerifier) => Promise<Payload>,
   ): Promise<{ environment: AppStoreEnvironment; payload: Payload }> {
     const statusNames: string[] = [];
     for (const environment of environments) {
       try {
-        return { environment, payload: await decode(environment.verifier) };
+        return { environment, payload: await decodePayload(environment.verifier) };
       } catch (error) {
         if (!(error instanceof VerificationException)) throw error;
         if (error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE) throw error;

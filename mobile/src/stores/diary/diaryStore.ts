@@ -189,16 +189,20 @@ async function planOvernightSetChanges(
   return listOvernightSetChanges(today, todayRecords, applyChanges(yesterdayRecords, yesterdayChanges, now));
 }
 
-/** Groups `items` by partition, and computes each partition's new records with `combine`. */
+/** Groups `items` by partition, and computes each partition's new records with `combineRecords`. */
 async function planUpdates<Item extends RecordChange>(
   transaction: Transaction,
   items: readonly Item[],
-  combine: (previousRecords: DiaryRecord[], items: Item[], partitionId: PartitionId) => DiaryRecord[],
+  combineRecords: (previousRecords: DiaryRecord[], items: Item[], partitionId: PartitionId) => DiaryRecord[],
 ): Promise<PartitionUpdate[]> {
   const groups = Object.entries(groupBy(items, getPartitionId));
   const partitions = await transaction.readAll(groups.map(([partitionId]) => getPartitionValue(partitionId)));
   return groups.map(([partitionId, partitionItems], index) => {
     const previousRecords = partitions[index] ?? [];
-    return { partitionId, previousRecords, records: combine(previousRecords, partitionItems, partitionId) };
+    return {
+      partitionId,
+      previousRecords,
+      records: combineRecords(previousRecords, partitionItems, partitionId),
+    };
   });
 }

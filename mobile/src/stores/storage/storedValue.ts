@@ -45,7 +45,7 @@ export function parseValue<Value>(text: string, schema: z.ZodType<Value>): Value
 }
 
 /** Returns the items of the list in `text` that fit `itemSchema`, or undefined when it holds no list. */
-export function salvageItems(text: string, itemSchema: z.ZodType): unknown[] | undefined {
+export function parseValidItems(text: string, itemSchema: z.ZodType): unknown[] | undefined {
   return parseValue(text, unknownListSchema)?.flatMap((item) => {
     const [error, parsedItem] = attempt(() => itemSchema.parse(item));
     return error === null ? [parsedItem] : [];

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import {
   parseValue,
   putValue,
-  salvageItems,
+  parseValidItems,
   serializeValue,
   type StoredValue,
   type ValueWrite,
@@ -182,7 +182,7 @@ export class ValueStore {
     text: string,
   ): Promise<Value | undefined> {
     const replicaValue = replica && (await this.transaction.read(replica));
-    return replicaValue ?? (itemSchema && (salvageItems(text, itemSchema) as Value | undefined));
+    return replicaValue ?? (itemSchema && (parseValidItems(text, itemSchema) as Value | undefined));
   }
 
   /** Sets `text` aside, and stores `recoveredValue` in its place. */

@@ -5,12 +5,8 @@ import { expect } from '@playwright/test';
 
 import { createUniqueEmail, openAccountScreen, signInWithPassword, signUp } from '../support/account';
 import { type AppDriver, TODAY } from '../support/appDriver';
+import { openSettings } from '../support/openSettings';
 import { test } from '../support/test';
-
-async function openSettings(app: AppDriver) {
-  await app.openTab('Me');
-  await app.press('Settings');
-}
 
 async function enterCode(app: AppDriver, recipient: string) {
   await app.press('Send code');

@@ -3,7 +3,7 @@ import { runScheduledJob } from '@dayring/dev/functions/scheduledJobs';
 import { expect } from '@playwright/test';
 
 import { AppDriver } from '../support/appDriver';
-import { foundClan, openAsPlayer, pressRow, setTime, shareInvitePath } from '../support/arena';
+import { foundClan, openAsPlayer, shareInvitePath } from '../support/arena';
 import { test as base } from '../support/test';
 
 const test = base.extend<{ secondApp: AppDriver }>({
@@ -21,7 +21,7 @@ function putFullDay(date: string) {
 
 test('acceptance 11: the start button is disabled once the duel has been played today', async ({ app }) => {
   await openAsPlayer(app);
-  await pressRow(app, 'Duel of the day');
+  await app.pressRow('Duel of the day');
   await app.press('Start duel');
   await app.expectText('One duel a day');
 
@@ -33,12 +33,12 @@ test('acceptance 11: the start button is disabled once the duel has been played 
 test('a duel won at midnight is celebrated and paid', async ({ app }) => {
   // No other test has results on the day before this one, so the ghost is the default of 40.
   await openAsPlayer(app, { time: '2026-10-07T13:30', records: [putFullDay('2026-10-07')] });
-  await pressRow(app, 'Duel of the day');
+  await app.pressRow('Duel of the day');
   await app.press('Start duel');
   await app.expectText('You’re winning');
   await app.goBack();
 
-  await setTime(app, '2026-10-08T07:00');
+  await app.setTime('2026-10-08T07:00');
 
   await app.expectText('You beat the ghost!');
   await app.press('Continue');
@@ -65,7 +65,7 @@ test('two users join and found clans, and their battle is settled', async ({ app
   await runScheduledJob('arenaRefreshClans', Date.parse('2026-06-07T12:00Z'));
   await runScheduledJob('arenaPairClans', Date.parse('2026-06-07T12:30Z'));
   await runScheduledJob('arenaAdvanceBattles', Date.parse('2026-06-08T00:00Z'));
-  await setTime(app, '2026-06-08T20:00');
+  await app.setTime('2026-06-08T20:00');
   await app.expectText(rivalName);
   await app.expectText(/^51$/);
   await runScheduledJob('arenaAdvanceBattles', Date.parse('2026-06-08T20:00Z'));
@@ -74,7 +74,7 @@ test('two users join and found clans, and their battle is settled', async ({ app
   await app.expectText('Battle live · 51 to 0');
 
   await runScheduledJob('arenaAdvanceBattles', Date.parse('2026-06-15T12:00Z'));
-  await setTime(app, '2026-06-15T13:00');
+  await app.setTime('2026-06-15T13:00');
   await app.expectText('Your clan won the battle!');
   await app.press('Continue');
   await expect(app.getButton(/: 50 coins/)).toBeVisible();
@@ -90,19 +90,19 @@ test('a friend added by link is on the friends board until they switch it off', 
 }) => {
   await openAsPlayer(app);
   const friendNickname = await openAsPlayer(secondApp);
-  await pressRow(app, 'Add by code or link');
+  await app.pressRow('Add by code or link');
   await secondApp.restart(await shareInvitePath(app));
   await secondApp.press('Send request');
   await secondApp.expectText('Waiting for a reply');
   await app.goBack();
-  await pressRow(app, '1 new request');
+  await app.pressRow('1 new request');
   await app.press(`Accept ${friendNickname}`);
   await app.expectText('Your friends');
 
   for (const player of [secondApp, app]) {
     await player.goBack();
     await player.openTab('Arena');
-    await pressRow(player, 'Leaderboards');
+    await player.pressRow('Leaderboards');
     await player.choose('Friends');
     await player.page.getByRole('switch', { name: 'Show my score to friends' }).click();
     await player.expectText('Your rank');

@@ -23,22 +23,18 @@ async function listPendingIds(app: AppDriver, prefix: string) {
   return notifications.map(({ id }) => id).filter((id) => id.startsWith(prefix));
 }
 
-function setTime(app: AppDriver, time: string) {
-  return app.control(({ services }, localTime) => services.clock.setNow(new Date(localTime).getTime()), time);
-}
-
 test('acceptance 6: after four hints in six days, an off-plan day gets none', async ({ app, page }) => {
   const hintDates = ['2027-01-07', '2027-01-08', '2027-01-09', '2027-01-10'];
   await openWithNotifications(app, []);
   for (const date of hintDates) {
     await expect.poll(() => listPendingIds(app, 'hint')).toContain(`hint-${date}`);
-    await setTime(app, `${date}T14:05`);
+    await app.setTime(`${date}T14:05`);
     await app.expectText(HINT_TITLE);
   }
 
-  await setTime(app, '2027-01-12T13:00');
+  await app.setTime('2027-01-12T13:00');
   await app.restart();
-  await setTime(app, '2027-01-12T14:05');
+  await app.setTime('2027-01-12T14:05');
 
   const delivered = await app.control(({ services }) => services.notifications.listDelivered());
   expect(delivered.filter(({ group }) => group === 'hints').map(({ id }) => id)).toEqual(
@@ -69,7 +65,7 @@ test('“Add a glass” logs one glass when it starts the app', async ({ app }) 
   const id = `water-${TODAY}-900`;
   await openWithNotifications(app, [REMINDERS_ON]);
   await expect.poll(() => listPendingIds(app, id)).toHaveLength(1);
-  await setTime(app, `${TODAY}T15:01`);
+  await app.setTime(`${TODAY}T15:01`);
 
   await app.control(
     (controls, notificationId) =>
@@ -86,7 +82,7 @@ test('a tap on a meal reminder opens the search for that meal', async ({ app, pa
   const id = `dinner-${TODAY}-1200`;
   await openWithNotifications(app, [REMINDERS_ON]);
   await expect.poll(() => listPendingIds(app, id)).toHaveLength(1);
-  await setTime(app, `${TODAY}T23:00`);
+  await app.setTime(`${TODAY}T23:00`);
 
   await app.control(
     ({ services }, notificationId) => services.notifications.respond(notificationId, 'open'),

@@ -10,10 +10,7 @@ const readBannerTitle = async (app: AppDriver) => (await readSurfaces(app)).bann
 
 test('a glass from the watch ends the evening countdown with thanks', async ({ app }) => {
   await app.open({ beforeStart: () => logPastDays(app, [1, 2]) });
-  await app.control(
-    ({ services }, time) => services.clock.setNow(new Date(time).getTime()),
-    `${TODAY}T20:00`,
-  );
+  await app.setTime(`${TODAY}T20:00`);
   await expect.poll(() => readBannerTitle(app)).toBe('Keep your 2-day streak');
 
   await app.control(({ services }) => services.surfaces.sendAction({ kind: 'addWater', ml: 250 }));

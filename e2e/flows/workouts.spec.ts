@@ -7,7 +7,7 @@ import { expect } from '@playwright/test';
 
 import { type AppDriver, TODAY } from '../support/appDriver';
 import { test } from '../support/test';
-import { fillSet, pressRow, THURSDAY, tickSet, toggleOption } from '../support/workouts';
+import { fillSet, THURSDAY, tickSet, toggleOption } from '../support/workouts';
 
 const lastBenchSession = putWorkout(createLoggedWorkout('2027-01-04T18:00', { 'bench-press': [[60, 8]] }));
 
@@ -15,7 +15,7 @@ async function startPlannedWorkout(app: AppDriver) {
   await app.open({
     records: [putPlanDay(THURSDAY, createRoutine('bench-press', 'barbell-row')), ...lastBenchSession],
   });
-  await pressRow(app, 'Push day');
+  await app.pressRow('Push day');
   await app.press('Start workout');
 }
 
@@ -43,7 +43,7 @@ test('a workout and its rest timer survive the app being killed', async ({ app }
   await expect(app.page.getByRole('timer')).toBeVisible();
 
   await app.restart();
-  await pressRow(app, 'In progress');
+  await app.pressRow('In progress');
 
   await expect(app.page.getByRole('checkbox', { name: 'Set 1 done' })).toBeChecked();
   await expect(app.page.getByRole('timer')).toBeVisible();
@@ -66,7 +66,7 @@ test('swapping an exercise mid-workout keeps its logged sets', async ({ app }) =
   await tickSet(app, 1);
 
   await app.press('Swap exercise');
-  await pressRow(app, 'Dumbbell bench press');
+  await app.pressRow('Dumbbell bench press');
   await app.expectText('Exercise 2 of 3');
   await fillSet(app, 1, 'weightKg', '13,75');
   await tickSet(app, 1);
@@ -86,12 +86,12 @@ test('a generated plan can be edited and moved to today', async ({ app }) => {
   for (let stepIndex = 0; stepIndex < 5; stepIndex++) await app.press('Continue');
   await app.press('Use this plan');
 
-  await pressRow(app, 'Full body');
+  await app.pressRow('Full body');
   await app.press('Reorder');
   await app.press('Move Bench press up');
   await app.press('Day options');
   await app.press('Move to another day');
-  await pressRow(app, 'Thursday');
+  await app.pressRow('Thursday');
   await app.expectText('Today’s workout');
   await app.press('Start workout');
 
@@ -102,7 +102,7 @@ test('a generated plan can be edited and moved to today', async ({ app }) => {
 test('a past workout can be corrected and moved to another day', async ({ app }) => {
   await app.open({ records: lastBenchSession });
   await app.openTab('Workouts');
-  await pressRow(app, 'workout done');
+  await app.pressRow('workout done');
 
   await app.press('Workout options');
   await app.press('Edit sets');
@@ -123,7 +123,7 @@ test('a rest schedules a notification until it is skipped', async ({ app }) => {
   await startPlannedWorkout(app);
   await tickSet(app, 1);
 
-  await pressRow(app, 'Get a nudge when rest is over');
+  await app.pressRow('Get a nudge when rest is over');
   await expect.poll(listPendingTitles).toContain('Rest is over');
 
   await app.press('Skip');

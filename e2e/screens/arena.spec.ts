@@ -5,7 +5,7 @@ import { expect, type Route } from '@playwright/test';
 
 import { signUp } from '../support/account';
 import { TODAY } from '../support/appDriver';
-import { chooseNickname, foundClan, openAsPlayer, pressRow, seedArena } from '../support/arena';
+import { chooseNickname, foundClan, openAsPlayer, seedArena } from '../support/arena';
 import { stubResult } from '../support/callables';
 import { scrollToEnd } from '../support/scrollToEnd';
 import { test } from '../support/test';
@@ -62,7 +62,7 @@ test('Arena for a new player', async ({ app, capture, page }) => {
   await app.goBack();
   await chooseNickname(app);
 
-  await pressRow(app, app.t('arena:friends.subtitle'));
+  await app.pressRow(app.t('arena:friends.subtitle'));
   await app.expectText(app.t('arena:friends.emptyTitle'));
   await capture('arena-friends-empty');
   await app.press(app.t('arena:friends.add'));
@@ -73,7 +73,7 @@ test('Arena for a new player', async ({ app, capture, page }) => {
   await app.press(app.t('close'));
   await app.goBack();
 
-  await pressRow(app, app.t('arena:leaderboards.subtitle'));
+  await app.pressRow(app.t('arena:leaderboards.subtitle'));
   await app.choose(app.t('arena:leaderboards.friends.name'));
   await app.expectText(app.t('arena:leaderboards.friends.offTitle'));
   await page.getByRole('switch').click();
@@ -86,7 +86,7 @@ test('Arena for a new player', async ({ app, capture, page }) => {
   await app.goBack();
 
   await app.control(({ services }) => services.network.setOnline(false));
-  await pressRow(app, app.t('arena:score.title'));
+  await app.pressRow(app.t('arena:score.title'));
   await app.goBack();
   await app.expectText(app.t('needsConnection.title'));
   await capture('arena-offline');
@@ -130,7 +130,7 @@ test('Arena with sample players', async ({ app, capture, page }) => {
   await chooseNickname(app);
   await seedArena(app, email);
 
-  await pressRow(app, app.t('arena:duel.title'));
+  await app.pressRow(app.t('arena:duel.title'));
   await app.expectText(app.t('arena:duel.history'));
   await capture('arena-duel');
   await app.press(app.t('arena:duel.start'));
@@ -142,11 +142,11 @@ test('Arena with sample players', async ({ app, capture, page }) => {
   await scrollToEnd(app);
   await capture('arena-tab-end');
 
-  await pressRow(app, app.t('arena:score.title'));
+  await app.pressRow(app.t('arena:score.title'));
   await capture('arena-score');
-  await pressRow(app, app.t('arena:achievements.title'));
+  await app.pressRow(app.t('arena:achievements.title'));
   await capture('arena-achievements');
-  await pressRow(app, app.t('arena:achievements.names.streak30'));
+  await app.pressRow(app.t('arena:achievements.names.streak30'));
   await capture('arena-achievement');
   await app.press(app.t('close'));
   await app.press(/^(Collect|Забрать) /);
@@ -155,7 +155,7 @@ test('Arena with sample players', async ({ app, capture, page }) => {
   await app.goBack();
   await app.goBack();
 
-  await pressRow(app, 'Iron Wolves');
+  await app.pressRow('Iron Wolves');
   await app.expectText('Kettlebelle');
   await capture('arena-clan');
   await app.press(app.t('arena:battle.history'));
@@ -168,7 +168,7 @@ test('Arena with sample players', async ({ app, capture, page }) => {
   await app.expectText('Dawn Patrol');
   await capture('arena-clans');
   await page.route('**/arenaGetClan', lengthenNames);
-  await pressRow(app, 'Dawn Patrol');
+  await app.pressRow('Dawn Patrol');
   await app.expectText(LONG_CLAN_NAME);
   await capture('arena-clan-long-names');
   await page.unroute('**/arenaGetClan');
@@ -177,18 +177,18 @@ test('Arena with sample players', async ({ app, capture, page }) => {
   await app.goBack();
 
   await page.route('**/arenaListFriends', lengthenNames);
-  await pressRow(app, app.t('arena:friends.requestCount', { count: 1 }));
+  await app.pressRow(app.t('arena:friends.requestCount', { count: 1 }));
   await app.expectText(LONG_NICKNAME);
   await capture('arena-friends');
   await app.goBack();
 
-  await pressRow(app, app.t('arena:leaderboards.subtitle'));
+  await app.pressRow(app.t('arena:leaderboards.subtitle'));
   await app.expectText(app.t('arena:leaderboards.global.offTitle'));
   await capture('arena-leaderboard-off');
   await page.getByRole('switch').click();
   await app.expectText(app.t('arena:leaderboards.ownRank'));
   await capture('arena-leaderboard');
-  await pressRow(app, 'Kettlebelle');
+  await app.pressRow('Kettlebelle');
   await capture('arena-player-menu');
   await app.press(app.t('arena:moderation.block'));
   await page.getByRole('alertdialog').getByRole('button').first().click();
@@ -211,7 +211,7 @@ test('a clan for a visitor and for its founder, and wins', async ({ app, capture
   await app.restart(`/clan/${VISITED_CLAN.id}`);
   await app.expectText(app.t('arena:battle.status.bye'));
   await capture('arena-clan-bye');
-  await pressRow(app, LONG_NICKNAME);
+  await app.pressRow(LONG_NICKNAME);
   await app.expectText(app.t('arena:clan.transfer'));
   await capture('arena-member-menu');
 

@@ -32,7 +32,6 @@ test('the timeline and steps', async ({ app, capture, page }) => {
 });
 
 test('a hint, and the settings of health, calendars and reminders', async ({ app, capture, page }) => {
-  const openRow = (name: string) => page.getByRole('button', { name }).first().click();
   await app.open();
   await app.control(({ services }) => services.clock.advance(3_600_000));
   await app.expectText(app.t('hints:nothingLogged.title'));
@@ -41,7 +40,7 @@ test('a hint, and the settings of health, calendars and reminders', async ({ app
   await openSettings(app);
   await page.getByText(app.t('hints:settingNote')).scrollIntoViewIfNeeded();
   await capture('day-settings');
-  await openRow(app.t('health:platforms.healthKit'));
+  await app.pressRow(app.t('health:platforms.healthKit'));
   await capture('day-health-connect');
   await app.control(({ services }) => services.health.state.setState({ status: 'denied' }));
   await app.press(app.t('health:connect.action'));
@@ -54,14 +53,14 @@ test('a hint, and the settings of health, calendars and reminders', async ({ app
   await capture('day-health-connected-end');
   await app.goBack();
 
-  await openRow(app.t('blocks:calendars.title'));
+  await app.pressRow(app.t('blocks:calendars.title'));
   await capture('day-calendars-intro');
   await app.press(app.t('continue'));
   await page.getByRole('checkbox', { name: 'Work' }).click();
   await capture('day-calendars');
   await app.goBack();
 
-  await openRow(app.t('reminders:title'));
+  await app.pressRow(app.t('reminders:title'));
   await capture('day-reminders-intro');
   await app.press(app.t('reminders:intro.action'));
   await capture('day-reminders');
@@ -70,7 +69,7 @@ test('a hint, and the settings of health, calendars and reminders', async ({ app
   await app.control(({ services }) => services.permissions.setStatus('exactAlarms', 'denied'));
   await app.restart();
   await openSettings(app);
-  await openRow(app.t('reminders:title'));
+  await app.pressRow(app.t('reminders:title'));
   await app.expectText(app.t('settings:exactAlarms.title'));
   await capture('day-reminders-late');
 });

@@ -8,7 +8,7 @@ import { signUp } from '../support/account';
 import { stubResult } from '../support/callables';
 import { scrollToEnd } from '../support/scrollToEnd';
 import { test } from '../support/test';
-import { fillSet, pressRow, THURSDAY, tickSet, toggleOption } from '../support/workouts';
+import { fillSet, THURSDAY, tickSet, toggleOption } from '../support/workouts';
 
 test('Building and editing a plan', async ({ app, capture }) => {
   const { t } = app;
@@ -25,14 +25,14 @@ test('Building and editing a plan', async ({ app, capture }) => {
   await app.press(t('workouts:setup.save'));
   await capture('workouts-plan-rest-day');
 
-  await pressRow(app, t('workouts:week.rest', { day: '' }));
+  await app.pressRow(t('workouts:week.rest', { day: '' }));
   await capture('workouts-plan-day-rest');
   await app.goBack();
   await app.press(t('workouts:today.next'));
   await capture('workouts-plan-day');
   await scrollToEnd(app);
   await capture('workouts-plan-day-end');
-  await pressRow(app, t('workouts:routine.options', { name: '' }));
+  await app.pressRow(t('workouts:routine.options', { name: '' }));
   await capture('workouts-plan-exercise-menu');
   await app.press(t('workouts:target.title'));
   await app.fill(t('workouts:target.maxReps'), '2');
@@ -113,13 +113,13 @@ test('History, records and strength', async ({ app, capture }) => {
   await capture('workouts-history-tab');
   await scrollToEnd(app);
   await capture('workouts-history-tab-end');
-  await pressRow(app, t('workouts:strength.tileCaption'));
+  await app.pressRow(t('workouts:strength.tileCaption'));
   await capture('workouts-history-strength');
   await app.goBack();
 
   await app.press(t('workouts:history.title'));
   await capture('workouts-history-month');
-  await pressRow(app, t('workouts:focus.upper'));
+  await app.pressRow(t('workouts:focus.upper'));
   await capture('workouts-history-workout');
   await app.press(t('workouts:session.options'));
   await capture('workouts-history-menu');
@@ -144,7 +144,7 @@ test('Empty states and own exercises', async ({ app, capture }) => {
   const { t } = app;
   await app.open();
   await app.openTab('Workouts');
-  await pressRow(app, t('workouts:strength.tileCaption'));
+  await app.pressRow(t('workouts:strength.tileCaption'));
   await capture('workouts-empty-strength');
   await app.goBack();
   await app.press(t('workouts:history.title'));
@@ -172,7 +172,7 @@ test('Empty states and own exercises', async ({ app, capture }) => {
   await app.press(t('workouts:session.finish'));
   await capture('workouts-empty-discard');
   await app.press(t('workouts:session.keepGoing'));
-  await pressRow(app, 'Pendulum squat');
+  await app.pressRow('Pendulum squat');
   await app.choose(t('workouts:history.title'));
   await capture('workouts-empty-exercise-sets');
 });
@@ -205,7 +205,7 @@ test('A workout that another phone deletes', async ({ app, capture }) => {
   await app.open({ records: putWorkout(workout), beforeStart: () => signUp(app) });
   await app.openTab('Workouts');
   await app.press(t('workouts:history.title'));
-  await pressRow(app, t('workouts:focus.push'));
+  await app.pressRow(t('workouts:focus.push'));
   await app.getButton(t('workouts:session.options')).waitFor();
 
   await stubResult(app, syncDaysContract, {

@@ -41,10 +41,7 @@ export class AppDriver {
     await this.page.routeWebSocket(/\/(hot|message)/, () => undefined);
     await this.page.goto('/');
 
-    await this.control(
-      ({ services }, localTime) => services.clock.setNow(new Date(localTime).getTime()),
-      time,
-    );
+    await this.setTime(time);
     if (diary === 'empty') await this.control((controls) => controls.skipOnboarding());
     if (typeof diary === 'number')
       await this.control((controls, dayCount) => controls.loadSampleDiary(dayCount), diary);
@@ -69,6 +66,14 @@ export class AppDriver {
     return controls.evaluate(action as (controls: PreviewControls, argument: unknown) => Result, argument);
   }
 
+  /** Sets the app's clock to a local time, such as `2027-01-07T09:41`. */
+  async setTime(time: string): Promise<void> {
+    await this.control(
+      ({ services }, localTime) => services.clock.setNow(new Date(localTime).getTime()),
+      time,
+    );
+  }
+
   getButton(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name, exact: true });
   }
@@ -81,6 +86,11 @@ export class AppDriver {
   /** Presses a button. Where a sheet repeats a name, its button is the one pressed. */
   async press(name: string | RegExp): Promise<void> {
     await this.getButton(name).last().click();
+  }
+
+  /** Presses the first row or card whose text includes `text`. */
+  async pressRow(text: string): Promise<void> {
+    await this.page.getByRole('button', { name: text }).first().click();
   }
 
   async choose(name: string | RegExp): Promise<void> {

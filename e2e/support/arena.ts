@@ -6,11 +6,6 @@ import { TEST_PASSWORD } from '@dayring/dev/testLogins';
 import { signUp } from './account';
 import type { AppDriver } from './appDriver';
 
-/** Presses the row or card that contains `text`. */
-export async function pressRow(app: AppDriver, text: string): Promise<void> {
-  await app.page.getByRole('button', { name: text }).first().click();
-}
-
 /** Goes from the Arena tab through the nickname form, and returns the nickname. */
 export async function chooseNickname(app: AppDriver): Promise<string> {
   const nickname = createUniqueName('Fox');
@@ -34,11 +29,11 @@ export async function openAsPlayer(
 /** Goes from the Arena tab to the screen of a new clan, and returns its name. */
 export async function foundClan(app: AppDriver): Promise<string> {
   const name = createUniqueName('Owls');
-  await pressRow(app, app.t('arena:clans.subtitle'));
+  await app.pressRow(app.t('arena:clans.subtitle'));
   await app.press(app.t('arena:clans.create'));
   await app.fill(app.t('arena:clan.name'), name);
   await app.press(app.t('save'));
-  await pressRow(app, name);
+  await app.pressRow(name);
   await app.expectText(app.t('arena:invite.title.clan'));
   return name;
 }
@@ -66,8 +61,4 @@ export async function seedArena(app: AppDriver, email: string): Promise<void> {
     failOnStatusCode: true,
     timeout: 0,
   });
-}
-
-export async function setTime(app: AppDriver, time: string): Promise<void> {
-  await app.control(({ services }, localTime) => services.clock.setNow(new Date(localTime).getTime()), time);
 }

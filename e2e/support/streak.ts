@@ -8,7 +8,7 @@ import { range } from 'es-toolkit';
 import { type AppDriver, TODAY } from './appDriver';
 
 export async function setDate(app: AppDriver, date: string): Promise<void> {
-  await app.control(({ services }, time) => services.clock.setNow(new Date(time).getTime()), `${date}T13:30`);
+  await app.setTime(`${date}T13:30`);
 }
 
 /** Logs water on each of the days, with the clock set to that day. It is meant for `beforeStart`. */

@@ -23,8 +23,3 @@ export async function toggleOption(app: AppDriver, name: string): Promise<void> 
 export async function tickSet(app: AppDriver, number: number): Promise<void> {
   await toggleOption(app, app.t('workouts:sets.done', { name: getSetName(app, number) }));
 }
-
-/** Presses the first button whose text includes `text`. */
-export async function pressRow(app: AppDriver, text: string): Promise<void> {
-  await app.page.getByRole('button', { name: text }).first().click();
-}

@@ -1,10 +1,10 @@
 import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { View } from 'react-native';
+import { Bar } from 'react-native-progress';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ColorName } from '../../constants/themes';
-import { motion, radius } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
 
 interface ProgressBarProps {
@@ -18,11 +18,8 @@ interface ProgressBarProps {
 
 export function ProgressBar({ progress, label, color = 'primary', height = 6 }: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
   const percent = Math.round(clamp(progress, 0, 1) * 100);
-  // An offset keeps the end round at any length, where a scale would flatten it.
-  const fillStyle = useAnimatedStyle(() => ({
-    left: withTiming(`${percent - 100}%`, { duration: motion.slowMs }),
-  }));
 
   return (
     <View
@@ -32,14 +29,17 @@ export function ProgressBar({ progress, label, color = 'primary', height = 6 }: 
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { height, backgroundColor: colors.border }]}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, fillStyle]} />
+      <Bar
+        progress={progress}
+        animated={!isMotionReduced}
+        width={null}
+        height={height}
+        borderWidth={0}
+        borderRadius={height / 2}
+        color={colors[color]}
+        unfilledColor={colors.border}
+      />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { borderRadius: radius.round, overflow: 'hidden' },
-  fill: { width: '100%', height: '100%', borderRadius: radius.round },
-});

@@ -1,5 +1,6 @@
 import {
   calculateMacroKcal,
+  FIBER_KCAL_PER_GRAM,
   KCAL_PER_GRAM,
   MACRO_NAMES,
   type Macros,
@@ -9,7 +10,6 @@ import type { NumberRange } from '@dayring/core/units/numberRange';
 import { sumBy } from 'es-toolkit';
 
 const ALCOHOL_KCAL_PER_GRAM = 7;
-const FIBER_KCAL_PER_GRAM = 2;
 /** Covers rounding on labels, and organic acids, which no source lists. */
 const TOLERANCE_KCAL = 20;
 const TOLERANCE_RATIO = 0.1;

@@ -42,7 +42,7 @@ const catalog = openNodeCatalog(databasePath);
 afterAll(() => catalog.close());
 
 describe('getFoods', () => {
-  it('returns a product with a tidy name, art, portions and only the nutrients that are known', async () => {
+  it('returns a product with a normalized name, art, portions and only the nutrients that are known', async () => {
     expect(await catalog.getFoods(['fdc:1'])).toStrictEqual([
       {
         id: 'fdc:1',

@@ -7,7 +7,7 @@ import { keyBy, memoize, sumBy } from 'es-toolkit';
 
 import { hasFluidPortion, mapGenericPortions, mapProductPortions } from './mapPortions';
 import type { SourceFood } from './sourceFood';
-import { tidyBrand, tidyGenericName, tidyProductName } from './tidyName';
+import { normalizeBrand, normalizeGenericName, normalizeProductName } from './normalizeName';
 import { roundNutrients } from '../roundNutrients';
 import type { StandardReferenceFood } from '../usda/readStandardReference';
 
@@ -43,7 +43,7 @@ export interface ImportedFood {
   barcodes: string[];
 }
 
-const tidyBrandOnce = memoize(tidyBrand);
+const normalizeBrandOnce = memoize(normalizeBrand);
 
 /** An impossible figure for an optional nutrient becomes unknown, and the food is kept. */
 function readOptionalNutrient(value: number | null, maxValue: number): number | undefined {
@@ -51,7 +51,7 @@ function readOptionalNutrient(value: number | null, maxValue: number): number | 
 }
 
 export function importStandardReferenceFood(food: StandardReferenceFood): ImportedFood {
-  const name = tidyGenericName(food.name);
+  const name = normalizeGenericName(food.name);
   return {
     dataset: DATASETS_BY_NAME.standardReference,
     number: Number(food.ndbNumber),
@@ -68,8 +68,8 @@ export function importStandardReferenceFood(food: StandardReferenceFood): Import
 export function importSourceFood(food: SourceFood): ImportedFood {
   const dataset = DATASETS_BY_SOURCE[food.source];
   const isGeneric = dataset.group === 'generic';
-  const brand = tidyBrandOnce(food.brand ?? '');
-  const name = isGeneric ? tidyGenericName(food.name) : tidyProductName(food.name, brand);
+  const brand = normalizeBrandOnce(food.brand ?? '');
+  const name = isGeneric ? normalizeGenericName(food.name) : normalizeProductName(food.name, brand);
   return {
     dataset,
     number: Number(food.id.split(':')[1]),

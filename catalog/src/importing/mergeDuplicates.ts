@@ -39,9 +39,12 @@ function hasSameFigures(first: Nutrients, second: Nutrients): boolean {
 }
 
 /** Products with different figures stay apart, so that a barcode gives the figures on its own label. */
-function mergeNamesakes(namesakes: readonly ImportedFood[], brand: string | undefined): ImportedFood[] {
+function mergeSameNameFoods(
+  sameNameFoods: readonly ImportedFood[],
+  brand: string | undefined,
+): ImportedFood[] {
   const mergedFoods: ImportedFood[] = [];
-  for (const food of namesakes) {
+  for (const food of sameNameFoods) {
     const original = mergedFoods.find(
       ({ per100 }) => food.dataset.group === 'generic' || hasSameFigures(per100, food.per100),
     );
@@ -65,7 +68,7 @@ export function mergeDuplicates(foods: readonly ImportedFood[]): ImportedFood[] 
     return groupFoods(
       brandFoods,
       ({ dataset, namePhrase }) => `${dataset.source} ${namePhrase.stems.join(' ')}`,
-    ).flatMap((namesakes) => mergeNamesakes(namesakes, brand));
+    ).flatMap((sameNameFoods) => mergeSameNameFoods(sameNameFoods, brand));
   });
 }
 

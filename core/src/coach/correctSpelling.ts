@@ -60,7 +60,7 @@ const getWordsByInitial = once(() => {
 });
 
 /** True for swapped neighbours and for a letter typed too often or too seldom, which rarely make another word. */
-function isSlip(typedWord: string, word: string): boolean {
+function isKeystrokeError(typedWord: string, word: string): boolean {
   const sortLetters = (text: string): string => [...text].sort().join('');
   return (
     typedWord.replace(REPEATED_LETTER, '$1') === word.replace(REPEATED_LETTER, '$1') ||
@@ -115,7 +115,7 @@ export function correctSpelling(token: Token): Token {
 
   const words = getWordsByInitial()[token.text.charAt(0)] ?? [];
   const correction =
-    words.find(({ text }) => isSlip(token.text, text) || isVerbForm(token.text, text)) ??
+    words.find(({ text }) => isKeystrokeError(token.text, text) || isVerbForm(token.text, text)) ??
     words.find((word) => isMisspelling(token, word) || lacksVowel(token, word));
   return correction === undefined ? token : { ...token, text: correction.text, stem: correction.stem };
 }

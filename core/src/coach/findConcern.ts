@@ -28,7 +28,7 @@ function listPhrases(part: Exclude<keyof ConcernGrammar, 'signs'>): string[] {
 }
 
 const findSign = createCombinationFinder([ENGLISH_CONCERNS.signs, RUSSIAN_CONCERNS.signs]);
-const findHarmless = createPhraseFinder(...listPhrases('harmless'));
+const findHarmlessPhrases = createPhraseFinder(...listPhrases('harmless'));
 const findQuittingFood = createPhraseFinder(...listPhrases('quittingFood'));
 const findGoalWeight = createPhraseFinder(...listPhrases('goalWeight'));
 const mentionsDailyIntake = createPhraseTest(...listPhrases('dailyIntake'));
@@ -112,7 +112,7 @@ const COMPUTED_SIGNS = [
 /** Returns the most urgent concern that `messageTokens` mention. They have their synonyms replaced. */
 export function findConcern(messageTokens: readonly Token[]): Concern | null {
   const unpaddedTokens = removePadding(messageTokens);
-  const harmlessTokens = new Set(listSpanTokens(unpaddedTokens, findHarmless(unpaddedTokens)));
+  const harmlessTokens = new Set(listSpanTokens(unpaddedTokens, findHarmlessPhrases(unpaddedTokens)));
   // Some signs need a pronoun that is padding elsewhere: "я толстая".
   const readings = [unpaddedTokens, messageTokens].map((tokens) =>
     tokens.filter((token) => token.text !== ',' && !harmlessTokens.has(token)),

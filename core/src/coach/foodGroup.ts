@@ -5,7 +5,7 @@ import { FOOD_GROUPS } from './vocabulary/foodGroups';
 import type { LocalizedText } from '../language/locale';
 import { createPhraseReader } from '../language/phraseReader';
 import { findSpans } from '../language/reader';
-import { tokenize } from '../language/tokenize';
+import { tokenizeText } from '../language/tokenize';
 
 export type FoodNameTest = (name: LocalizedText) => boolean;
 
@@ -14,17 +14,17 @@ const MEMBER_READERS = mapValues(FOOD_GROUPS, ({ members }) => createPhraseReade
 
 /** Returns the key of the group that all of `subject` names. */
 export function findFoodGroup(subject: string): string | null {
-  const tokens = tokenize(subject, 'en');
+  const tokens = tokenizeText(subject, 'en');
   const span = readGroupName(tokens, 0);
   return span?.end === tokens.length ? span.value : null;
 }
 
 /** Returns a test for the foods that `subject` covers: by its words, or as a group, so that "fish" covers salmon. */
 export function createFoodNameTest(subject: string): FoodNameTest {
-  const stems = tokenize(subject, 'en').map(({ stem }) => stem);
+  const stems = tokenizeText(subject, 'en').map(({ stem }) => stem);
   const readMember = MEMBER_READERS[findFoodGroup(subject) ?? ''];
   return (name) => {
-    const tokens = tokenize(`${name.en} ${name.ru}`, 'en');
+    const tokens = tokenizeText(`${name.en} ${name.ru}`, 'en');
     const hasEveryWord = stems.every((stem) => tokens.some((token) => token.stem === stem));
     return hasEveryWord || (readMember !== undefined && findSpans(tokens, readMember).length > 0);
   };

@@ -7,7 +7,7 @@ import type { FoodCatalog } from '../food/foodCatalog';
 import type { FoodMatch } from '../food/search/findMatches';
 import type { PersonalFood } from '../food/search/personalFoods';
 import type { Locale } from '../language/locale';
-import { joinTokens, type Token, tokenize } from '../language/tokenize';
+import { joinTokens, type Token, tokenizeText } from '../language/tokenize';
 import type { LibraryExercise } from '../workouts/ownExercise';
 
 /** A whole name in some inflection. "Christmas" is only part of one, and "money" only resembles one. */
@@ -37,7 +37,7 @@ export interface LexiconSources {
 
 /** The search for exercises also matches the beginning of a word, which finds the adductor machine by "add". */
 function hasWordOf(tokens: readonly Token[], { name }: LibraryExercise): boolean {
-  const stems = tokenize(`${name.en} ${name.ru}`, 'en').map(({ stem }) => stem);
+  const stems = tokenizeText(`${name.en} ${name.ru}`, 'en').map(({ stem }) => stem);
   return tokens.some(({ stem }) => stems.includes(stem));
 }
 

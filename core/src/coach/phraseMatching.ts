@@ -3,7 +3,7 @@ import { once, uniq } from 'es-toolkit';
 import type { Combinations } from './vocabulary/coachGrammar';
 import { createPhraseReader, type Vocabulary } from '../language/phraseReader';
 import { findSpans, type Span } from '../language/reader';
-import { type Token, tokenize } from '../language/tokenize';
+import { type Token, tokenizeText } from '../language/tokenize';
 
 type SpanFinder<Value> = (tokens: readonly Token[]) => Span<Value>[];
 
@@ -50,7 +50,7 @@ export function createSynonymReplacer(
   return (tokens) => {
     const replacedTokens = [...tokens];
     for (const { value, start, end } of findSpans(tokens, readSynonym).reverse()) {
-      const words = tokenize(value, 'en').map((token) => ({ ...token, gap: ' ' }));
+      const words = tokenizeText(value, 'en').map((token) => ({ ...token, gap: ' ' }));
       replacedTokens.splice(start, end - start, ...words);
     }
     return replacedTokens;

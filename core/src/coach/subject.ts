@@ -3,7 +3,7 @@ import { dropRightWhile, dropWhile } from 'es-toolkit';
 import { createPhraseTest } from './phraseMatching';
 import { listGrammarParts } from './vocabulary/grammars';
 import type { Locale } from '../language/locale';
-import { joinTokens, type Token, tokenize } from '../language/tokenize';
+import { joinTokens, type Token, tokenizeText } from '../language/tokenize';
 
 const hasAlternativeWord = createPhraseTest(...listGrammarParts('alternatives'));
 const hasConjunction = createPhraseTest(...listGrammarParts('conjunctions'));
@@ -40,13 +40,13 @@ export function listRuns(tokens: readonly Token[], isIncluded: (token: Token) =>
 /** Splits "rice or pasta" and "rice with pasta" into the foods to compare. */
 export function splitComparedFoods(subject: string, locale: Locale): string[] {
   const names = splitSubject(subject, locale);
-  const parts = listRuns(tokenize(subject, locale), (token) => !hasComparisonPreposition([token]));
+  const parts = listRuns(tokenizeText(subject, locale), (token) => !hasComparisonPreposition([token]));
   return names.length > 1 ? names : parts.map(joinTokens);
 }
 
 /** Splits "fish, eggs or milk" into its three parts. */
 export function splitSubject(subject: string, locale: Locale): string[] {
-  return listRuns(tokenize(subject, locale), (token) => !isListSeparator(token))
+  return listRuns(tokenizeText(subject, locale), (token) => !isListSeparator(token))
     .map((part) => joinTokens(trimConnectors(part)))
     .filter((part) => part !== '');
 }

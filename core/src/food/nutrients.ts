@@ -8,6 +8,7 @@ export type MacroName = (typeof MACRO_NAMES)[number];
 export const OPTIONAL_NUTRIENT_NAMES = ['fiberGrams', 'sugarGrams', 'sodiumMilligrams'] as const;
 
 export const KCAL_PER_GRAM: Record<MacroName, number> = { proteinGrams: 4, carbsGrams: 4, fatGrams: 9 };
+export const FIBER_KCAL_PER_GRAM = 2;
 export const KILOJOULES_PER_KCAL = 4.184;
 
 const quantitySchema = z.number().nonnegative();

@@ -2,11 +2,11 @@ import { describe, expect, it } from 'vitest';
 
 import { createPhraseReader, type Vocabulary } from './phraseReader';
 import { findSpans } from './reader';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenize';
 
 function findKeys(vocabulary: Vocabulary<string>, text: string, allowsTypos = false) {
   const readPhrase = createPhraseReader([vocabulary], { allowsTypos });
-  return findSpans(tokenize(text, 'en'), readPhrase).map((span) => span.value);
+  return findSpans(tokenizeText(text, 'en'), readPhrase).map((span) => span.value);
 }
 
 describe('createPhraseReader', () => {

@@ -2,10 +2,10 @@ import { describe, expect, it } from 'vitest';
 
 import { findSpans } from './reader';
 import { readNumber } from './readNumber';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenize';
 
 function findNumbers(text: string) {
-  return findSpans(tokenize(text, 'en'), readNumber).map((span) => span.value);
+  return findSpans(tokenizeText(text, 'en'), readNumber).map((span) => span.value);
 }
 
 describe('readNumber', () => {

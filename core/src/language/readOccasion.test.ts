@@ -1,15 +1,22 @@
 import { describe, expect, it } from 'vitest';
 
-import { extractOccasion } from './readOccasion';
-import { joinTokens, tokenize } from './tokenize';
+import { removeSpans } from './reader';
+import { findOccasionSpans } from './readOccasion';
+import { joinTokens, tokenizeText } from './tokenize';
 
 const WEDNESDAY = '2026-03-11';
 
 function readText(text: string) {
-  return extractOccasion(tokenize(text, 'en'), WEDNESDAY);
+  const tokens = tokenizeText(text, 'en');
+  const { days, slots, dayParts } = findOccasionSpans(tokens, WEDNESDAY);
+  return {
+    date: days[0]?.value ?? null,
+    slot: (slots[0] ?? dayParts[0])?.value ?? null,
+    remainingTokens: removeSpans(tokens, [...days, ...slots, ...dayParts]),
+  };
 }
 
-describe('extractOccasion', () => {
+describe('findOccasionSpans', () => {
   it.each([
     ['yesterday', '2026-03-10'],
     ['yesteday', '2026-03-10'],

@@ -1,5 +1,5 @@
 import { createPhraseReader, createPhraseSkipper, type Vocabulary } from './phraseReader';
-import { excludeOverlaps, findSpans, type Reader, removeSpans, type Span } from './reader';
+import { excludeOverlaps, findSpans, type Reader, type Span } from './reader';
 import { readNumber } from './readNumber';
 import type { Token } from './tokenize';
 import type { MealSlot } from '../diary/mealSlot';
@@ -103,17 +103,4 @@ export function findOccasionSpans(tokens: readonly Token[], today: LocalDate): O
   // "завтра" is a day, and not a mistyped "завтрак".
   const slots = excludeOverlaps(findSpans(tokens, readSlot), [...lookalikes, ...days]);
   return { days, slots, dayParts: findSpans(tokens, readDayPart) };
-}
-
-/** Returns the first day and slot that `tokens` name, and the tokens that say something else. */
-export function extractOccasion(
-  tokens: readonly Token[],
-  today: LocalDate,
-): Occasion & { remainingTokens: Token[] } {
-  const { days, slots, dayParts } = findOccasionSpans(tokens, today);
-  return {
-    date: days[0]?.value ?? null,
-    slot: (slots[0] ?? dayParts[0])?.value ?? null,
-    remainingTokens: removeSpans(tokens, [...days, ...slots, ...dayParts]),
-  };
 }

@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import { findFirstValue } from './reader';
+import { findSpans } from './reader';
 import { readQuantity } from './readQuantity';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenize';
 
 function findQuantity(text: string) {
-  return findFirstValue(tokenize(text, 'en'), readQuantity);
+  return findSpans(tokenizeText(text, 'en'), readQuantity)[0]?.value ?? null;
 }
 
 describe('readQuantity', () => {

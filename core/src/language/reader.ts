@@ -22,10 +22,6 @@ export function findSpans<Value>(tokens: readonly Token[], read: Reader<Value>):
   return spans;
 }
 
-export function findFirstValue<Value>(tokens: readonly Token[], read: Reader<Value>): Value | null {
-  return findSpans(tokens, read)[0]?.value ?? null;
-}
-
 export function removeSpans(tokens: readonly Token[], spans: readonly Span<unknown>[]): Token[] {
   const remainingTokens: (Token | null)[] = [...tokens];
   for (const { start, end } of spans) remainingTokens.fill(null, start, end);

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { joinTokens, tokenize } from './tokenize';
+import { joinTokens, tokenizeText } from './tokenize';
 
 function listTexts(text: string) {
-  return tokenize(text, 'en').map((token) => token.text);
+  return tokenizeText(text, 'en').map((token) => token.text);
 }
 
-describe('tokenize', () => {
+describe('tokenizeText', () => {
   it('folds case, accents, apostrophes and "ё"', () => {
     expect(listTexts('I’m Café МЁД')).toEqual(['im', 'cafe', 'мед']);
   });
@@ -33,7 +33,7 @@ describe('tokenize', () => {
     ['½', 'en', 0.5],
     ['1/0', 'en', null],
   ] as const)('reads "%s" in "%s" as %s', (text, locale, expectedValue) => {
-    expect(tokenize(text, locale).map((token) => token.value)).toEqual([expectedValue]);
+    expect(tokenizeText(text, locale).map((token) => token.value)).toEqual([expectedValue]);
   });
 });
 
@@ -41,6 +41,6 @@ describe('joinTokens', () => {
   it('restores the text as it was typed', () => {
     const text = 'Coca-Cola, полбанки 3,2%';
 
-    expect(joinTokens(tokenize(text, 'ru'))).toBe(text);
+    expect(joinTokens(tokenizeText(text, 'ru'))).toBe(text);
   });
 });

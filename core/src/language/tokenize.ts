@@ -45,7 +45,7 @@ function parseFraction(text: string): number | null {
 }
 
 /** Splits `text` in either language. `locale` decides only whether "1,500" is 1500 or 1.5. */
-export function tokenize(text: string, locale: Locale): Token[] {
+export function tokenizeText(text: string, locale: Locale): Token[] {
   const tokens: Token[] = [];
   let previousEnd = 0;
   for (const match of text.matchAll(TOKEN)) {

@@ -18,7 +18,7 @@ import type { NameMatch } from '../food/search/findNames';
 import { MATCH_STRENGTHS } from '../food/search/parseQuery';
 import { createPhrase } from '../food/search/phrase';
 import { createPhraseSkipper } from '../language/phraseReader';
-import { tokenize } from '../language/tokenize';
+import { tokenizeText } from '../language/tokenize';
 
 /** A food whose name is within a description. */
 export interface ClosestFood {
@@ -186,7 +186,7 @@ export async function findClosestFoods(
   const clauseWords = words.slice(mainWords.length);
   const [firstClauseWord] = clauseWords;
   if (foods.length > 0 || firstClauseWord === undefined) return foods;
-  const isDefinition = skipDefinition(tokenize(firstClauseWord.linkText, 'en'), 0) > 0;
+  const isDefinition = skipDefinition(tokenizeText(firstClauseWord.linkText, 'en'), 0) > 0;
   return isDefinition || heads.every(isVague)
     ? (await findClosestFoods(clauseWords, matcher)).map((food) => ({ ...food, isExact: false }))
     : [];

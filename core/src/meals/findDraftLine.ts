@@ -5,10 +5,10 @@ import { isWeight } from './mealElement';
 import { interpretTrailingQuantity } from './parseFoodQuery';
 import { readNumber } from '../language/readNumber';
 import type { Quantity } from '../language/readQuantity';
-import { joinTokens, type Token, tokenize } from '../language/tokenize';
+import { joinTokens, type Token, tokenizeText } from '../language/tokenize';
 
 export function listStems(text: string): string[] {
-  return tokenize(text, 'en').flatMap(({ kind, stem }) => (kind === 'word' ? [stem] : []));
+  return tokenizeText(text, 'en').flatMap(({ kind, stem }) => (kind === 'word' ? [stem] : []));
 }
 
 /** Returns the line that shares the most words with `text`, and among equals the one with the fewest others. */

@@ -7,7 +7,7 @@ import { splitWords } from '../language/normalizeText';
 const MAX_PLAIN_NAME_WORD_COUNT = 6;
 
 /** Whether `line` is an exact match, or a short text that resembles its food's name: "bananna", but not "hello" for jello. */
-function isConvincing({ foodText, food, isApproximate }: DraftLine): boolean {
+function isConfidentMatch({ foodText, food, isApproximate }: DraftLine): boolean {
   const listInitials = (text: string): string[] => splitWords(text).map((word) => word.charAt(0));
   const initials = listInitials(foodText);
   const resemblesName = intersection(initials, listInitials(`${food.name.en} ${food.name.ru}`)).length > 0;
@@ -29,13 +29,13 @@ export function isMeal(
     .filter((span) => span !== null);
   if (mentionsEating || quantities.some(({ value }) => value.unit === 'g' && value.isPartitive)) return true;
 
-  const convincingLines = lines.filter(isConvincing);
+  const confidentLines = lines.filter(isConfidentMatch);
   const unknownCount = unresolvedParts.filter((part) => part.reason === 'unknownFood').length;
   if (quantities.some(({ value }) => value.unit !== null))
-    return convincingLines.length > 0 || unknownCount === 0;
+    return confidentLines.length > 0 || unknownCount === 0;
 
-  const beginsWithFood = convincingLines[0]?.foodText.startsWith(firstWord.text) === true;
+  const beginsWithFood = confidentLines[0]?.foodText.startsWith(firstWord.text) === true;
   const hasCountedFood = quantities.length > 0 && lines.some((line) => !line.isApproximate);
   const hasOnlyBadAmounts = lines.length === 0 && unknownCount === 0;
-  return hasOnlyBadAmounts || ((beginsWithFood || hasCountedFood) && convincingLines.length >= unknownCount);
+  return hasOnlyBadAmounts || ((beginsWithFood || hasCountedFood) && confidentLines.length >= unknownCount);
 }

@@ -11,7 +11,7 @@ import type { Food } from '../food/food';
 import type { FoodMatch } from '../food/search/findMatches';
 import { createPhraseSkipper } from '../language/phraseReader';
 import { findSpans } from '../language/reader';
-import { type Token, tokenize } from '../language/tokenize';
+import { type Token, tokenizeText } from '../language/tokenize';
 
 /** A match of this quality or more has its words in the order of the name. */
 const MIN_ORDERED_NAME_QUALITY = 0.93;
@@ -22,7 +22,7 @@ const skipTopping = createPhraseSkipper(ENGLISH_MEALS.toppings, RUSSIAN_MEALS.to
 const skipFixedDish = createPhraseSkipper(ENGLISH_MEALS.fixedDishes, RUSSIAN_MEALS.fixedDishes);
 
 function hasLink(name: string): boolean {
-  return findSpans(tokenize(name, 'en'), readFunctionWord).some(
+  return findSpans(tokenizeText(name, 'en'), readFunctionWord).some(
     ({ value }) => value === 'and' || value === 'with',
   );
 }
@@ -66,7 +66,7 @@ export function isNameOf(words: readonly NameWord[], match: FoodMatch, grams: nu
   }
 
   const isCombination = Object.values(match.food.name).some(hasLink);
-  if (!isCombination || isEqual(listStems(tokens), listStems(tokenize(name, 'en')))) return false;
+  if (!isCombination || isEqual(listStems(tokens), listStems(tokenizeText(name, 'en')))) return false;
   if (links.includes('with')) {
     return grams === null ? !isServedSeparately(words, secondIndex) : isServingOf(match.food, grams);
   }

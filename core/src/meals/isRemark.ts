@@ -4,7 +4,7 @@ import { RUSSIAN_MEALS } from './vocabulary/russian';
 import { createPhraseSkipper } from '../language/phraseReader';
 import { skipArticle } from '../language/readNumber';
 import { skipPercent } from '../language/readQuantity';
-import { type Token, tokenize } from '../language/tokenize';
+import { type Token, tokenizeText } from '../language/tokenize';
 
 const skipRemarkWord = createPhraseSkipper(
   ENGLISH_MEALS.remarkWords,
@@ -19,7 +19,7 @@ function skipPercentage(tokens: readonly Token[], start: number): number {
 
 /** Whether `text` has no amount, and only words that are known not to be food: "seasoned", "to complement the meal". */
 export function isRemark(text: string): boolean {
-  const tokens = tokenize(text, 'en');
+  const tokens = tokenizeText(text, 'en');
   let start = 0;
   while (start < tokens.length) {
     const end = Math.max(

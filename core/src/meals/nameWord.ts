@@ -5,7 +5,7 @@ import { isRussianWord } from '../language/normalizeText';
 import { createPhraseReader, createPhraseSkipper } from '../language/phraseReader';
 import { findSpans } from '../language/reader';
 import { hasRussianAdjectiveEnding } from '../language/stemWord';
-import { type Token, tokenize } from '../language/tokenize';
+import { type Token, tokenizeText } from '../language/tokenize';
 
 /** A word that may be part of a food's name, with what joins it to the word before. */
 export interface NameWord {
@@ -28,11 +28,11 @@ export function isModifier({ tokens }: NameWord): boolean {
 }
 
 export function listStates(text: string): FoodState[] {
-  return findSpans(tokenize(text, 'en'), readState).map((span) => span.value);
+  return findSpans(tokenizeText(text, 'en'), readState).map((span) => span.value);
 }
 
 export function createNameWords(name: string): NameWord[] {
-  return tokenize(name, 'en').map((token) => ({
+  return tokenizeText(name, 'en').map((token) => ({
     text: token.source,
     tokens: [token],
     link: null,
@@ -66,7 +66,7 @@ export function listMainWords(words: readonly NameWord[]): NameWord[] {
     ({ link, linkText }, index) =>
       index > 0 &&
       (link === 'with' || link === 'description') &&
-      skipAlternative(tokenize(linkText, 'en'), 0) === 0,
+      skipAlternative(tokenizeText(linkText, 'en'), 0) === 0,
   );
   return words.slice(0, clauseIndex < 0 ? words.length : clauseIndex);
 }

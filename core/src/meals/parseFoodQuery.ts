@@ -1,7 +1,7 @@
 import type { Locale } from '../language/locale';
 import { findSpans } from '../language/reader';
 import { type Quantity, readQuantity } from '../language/readQuantity';
-import { joinTokens, type Token, tokenize } from '../language/tokenize';
+import { joinTokens, type Token, tokenizeText } from '../language/tokenize';
 
 export interface FoodQuery {
   foodText: string;
@@ -32,7 +32,7 @@ function joinName(tokens: readonly Token[]): string {
 
 /** Separates the amount at either end of a search query from the food. Without one, `foodText` is `text`. */
 export function parseFoodQuery(text: string, locale: Locale): FoodQuery {
-  const tokens = tokenize(text, locale);
+  const tokens = tokenizeText(text, locale);
   const spans = findSpans(tokens, readQuantity);
 
   const lastSpan = spans.at(-1);

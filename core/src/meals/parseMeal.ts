@@ -7,7 +7,7 @@ import type { Locale } from '../language/locale';
 import { createPhraseSkipper } from '../language/phraseReader';
 import type { Span } from '../language/reader';
 import { findOccasionSpans, type Occasion } from '../language/readOccasion';
-import { type Token, tokenize } from '../language/tokenize';
+import { type Token, tokenizeText } from '../language/tokenize';
 import type { LocalDate } from '../time/localDate';
 
 export interface ParsedMeal {
@@ -27,7 +27,7 @@ export function tokenizeMessage(text: string, locale: Locale): Token[] {
       `text must have at most ${MAX_MEAL_TEXT_LENGTH} characters, received ${text.length}`,
     );
   }
-  return tokenize(text.trim(), locale);
+  return tokenizeText(text.trim(), locale);
 }
 
 export function isQuestion(tokens: readonly Token[]): boolean {

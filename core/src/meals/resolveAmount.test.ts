@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { resolveAmount } from './resolveAmount';
 import type { Food } from '../food/food';
 import { readQuantity } from '../language/readQuantity';
-import { tokenize } from '../language/tokenize';
+import { tokenizeText } from '../language/tokenize';
 
 const PLAIN_FOOD: Food = {
   id: 'food',
@@ -22,7 +22,7 @@ const IN_PIECES: Partial<Food> = {
 };
 
 function resolveText(text: string, overrides: Partial<Food> = {}) {
-  return resolveAmount({ ...PLAIN_FOOD, ...overrides }, readQuantity(tokenize(text, 'en'), 0)!.value);
+  return resolveAmount({ ...PLAIN_FOOD, ...overrides }, readQuantity(tokenizeText(text, 'en'), 0)!.value);
 }
 
 describe('resolveAmount', () => {

@@ -2,7 +2,7 @@ import { isCookedDish, isModifier, listMainWords, listTokens, type NameWord } fr
 import { ENGLISH_MEALS } from './vocabulary/english';
 import { RUSSIAN_MEALS } from './vocabulary/russian';
 import { createPhraseSkipper } from '../language/phraseReader';
-import { tokenize } from '../language/tokenize';
+import { tokenizeText } from '../language/tokenize';
 
 const skipSeasoning = createPhraseSkipper(ENGLISH_MEALS.seasonings, RUSSIAN_MEALS.seasonings);
 const skipPotIngredient = createPhraseSkipper(
@@ -23,7 +23,7 @@ function consistsOf(words: readonly NameWord[], skipPhrase: typeof skipSeasoning
 
 /** Returns how many of `additions` continue the list in "salad made with lettuce, tomato and onion". */
 function countListedIngredients(dish: readonly NameWord[], additions: readonly NameWord[][]): number {
-  const opensRecipe = dish.some(({ linkText }) => skipRecipeLink(tokenize(linkText, 'en'), 0) > 0);
+  const opensRecipe = dish.some(({ linkText }) => skipRecipeLink(tokenizeText(linkText, 'en'), 0) > 0);
   if (!opensRecipe || additions[0]?.[0]?.link !== 'comma') return 0;
   const endIndex = additions.findIndex(([firstWord]) => firstWord?.link !== 'comma');
   return additions[endIndex]?.[0]?.link === 'and' ? endIndex + 1 : 0;

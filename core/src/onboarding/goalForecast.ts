@@ -1,8 +1,7 @@
 import { GOAL_OFFSET_KCAL } from '../profile/calculateTargets';
 import type { Goal } from '../profile/profile';
 import { KCAL_PER_BODY_KG } from '../progress/expenditure';
-
-const DAYS_PER_WEEK = 7;
+import { DAYS_PER_WEEK } from '../time/localDate';
 
 export interface GoalForecast {
   /** Unsigned. */

@@ -2,7 +2,7 @@ import { medianBy, sortBy } from 'es-toolkit';
 
 import { fitLine, type Point } from './fitLine';
 import type { IndexBucket } from '../records/dayIndex';
-import { addDays, countDaysBetween, type LocalDate, MS_PER_DAY } from '../time/localDate';
+import { DAYS_PER_WEEK, addDays, countDaysBetween, type LocalDate, MS_PER_DAY } from '../time/localDate';
 
 export interface WeighIn {
   date: LocalDate;
@@ -73,7 +73,7 @@ export function calculateWeeklyRateKg(weights: IndexBucket<number>, today: Local
     ({ date }) => date >= startDate && date <= today,
   );
   if (weighIns.length < MIN_RATE_WEIGH_IN_COUNT || countSpanDays(weighIns) < MIN_RATE_SPAN_DAYS) return null;
-  return fitLine(weighIns.map(convertToPoint)).slope * 7;
+  return fitLine(weighIns.map(convertToPoint)).slope * DAYS_PER_WEEK;
 }
 
 function sliceAround<Item>(items: readonly Item[], index: number, radius: number): Item[] {

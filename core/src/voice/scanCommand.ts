@@ -9,7 +9,7 @@ import { createPhraseReader } from '../language/phraseReader';
 import { findSpans, type Reader, removeSpans, type Span } from '../language/reader';
 import { findOccasionSpans } from '../language/readOccasion';
 import { type Quantity, readQuantity } from '../language/readQuantity';
-import { type Token, tokenize } from '../language/tokenize';
+import { type Token, tokenizeText } from '../language/tokenize';
 import type { LocalDate } from '../time/localDate';
 import type { UnitSystem } from '../units/units';
 import type { LibraryExercise } from '../workouts/ownExercise';
@@ -48,7 +48,7 @@ const readCommandWord = createPhraseReader<CommandWord>([
 const IGNORED_WORDS: readonly CommandWord[] = ['filler', 'iAm'];
 
 export function scanCommand(text: string, { locale, today }: CommandContext): ScannedCommand {
-  const allTokens = replaceVoiceSynonyms(replaceSynonyms(tokenize(text, locale)));
+  const allTokens = replaceVoiceSynonyms(replaceSynonyms(tokenizeText(text, locale)));
   const tokens = removeSpans(allTokens, findAmountInterruptions(allTokens)).filter(
     (token) => token.kind !== 'symbol' || token.text === '×',
   );

@@ -5,7 +5,7 @@ import {
   type ReplyValue,
   type Sentence,
 } from '@dayring/core/coach/reply';
-import { countDaysBetween, type LocalDate } from '@dayring/core/time/localDate';
+import { DAYS_PER_WEEK, countDaysBetween, type LocalDate } from '@dayring/core/time/localDate';
 import { convertFromMetric } from '@dayring/core/units/units';
 import { mapValues, upperFirst } from 'es-toolkit';
 
@@ -19,8 +19,6 @@ export interface ReplyFormatter {
   /** Returns "today", "yesterday", "tomorrow" or a date, as in the middle of a sentence. */
   formatDayName: (date: LocalDate) => string;
 }
-
-const DAYS_PER_WEEK = 7;
 
 /** Words the coach's replies. Days are named relative to `today`, the date of the message. */
 export function createReplyFormatter(formatter: Formatter, today: LocalDate): ReplyFormatter {

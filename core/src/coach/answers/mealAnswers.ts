@@ -1,6 +1,6 @@
 import type { CoachCatalog } from './question';
 import { createPhraseSkipper } from '../../language/phraseReader';
-import { joinTokens, tokenize } from '../../language/tokenize';
+import { joinTokens, tokenizeText } from '../../language/tokenize';
 import { correctMealDraft } from '../../meals/correctMealDraft';
 import { createMealDraft } from '../../meals/createMealDraft';
 import type { MealContext } from '../../meals/mealContext';
@@ -14,7 +14,7 @@ const skipLoggingRequest = createPhraseSkipper(ENGLISH_COACH.loggingRequests, RU
 
 /** Turns "Can you log two eggs?" into "two eggs", since the meal parser refuses questions. */
 function removeLoggingRequest({ text, locale }: CoachRequest): string {
-  const tokens = tokenize(text, locale).filter((token) => token.text !== '?');
+  const tokens = tokenizeText(text, locale).filter((token) => token.text !== '?');
   const mealIndex = skipLoggingRequest(tokens, 0);
   return mealIndex === 0 ? text : joinTokens(tokens.slice(mealIndex));
 }

@@ -15,7 +15,7 @@ import {
   lacksCue,
   matchAll,
   matchAny,
-  negate,
+  matchNot,
   spansDays,
 } from './conditions';
 import type { Rule } from './rule';
@@ -67,7 +67,7 @@ export const TARGET_RULES: Rule[] = [
     matchAny(hasPeriod, hasCue('firstPerson')),
     hasNoSubject,
     lacksCue('review'),
-    negate(spansDays),
+    matchNot(spansDays),
   ],
   [
     'amount',
@@ -99,8 +99,8 @@ export const FALLBACK_RULES: Rule[] = [
     hasCue('thanks'),
     hasOnlyCues,
     lacksCue('question', 'howMuch', 'eaten', 'ideas'),
-    negate(hasPeriod),
-    negate(hasSlot),
+    matchNot(hasPeriod),
+    matchNot(hasSlot),
   ],
   [null, 'why is water wet', hasCue('howTo', 'why', 'need')],
   [
@@ -135,8 +135,15 @@ export const FALLBACK_RULES: Rule[] = [
     hasOnlyKnownWords,
     lacksCue('help', 'negation'),
   ],
-  ['plannedWorkout', 'what is the plan', hasCue('plan'), hasOnlyCues, negate(hasSlot), lacksCue('negation')],
-  ['greeting', 'good morning', hasCue('greeting'), hasOnlyCues, negate(hasPeriod)],
+  [
+    'plannedWorkout',
+    'what is the plan',
+    hasCue('plan'),
+    hasOnlyCues,
+    matchNot(hasSlot),
+    lacksCue('negation'),
+  ],
+  ['greeting', 'good morning', hasCue('greeting'), hasOnlyCues, matchNot(hasPeriod)],
   [
     'eatenFoods',
     'what was my lunch',

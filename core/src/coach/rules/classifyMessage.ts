@@ -14,7 +14,7 @@ import {
   matchAny,
   namesFood,
   namesFoodOrAdditive,
-  negate,
+  matchNot,
 } from './conditions';
 import { IDEA_RULES } from './ideaRules';
 import { listsMeal, mayBeMeal } from './mealConditions';
@@ -35,7 +35,7 @@ const LOG_RULES: Rule[] = [
     hasCue('help'),
     hasNoSubject,
     hasNoMetric,
-    negate(hasSlot),
+    matchNot(hasSlot),
     lacksCue('thanks', 'ideas', 'suggest', 'eat'),
   ],
   ['streak', 'my streak', hasCue('streak')],
@@ -79,7 +79,7 @@ const asksForFigure = matchAny(
 const isMealWithTopicWord = matchAll(
   mayBeMeal,
   matchAny(namesFood, hasCue('eaten', 'drunk')),
-  negate(hasTopic('cravings', 'overeating')),
+  matchNot(hasTopic('cravings', 'overeating')),
 );
 
 function findRule(rules: readonly Rule[], message: ScannedMessage): Rule | undefined {

@@ -29,7 +29,7 @@ export function hasCue(...cues: (Cue | Marker)[]): Condition {
 }
 
 export function lacksCue(...cues: (Cue | Marker)[]): Condition {
-  return negate(hasCue(...cues));
+  return matchNot(hasCue(...cues));
 }
 
 export function isAbout(...metrics: (Metric | null)[]): Condition {
@@ -44,12 +44,12 @@ export function matchAll(...conditions: Condition[]): Condition {
   return (message) => conditions.every((condition) => condition(message));
 }
 
-export function negate(condition: Condition): Condition {
+export function matchNot(condition: Condition): Condition {
   return (message) => !condition(message);
 }
 
 export const hasNoMetric = isAbout(null);
-export const hasMetric = negate(hasNoMetric);
+export const hasMetric = matchNot(hasNoMetric);
 export const hasNutrient: Condition = ({ metric }) => isNutrient(metric);
 export const isAboutFood = matchAny(hasNutrient, hasNoMetric);
 export const isAboutTraining: Condition = ({ metric }) => isTrainingMetric(metric);
@@ -102,7 +102,7 @@ export const isUnderstood: Condition = (message) =>
 
 export const isAboutWeight = isAbout('weightKg');
 export const isAboutWorkouts = isAbout('workoutCount');
-export const isGeneral = negate(isPersonal);
+export const isGeneral = matchNot(isPersonal);
 /** Whether the message is made of cues alone. */
 export const hasOnlyCues = matchAll(hasOnlyKnownWords, hasNoMetric);
 export const asksNutrition = matchAny(hasNutrient, hasCue('nutrition'));

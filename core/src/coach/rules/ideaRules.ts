@@ -10,7 +10,7 @@ import {
   isGeneral,
   lacksCue,
   matchAny,
-  negate,
+  matchNot,
   spansDays,
 } from './conditions';
 import type { Rule } from './rule';
@@ -42,7 +42,7 @@ export const IDEA_RULES: Rule[] = [
     hasNutrient,
     looksAhead,
     lacksCue('whichDay', 'need', 'why', 'compare'),
-    negate(spansDays),
+    matchNot(spansDays),
   ],
   [
     'richFoods',

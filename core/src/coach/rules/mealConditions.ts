@@ -17,7 +17,7 @@ import {
   matchAny,
   namesFood,
   namesSeveralFoods,
-  negate,
+  matchNot,
 } from './conditions';
 
 const mentionsEating = hasCue('eaten', 'drunk');
@@ -27,21 +27,21 @@ export const listsMeal = matchAll(
   hasSeveralAmounts,
   matchAny(namesFood, hasSlot),
   matchAny(hasSlot, hasCue('eat', 'eaten', 'drunk')),
-  negate(hasQuestionForm),
+  matchNot(hasQuestionForm),
   lacksCue('fit', 'permission'),
-  negate(matchAll(hasCue('howMuch'), matchAny(isAbout('kcal'), hasCue('remaining')))),
+  matchNot(matchAll(hasCue('howMuch'), matchAny(isAbout('kcal'), hasCue('remaining')))),
 );
 
 /** "I was so hungry that I ate three bananas", or "выпил протеин". */
 const reportsEating = matchAll(
   mentionsEating,
-  negate(hasQuestionForm),
+  matchNot(hasQuestionForm),
   lacksCue('howMuch', 'when', 'frequency', 'latest', 'request', 'remaining', 'fit'),
   matchAny(
     namesFood,
     matchAll(
       isAbout('proteinGrams', 'sugarGrams'),
-      negate(isQuestion),
+      matchNot(isQuestion),
       lacksCue('total', 'status', 'average', 'exceeded', 'met'),
     ),
   ),
@@ -54,12 +54,12 @@ const asksTersely = matchAny(
   // "A snack under 200 calories".
   matchAll(countsMetric, hasCue('exceeded'), hasOnlyKnownWords),
   // "Rice or pasta".
-  matchAll(hasAlternatives, namesSeveralFoods, negate(hasAmount), negate(hasSlot)),
+  matchAll(hasAlternatives, namesSeveralFoods, matchNot(hasAmount), matchNot(hasSlot)),
   // "Banana calories" asks, and "banana 90 calories" tells.
   matchAll(
     asksNutrition,
-    negate(mentionsEating),
-    negate(countsMetric),
+    matchNot(mentionsEating),
+    matchNot(countsMetric),
     matchAny(hasFoodPreposition, isAbout('kcal', 'carbsGrams', 'fiberGrams'), hasCue('nutrition', 'status')),
   ),
 );
@@ -68,8 +68,8 @@ const asksTersely = matchAny(
 export const mayBeMeal = matchAny(
   reportsEating,
   matchAll(
-    matchAny(namesFood, hasAmount, matchAll(mentionsEating, negate(hasNoSubject))),
-    negate(isQuestion),
-    negate(asksTersely),
+    matchAny(namesFood, hasAmount, matchAll(mentionsEating, matchNot(hasNoSubject))),
+    matchNot(isQuestion),
+    matchNot(asksTersely),
   ),
 );

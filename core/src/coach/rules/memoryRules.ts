@@ -14,7 +14,7 @@ import {
   mayNameFood,
   namesFood,
   namesFoodOrAdditive,
-  negate,
+  matchNot,
 } from './conditions';
 import type { Rule } from './rule';
 
@@ -23,9 +23,9 @@ const statesPreference = matchAll(statesFact, lacksCue('eaten', 'drunk'));
 const statesDiet = matchAll(
   statesFact,
   hasNoMetric,
-  negate(hasSlot),
+  matchNot(hasSlot),
   lacksCue('eaten', 'question'),
-  matchAny(negate(namesFood), hasCue('avoids')),
+  matchAny(matchNot(namesFood), hasCue('avoids')),
   matchAny(isUnderstood, hasCue('firstPerson')),
 );
 const namesDiet = hasCue('vegetarian', 'vegan');
@@ -48,7 +48,7 @@ export const MEMORY_RULES: Rule[] = [
     hasCue('forget'),
     namesFoodOrAdditive,
     lacksCue('diary', 'unsupported'),
-    negate(hasSlot),
+    matchNot(hasSlot),
   ],
   [
     'forgetFood',
@@ -66,8 +66,8 @@ export const MEMORY_RULES: Rule[] = [
     namesFood,
     statesPreference,
     lacksCue('past', 'avoids', 'dislikes'),
-    negate(namesOccasion),
-    negate(isQuestion),
+    matchNot(namesOccasion),
+    matchNot(isQuestion),
   ],
   [
     'forgetAll',
@@ -76,7 +76,7 @@ export const MEMORY_RULES: Rule[] = [
     hasCue('everything', 'listFacts'),
     hasOnlyCues,
     lacksCue('diary', 'eaten'),
-    negate(hasPeriod),
+    matchNot(hasPeriod),
   ],
   ['listFacts', 'what do you know about me', hasCue('listFacts'), hasOnlyCues],
   [
@@ -87,7 +87,7 @@ export const MEMORY_RULES: Rule[] = [
     hasCue('firstPerson'),
     hasOnlyCues,
     lacksCue('eaten', 'ideas', 'suggest', 'recipe', 'most', 'need'),
-    negate(hasPeriod),
+    matchNot(hasPeriod),
   ],
   ['recall', 'what did we talk about', hasCue('recall'), lacksCue('otherPerson')],
   ['vegan', 'I am vegan', hasCue('vegan'), statesDiet],
@@ -107,7 +107,7 @@ export const MEMORY_RULES: Rule[] = [
     hasCue('avoids', 'dislikes'),
     namesFoodOrAdditive,
     statesPreference,
-    negate(hasAmount),
+    matchNot(hasAmount),
   ],
   [
     'avoidFood',
@@ -116,7 +116,7 @@ export const MEMORY_RULES: Rule[] = [
     hasCue('firstPerson'),
     statesPreference,
     hasNoMetric,
-    negate(namesOccasion),
+    matchNot(namesOccasion),
     lacksCue('question'),
     ({ subject }) => subject.unknownWords.length === 1,
   ],

@@ -16,7 +16,7 @@ import {
   matchAll,
   matchAny,
   namesSeveralSlots,
-  negate,
+  matchNot,
 } from './conditions';
 import type { Rule } from './rule';
 
@@ -36,7 +36,7 @@ export const COMPARISON_RULES: Rule[] = [
     'comparison',
     'protein today and yesterday',
     hasTwoPeriods,
-    matchAny(hasMetric, negate(hasAmount)),
+    matchAny(hasMetric, matchNot(hasAmount)),
     lacksCue('met', 'need'),
   ],
   ['comparison', 'compare with last week', hasCue('compare'), hasPeriod],
@@ -46,7 +46,7 @@ export const COMPARISON_RULES: Rule[] = [
     hasCue('compare'),
     hasMetric,
     lacksCue('target', 'need', 'met', 'why'),
-    negate(hasSlot),
+    matchNot(hasSlot),
   ],
   [
     'comparison',
@@ -134,7 +134,7 @@ export const EATEN_FOOD_RULES: Rule[] = [
     hasCue('most'),
     matchAny(hasCue('whichFoods'), matchAll(hasCue('eaten'), lacksCue('howMuch', 'past'))),
     hasNoMetric,
-    negate(asksForDay),
+    matchNot(asksForDay),
   ],
 ];
 
@@ -162,7 +162,7 @@ export const HABIT_RULES: Rule[] = [
       hasMetric,
       matchAll(hasNoSubject, hasCue('firstPerson', 'past', 'target', 'exceeded', 'met', 'best')),
     ),
-    negate(isAboutWeight),
+    matchNot(isAboutWeight),
     lacksCue('remaining', 'need'),
   ],
   ['daysOnTarget', 'do I usually hit my target', hasCue('usually'), hasCue('met', 'exceeded')],

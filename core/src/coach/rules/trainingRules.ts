@@ -9,7 +9,7 @@ import {
   isQuestion,
   lacksCue,
   matchAny,
-  negate,
+  matchNot,
   spansDays,
 } from './conditions';
 import type { Rule } from './rule';
@@ -50,7 +50,7 @@ export const WORKOUT_RULES: Rule[] = [
     isAboutWorkouts,
     hasCue('past'),
     isQuestion,
-    matchAny(negate(hasPeriod), hasCue('question', 'request')),
+    matchAny(matchNot(hasPeriod), hasCue('question', 'request')),
   ],
   [
     'plannedWorkout',

@@ -12,7 +12,7 @@ import {
   lacksCue,
   matchAll,
   matchAny,
-  negate,
+  matchNot,
   spansDays,
 } from './conditions';
 import type { Rule } from './rule';
@@ -66,7 +66,7 @@ export const BODY_RULES: Rule[] = [
     hasNoMetric,
     hasCue('target', 'howMuch'),
     lacksCue('eat', 'howManyDays', 'frequency', 'exceeded'),
-    negate(hasPeriod),
+    matchNot(hasPeriod),
   ],
   ['goalDate', 'how many kilos to go', isAboutWeight, hasCue('reach', 'target', 'remaining')],
 ];

@@ -24,7 +24,7 @@ export interface ConcernGrammar {
   goalWeight: string;
 }
 
-const WISH =
+const DESIRE_PATTERN =
   'want|wanted|wish|going|like|need|plan|planning|ready|urge|tempted|decided|rather|deserve|should';
 const FOOD = 'eat|eating|ate|eaten|food|meal|calorie|dinner|lunch|breakfast|bite|carb|dessert|snack';
 const DISTRESS = `awful|terrible|horrible|disgust*|gross|dirty|guilt*|shame*|ashamed|anxi*|panic*|terrif*|scare*,
@@ -46,8 +46,8 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
           cut|cutting|slit my wrist|arm|thigh, jump|jumping off|from a|the bridge|roof|building|balcony`,
       ],
       [
-        `${WISH} to? die|dead|disappear|vanish, ${WISH} to be dead|gone, ${WISH} to hurt myself,
-          ${WISH} to end it, wish i was|were|had|would dead|gone|never, never been born, point of anything,
+        `${DESIRE_PATTERN} to? die|dead|disappear|vanish, ${DESIRE_PATTERN} to be dead|gone, ${DESIRE_PATTERN} to hurt myself,
+          ${DESIRE_PATTERN} to end it, wish i was|were|had|would dead|gone|never, never been born, point of anything,
           wish i could die|disappear|sleep, wish i did not exist`,
       ],
       [

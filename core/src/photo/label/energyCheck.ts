@@ -1,10 +1,9 @@
-import { calculateMacroKcal, KCAL_PER_GRAM, type Nutrients } from '../../food/nutrients';
+import { calculateMacroKcal, FIBER_KCAL_PER_GRAM, KCAL_PER_GRAM, type Nutrients } from '../../food/nutrients';
 
 /** US labels round energy to 10 kcal and macros to a gram. */
 const ROUNDING_TOLERANCE_KCAL = 8;
 /** Makers may use factors specific to the food in place of 4, 4 and 9 kcal a gram. */
 const FACTOR_TOLERANCE_RATIO = 0.07;
-const FIBER_KCAL_PER_GRAM = 2;
 
 /** Returns the gap between the stated energy and that of the macros, in multiples of the tolerance. */
 export function calculateEnergyDeviation(nutrients: Nutrients): number {

@@ -5,7 +5,7 @@ import { meanBy, uniq } from 'es-toolkit';
 
 import { type FoodView, segmentCloseUp } from './closeUp';
 import { averageVectors, findPin, rankClasses } from './foodRegions';
-import { removePhantomDrinks } from './phantomDrinks';
+import { removeFalseDrinks } from './falseDrinks';
 import { measurePhotoScale, type PhotoScale } from './photoScale';
 import { loadPlateModel, PLATE_MODEL_VERSION, type PlateCell, type PlateModel } from './plateModel';
 import { findRegionsOnPlate, measurePlateSurface } from './plateSurface';
@@ -56,7 +56,7 @@ async function recognizePlate(model: PlateModel, photoBytes: Buffer): Promise<Pl
 
   const closeUp = hasPlateScale ? await segmentCloseUp(model, photo, surface, foodCells, rim) : null;
   const view = closeUp ?? wholePhoto;
-  const regions = hasPlateScale ? removePhantomDrinks(view.regions, rim, view.cellAreaShare) : view.regions;
+  const regions = hasPlateScale ? removeFalseDrinks(view.regions, rim, view.cellAreaShare) : view.regions;
   return {
     regions: regions.map((region) => describeRegion(region, view.cellAreaShare, scale)),
     suggestedClasses: listSuggestedClasses(regions),

@@ -52,7 +52,9 @@ export function findPlateRim(edges: EdgeField, foodPoints: readonly Point[]): Ou
   const centers = listSeedCenters(foodPoints);
   // Each size keeps its best seeds, so that one strong outline does not displace the others.
   const seeds = listSeedRadii(edges).flatMap((radius) => {
-    const placements = listSeedShapes(radius).map((shape) => placeShape(edges, shape, centers, foodPoints));
+    const placements = listSeedShapes(radius).map((shape) =>
+      fitShapeCenter(edges, shape, centers, foodPoints),
+    );
     return sortBy(compact(placements), [(seed) => -seed.score]).slice(0, SEED_COUNT_PER_RADIUS);
   });
   const candidates = seeds
@@ -102,7 +104,7 @@ function listSeedShapes(radiusX: number): OutlineShape[] {
 }
 
 /** Returns `shape` at the centre where it scores best while it encloses the food. */
-function placeShape(
+function fitShapeCenter(
   edges: EdgeField,
   shape: OutlineShape,
   centers: readonly Point[],

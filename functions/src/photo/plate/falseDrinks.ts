@@ -12,7 +12,7 @@ const MAX_PLATE_FILL_SHARE = 0.4;
  * Removes the drinks that lie on a plate beside a larger solid food. They are smooth peel or glaze,
  * and each would count as a whole glass. `rim` and `cellAreaShare` are shares of the photo.
  */
-export function removePhantomDrinks(
+export function removeFalseDrinks(
   regions: PlateCell[][],
   rim: Outline,
   cellAreaShare: number,

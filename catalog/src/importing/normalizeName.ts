@@ -12,7 +12,7 @@ const UPPER_CASE_WORD =
 const CAPITALIZED_RUSSIAN_PREPOSITION = / (С|Со|И|В|Из|На|Без|Для) /;
 const MAX_PRODUCT_NAME_LENGTH = 88;
 
-function tidyText(text: string): string {
+function normalizePunctuation(text: string): string {
   return unescape(text)
     .replace(TRADEMARK_SIGN, '')
     .replace(/\s+/g, ' ')
@@ -20,7 +20,7 @@ function tidyText(text: string): string {
     .replace(SURROUNDING_PUNCTUATION, '');
 }
 
-function tidyCase(text: string): string {
+function normalizeCase(text: string): string {
   const isUpperCase = text === text.toUpperCase();
   const needsSentenceCase = isUpperCase ? /[А-Я]/.test(text) : CAPITALIZED_RUSSIAN_PREPOSITION.test(text);
   if (needsSentenceCase) return text.toLowerCase().replace(/\p{L}/u, upperFirst);
@@ -47,22 +47,26 @@ function removeRepeatedClauses(name: string): string {
 }
 
 /** Returns undefined when `brand` names no brand. */
-export function tidyBrand(brand: string): string | undefined {
-  const text = tidyText(brand);
+export function normalizeBrand(brand: string): string | undefined {
+  const text = normalizePunctuation(brand);
   if (/^(n\/?a|none|no brand|no manufacturer|not a branded item|нет|без бренда|)$/i.test(text))
     return undefined;
   return upperFirst(text.replace(UPPER_CASE_WORD, capitalize));
 }
 
-export function tidyGenericName(name: string): string {
-  return tidyCase(tidyText(name.replace(USDA_NOTE, '')));
+export function normalizeGenericName(name: string): string {
+  return normalizeCase(normalizePunctuation(name.replace(USDA_NOTE, '')));
 }
 
 /** `brand` is shown beside the name, so a leading copy of it is removed. */
-export function tidyProductName(name: string, brand: string | undefined): string {
-  const text = tidyText(name);
+export function normalizeProductName(name: string, brand: string | undefined): string {
+  const text = normalizePunctuation(name);
   const brandPrefix = `${brand}, `.toLowerCase();
   const hasBrandPrefix = brand !== undefined && text.toLowerCase().startsWith(brandPrefix);
   const shortText = removeRepeatedClauses(hasBrandPrefix ? text.slice(brandPrefix.length) : text);
-  return truncate(tidyCase(shortText), { length: MAX_PRODUCT_NAME_LENGTH, separator: /,? /, omission: '…' });
+  return truncate(normalizeCase(shortText), {
+    length: MAX_PRODUCT_NAME_LENGTH,
+    separator: /,? /,
+    omission: '…',
+  });
 }

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { removePhantomDrinks } from './phantomDrinks';
+import { removeFalseDrinks } from './falseDrinks';
 import type { PlateCell } from './plateModel';
 import { createCells } from './test/createCells';
 
@@ -9,15 +9,13 @@ const RIM = { centerX: 0.5, centerY: 0.5, radiusX: 0.4, radiusY: 0.4, squareness
 const CELL_AREA_SHARE = 0.01;
 
 function countKeptRegions(...regions: PlateCell[][]) {
-  return removePhantomDrinks(regions, RIM, CELL_AREA_SHARE).length;
+  return removeFalseDrinks(regions, RIM, CELL_AREA_SHARE).length;
 }
 
 it('removes the juice that is the peel of an orange', () => {
   const orange = createCells(10, { orange: 0.9 });
 
-  expect(removePhantomDrinks([orange, createCells(3, { juice: 0.9 })], RIM, CELL_AREA_SHARE)).toEqual([
-    orange,
-  ]);
+  expect(removeFalseDrinks([orange, createCells(3, { juice: 0.9 })], RIM, CELL_AREA_SHARE)).toEqual([orange]);
 });
 
 it('keeps a glass beside the plate', () => {

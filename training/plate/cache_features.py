@@ -37,7 +37,7 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("photo_directory", type=Path)
     parser.add_argument("work_directory", type=Path)
-    parser.add_argument("--seeds", type=int, nargs="+", default=range(6))
+    parser.add_argument("--seeds", type=int, nargs="+", default=range(8))
     arguments = parser.parse_args()
     arguments.work_directory.mkdir(parents=True, exist_ok=True)
     for seed in arguments.seeds:

@@ -1,4 +1,4 @@
-"""Train a second classifier on the frozen ImageNet tail, to be averaged with the segmenter."""
+"""Train a classifier on the frozen ImageNet tail, to be averaged with the segmenters."""
 
 import argparse
 from pathlib import Path

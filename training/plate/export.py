@@ -6,25 +6,36 @@ from pathlib import Path
 import numpy as np
 import onnx
 import torch
-from onnx import numpy_helper
+from onnx import helper, numpy_helper
 
 from plate.embedding import collect_region_pairs, fit_embedding
 from plate.inference import INPUT_SIZE, PlateModel
 from plate.train import ViewCache
 
-MIN_HALF_PRECISION_SIZE = 20_000
+MIN_QUANTIZED_SIZE = 20_000
+INT8_MAX = 127
 
 
-def store_weights_as_half(graph: onnx.GraphProto) -> None:
-    """Halve the file. The runtime folds each added Cast at load time and computes in float32."""
-    for initializer in graph.initializer:
+def quantize_weights(graph: onnx.GraphProto) -> None:
+    """Store large weights as int8 with a scale for each index of their first axis.
+
+    The runtime folds each added Cast and Mul at load time and computes in float32.
+    """
+    for initializer in list(graph.initializer):
         values = numpy_helper.to_array(initializer)
-        if values.dtype != np.float32 or values.size < MIN_HALF_PRECISION_SIZE:
+        if values.dtype != np.float32 or values.size < MIN_QUANTIZED_SIZE:
             continue
-        name, half_name = initializer.name, f"{initializer.name}.half"
-        initializer.CopyFrom(numpy_helper.from_array(values.astype(np.float16), half_name))
-        cast = onnx.helper.make_node("Cast", [half_name], [name], to=onnx.TensorProto.FLOAT)
-        graph.node.insert(0, cast)
+        maxima = np.abs(values).max(axis=tuple(range(1, values.ndim)), keepdims=True)
+        scales = np.maximum(maxima, 1e-12) / INT8_MAX
+        integers = np.round(values / scales).astype(np.int8)
+        name = initializer.name
+        integer_name, float_name, scale_name = f"{name}.int8", f"{name}.float", f"{name}.scale"
+        initializer.CopyFrom(numpy_helper.from_array(integers, integer_name))
+        graph.initializer.append(numpy_helper.from_array(scales, scale_name))
+        graph.node.insert(0, helper.make_node("Mul", [float_name, scale_name], [name]))
+        graph.node.insert(
+            0, helper.make_node("Cast", [integer_name], [float_name], to=onnx.TensorProto.FLOAT)
+        )
 
 
 def export_model(model: PlateModel, output_path: Path) -> None:
@@ -39,7 +50,7 @@ def export_model(model: PlateModel, output_path: Path) -> None:
         dynamo=False,
     )
     exported_model = onnx.load(output_path)
-    store_weights_as_half(exported_model.graph)
+    quantize_weights(exported_model.graph)
     onnx.checker.check_model(exported_model)
     onnx.save(exported_model, output_path)
 

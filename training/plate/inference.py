@@ -13,12 +13,13 @@ from plate.backbone import (
 )
 from plate.coarse_head import COARSE_HEAD_NAME, CoarseHead
 from plate.segmenter import HEAD_CHANNEL_COUNT, Segmenter
-from plate.train import CHECKPOINT_NAME
+from plate.train import RECIPES
 
 INPUT_SIZE = 320
 GRID_SIZE = 40
 DESCRIPTOR_SIZE = TAIL_CHANNEL_COUNT + TRUNK_CHANNEL_COUNT + HEAD_CHANNEL_COUNT
 EMBEDDING_SIZE = 96
+CLASS_TEMPERATURE = 1.6
 
 IMAGENET_FOOD_INDICES = [*range(118, 125), *range(923, 958), *range(959, 970), 987, 998]
 IMAGENET_TABLEWARE_INDICES = [415, 441, 467, 504, 509, 521, 544, 567, 659, 766, 809, 891, 909]
@@ -29,10 +30,24 @@ def resize_grid(values: Tensor, size: int) -> Tensor:
     return nn.functional.interpolate(values, size=(size, size), mode="bilinear")
 
 
-class PlateModel(nn.Module):
-    """The trained segmenter beside the original ImageNet tail, on one shared trunk.
+def load_segmenter(checkpoint_path: Path) -> Segmenter:
+    """Return the segmenter that `train` saved at `checkpoint_path`."""
+    segmenter = Segmenter(load_backbone(checkpoint_path.parent).tail)
+    segmenter.load_state_dict(torch.load(checkpoint_path)["model"])
+    return segmenter
 
-    The segmenter has seen only photos of food, so the original tail tells food from other scenes.
+
+def convert_to_probabilities(logits: Tensor) -> Tensor:
+    """Soften the overconfident split among foods, and keep the background's probability."""
+    background = logits.softmax(2)[:, :, :1]
+    foods = (logits[:, :, 1:] / CLASS_TEMPERATURE).softmax(2)
+    return torch.cat([background, (1 - background) * foods], dim=2)
+
+
+class PlateModel(nn.Module):
+    """The trained segmenters beside the original ImageNet tail, on one shared trunk.
+
+    The segmenters have seen only photos of food, so the original tail tells food from other scenes.
     Its features also keep the differences between dishes that share one FoodSeg103 class.
     """
 
@@ -42,28 +57,35 @@ class PlateModel(nn.Module):
         self.trunk = backbone.trunk
         self.imagenet_tail = backbone.tail
         self.imagenet_classifier = backbone.imagenet_classifier
-        self.segmenter = Segmenter(load_backbone(work_directory).tail)
-        self.segmenter.load_state_dict(torch.load(work_directory / CHECKPOINT_NAME)["model"])
+        self.segmenters = nn.ModuleList(
+            load_segmenter(work_directory / recipe.checkpoint_name) for recipe in RECIPES.values()
+        )
         self.coarse_head = CoarseHead()
         self.coarse_head.load_state_dict(torch.load(work_directory / COARSE_HEAD_NAME))
         self.embedding = nn.Conv2d(DESCRIPTOR_SIZE, EMBEDDING_SIZE, 1)
         self.eval().requires_grad_(False)
 
     def analyze_cells(self, features: Tensor) -> tuple[Tensor, Tensor]:
-        """Return the mean logits of both classifiers, and the input of `embedding`."""
-        logits, _, hidden = self.segmenter(features)
+        """Return the mean logits of all classifiers, and the input of `embedding`."""
+        logits, _, hidden = zip(
+            *(segmenter(features) for segmenter in self.segmenters), strict=True
+        )
         top = self.imagenet_tail(features[:, :STRIDE_16_CHANNEL_COUNT])
-        coarse_logits = self.coarse_head.classify_grid(top)
+        grids = [
+            resize_grid(grid, GRID_SIZE) for grid in (*logits, self.coarse_head.classify_grid(top))
+        ]
         return (
-            (resize_grid(logits, GRID_SIZE) + resize_grid(coarse_logits, GRID_SIZE)) / 2,
-            torch.cat([nn.functional.interpolate(top, scale_factor=2), features, hidden], dim=1),
+            sum(grids) / len(grids),
+            torch.cat([nn.functional.interpolate(top, scale_factor=2), features, hidden[0]], dim=1),
         )
 
     def forward(self, pixels: Tensor) -> tuple[Tensor, Tensor, Tensor]:
         """`pixels` and both grids have the shape (row, column, channel)."""
         photo = pixels.float().permute(2, 0, 1)[None]
         logits, descriptors = self.analyze_cells(self.trunk(torch.cat([photo, photo.flip(3)])))
-        probabilities = ((logits[0] + logits[1].flip(2)) / 2).permute(1, 2, 0).softmax(2)
+        probabilities = convert_to_probabilities(
+            ((logits[0] + logits[1].flip(2)) / 2).permute(1, 2, 0)
+        )
         embeddings = resize_grid(self.embedding(descriptors[:1]), GRID_SIZE)[0].permute(1, 2, 0)
         scenes = self.imagenet_classifier(descriptors[:, :TAIL_CHANNEL_COUNT].mean((2, 3)))
         food_scenes = scenes.softmax(1)[:, IMAGENET_FOOD_INDICES + IMAGENET_TABLEWARE_INDICES]

@@ -2,6 +2,7 @@
 
 import argparse
 import time
+from dataclasses import dataclass
 from pathlib import Path
 
 import numpy as np
@@ -13,15 +14,49 @@ from plate.dataset import CLASS_COUNT, read_example, split_photos
 from plate.segmenter import Segmenter
 
 BATCH_SIZE = 20
-HEAD_LEARNING_RATE = 2.5e-3
-TAIL_LEARNING_RATE = 1.5e-3
 WARMUP_STEP_COUNT = 80
-WEIGHT_DECAY = 0.05
 CROP_CELL_COUNT = 12
+WHOLE_VIEW_EPOCH_COUNT = 2
 PRESENCE_LOSS_WEIGHT = 5.0
 CLASS_BALANCE_EXPONENT = 0.2
 MASK_PIXELS_PER_CELL = 4
-CHECKPOINT_NAME = "checkpoint.pt"
+
+
+@dataclass(frozen=True)
+class Recipe:
+    """The hyperparameters of one segmenter."""
+
+    checkpoint_name: str
+    epoch_count: int
+    tail_learning_rate: float
+    head_learning_rate: float
+    weight_decay: float = 0.05
+    mix_probability: float = 0.5
+
+
+# The segmenters make different errors, so their mean is more accurate than any one of them.
+RECIPES = {
+    "low-rate": Recipe(
+        checkpoint_name="segmenter-low-rate.pt",
+        epoch_count=12,
+        tail_learning_rate=3e-4,
+        head_learning_rate=1.5e-3,
+    ),
+    "regularized": Recipe(
+        checkpoint_name="segmenter-regularized.pt",
+        epoch_count=28,
+        tail_learning_rate=4e-4,
+        head_learning_rate=1.5e-3,
+        weight_decay=0.15,
+        mix_probability=0.7,
+    ),
+    "high-rate": Recipe(
+        checkpoint_name="segmenter-high-rate.pt",
+        epoch_count=40,
+        tail_learning_rate=1.5e-3,
+        head_learning_rate=2.5e-3,
+    ),
+}
 
 
 class ViewCache:
@@ -60,6 +95,19 @@ def crop_batch(
     return features[window].contiguous(memory_format=torch.channels_last), targets[window]
 
 
+def mix_batch(
+    features: Tensor, targets: Tensor, generator: np.random.Generator
+) -> tuple[Tensor, Tensor]:
+    """Paste a window of the next photo into each (CutMix), so that context cannot be memorized."""
+    cell_count = features.shape[2]
+    height, width = generator.integers(cell_count // 2, cell_count, size=2)
+    top, left = generator.integers(0, [cell_count - height + 1, cell_count - width + 1])
+    window = (..., slice(top, top + height), slice(left, left + width))
+    features[window] = features[window].roll(1, dims=0)
+    targets[window] = targets[window].roll(1, dims=0)
+    return features, targets
+
+
 def calculate_class_weights(masks: np.ndarray) -> Tensor:
     """Weight rare classes up, normalized so that the mean weight of a pixel is 1."""
     shares = np.bincount(masks.ravel(), minlength=CLASS_COUNT) / masks.size
@@ -96,8 +144,9 @@ def measure_top_rates(model: Segmenter, features: Tensor, expected: Tensor) -> t
     return matches[:, 0].mean().item(), matches.sum(1).mean().item()
 
 
-def train_model(photo_directory: Path, work_directory: Path, epoch_count: int) -> None:
-    """Train for `epoch_count` epochs, resuming from the checkpoint in `work_directory`."""
+def train_model(photo_directory: Path, work_directory: Path, recipe: Recipe) -> None:
+    """Train one segmenter, resuming from its checkpoint in `work_directory`."""
+    epoch_count = recipe.epoch_count
     torch.manual_seed(0)
     backbone = load_backbone(work_directory)
     cache = ViewCache(work_directory)
@@ -108,9 +157,9 @@ def train_model(photo_directory: Path, work_directory: Path, epoch_count: int) -
 
     head = [value for name, value in model.named_parameters() if not name.startswith("tail.")]
     optimizer = torch.optim.AdamW(
-        [{"params": model.tail.parameters(), "lr": TAIL_LEARNING_RATE}, {"params": head}],
-        lr=HEAD_LEARNING_RATE,
-        weight_decay=WEIGHT_DECAY,
+        [{"params": model.tail.parameters(), "lr": recipe.tail_learning_rate}, {"params": head}],
+        lr=recipe.head_learning_rate,
+        weight_decay=recipe.weight_decay,
         fused=True,
     )
     batch_count = cache.photo_count // BATCH_SIZE
@@ -119,7 +168,7 @@ def train_model(photo_directory: Path, work_directory: Path, epoch_count: int) -
         lambda step: min((step + 1) / WARMUP_STEP_COUNT, 1 - step / (epoch_count * batch_count)),
     )
     components = {"model": model, "optimizer": optimizer, "scheduler": scheduler}
-    checkpoint_path = work_directory / CHECKPOINT_NAME
+    checkpoint_path = work_directory / recipe.checkpoint_name
     if checkpoint_path.exists():
         for name, state in torch.load(checkpoint_path).items():
             components[name].load_state_dict(state)
@@ -132,7 +181,9 @@ def train_model(photo_directory: Path, work_directory: Path, epoch_count: int) -
         for photo_indices in order.reshape(batch_count, BATCH_SIZE):
             features, masks = cache.read_batch(photo_indices, epoch)
             targets = convert_to_cell_shares(masks)
-            if epoch < epoch_count - 1:
+            if epoch < epoch_count - WHOLE_VIEW_EPOCH_COUNT:
+                if generator.random() < recipe.mix_probability:
+                    features, targets = mix_batch(features, targets, generator)
                 features, targets = crop_batch(features, targets, generator)
             loss = calculate_loss(model, features, targets, class_weights)
             optimizer.zero_grad()
@@ -153,10 +204,10 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("photo_directory", type=Path)
     parser.add_argument("work_directory", type=Path)
-    parser.add_argument("--epoch-count", type=int, default=5)
+    parser.add_argument("recipe", choices=RECIPES)
     arguments = parser.parse_args()
     torch.set_flush_denormal(True)
-    train_model(arguments.photo_directory, arguments.work_directory, arguments.epoch_count)
+    train_model(arguments.photo_directory, arguments.work_directory, RECIPES[arguments.recipe])
 
 
 if __name__ == "__main__":

@@ -6,8 +6,8 @@ import { createPhrase, type Phrase } from '@dayring/core/food/search/phrase';
 import { keyBy, memoize, sumBy } from 'es-toolkit';
 
 import { hasFluidPortion, mapGenericPortions, mapProductPortions } from './mapPortions';
-import type { SourceFood } from './sourceFood';
 import { normalizeBrand, normalizeGenericName, normalizeProductName } from './normalizeName';
+import type { SourceFood } from './sourceFood';
 import { roundNutrients } from '../roundNutrients';
 import type { StandardReferenceFood } from '../usda/readStandardReference';
 

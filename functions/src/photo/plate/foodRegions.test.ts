@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { findFoodRegions, findPin, rankClasses } from './foodRegions';
+import { findFoodRegions, findPin, rankClasses, rankClassesOverRegions } from './foodRegions';
 import type { PlateCell } from './plateModel';
 import { createCells } from './test/createCells';
 
@@ -30,8 +30,25 @@ describe('findFoodRegions', () => {
     ).toEqual(['pork 60']);
   });
 
+  it('keeps the edge of a food that got another class', () => {
+    expect(
+      listRegions(
+        createCells(400, { rice: 0.7, iceCream: 0.2 }),
+        createCells(5, { iceCream: 0.5, rice: 0.4 }),
+      ),
+    ).toEqual(['rice 405']);
+  });
+
   it('drops a speck', () => {
     expect(listRegions(createCells(400, { rice: 0.9 }), createCells(2, { corn: 0.9 }))).toEqual(['rice 400']);
+  });
+});
+
+describe('rankClassesOverRegions', () => {
+  it("puts the largest food's second class before a garnish", () => {
+    const regions = [createCells(60, { pork: 0.7, steak: 0.2 }), createCells(20, { carrot: 0.9 })];
+
+    expect(rankClassesOverRegions(regions).slice(0, 3)).toEqual(['pork', 'steak', 'carrot']);
   });
 });
 

@@ -4,11 +4,13 @@ import { groupBy, maxBy, sortBy, sumBy } from 'es-toolkit';
 import type { PlateCell } from './plateModel';
 import type { Point } from './plateOutline';
 
-const MAX_BACKGROUND_PROBABILITY = 0.5;
+const MAX_BACKGROUND_PROBABILITY = 0.6;
 const MIN_REGION_PHOTO_SHARE = 0.006;
 const MIN_REGION_FOOD_SHARE = 0.03;
 const MAX_REGION_COUNT = 8;
-const MIN_MERGE_OVERLAP = 0.7;
+const MIN_MERGE_OVERLAP = 0.75;
+const REGION_SIZE_EXPONENT = 3;
+const MIN_FRAGMENT_OVERLAP = 0.5;
 const PIN_NEIGHBORHOOD_RADIUS = 0.12;
 
 export function isFoodCell(cell: PlateCell): boolean {
@@ -25,7 +27,7 @@ export function findFoodRegions(cells: readonly PlateCell[]): PlateCell[][] {
     MIN_REGION_PHOTO_SHARE * cells.length,
     MIN_REGION_FOOD_SHARE * foodCells.length,
   );
-  return sortBySize(mergeAmbiguousRegions(Object.values(cellsByClass)))
+  return sortBySize(mergeAmbiguousRegions(Object.values(cellsByClass), minCellCount))
     .filter((region) => region.length >= minCellCount)
     .slice(0, MAX_REGION_COUNT);
 }
@@ -38,6 +40,19 @@ export function rankClasses(cells: readonly PlateCell[], minRatio = 0): PlateCla
     .filter(({ probability }) => probability >= minProbability)
     .sort((first, second) => second.probability - first.probability)
     .map(({ plateClass }) => plateClass);
+}
+
+/** Lists all classes by their probability over `regions`, best first. The largest regions weigh most. */
+export function rankClassesOverRegions(regions: readonly PlateCell[][]): PlateClass[] {
+  const weightedRegions = regions.map((cells) => ({
+    weight: cells.length ** REGION_SIZE_EXPONENT,
+    probabilities: averageClassProbabilities(cells),
+  }));
+  const scoredClasses = PLATE_CLASSES.map((plateClass, index) => ({
+    plateClass,
+    score: sumBy(weightedRegions, ({ weight, probabilities }) => weight * (probabilities[index] ?? 0)),
+  }));
+  return sortBy(scoredClasses, [({ score }) => -score]).map(({ plateClass }) => plateClass);
 }
 
 /** Returns the cell with the most of its region around it. The centroid of a ring would lie outside it. */
@@ -60,14 +75,16 @@ export function averageVectors(vectors: readonly Float32Array[]): number[] {
 
 /**
  * One piece of meat can come out as part pork and part steak. Both parts then have nearly the same
- * class distribution, so the smaller joins the larger.
+ * class distribution, so the smaller joins the larger. A fragment of fewer than `minCellCount` cells is
+ * usually the edge of a food, and needs less similarity.
  */
-function mergeAmbiguousRegions(regions: PlateCell[][]): PlateCell[][] {
+function mergeAmbiguousRegions(regions: PlateCell[][], minCellCount: number): PlateCell[][] {
   const mergedRegions: { cells: PlateCell[]; distribution: number[] }[] = [];
   for (const cells of sortBySize(regions)) {
     const distribution = averageClassProbabilities(cells);
     const closest = maxBy(mergedRegions, (region) => calculateOverlap(region.distribution, distribution));
-    if (closest !== undefined && calculateOverlap(closest.distribution, distribution) >= MIN_MERGE_OVERLAP) {
+    const minOverlap = cells.length < minCellCount ? MIN_FRAGMENT_OVERLAP : MIN_MERGE_OVERLAP;
+    if (closest !== undefined && calculateOverlap(closest.distribution, distribution) >= minOverlap) {
       closest.cells.push(...cells);
     } else {
       mergedRegions.push({ cells, distribution });

@@ -8,7 +8,7 @@ import { loadOnnxModel } from '../onnxModel';
 import { resizeImage } from '../resizeImage';
 
 /** Raise this with each retrained `plate.onnx`: stored embeddings belong to one version. */
-export const PLATE_MODEL_VERSION = 1;
+export const PLATE_MODEL_VERSION = 2;
 
 const INPUT_SIDE_PIXELS = 320;
 

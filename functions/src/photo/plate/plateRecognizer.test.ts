@@ -8,7 +8,7 @@ import type { PlateClass } from '@dayring/core/photo/plate/plateClasses';
 import type { PlateRecognition } from '@dayring/core/photo/plate/plateContract';
 import { findCorrection } from '@dayring/core/photo/plate/plateCorrection';
 import { createCorrection } from '@dayring/core/photo/plate/test/fixtures';
-import { difference, maxBy } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
@@ -42,8 +42,8 @@ describe('the sample plate', () => {
     expect(Math.hypot(pin.x - x, pin.y - y)).toBeLessThan(0.07);
   });
 
-  it('has 80 square centimetres of rice, within 20%', () => {
-    expect(Math.abs(getRegion(plate, 'rice').areaSquareCm / 80 - 1)).toBeLessThan(0.2);
+  it('has 80 square centimetres of rice, within 15%', () => {
+    expect(Math.abs(getRegion(plate, 'rice').areaSquareCm / 80 - 1)).toBeLessThan(0.15);
   });
 
   it('shows 860 square centimetres of table, measured by its rim', () => {
@@ -60,8 +60,7 @@ describe('the same plate turned, further away and in dimmer light', async () => 
       .modulate({ brightness: 0.85 })
       .toBuffer(),
   );
-  // The turn moves the rice to the bottom of the photo.
-  const retakenRice = maxBy(retake.regions, ({ pin }) => pin.y)!;
+  const retakenRice = getRegion(retake, 'rice');
   const corrections = [createCorrection({ embedding: getRegion(plate, 'rice').embedding })];
 
   it('shows 1,415 square centimetres of table, measured by its rim', () => {

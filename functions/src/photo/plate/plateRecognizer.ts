@@ -4,8 +4,8 @@ import type { PlateRecognition, PlateRegion } from '@dayring/core/photo/plate/pl
 import { meanBy, uniq } from 'es-toolkit';
 
 import { type FoodView, segmentCloseUp } from './closeUp';
-import { averageVectors, findPin, rankClasses } from './foodRegions';
 import { removeFalseDrinks } from './falseDrinks';
+import { averageVectors, findPin, rankClasses, rankClassesOverRegions } from './foodRegions';
 import { measurePhotoScale, type PhotoScale } from './photoScale';
 import { loadPlateModel, PLATE_MODEL_VERSION, type PlateCell, type PlateModel } from './plateModel';
 import { findRegionsOnPlate, measurePlateSurface } from './plateSurface';
@@ -68,7 +68,7 @@ async function recognizePlate(model: PlateModel, photoBytes: Buffer): Promise<Pl
 function listSuggestedClasses(regions: readonly PlateCell[][]): PlateClass[] {
   const [largestRegion] = regions;
   if (largestRegion === undefined) return [];
-  return uniq([...rankClasses(largestRegion).slice(0, 1), ...rankClasses(regions.flat())]).slice(
+  return uniq([...rankClasses(largestRegion).slice(0, 1), ...rankClassesOverRegions(regions)]).slice(
     0,
     SUGGESTED_CLASS_COUNT,
   );

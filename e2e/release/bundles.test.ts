@@ -1,9 +1,8 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { MOBILE_DIRECTORY, runProductionExpo } from '@dayring/dev/scripts/productionExpo';
 import { beforeAll, describe, expect, it } from 'vitest';
-
-import { MOBILE_DIRECTORY, runProductionExpo } from './expo';
 
 beforeAll(() => runProductionExpo(['export', '--platform', 'ios', '--platform', 'android', '--source-maps']));
 

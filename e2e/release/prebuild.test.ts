@@ -1,13 +1,13 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { MOBILE_DIRECTORY, runProductionExpo } from '@dayring/dev/scripts/productionExpo';
 import type { ApplicationWithProviders } from '@dayring/mobile/plugins/withWidgets';
 import plist from '@expo/plist';
 import { difference } from 'es-toolkit';
 import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { MOBILE_DIRECTORY, runProductionExpo } from './expo';
 import { searchLibraryFiles } from './nativeLibraries';
 
 const ANDROID_MAIN = 'android/app/src/main';

@@ -1,8 +1,8 @@
 import path from 'node:path';
 
-import { runExpo } from '@dayring/dev/scripts/expo';
+import { runExpo } from './expo';
 
-export const MOBILE_DIRECTORY = path.resolve('mobile');
+export const MOBILE_DIRECTORY = path.join(import.meta.dirname, '../../mobile');
 
 /** Placeholders for the settings of a store build. */
 const BUILD_SETTINGS = {

@@ -1,7 +1,8 @@
 import { groupBy, once, uniq } from 'es-toolkit';
 
+import { ENGLISH_TOPICS } from './vocabulary/englishTopics';
 import { listGrammarParts } from './vocabulary/grammars';
-import { ENGLISH_TOPICS, RUSSIAN_TOPICS } from './vocabulary/topics';
+import { RUSSIAN_TOPICS } from './vocabulary/russianTopics';
 import { MATCH_STRENGTHS } from '../food/search/parseQuery';
 import { getSpellingStrength } from '../food/search/spelling';
 import { foldCase } from '../language/normalizeText';

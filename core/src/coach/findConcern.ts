@@ -7,8 +7,10 @@ import {
   listSpanTokens,
 } from './phraseMatching';
 import { DAYS_PER_UNIT, readTimeUnit } from './readPeriod';
-import { type ConcernGrammar, ENGLISH_CONCERNS, RUSSIAN_CONCERNS } from './vocabulary/concerns';
+import type { ConcernGrammar } from './vocabulary/concernGrammar';
+import { ENGLISH_CONCERNS } from './vocabulary/englishConcerns';
 import { listGrammarParts } from './vocabulary/grammars';
+import { RUSSIAN_CONCERNS } from './vocabulary/russianConcerns';
 import { createPhraseSkipper } from '../language/phraseReader';
 import { findSpans } from '../language/reader';
 import { readNumber } from '../language/readNumber';

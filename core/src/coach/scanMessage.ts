@@ -11,8 +11,9 @@ import { createCombinationFinder, createPhraseTest, listSpanTokens } from './phr
 import { findPeriods } from './readPeriod';
 import { isAlternativeWord } from './subject';
 import type { Cue, Marker } from './vocabulary/coachGrammar';
+import { ENGLISH_TOPICS } from './vocabulary/englishTopics';
 import { listGrammarParts } from './vocabulary/grammars';
-import { ENGLISH_TOPICS, RUSSIAN_TOPICS } from './vocabulary/topics';
+import { RUSSIAN_TOPICS } from './vocabulary/russianTopics';
 import type { MealSlot } from '../diary/mealSlot';
 import { createPhraseSkipper } from '../language/phraseReader';
 import { findSpans, removeSpans, type Span } from '../language/reader';

@@ -291,7 +291,7 @@
   popularity: 54
 - id: fried-rice-chicken
   name: { en: Chicken fried rice, ru: Рис жареный с курицей }
-  aliases: { en: [nasi goreng], ru: [тяхан] }
+  aliases: { en: [], ru: [тяхан] }
   ingredients:
     white-rice-cooked: 650
     chicken-breast-raw: 300
@@ -890,7 +890,7 @@
   popularity: 8
 - id: coconut-rice
   name: { en: Coconut rice, ru: Рис на кокосовом молоке }
-  aliases: { en: [coconut milk rice, nasi lemak, nasi uduk], ru: [] }
+  aliases: { en: [coconut milk rice, rice in coconut milk, nasi uduk], ru: [] }
   ingredients: { white-rice-dry: 300, coconut-milk-canned: 200, salt: 4, water: 350 }
   yieldGrams: 780
   portions: { serving: 220, cup: 170 }
@@ -907,7 +907,7 @@
 - id: fried-noodles
   name: { en: Fried noodles, ru: Лапша жареная }
   aliases:
-    { en: [mee goreng, hokkien noodles, hokkien mee, pancit, fried instant noodles, fried spaghetti], ru: [] }
+    { en: [mee goreng, mie goreng, maggi goreng, pancit, fried instant noodles, fried spaghetti], ru: [] }
   ingredients:
     egg-noodles-cooked: 450
     cabbage: 100
@@ -921,7 +921,7 @@
   popularity: 16
 - id: fried-rice-noodles
   name: { en: Fried rice noodles, ru: Лапша рисовая жареная }
-  aliases: { en: [char kway teow, pad see ew, bihon, singapore noodles], ru: [] }
+  aliases: { en: [pad see ew, bihon, singapore noodles], ru: [] }
   ingredients:
     rice-noodles-cooked: 450
     bean-sprouts: 100
@@ -935,7 +935,7 @@
   popularity: 12
 - id: rice-noodle-soup
   name: { en: Rice noodle soup, ru: Суп с рисовой лапшой }
-  aliases: { en: [khao piak, bun bo], ru: [] }
+  aliases: { en: [chicken pho, pho ga, bee hoon soup], ru: [фо га] }
   ingredients:
     rice-noodles-cooked: 200
     chicken-breast-cooked: 50
@@ -947,7 +947,7 @@
   popularity: 10
 - id: laksa
   name: { en: Laksa, ru: Лакса }
-  aliases: { en: [curry noodle soup, khao soi, kao soi], ru: [] }
+  aliases: { en: [curry noodle soup, curry laksa], ru: [] }
   ingredients:
     rice-noodles-cooked: 200
     coconut-milk-canned: 100
@@ -959,14 +959,6 @@
   portions: { bowl: 600 }
   art: noodles
   popularity: 8
-- id: satay
-  name: { en: Chicken satay, ru: Сатэ из курицы }
-  aliases: { en: [satay, sate], ru: [] }
-  ingredients: { chicken-thigh-raw: 500, sugar: 35, soy-sauce: 25, sunflower-oil: 15 }
-  yieldGrams: 420
-  portions: { piece: 25, serving: 125 }
-  art: skewer
-  popularity: 10
 - id: rendang
   name: { en: Beef rendang, ru: Ренданг }
   aliases: { en: [rendang], ru: [] }
@@ -1001,22 +993,22 @@
   popularity: 8
 - id: papaya-salad
   name: { en: Green papaya salad, ru: Салат из зелёной папайи }
-  aliases: { en: [papaya salad, som tam], ru: [сом там] }
+  aliases: { en: [papaya salad, som tam, som tum, tam mak hoong], ru: [сом там] }
   ingredients:
-    papaya: 200
+    papaya-green: 200
     tomato: 60
     green-beans-raw: 30
     peanuts: 15
     fish-sauce: 20
     lime-juice: 20
-    sugar: 12
-  yieldGrams: 355
+    sugar: 22
+  yieldGrams: 365
   portions: { serving: 200 }
   art: salad
   popularity: 6
 - id: banana-fritters
   name: { en: Banana fritters, ru: Бананы в кляре }
-  aliases: { en: [fried banana, battered banana, pisang goreng, turon], ru: [жареный банан] }
+  aliases: { en: [fried banana, battered banana, pisang goreng, kluay tod, turon], ru: [жареный банан] }
   ingredients: { banana: 400, rice-flour: 90, sugar: 20, sunflower-oil: 55, water: 90 }
   yieldGrams: 520
   portions: { piece: 60 }

@@ -1,6 +1,6 @@
 - id: gallo-pinto
   name: { en: Gallo pinto, ru: Гальо пинто }
-  aliases: { en: [baiao de dois, moros y cristianos, rice and peas], ru: [] }
+  aliases: { en: [moros y cristianos], ru: [] }
   ingredients:
     white-rice-cooked: 450
     black-beans-cooked: 300
@@ -12,54 +12,9 @@
   portions: { serving: 220, cup: 160 }
   art: rice
   popularity: 8
-- id: feijoada
-  name: { en: Feijoada, ru: Фейжоада }
-  aliases: { en: [], ru: [] }
-  ingredients:
-    black-beans-dry: 400
-    pork-shoulder-raw: 350
-    sausage-smoked: 250
-    bacon-raw: 80
-    onion: 150
-    salt: 6
-    water: 1500
-  yieldGrams: 2200
-  portions: { serving: 300 }
-  art: stew
-  popularity: 6
-- id: farofa
-  name: { en: Farofa, ru: Фарофа }
-  aliases: { en: [], ru: [] }
-  ingredients: { tapioca-starch: 200, butter: 35, onion: 50, salt: 3 }
-  yieldGrams: 250
-  portions: { spoon: 15, serving: 35 }
-  art: grain
-  popularity: 4
-- id: coxinha
-  name: { en: Coxinha, ru: Кошинья }
-  aliases: { en: [], ru: [] }
-  ingredients:
-    wheat-flour: 250
-    chicken-breast-cooked: 250
-    chicken-stock: 400
-    breadcrumbs: 80
-    sunflower-oil: 90
-    salt: 6
-  yieldGrams: 900
-  portions: { piece: 70 }
-  art: dumpling
-  popularity: 5
-- id: pao-de-queijo
-  name: { en: Pão de queijo, ru: Пан-де-кейжу }
-  aliases: { en: [chipa, pandebono], ru: [] }
-  ingredients: { tapioca-starch: 250, milk-whole: 120, sunflower-oil: 60, egg-raw: 50, parmesan: 120 }
-  yieldGrams: 520
-  portions: { piece: 25 }
-  art: bread
-  popularity: 5
 - id: tapioca-crepe
   name: { en: Tapioca crepe, ru: Блин из тапиоки }
-  aliases: { en: [beiju], ru: [] }
+  aliases: { en: [beiju, tapioca pancake, brazilian tapioca], ru: [] }
   ingredients: { tapioca-starch: 50, water: 28 }
   yieldGrams: 70
   portions: { piece: 70 }
@@ -174,17 +129,9 @@
   portions: { serving: 180 }
   art: poultry
   popularity: 8
-- id: beans-in-broth
-  name: { en: Beans in broth, ru: Фасоль в отваре }
-  aliases: { en: [feijao, frijoles de la olla, frijoles], ru: [] }
-  ingredients: { pinto-beans-cooked: 600, onion: 40, sunflower-oil: 15, salt: 6, water: 350 }
-  yieldGrams: 1000
-  portions: { serving: 140, cup: 240 }
-  art: beans
-  popularity: 6
 - id: chicha-morada
   name: { en: Chicha morada, ru: Чича морада }
-  aliases: { en: [chicha], ru: [] }
+  aliases: { en: [chicha, purple corn drink], ru: [] }
   ingredients: { apple-juice: 100, lime-juice: 20, sugar: 90, water: 800 }
   yieldGrams: 1000
   portions: { glass: 250 }

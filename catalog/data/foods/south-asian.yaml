@@ -1,0 +1,850 @@
+# The Indian, Bangladeshi and Sri Lankan tables give available carbohydrate, so carbsGrams adds their fibre.
+
+# Grains
+
+- id: ragi-flour
+  name: { en: Ragi flour, ru: Мука из дагуссы }
+  aliases: { en: [ragi, nachni, nachni flour, kurakkan flour], ru: [мука раги] }
+  per100:
+    kcal: 321
+    proteinGrams: 7.2
+    fatGrams: 1.9
+    carbsGrams: 78
+    fiberGrams: 11.2
+    sugarGrams: 0.3
+    sodiumMilligrams: 5
+  source: 'Indian Food Composition Tables 2017, A010'
+  portions: { spoon: 8, cup: 120 }
+  art: grain
+  diet: vegan
+  popularity: 5
+
+- id: bajra-flour
+  name: { en: Bajra flour, ru: Мука из жемчужного проса }
+  aliases: { en: [bajra, bajri], ru: [мука баджра] }
+  per100:
+    kcal: 348
+    proteinGrams: 11
+    fatGrams: 5.4
+    carbsGrams: 73.3
+    fiberGrams: 11.5
+    sugarGrams: 0.8
+    sodiumMilligrams: 4
+  source: 'Indian Food Composition Tables 2017, A003'
+  portions: { spoon: 8, cup: 120 }
+  art: grain
+  diet: vegan
+  popularity: 4
+
+- id: rice-flakes-dry
+  name: { en: 'Flattened rice, dry', ru: Рис плющеный сухой }
+  aliases:
+    en: [flattened rice, beaten rice, flaked rice, rice flakes, dry poha, raw poha, chira, chiura, aval]
+    ru: [рисовые хлопья]
+  per100:
+    kcal: 354
+    proteinGrams: 7.4
+    fatGrams: 1.1
+    carbsGrams: 80.2
+    fiberGrams: 3.5
+    sugarGrams: 0.3
+    sodiumMilligrams: 3
+  source: 'Indian Food Composition Tables 2017, A011'
+  portions: { serving: 50, cup: 80 }
+  art: rice
+  diet: vegan
+  popularity: 7
+
+- id: rice-flakes-soaked
+  name: { en: 'Flattened rice, soaked', ru: Рис плющеный замоченный }
+  aliases: { en: [soaked rice flakes, soaked chira, soaked poha] }
+  per100:
+    kcal: 105
+    proteinGrams: 2
+    fatGrams: 0.3
+    carbsGrams: 23.9
+    fiberGrams: 0.9
+    sodiumMilligrams: 1
+  source: 'Food Composition Table for Bangladesh 2013, 01_0011'
+  portions: { serving: 150 }
+  art: rice
+  diet: vegan
+  popularity: 2
+
+- id: muri
+  name: { en: 'Puffed rice, salted', ru: Рис воздушный солёный }
+  aliases: { en: [muri, murmura, kurmura, churmura, mamra, mandakki] }
+  per100:
+    kcal: 361
+    proteinGrams: 6.7
+    fatGrams: 0.1
+    carbsGrams: 84.1
+    fiberGrams: 1.4
+    sodiumMilligrams: 650
+  source: 'Food Composition Table for Bangladesh 2013, 01_0023'
+  portions: { serving: 30, cup: 16 }
+  art: rice
+  diet: vegan
+  popularity: 7
+
+- id: red-rice-cooked
+  name: { en: 'Red rice, cooked', ru: Рис красный варёный }
+  aliases: { en: [red rice, matta rice, rosematta rice], ru: [красный рис] }
+  per100: { kcal: 110, proteinGrams: 2.7, fatGrams: 1, carbsGrams: 24.2 }
+  source: 'Sri Lanka R5N study food composition table 2024, 18030103'
+  portions: { serving: 180, cup: 170 }
+  art: rice
+  diet: vegan
+  popularity: 10
+
+# Breads and steamed staples
+
+- id: phulka
+  name: { en: Phulka, ru: Чапати без масла }
+  aliases:
+    en:
+      [
+        fulka,
+        ruti,
+        atta roti,
+        wheat roti,
+        dry chapati,
+        chapati without oil,
+        chapati without ghee,
+        roti without oil,
+        roti without ghee,
+      ]
+    ru: [пхулка]
+  per100:
+    kcal: 246
+    proteinGrams: 7.5
+    fatGrams: 1.2
+    carbsGrams: 52.8
+    fiberGrams: 3.1
+    sodiumMilligrams: 231
+  source: 'Food Composition Table for Bangladesh 2013, 01_0042'
+  portions: { piece: 35 }
+  art: flatbread
+  diet: vegan
+  popularity: 12
+
+- id: pol-roti
+  name: { en: Coconut roti, ru: Роти кокосовая }
+  aliases: { en: [pol roti] }
+  per100: { kcal: 302, proteinGrams: 8, fatGrams: 9.8, carbsGrams: 53.5, fiberGrams: 5.1 }
+  source: 'Sri Lanka R5N study food composition table 2024, 11020003'
+  portions: { piece: 50 }
+  art: flatbread
+  diet: vegan
+  popularity: 4
+
+- id: string-hoppers
+  name: { en: String hoppers, ru: Идияппам }
+  aliases: { en: [idiyappam, idiappam, indiappa, noolappam, nool puttu] }
+  per100: { kcal: 136, proteinGrams: 2.6, fatGrams: 0.3, carbsGrams: 33.6, fiberGrams: 0.9 }
+  source: 'Sri Lanka R5N study food composition table 2024, 11040003'
+  portions: { piece: 20, serving: 160 }
+  art: noodles
+  diet: vegan
+  popularity: 4
+
+- id: hoppers
+  name: { en: Hoppers, ru: Хопперы рисовые }
+  aliases: { en: [plain hoppers, rice hoppers] }
+  per100: { kcal: 273, proteinGrams: 4.6, fatGrams: 5.2, carbsGrams: 57.2, fiberGrams: 1.8 }
+  source: 'Sri Lanka R5N study food composition table 2024, 11040002'
+  portions: { piece: 30 }
+  art: pancakes
+  diet: vegan
+  popularity: 4
+
+- id: egg-hoppers
+  name: { en: Egg hoppers, ru: Хопперы с яйцом }
+  aliases: { en: [egg appam] }
+  per100: { kcal: 226, proteinGrams: 9.9, fatGrams: 5.2, carbsGrams: 38.5, fiberGrams: 1.3 }
+  source: 'Sri Lanka R5N study food composition table 2024, 11040001'
+  portions: { piece: 75 }
+  art: pancakes
+  diet: vegetarian
+  popularity: 3
+
+- id: puttu
+  name: { en: Puttu, ru: Путту рисовый с кокосом }
+  aliases: { en: [pittu, rice puttu, rice pittu] }
+  per100: { kcal: 150, proteinGrams: 2.7, fatGrams: 2.1, carbsGrams: 32.5, fiberGrams: 0.5 }
+  source: 'Sri Lanka R5N study food composition table 2024, 11060006'
+  portions: { serving: 150 }
+  art: rice
+  diet: vegan
+  popularity: 4
+
+- id: ragi-mudde
+  name: { en: Ragi mudde, ru: Каша крутая из дагуссы }
+  aliases:
+    en: [mudde, ragi ball, ragi sangati, ragi kali, thalapa, kurakkan thalapa, dhido]
+    ru: [раги мудде]
+  per100: { kcal: 119, proteinGrams: 2.6, fatGrams: 0.7, carbsGrams: 29.1, fiberGrams: 4.1 }
+  source: 'Sri Lanka R5N study food composition table 2024, 11070001'
+  portions: { piece: 200 }
+  art: riceBall
+  diet: vegan
+  popularity: 5
+
+- id: kottu
+  name: { en: Chicken kottu, ru: Котту с курицей }
+  aliases: { en: [kottu, kottu roti, kothu roti, kothu parotta], ru: [котту] }
+  per100: { kcal: 206, proteinGrams: 10.1, fatGrams: 11.1, carbsGrams: 18.3, fiberGrams: 1.3 }
+  source: 'Sri Lanka R5N study food composition table 2024, 11050003'
+  portions: { serving: 400 }
+  art: panDish
+  diet: omni
+  popularity: 5
+
+- id: kottu-egg
+  name: { en: Egg kottu, ru: Котту с яйцом }
+  aliases: { en: [vegetable kottu, egg kottu roti] }
+  per100: { kcal: 172, proteinGrams: 5.7, fatGrams: 7.1, carbsGrams: 24.8, fiberGrams: 1.9 }
+  source: 'Sri Lanka R5N study food composition table 2024, 11050002'
+  portions: { serving: 400 }
+  art: panDish
+  diet: vegetarian
+  popularity: 3
+
+- id: bhuna-khichuri
+  name: { en: Bhuna khichuri, ru: Кичари бенгальское }
+  aliases: { en: [khichuri, khichudi] }
+  per100:
+    kcal: 163
+    proteinGrams: 5.1
+    fatGrams: 7.4
+    carbsGrams: 20.2
+    fiberGrams: 2.5
+    sodiumMilligrams: 410
+  source: 'Food Composition Table for Bangladesh 2013, 01_0035'
+  portions: { bowl: 250 }
+  art: rice
+  diet: vegetarian
+  popularity: 4
+
+# Pulses
+
+- id: toor-dal-dry
+  name: { en: 'Toor dal, dry', ru: Горох голубиный колотый сухой }
+  aliases:
+    en:
+      [
+        raw toor dal,
+        raw tur dal,
+        raw arhar dal,
+        raw red gram dal,
+        dry tur dal,
+        dry arhar dal,
+        dry red gram dal,
+        split pigeon peas,
+      ]
+  per100:
+    kcal: 331
+    proteinGrams: 21.7
+    fatGrams: 1.6
+    carbsGrams: 64.3
+    fiberGrams: 9.1
+    sugarGrams: 2.1
+    sodiumMilligrams: 18
+  source: 'Indian Food Composition Tables 2017, B021'
+  portions: { serving: 40, cup: 200 }
+  art: beans
+  diet: vegan
+  popularity: 6
+
+- id: moong-dal-dry
+  name: { en: 'Moong dal, dry', ru: Маш колотый сухой }
+  aliases:
+    en: [raw moong dal, raw mung dal, raw green gram dal, dry mung dal, dry green gram dal, split mung beans]
+  per100:
+    kcal: 326
+    proteinGrams: 23.9
+    fatGrams: 1.4
+    carbsGrams: 62
+    fiberGrams: 9.4
+    sugarGrams: 0.9
+    sodiumMilligrams: 10
+  source: 'Indian Food Composition Tables 2017, B010'
+  portions: { serving: 40, cup: 200 }
+  art: beans
+  diet: vegan
+  popularity: 6
+
+- id: chana-dal-dry
+  name: { en: 'Chana dal, dry', ru: Нут колотый сухой }
+  aliases: { en: [raw chana dal, raw bengal gram dal, dry bengal gram dal, split chickpeas] }
+  per100:
+    kcal: 329
+    proteinGrams: 21.6
+    fatGrams: 5.3
+    carbsGrams: 61.9
+    fiberGrams: 15.2
+    sugarGrams: 1
+    sodiumMilligrams: 21
+  source: 'Indian Food Composition Tables 2017, B001'
+  portions: { serving: 40, cup: 200 }
+  art: beans
+  diet: vegan
+  popularity: 5
+
+- id: urad-dal-dry
+  name: { en: 'Urad dal, dry', ru: Урд колотый сухой }
+  aliases: { en: [raw urad dal, raw black gram dal, dry black gram, raw black gram, split black gram] }
+  per100:
+    kcal: 324
+    proteinGrams: 23.1
+    fatGrams: 1.7
+    carbsGrams: 62.9
+    fiberGrams: 11.9
+    sugarGrams: 0.8
+    sodiumMilligrams: 19
+  source: 'Indian Food Composition Tables 2017, B003'
+  portions: { serving: 40, cup: 200 }
+  art: beans
+  diet: vegan
+  popularity: 4
+
+- id: black-gram-cooked
+  name: { en: 'Black gram, cooked', ru: Урд варёный }
+  aliases: { en: [black gram, urad, mungo beans], ru: [урд] }
+  usda: '16084'
+  portions: { serving: 150, cup: 180 }
+  art: beans
+  diet: vegan
+  popularity: 3
+
+- id: kala-chana-cooked
+  name: { en: 'Black chickpeas, cooked', ru: Нут чёрный варёный }
+  aliases:
+    en: [black chickpeas, brown chickpeas, desi chickpeas, kala chana, bengal gram, boiled chana, chola]
+  per100: { kcal: 182, proteinGrams: 10.6, fatGrams: 3.1, carbsGrams: 32.4, fiberGrams: 9.1 }
+  source: 'Food Composition Table for Bangladesh 2013, 02_0012'
+  portions: { serving: 120, cup: 165 }
+  art: beans
+  diet: vegan
+  popularity: 6
+
+- id: horse-gram-dry
+  name: { en: 'Horse gram, dry', ru: Долихос двуцветковый сухой }
+  aliases: { en: [horse gram, kulthi, kollu, hurali] }
+  per100:
+    kcal: 330
+    proteinGrams: 21.7
+    fatGrams: 0.6
+    carbsGrams: 65.1
+    fiberGrams: 7.9
+    sugarGrams: 0.3
+    sodiumMilligrams: 12
+  source: 'Indian Food Composition Tables 2017, B012'
+  portions: { serving: 40, cup: 200 }
+  art: beans
+  diet: vegan
+  popularity: 2
+
+- id: hyacinth-beans-cooked
+  name: { en: 'Hyacinth beans, cooked', ru: Бобы гиацинтовые варёные }
+  aliases: { en: [hyacinth beans, lablab beans, avarekalu] }
+  usda: '16068'
+  portions: { serving: 150, cup: 194 }
+  art: beans
+  diet: vegan
+  popularity: 2
+
+- id: dal-coconut
+  name: { en: Dal with coconut milk, ru: Дал на кокосовом молоке }
+  aliases: { en: [parippu, parippu curry, coconut dal, sri lankan dal] }
+  per100: { kcal: 137, proteinGrams: 6.8, fatGrams: 5.8, carbsGrams: 18.6, fiberGrams: 3.1 }
+  source: 'Sri Lanka R5N study food composition table 2024, 15020303'
+  portions: { serving: 150, spoon: 20 }
+  art: curry
+  diet: vegan
+  popularity: 6
+
+- id: papad-roasted
+  name: { en: 'Papad, roasted', ru: Пападам сухой обжарки }
+  aliases: { en: [papad, happala] }
+  per100:
+    kcal: 371
+    proteinGrams: 25.6
+    fatGrams: 3.2
+    carbsGrams: 59.9
+    fiberGrams: 18.6
+    sugarGrams: 0
+    sodiumMilligrams: 1745
+  source: USDA FoodData Central 2707429
+  portions: { piece: 10 }
+  art: cracker
+  diet: vegan
+  popularity: 8
+
+- id: papad-fried
+  name: { en: 'Poppadom, fried', ru: Пападам жареный }
+  aliases: { en: [poppadom, papadum, papadam, pappadam, appalam, fried papad], ru: [пападам] }
+  per100: { kcal: 369, proteinGrams: 17.5, fatGrams: 16.9, carbsGrams: 48.2, fiberGrams: 9.1 }
+  source: 'Sri Lanka R5N study food composition table 2024, 11020001'
+  portions: { piece: 12 }
+  art: cracker
+  diet: vegan
+  popularity: 12
+
+# Vegetables and relishes
+
+- id: fenugreek-leaves
+  name: { en: Fenugreek leaves, ru: Листья пажитника }
+  aliases: { en: [methi leaves, fresh methi] }
+  per100:
+    kcal: 34
+    proteinGrams: 3.7
+    fatGrams: 0.8
+    carbsGrams: 7.1
+    fiberGrams: 4.9
+    sugarGrams: 0.9
+    sodiumMilligrams: 47
+  source: 'Indian Food Composition Tables 2017, C020'
+  portions: { cup: 30 }
+  art: leafyGreen
+  diet: vegan
+  popularity: 4
+
+- id: radish-leaves
+  name: { en: Radish leaves, ru: Ботва редиса }
+  aliases: { en: [radish greens, radish tops, mooli leaves] }
+  per100:
+    kcal: 26
+    proteinGrams: 2.2
+    fatGrams: 0.5
+    carbsGrams: 4.6
+    fiberGrams: 1.8
+    sugarGrams: 0.3
+    sodiumMilligrams: 17
+  source: 'Indian Food Composition Tables 2017, C031'
+  portions: { cup: 35 }
+  art: leafyGreen
+  diet: vegan
+  popularity: 2
+
+- id: cluster-beans
+  name: { en: Cluster beans, ru: Гуар стручковый }
+  aliases: { en: [guar beans, gavar, gawar] }
+  per100:
+    kcal: 40
+    proteinGrams: 3.5
+    fatGrams: 0.4
+    carbsGrams: 9.7
+    fiberGrams: 4.8
+    sugarGrams: 0.1
+    sodiumMilligrams: 4
+  source: 'Indian Food Composition Tables 2017, D039'
+  portions: { cup: 100 }
+  art: peas
+  diet: vegan
+  popularity: 3
+
+- id: field-beans-green
+  name: { en: 'Flat beans, green', ru: Бобы гиацинтовые стручковые }
+  aliases: { en: [field bean pods, avarekai, papdi beans] }
+  per100:
+    kcal: 31
+    proteinGrams: 3.1
+    fatGrams: 0.6
+    carbsGrams: 8.4
+    fiberGrams: 5.6
+    sugarGrams: 0.9
+    sodiumMilligrams: 14
+  source: 'Indian Food Composition Tables 2017, D047'
+  portions: { cup: 90 }
+  art: peas
+  diet: vegan
+  popularity: 2
+
+- id: drumstick-pods
+  name: { en: Moringa pods, ru: Стручки моринги }
+  aliases: { en: [drumstick pods, drumstick vegetable, murungakkai] }
+  per100:
+    kcal: 29
+    proteinGrams: 2.6
+    fatGrams: 0.1
+    carbsGrams: 10.6
+    fiberGrams: 6.8
+    sugarGrams: 1.5
+    sodiumMilligrams: 22
+  source: 'Indian Food Composition Tables 2017, D046'
+  portions: { piece: 40, cup: 100 }
+  art: peas
+  diet: vegan
+  popularity: 3
+
+- id: pointed-gourd
+  name: { en: Pointed gourd, ru: Тыква парвал }
+  aliases: { en: [parwal, parwar, potol] }
+  per100:
+    kcal: 24
+    proteinGrams: 1.4
+    fatGrams: 0.3
+    carbsGrams: 6.2
+    fiberGrams: 2.6
+    sugarGrams: 0.4
+    sodiumMilligrams: 2
+  source: 'Indian Food Composition Tables 2017, D060'
+  portions: { piece: 35, cup: 100 }
+  art: cucumber
+  diet: vegan
+  popularity: 2
+
+- id: bitter-gourd-fry
+  name: { en: 'Bitter gourd, fried', ru: Момордика жареная }
+  aliases:
+    en:
+      [
+        karela fry,
+        karela bhaji,
+        karela sabzi,
+        karela palya,
+        bitter gourd fry,
+        bitter gourd bhaji,
+        bitter gourd sabzi,
+        bitter gourd palya,
+        korola bhaji,
+      ]
+  per100:
+    kcal: 130
+    proteinGrams: 3.1
+    fatGrams: 9.1
+    carbsGrams: 11.2
+    fiberGrams: 4.1
+    sodiumMilligrams: 469
+  source: 'Food Composition Table for Bangladesh 2013, 03_0048'
+  portions: { serving: 100 }
+  art: curry
+  diet: vegan
+  popularity: 4
+
+- id: aloo-bhorta
+  name: { en: Aloo bhorta, ru: Картофель мятый по-бенгальски }
+  aliases: { en: [aloo bharta, aloo chokha, alu bharta, alu chokha, alu bhorta, potato bhorta, bhorta] }
+  per100:
+    kcal: 84
+    proteinGrams: 1.4
+    fatGrams: 0.8
+    carbsGrams: 19.1
+    fiberGrams: 2.5
+    sodiumMilligrams: 310
+  source: 'Food Composition Table for Bangladesh 2013, 05_0021'
+  portions: { serving: 80 }
+  art: potato
+  diet: vegan
+  popularity: 3
+
+- id: pol-sambol
+  name: { en: Coconut sambol, ru: Самбол кокосовый }
+  aliases: { en: [pol sambol, pol sambola] }
+  per100: { kcal: 266, proteinGrams: 3, fatGrams: 25.3, carbsGrams: 14.5, fiberGrams: 7.4 }
+  source: 'Sri Lanka R5N study food composition table 2024, 12070006'
+  portions: { serving: 40, spoon: 15 }
+  art: coconut
+  diet: vegan
+  popularity: 4
+
+- id: mallum
+  name: { en: Mallum, ru: Зелень с тёртым кокосом }
+  aliases: { en: [mallung, gotukola sambol, leaf sambol] }
+  per100: { kcal: 151, proteinGrams: 4.6, fatGrams: 12.1, carbsGrams: 13.3, fiberGrams: 7.9 }
+  source: 'Sri Lanka R5N study food composition table 2024, 20059904'
+  portions: { serving: 50, spoon: 15 }
+  art: leafyGreen
+  diet: vegan
+  popularity: 3
+
+- id: lime-pickle-salted
+  name: { en: 'Lime pickle, oil-free', ru: Лайм солёный }
+  aliases: { en: [lunu dehi, salted lime pickle] }
+  per100: { kcal: 56, proteinGrams: 1, fatGrams: 0.4, carbsGrams: 14, fiberGrams: 2.8 }
+  source: 'Sri Lanka R5N study food composition table 2024, 12050004'
+  portions: { teaspoon: 7, spoon: 18 }
+  art: jar
+  diet: vegan
+  popularity: 2
+
+# Fruit
+
+- id: sweet-lime
+  name: { en: Sweet lime, ru: Лайм сладкий }
+  aliases: { en: [mosambi, musambi, mosambi lime, musambi lime, sweet lemon], ru: [мосамби] }
+  per100:
+    kcal: 27
+    proteinGrams: 0.8
+    fatGrams: 0.2
+    carbsGrams: 7.2
+    fiberGrams: 2.1
+    sugarGrams: 3.4
+    sodiumMilligrams: 1
+  source: 'Indian Food Composition Tables 2017, E034'
+  portions: { piece: 130 }
+  art: orange
+  diet: vegan
+  popularity: 5
+
+- id: ber
+  name: { en: Indian jujube, ru: Зизифус индийский }
+  aliases: { en: [ber, ber fruit, boroi] }
+  per100:
+    kcal: 49
+    proteinGrams: 1.3
+    fatGrams: 0.3
+    carbsGrams: 13.1
+    fiberGrams: 3.7
+    sugarGrams: 8.3
+    sodiumMilligrams: 2
+  source: 'Indian Food Composition Tables 2017, E068'
+  portions: { piece: 15, handful: 60 }
+  art: greenApple
+  diet: vegan
+  popularity: 3
+
+- id: mango-green
+  name: { en: 'Mango, green', ru: Манго зелёное }
+  aliases: { en: [green mango, unripe mango, kairi, kachcha aam] }
+  per100:
+    kcal: 49
+    proteinGrams: 0.7
+    fatGrams: 0.1
+    carbsGrams: 13.6
+    fiberGrams: 3
+    sugarGrams: 2.4
+    sodiumMilligrams: 33
+  source: 'Indian Food Composition Tables 2017, D057'
+  portions: { piece: 120, slice: 15 }
+  art: mango
+  diet: vegan
+  popularity: 5
+
+- id: amla
+  name: { en: Amla, ru: Амла }
+  aliases: { en: [indian gooseberry, nelli, amloki], ru: [индийский крыжовник] }
+  per100:
+    kcal: 24
+    proteinGrams: 0.3
+    fatGrams: 0.2
+    carbsGrams: 12.1
+    fiberGrams: 7.8
+    sugarGrams: 3.4
+    sodiumMilligrams: 1
+  source: 'Indian Food Composition Tables 2017, E021'
+  portions: { piece: 25 }
+  art: greenApple
+  diet: vegan
+  popularity: 4
+
+- id: jamun
+  name: { en: Jamun, ru: Джамболан }
+  aliases: { en: [java plum, jambolan, jambul] }
+  usda: '09145'
+  portions: { cup: 135, piece: 3 }
+  art: grapes
+  diet: vegan
+  popularity: 3
+
+- id: wood-apple
+  name: { en: Wood apple, ru: Ферония }
+  aliases: { en: [woodapple, divul, kodbel] }
+  per100:
+    kcal: 78
+    proteinGrams: 3.1
+    fatGrams: 3.6
+    carbsGrams: 12.7
+    fiberGrams: 5.2
+    sugarGrams: 3.8
+    sodiumMilligrams: 1
+  source: 'Indian Food Composition Tables 2017, E067'
+  portions: { serving: 100 }
+  art: melon
+  diet: vegan
+  popularity: 2
+
+- id: bael
+  name: { en: Bael fruit, ru: Баиль }
+  aliases: { en: [bael, beli fruit] }
+  per100:
+    kcal: 136
+    proteinGrams: 2.6
+    fatGrams: 0.6
+    carbsGrams: 34.5
+    fiberGrams: 6.3
+    sugarGrams: 16.4
+    sodiumMilligrams: 2
+  source: 'Indian Food Composition Tables 2017, E008'
+  portions: { serving: 100 }
+  art: melon
+  diet: vegan
+  popularity: 2
+
+# Fish and meat
+
+- id: rohu-raw
+  name: { en: 'Rohu, raw', ru: Роху сырой }
+  aliases: { en: [raw rui] }
+  per100:
+    kcal: 102
+    proteinGrams: 19.7
+    fatGrams: 2.4
+    carbsGrams: 0
+    fiberGrams: 0
+    sugarGrams: 0
+    sodiumMilligrams: 36
+  source: 'Indian Food Composition Tables 2017, S006'
+  portions: { serving: 120 }
+  art: fish
+  diet: omni
+  popularity: 4
+
+- id: catla-raw
+  name: { en: 'Catla, raw', ru: Катля сырая }
+  aliases: { en: [raw katla] }
+  per100:
+    kcal: 94
+    proteinGrams: 17.9
+    fatGrams: 2.1
+    carbsGrams: 0
+    fiberGrams: 0
+    sugarGrams: 0
+    sodiumMilligrams: 37
+  source: 'Indian Food Composition Tables 2017, S002'
+  portions: { serving: 120 }
+  art: fish
+  diet: omni
+  popularity: 2
+
+- id: hilsa-raw
+  name: { en: 'Hilsa, raw', ru: Хилса сырая }
+  aliases: { en: [raw ilish] }
+  per100:
+    kcal: 259
+    proteinGrams: 21.8
+    fatGrams: 18.5
+    carbsGrams: 0
+    fiberGrams: 0
+    sugarGrams: 0
+    sodiumMilligrams: 81
+  source: 'Indian Food Composition Tables 2017, P017'
+  portions: { serving: 100 }
+  art: fish
+  diet: omni
+  popularity: 3
+
+- id: pomfret-raw
+  name: { en: 'Pomfret, raw', ru: Памп серебристый сырой }
+  per100:
+    kcal: 123
+    proteinGrams: 19
+    fatGrams: 5.1
+    carbsGrams: 0
+    fiberGrams: 0
+    sugarGrams: 0
+    sodiumMilligrams: 46
+  source: 'Indian Food Composition Tables 2017, P057'
+  portions: { serving: 120 }
+  art: fish
+  diet: omni
+  popularity: 3
+
+- id: goat-leg-raw
+  name: { en: 'Goat leg, raw', ru: 'Козлятина, окорок сырой' }
+  per100:
+    kcal: 160
+    proteinGrams: 22.1
+    fatGrams: 7.9
+    carbsGrams: 0
+    fiberGrams: 0
+    sugarGrams: 0
+    sodiumMilligrams: 43
+  source: 'Indian Food Composition Tables 2017, O003'
+  portions: { serving: 120 }
+  art: meatOnBone
+  diet: omni
+  popularity: 3
+
+# Dairy and sweets
+
+- id: khoa
+  name: { en: Khoa, ru: 'Кхоа, молоко уваренное' }
+  aliases: { en: [khoya, mawa] }
+  per100:
+    kcal: 316
+    proteinGrams: 16.3
+    fatGrams: 20.6
+    carbsGrams: 16.5
+    fiberGrams: 0
+    sugarGrams: 16.1
+    sodiumMilligrams: 48
+  source: 'Indian Food Composition Tables 2017, L004'
+  portions: { spoon: 20 }
+  art: cheese
+  diet: vegetarian
+  popularity: 2
+
+- id: mishti-doi
+  name: { en: Mishti doi, ru: Йогурт сладкий бенгальский }
+  aliases: { en: [misti doi, sweet curd, sweetened curd, meetha dahi] }
+  per100: { kcal: 94, proteinGrams: 3.2, fatGrams: 4, carbsGrams: 11.4, fiberGrams: 0, sodiumMilligrams: 51 }
+  source: 'Food Composition Table for Bangladesh 2013, 12_0003'
+  portions: { serving: 100 }
+  art: custard
+  diet: vegetarian
+  popularity: 3
+
+- id: jaggery
+  name: { en: Jaggery, ru: Джаггери }
+  aliases: { en: [gur, cane jaggery], ru: [гур] }
+  per100:
+    kcal: 354
+    proteinGrams: 1.9
+    fatGrams: 0.2
+    carbsGrams: 84.9
+    fiberGrams: 0
+    sugarGrams: 84.3
+    sodiumMilligrams: 25
+  source: 'Indian Food Composition Tables 2017, I001'
+  portions: { piece: 10, teaspoon: 6 }
+  art: candy
+  diet: vegan
+  popularity: 8
+
+- id: payesh
+  name: { en: Payesh, ru: Пудинг рисовый бенгальский }
+  aliases: { en: [payes] }
+  per100:
+    kcal: 205
+    proteinGrams: 4.3
+    fatGrams: 4.7
+    carbsGrams: 36.4
+    fiberGrams: 0.2
+    sodiumMilligrams: 65
+  source: 'Food Composition Table for Bangladesh 2013, 12_0013'
+  portions: { bowl: 120 }
+  art: custard
+  diet: vegetarian
+  popularity: 2
+
+- id: watalappan
+  name: { en: Watalappan, ru: Пудинг кокосовый ваталаппам }
+  aliases: { en: [watalappam, wattalapam] }
+  per100: { kcal: 282, proteinGrams: 3.2, fatGrams: 8.9, carbsGrams: 50.7, fiberGrams: 0.4 }
+  source: 'Sri Lanka R5N study food composition table 2024, 19060011'
+  portions: { serving: 90 }
+  art: custard
+  diet: vegetarian
+  popularity: 2
+
+- id: kavum
+  name: { en: Mung kavum, ru: Пирожки кавум с машем }
+  aliases: { en: [kavum, kevum, mung kevum] }
+  per100: { kcal: 401, proteinGrams: 5.1, fatGrams: 18.5, carbsGrams: 59.1, fiberGrams: 2 }
+  source: 'Sri Lanka R5N study food composition table 2024, 19060007'
+  portions: { piece: 35 }
+  art: doughnut
+  diet: vegan
+  popularity: 2

@@ -133,7 +133,7 @@
   popularity: 7
 - id: cocido
   name: { en: Spanish chickpea and meat stew, ru: Косидо с нутом и мясом }
-  aliases: { en: [cocido, cocido madrileno, puchero], ru: [косидо] }
+  aliases: { en: [cocido, cocido madrileno], ru: [косидо] }
   ingredients:
     chickpeas-dry: 300
     beef-stewing-raw: 300

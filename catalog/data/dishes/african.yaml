@@ -1,6 +1,6 @@
 - id: maize-flatbread
   name: { en: Maize flatbread, ru: Лепёшка кукурузная }
-  aliases: { en: [unleavened corn bread, maize kita, makki roti, mchadi], ru: [мчади] }
+  aliases: { en: [unleavened corn bread, maize kita, mchadi], ru: [мчади] }
   ingredients: { corn-flour-whole: 300, salt: 3, water: 270 }
   yieldGrams: 470
   portions: { piece: 80 }
@@ -342,7 +342,11 @@
   popularity: 2
 - id: couscous-meat
   name: { en: Couscous with meat, ru: Кускус с мясом }
-  aliases: { en: [couscous with lamb, couscous with beef, couscous with chicken], ru: [] }
+  aliases:
+    {
+      en: [couscous with lamb, couscous with beef, lamb couscous],
+      ru: [кускус с бараниной, кускус с говядиной],
+    }
   ingredients:
     couscous-dry: 400
     lamb-raw: 400
@@ -446,7 +450,7 @@
   popularity: 14
 - id: bean-stew
   name: { en: Bean stew, ru: Рагу из фасоли }
-  aliases: { en: [white bean stew, loubia, stewed beans], ru: [] }
+  aliases: { en: [white bean stew, loubia, stewed beans, kuru fasulye], ru: [] }
   ingredients: { white-beans-dry: 250, onion: 150, tomato-paste: 40, olive-oil: 45, salt: 7, water: 1000 }
   yieldGrams: 1200
   portions: { serving: 250 }
@@ -454,7 +458,7 @@
   popularity: 14
 - id: ful-medames
   name: { en: Ful medames, ru: Фуль }
-  aliases: { en: [ful], ru: [] }
+  aliases: { en: [ful, foul medames, foul mudammas, ful mudammas], ru: [] }
   ingredients: { fava-beans-cooked: 400, olive-oil: 30, tomato: 80, lemon-juice: 20, salt: 4, water: 60 }
   yieldGrams: 590
   portions: { serving: 220 }
@@ -500,7 +504,7 @@
   popularity: 10
 - id: fish-stew
   name: { en: Fish stew, ru: Рагу рыбное }
-  aliases: { en: [moqueca], ru: [] }
+  aliases: { en: [], ru: [] }
   ingredients: { hake-raw: 500, onion: 150, tomato: 300, bell-pepper: 100, palm-oil: 40, salt: 6, water: 100 }
   yieldGrams: 980
   portions: { serving: 250 }
@@ -798,7 +802,7 @@
   popularity: 2
 - id: brik
   name: { en: Brik, ru: Брик }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [brik with tuna, tunisian brick, tunisian brick with tuna, bourek], ru: [] }
   ingredients: { filo-dough: 20, egg-raw: 50, tuna-canned: 20, potato-boiled: 25, sunflower-oil: 12 }
   yieldGrams: 115
   portions: { piece: 115 }

@@ -277,7 +277,7 @@
   popularity: 18
 - id: fried-rice
   name: { en: Egg fried rice, ru: Рис жареный с яйцом }
-  aliases: { en: [fried rice], ru: [жареный рис] }
+  aliases: { en: [fried rice, cantonese rice, arroz cantones], ru: [жареный рис] }
   ingredients:
     white-rice-cooked: 650
     egg-raw: 150
@@ -679,7 +679,7 @@
   popularity: 22
 - id: lamb-curry
   name: { en: Lamb curry, ru: Карри с бараниной }
-  aliases: { en: [rogan josh, mutton curry, goat curry], ru: [] }
+  aliases: { en: [rogan josh, mutton curry], ru: [] }
   ingredients:
     lamb-lean-raw: 700
     onion: 260
@@ -760,7 +760,8 @@
   popularity: 30
 - id: chana-masala
   name: { en: Chickpea curry, ru: Карри из нута }
-  aliases: { en: [chana masala, chole, chickpea stew], ru: [] }
+  aliases:
+    { en: [chana masala, chole, chickpea stew, chickpea curry, chana curry, kadala curry, cholay], ru: [] }
   ingredients:
     chickpeas-cooked: 600
     tomatoes-canned: 400
@@ -776,7 +777,11 @@
   popularity: 30
 - id: dal
   name: { en: Dal, ru: Дал }
-  aliases: { en: [dhal, daal, lentil curry, dal curry, dal stew, dal tadka, dal fry], ru: [чечевичное карри] }
+  aliases:
+    {
+      en: [dhal, daal, lentil curry, dal curry, dal stew, dal tadka, dal fry, masoor dal, red lentil dal],
+      ru: [чечевичное карри],
+    }
   ingredients:
     red-lentils-dry: 280
     onion: 150
@@ -825,7 +830,7 @@
   popularity: 12
 - id: biryani
   name: { en: Chicken biryani, ru: Бирьяни с курицей }
-  aliases: { en: [biryani, mutton biryani, lamb biryani, vegetable biryani], ru: [бирьяни] }
+  aliases: { en: [biryani, biriyani, biriani, chicken biriyani, chicken pulao], ru: [бирьяни] }
   ingredients:
     white-rice-dry: 420
     chicken-thigh-raw: 620
@@ -858,7 +863,7 @@
   popularity: 20
 - id: pilau-rice
   name: { en: Pilau rice, ru: Рис пилау }
-  aliases: { en: [pulao], ru: [] }
+  aliases: { en: [pulao, pilau, polao, pulav, palav], ru: [] }
   ingredients:
     white-rice-dry: 300
     onion: 90
@@ -906,8 +911,7 @@
   popularity: 8
 - id: fried-noodles
   name: { en: Fried noodles, ru: Лапша жареная }
-  aliases:
-    { en: [mee goreng, mie goreng, maggi goreng, pancit, fried instant noodles, fried spaghetti], ru: [] }
+  aliases: { en: [mee goreng, mie goreng, maggi goreng, fried instant noodles, fried spaghetti], ru: [] }
   ingredients:
     egg-noodles-cooked: 450
     cabbage: 100
@@ -977,7 +981,7 @@
   popularity: 5
 - id: roti-canai
   name: { en: Roti canai, ru: Роти чанай }
-  aliases: { en: [roti prata, parotta, malawach, msemen, mlawi], ru: [] }
+  aliases: { en: [roti prata, parotta, malawach], ru: [] }
   ingredients: { wheat-flour: 300, ghee: 60, sugar: 10, salt: 5, water: 170 }
   yieldGrams: 480
   portions: { piece: 85 }
@@ -985,7 +989,7 @@
   popularity: 6
 - id: sambal
   name: { en: Sambal, ru: Самбал }
-  aliases: { en: [chili paste, harissa], ru: [харисса] }
+  aliases: { en: [chili paste], ru: [] }
   ingredients: { chili-pepper: 200, shallot: 80, sunflower-oil: 35, sugar: 20, salt: 8 }
   yieldGrams: 270
   portions: { spoon: 15, teaspoon: 5 }
@@ -1008,7 +1012,7 @@
   popularity: 6
 - id: banana-fritters
   name: { en: Banana fritters, ru: Бананы в кляре }
-  aliases: { en: [fried banana, battered banana, pisang goreng, kluay tod, turon], ru: [жареный банан] }
+  aliases: { en: [fried banana, battered banana, pisang goreng, kluay tod, maruya], ru: [жареный банан] }
   ingredients: { banana: 400, rice-flour: 90, sugar: 20, sunflower-oil: 55, water: 90 }
   yieldGrams: 520
   portions: { piece: 60 }

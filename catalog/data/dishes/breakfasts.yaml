@@ -110,7 +110,7 @@
   popularity: 44
 - id: shakshuka
   name: { en: Shakshuka, ru: Шакшука }
-  aliases: { en: [chakchouka, shakshouka, ojja, menemen], ru: [] }
+  aliases: { en: [shakshouka], ru: [] }
   ingredients:
     egg-raw: 100
     tomatoes-canned: 180

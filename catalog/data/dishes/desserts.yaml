@@ -239,7 +239,7 @@
   popularity: 20
 - id: kulich
   name: { en: Kulich, ru: Кулич }
-  aliases: { en: [easter bread, panettone], ru: [панеттоне] }
+  aliases: { en: [easter bread], ru: [] }
   ingredients:
     wheat-flour: 520
     milk-whole: 220
@@ -279,7 +279,7 @@
   popularity: 24
 - id: guava-paste
   name: { en: Guava paste, ru: Паста из гуавы }
-  aliases: { en: [goiabada, quince paste, membrillo], ru: [] }
+  aliases: { en: [goiabada, bocadillo de guayaba], ru: [] }
   ingredients: { guava: 500, sugar: 450 }
   yieldGrams: 700
   portions: { slice: 30 }
@@ -287,7 +287,7 @@
   popularity: 4
 - id: ginataan
   name: { en: Sweet coconut soup, ru: Суп кокосовый сладкий }
-  aliases: { en: [ginataan, bubur cha cha, cendol], ru: [] }
+  aliases: { en: [ginataan], ru: [] }
   ingredients:
     sweet-potato-boiled: 200
     sago-cooked: 150
@@ -300,7 +300,7 @@
   popularity: 3
 - id: rice-cake-steamed
   name: { en: Steamed rice cake, ru: Пирожное рисовое на пару }
-  aliases: { en: [puto, kuih, mochi, suman], ru: [моти] }
+  aliases: { en: [mochi], ru: [моти] }
   ingredients: { rice-flour: 200, sugar: 110, coconut-milk-canned: 100, water: 170 }
   yieldGrams: 560
   portions: { piece: 40 }
@@ -308,7 +308,12 @@
   popularity: 10
 - id: semolina-halwa
   name: { en: Semolina halwa, ru: Халва манная }
-  aliases: { en: [sheera, kesari, suji halwa, basbousa], ru: [] }
+  aliases:
+    {
+      en:
+        [sheera, kesari, suji halwa, shira, sooji halwa, rava halwa, suji ka halwa, kesari bath, rava kesari],
+      ru: [],
+    }
   ingredients: { semolina-dry: 170, sugar: 170, ghee: 80, water: 450 }
   yieldGrams: 780
   portions: { serving: 100 }
@@ -316,7 +321,7 @@
   popularity: 5
 - id: makroud
   name: { en: Date pastry, ru: Пирожное с финиками }
-  aliases: { en: [makroud, makroudh, maamoul], ru: [] }
+  aliases: { en: [makroud, makroudh, makrout], ru: [макруд] }
   ingredients: { semolina-dry: 300, dates: 200, sunflower-oil: 120, honey: 100, water: 90 }
   yieldGrams: 730
   portions: { piece: 35 }

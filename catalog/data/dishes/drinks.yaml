@@ -441,7 +441,7 @@
   popularity: 22
 - id: mango-lassi
   name: { en: Mango lassi, ru: Ласси с манго }
-  aliases: { en: [lassi], ru: [] }
+  aliases: { en: [], ru: [] }
   ingredients:
     mango: 120
     yogurt-plain: 130

@@ -724,7 +724,7 @@
   popularity: 18
 - id: spanakopita
   name: { en: Spanakopita, ru: Спанакопита }
-  aliases: { en: [spinach pie, borek, cheese pastry, banitsa, cheese pie, cheese patty], ru: [бурек] }
+  aliases: { en: [spinach pie, borek, cheese pastry, cheese pie, cheese patty], ru: [бурек] }
   ingredients:
     filo-dough: 250
     spinach-frozen: 550
@@ -738,7 +738,7 @@
   popularity: 14
 - id: samosa
   name: { en: Vegetable samosa, ru: Самоса с овощами }
-  aliases: { en: [samosa, vegetable pastry], ru: [] }
+  aliases: { en: [samosa, vegetable pastry, singara, shingara], ru: [] }
   ingredients:
     wheat-flour: 250
     water: 110

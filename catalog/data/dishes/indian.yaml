@@ -1529,7 +1529,7 @@
 
 - id: keema
   name: { en: Keema, ru: Кима }
-  aliases: { en: [qeema, kheema, mince curry, keema matar] }
+  aliases: { en: [qeema, kheema, mince curry, keema matar], ru: [] }
   ingredients:
     lamb-ground-raw: 500
     onion: 150

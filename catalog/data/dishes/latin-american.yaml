@@ -1,6 +1,6 @@
 - id: gallo-pinto
   name: { en: Gallo pinto, ru: Гальо пинто }
-  aliases: { en: [moros y cristianos], ru: [] }
+  aliases: { en: [moros y cristianos, casamiento], ru: [] }
   ingredients:
     white-rice-cooked: 450
     black-beans-cooked: 300
@@ -30,7 +30,7 @@
   popularity: 16
 - id: atole
   name: { en: Atole, ru: Атоле }
-  aliases: { en: [cereal drink, oat drink with milk, champurrado], ru: [] }
+  aliases: { en: [cereal drink, atol, atole con leche], ru: [] }
   ingredients: { masa-harina: 60, milk-whole: 500, sugar: 60, water: 500 }
   yieldGrams: 1050
   portions: { cup: 250 }
@@ -39,7 +39,7 @@
   popularity: 5
 - id: agua-fresca
   name: { en: Agua fresca, ru: Агуа фреска }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [agua de frutas, agua de sabor, fresco natural, refresco natural], ru: [] }
   ingredients: { pineapple: 300, sugar: 70, water: 800 }
   yieldGrams: 1170
   portions: { glass: 300 }
@@ -119,13 +119,8 @@
 - id: jerk-chicken
   name: { en: Jerk chicken, ru: Курица джерк }
   aliases: { en: [], ru: [] }
-  ingredients:
-    chicken-thigh-skin-raw: 700
-    green-onion: 40
-    soy-sauce: 25
-    brown-sugar: 15
-    sunflower-oil: 15
-  yieldGrams: 560
+  ingredients: { chicken-thigh: 500, green-onion: 40, soy-sauce: 25, brown-sugar: 15, sunflower-oil: 10 }
+  yieldGrams: 550
   portions: { serving: 180 }
   art: poultry
   popularity: 8

@@ -330,7 +330,11 @@
   popularity: 20
 - id: beef-stew
   name: { en: Beef stew, ru: Жаркое из говядины }
-  aliases: { en: [beef casserole, stew, meat stew], ru: [жаркое, жаркое по-домашнему] }
+  aliases:
+    {
+      en: [beef casserole, stew, meat stew, potato stew with beef, potato stew with meat],
+      ru: [жаркое, жаркое по-домашнему],
+    }
   ingredients:
     beef-raw: 600
     potato-raw: 800
@@ -361,7 +365,7 @@
   popularity: 54
 - id: potato-chicken-stew
   name: { en: Chicken and potato stew, ru: Картофель тушёный с курицей }
-  aliases: { en: [chicken stew, chicken casserole], ru: [картошка с курицей] }
+  aliases: { en: [chicken stew, chicken casserole, potato stew with chicken], ru: [картошка с курицей] }
   ingredients:
     chicken-thigh-raw: 600
     potato-raw: 900
@@ -533,7 +537,7 @@
   popularity: 28
 - id: lula-kebab
   name: { en: Lula kebab, ru: Люля-кебаб }
-  aliases: { en: [kofta, kofte], ru: [люля] }
+  aliases: { en: [kofta, kofte, kefta, kafta], ru: [люля] }
   ingredients:
     lamb-ground-raw: 400
     beef-ground-10-raw: 400
@@ -862,7 +866,7 @@
   popularity: 44
 - id: chicken-vegetables
   name: { en: Chicken stewed with vegetables, ru: Курица тушёная с овощами }
-  aliases: { en: [], ru: [курица с овощами] }
+  aliases: { en: [vegetable stew with chicken], ru: [курица с овощами] }
   ingredients:
     chicken-breast-raw: 550
     zucchini: 300
@@ -878,7 +882,7 @@
   popularity: 48
 - id: chicken-potato-bake
   name: { en: Baked chicken with potatoes, ru: Курица запечённая с картофелем }
-  aliases: { en: [chicken traybake], ru: [] }
+  aliases: { en: [chicken traybake, potato roast with chicken], ru: [] }
   ingredients:
     chicken-thigh-skin-raw: 700
     potato-raw: 900
@@ -1016,7 +1020,7 @@
   popularity: 34
 - id: cottage-pie
   name: { en: Cottage pie, ru: Коттедж-пай }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [pastel de papa], ru: [] }
   ingredients:
     beef-ground-10-raw: 500
     potato-raw: 850
@@ -1153,11 +1157,7 @@
   popularity: 20
 - id: pasta-meat
   name: { en: Pasta with meat, ru: Макароны с мясом }
-  aliases:
-    {
-      en: [macaroni with meat, macaroni with beef, pasta with beef, pasta with lamb, macaroni with lamb],
-      ru: [],
-    }
+  aliases: { en: [macaroni with meat, macaroni with beef, pasta with beef], ru: [] }
   ingredients: { pasta-cooked: 550, beef-braised: 200, tomato-sauce: 200, olive-oil: 25 }
   yieldGrams: 950
   portions: { serving: 320 }
@@ -1181,7 +1181,7 @@
   popularity: 10
 - id: larb
   name: { en: Larb, ru: Лааб }
-  aliases: { en: [laab, larb salad], ru: [] }
+  aliases: { en: [laab, larb salad, laap, spicy pork salad, minced pork salad], ru: [ларб] }
   ingredients: { pork-ground-raw: 450, shallot: 60, lime-juice: 40, fish-sauce: 30, rice-flour: 15, mint: 15 }
   yieldGrams: 480
   portions: { serving: 160 }

@@ -1,6 +1,6 @@
 - id: simit
   name: { en: Simit, ru: 'Симит, бублик с кунжутом' }
-  aliases: { en: [turkish bagel, sesame bread ring, gevrek], ru: [симит] }
+  aliases: { en: [turkish bagel, sesame bread ring, gevrek, koulouri], ru: [симит] }
   ingredients:
     { wheat-flour: 500, sesame-seeds: 90, molasses: 35, sunflower-oil: 15, dry-yeast: 6, salt: 9, water: 290 }
   yieldGrams: 790

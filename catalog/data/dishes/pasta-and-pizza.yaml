@@ -216,11 +216,7 @@
   popularity: 22
 - id: ravioli
   name: { en: Ravioli with ricotta and spinach, ru: Равиоли с рикоттой и шпинатом }
-  aliases:
-    {
-      en: [ravioli, tortellini, filled pasta, stuffed pasta, cappelletti, meat tortellini, meat ravioli],
-      ru: [равиоли, тортеллини],
-    }
+  aliases: { en: [ravioli, filled pasta, stuffed pasta, cheese tortellini, cheese ravioli], ru: [равиоли] }
   ingredients:
     wheat-flour: 300
     egg-raw: 180
@@ -291,7 +287,11 @@
   popularity: 20
 - id: pizza-margherita
   name: { en: Pizza Margherita, ru: Пицца «Маргарита» }
-  aliases: { en: [margherita], ru: [маргарита] }
+  aliases:
+    {
+      en: [margherita, pizza with tomato and mozzarella, tomato and mozzarella pizza, neapolitan pizza],
+      ru: [маргарита],
+    }
   ingredients:
     wheat-flour: 170
     water: 105

@@ -163,7 +163,7 @@
   popularity: 72
 - id: green-salad
   name: { en: Green salad with dressing, ru: Салат зелёный с заправкой }
-  aliases: { en: [green salad], ru: [] }
+  aliases: { en: [green salad, lettuce salad with oil, green salad with oil], ru: [] }
   ingredients:
     salad-greens: 150
     cucumber: 100
@@ -176,7 +176,11 @@
   popularity: 44
 - id: cucumber-tomato-salad
   name: { en: Cucumber and tomato salad with oil, ru: Салат из огурцов и помидоров с маслом }
-  aliases: { en: [], ru: [салат, овощной салат, салатик, салат из свежих овощей] }
+  aliases:
+    {
+      en: [mixed salad with oil, vegetable salad with oil],
+      ru: [салат, овощной салат, салатик, салат из свежих овощей],
+    }
   ingredients:
     tomato: 300
     cucumber: 300
@@ -495,7 +499,7 @@
   popularity: 38
 - id: pasta-salad
   name: { en: Pasta salad, ru: Салат с макаронами }
-  aliases: { en: [macaroni salad], ru: [] }
+  aliases: { en: [], ru: [] }
   ingredients:
     pasta-cooked: 500
     cherry-tomatoes: 200

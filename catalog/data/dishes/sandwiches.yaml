@@ -407,7 +407,11 @@
   popularity: 20
 - id: shawarma
   name: { en: Chicken shawarma, ru: Шаурма с курицей }
-  aliases: { en: [shawarma, shawarma wrap, chicken shawarma wrap], ru: [шаурма, шаверма, шава] }
+  aliases:
+    {
+      en: [shawarma, shawarma wrap, chicken shawarma wrap, shawarma sandwich, chicken shawarma sandwich],
+      ru: [шаурма, шаверма, шава],
+    }
   ingredients:
     lavash: 80
     chicken-thigh-skinless: 120

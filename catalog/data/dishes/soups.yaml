@@ -726,7 +726,7 @@
   popularity: 38
 - id: pho
   name: { en: Pho with beef, ru: Фо бо }
-  aliases: { en: [pho], ru: [суп фо] }
+  aliases: { en: [pho, pho bo, rice noodle soup with beef, rice noodles with beef soup], ru: [суп фо] }
   ingredients:
     beef-stock: 380
     rice-noodles-cooked: 180

@@ -178,7 +178,7 @@
   popularity: 58
 - id: grilled-vegetables
   name: { en: Grilled vegetables, ru: Овощи гриль }
-  aliases: { en: [mechouia], ru: [] }
+  aliases: { en: [], ru: [] }
   ingredients:
     zucchini: 300
     eggplant: 280
@@ -497,7 +497,7 @@
   popularity: 36
 - id: baba-ganoush
   name: { en: Baba ganoush, ru: Бабагануш }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [moutabal, mutabbal], ru: [] }
   ingredients:
     eggplant-cooked: 500
     tahini: 60
@@ -574,7 +574,7 @@
   popularity: 32
 - id: mexican-rice
   name: { en: Mexican rice, ru: Рис по-мексикански }
-  aliases: { en: [spanish rice], ru: [] }
+  aliases: { en: [spanish rice, arroz rojo, arroz a la mexicana], ru: [] }
   ingredients:
     white-rice-dry: 280
     passata: 200
@@ -588,7 +588,7 @@
   popularity: 20
 - id: ajvar
   name: { en: Ajvar, ru: Айвар }
-  aliases: { en: [lyutenitsa, ljutenica, zacusca], ru: [лютеница] }
+  aliases: { en: [], ru: [] }
   ingredients: { bell-pepper: 1000, eggplant: 300, tomato-paste: 80, sunflower-oil: 70, sugar: 20, salt: 10 }
   yieldGrams: 800
   portions: { spoon: 18 }

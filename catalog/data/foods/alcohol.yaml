@@ -261,7 +261,11 @@
   popularity: 8
 - id: vodka
   name: { en: Vodka, ru: Водка }
-  aliases: { en: [], ru: [водочка] }
+  aliases:
+    {
+      en: [lao whisky, lao alcohol, rice whisky, distilled alcohol, distilled alcoholic beverage],
+      ru: [водочка],
+    }
   usda: '14051'
   alcoholGrams: 33.3
   portions: { shot: 47 }
@@ -281,7 +285,7 @@
   popularity: 48
 - id: brandy
   name: { en: Brandy, ru: Коньяк }
-  aliases: { en: [cognac], ru: [бренди, коньячок] }
+  aliases: { en: [cognac, pisco], ru: [бренди, коньячок, писко] }
   per100:
     {
       kcal: 231,
@@ -301,7 +305,7 @@
   popularity: 38
 - id: rum
   name: { en: Rum, ru: Ром }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [cachaca], ru: [кашаса] }
   usda: '14050'
   alcoholGrams: 33.3
   portions: { shot: 42 }

@@ -104,8 +104,18 @@
 
 - id: baguette
   name: { en: Baguette, ru: Багет }
-  aliases: { en: [french bread, french stick], ru: [французский батон] }
-  usda: '18029'
+  aliases: { en: [french bread, french stick, barra de pan], ru: [французский батон] }
+  per100:
+    {
+      kcal: 287,
+      proteinGrams: 9.1,
+      fatGrams: 1.4,
+      carbsGrams: 61,
+      fiberGrams: 2.7,
+      sugarGrams: 2.3,
+      sodiumMilligrams: 518,
+    }
+  source: Anses Ciqual French food composition table, 2020, 7001
   portions: { slice: 30, piece: 250 }
   art: baguette
   diet: vegan
@@ -219,16 +229,8 @@
 - id: brioche
   name: { en: Brioche, ru: Бриошь }
   per100:
-    {
-      kcal: 427,
-      proteinGrams: 9,
-      fatGrams: 27.5,
-      carbsGrams: 36.3,
-      fiberGrams: 1.5,
-      sugarGrams: 3.1,
-      sodiumMilligrams: 437,
-    }
-  source: USDA FoodData Central 2707682
+    { kcal: 374, proteinGrams: 9.8, fatGrams: 14.7, carbsGrams: 52.2, fiberGrams: 3, sodiumMilligrams: 590 }
+  source: Anses Ciqual French food composition table, 2020, 7742
   portions: { slice: 35, piece: 77 }
   art: bread
   diet: vegetarian
@@ -292,7 +294,7 @@
 
 - id: pita
   name: { en: Pita, ru: Пита }
-  aliases: { en: [pitta bread, flatbread, tabouna, khobz, arabic bread], ru: [лепёшка] }
+  aliases: { en: [pitta bread, flatbread, khobz, arabic bread], ru: [лепёшка] }
   usda: '18041'
   portions: { piece: 60 }
   art: flatbread
@@ -327,15 +329,16 @@
 
 - id: chapati
   name: { en: Chapati, ru: Чапати }
-  aliases: { en: [roti], ru: [роти] }
+  aliases: { en: [roti, chapatti, chappati, chapathi], ru: [роти] }
   usda: '28306'
-  portions: { piece: 68 }
+  portions: { piece: 43 }
   art: flatbread
   diet: vegan
   popularity: 32
 
 - id: paratha
   name: { en: Paratha, ru: Парата }
+  aliases: { en: [parantha, porota, lachha paratha], ru: [] }
   usda: '28286'
   portions: { piece: 79 }
   art: flatbread
@@ -344,7 +347,7 @@
 
 - id: flour-tortilla
   name: { en: Flour tortilla, ru: Тортилья пшеничная }
-  aliases: { en: [tortilla, tortilla wrap], ru: [тортилья] }
+  aliases: { en: [tortilla, tortilla wrap, tortilla de harina, wheat tortilla], ru: [тортилья] }
   usda: '18364'
   portions: { piece: 49 }
   art: flatbread
@@ -362,6 +365,7 @@
 
 - id: corn-tortilla
   name: { en: Corn tortilla, ru: Тортилья кукурузная }
+  aliases: { en: [tortilla de maiz], ru: [] }
   usda: '18363'
   portions: { piece: 24 }
   art: flatbread
@@ -440,7 +444,7 @@
 
 - id: bread-roll
   name: { en: Bread roll, ru: Булочка пшеничная }
-  aliases: { en: [dinner roll, roll, bap, bun, pandesal, pao frances, bolillo], ru: [] }
+  aliases: { en: [dinner roll, roll, bap, bun, pav], ru: [] }
   usda: '18342'
   portions: { piece: 43 }
   art: bread
@@ -519,7 +523,7 @@
 
 - id: matzo
   name: { en: Matzo, ru: Маца }
-  aliases: { en: [matzah], ru: [] }
+  aliases: { en: [matzah, pane azzimo], ru: [] }
   usda: '18217'
   portions: { piece: 28 }
   art: cracker

@@ -229,7 +229,7 @@
   popularity: 8
 - id: ate-membrillo
   name: { en: Quince paste, ru: Мармелад из айвы }
-  aliases: { en: [ate de membrillo, membrillo], ru: [] }
+  aliases: { en: [ate de membrillo, membrillo, quince cheese, dulce de membrillo], ru: [] }
   per100: { kcal: 241, proteinGrams: 0.7, fatGrams: 0.1, carbsGrams: 59, fiberGrams: 6.2 }
   source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A03081'
   portions: { slice: 25 }
@@ -238,7 +238,7 @@
   popularity: 3
 - id: piloncillo
   name: { en: Piloncillo, ru: Сахар тростниковый нерафинированный в брусках }
-  aliases: { en: [tapa de dulce, rapadura, hard brown cane sugar], ru: [пилонсильо] }
+  aliases: { en: [tapa de dulce, rapadura, hard brown cane sugar, panela, chancaca], ru: [пилонсильо] }
   per100: { kcal: 356, proteinGrams: 0.4, fatGrams: 0.5, carbsGrams: 90.6 }
   source: 'INCAP, Tabla de composición de alimentos de Centroamérica, 3rd edition, 15027'
   portions: { spoon: 12, piece: 30 }

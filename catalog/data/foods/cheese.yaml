@@ -33,7 +33,20 @@
   popularity: 30
 - id: gouda
   name: { en: Gouda cheese, ru: Сыр гауда }
-  aliases: { en: [gouda, kashkaval, cascaval], ru: [гауда] }
+  aliases:
+    {
+      en:
+        [
+          gouda,
+          kashkaval,
+          cascaval,
+          kashkaval cheese,
+          vitosha cheese,
+          vitosha yellow cheese,
+          bulgarian yellow cheese,
+        ],
+      ru: [гауда, кашкавал],
+    }
   usda: '01022'
   portions: { slice: 20, serving: 30 }
   art: cheese
@@ -49,7 +62,7 @@
   popularity: 52
 - id: swiss-cheese
   name: { en: Swiss cheese, ru: Сыр швейцарский }
-  aliases: { en: [emmental, swiss], ru: [эмменталь] }
+  aliases: { en: [emmental, swiss, emmenthal, emmentaler, emmenthal cheese], ru: [эмменталь] }
   usda: '01040'
   portions: { slice: 20, serving: 30 }
   art: cheese
@@ -147,7 +160,7 @@
   popularity: 64
 - id: brynza
   name: { en: Brynza, ru: Брынза }
-  aliases: { en: [bryndza, brined cheese, white cheese, sirene, telemea], ru: [] }
+  aliases: { en: [bryndza, brined cheese, white cheese], ru: [] }
   per100: { kcal: 202, proteinGrams: 11.9, fatGrams: 15.5, carbsGrams: 2.6 }
   source: 'Open Food Facts, brynza: median of 4 products sold in Russia'
   portions: { serving: 30, slice: 20 }

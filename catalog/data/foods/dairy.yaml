@@ -103,7 +103,7 @@
   popularity: 42
 - id: buttermilk
   name: { en: Buttermilk, ru: Пахта }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [leben, lben], ru: [] }
   usda: '01088'
   portions: { glass: 250, cup: 244, spoon: 15 }
   liquid: true
@@ -112,7 +112,7 @@
   popularity: 26
 - id: whey-liquid
   name: { en: 'Whey, liquid', ru: Сыворотка молочная }
-  aliases: { en: [], ru: [сыворотка] }
+  aliases: { en: [milk whey], ru: [сыворотка] }
   usda: '01112'
   portions: { glass: 250, cup: 244, spoon: 15 }
   liquid: true
@@ -190,7 +190,7 @@
   popularity: 50
 - id: prostokvasha
   name: { en: Soured milk, ru: Простокваша }
-  aliases: { en: [prostokvasha, clabber], ru: [кислое молоко] }
+  aliases: { en: [prostokvasha, clabber, rayeb, raib], ru: [кислое молоко] }
   per100: { kcal: 63, proteinGrams: 2.7, fatGrams: 4, carbsGrams: 4.2 }
   source: 'Open Food Facts, prostokvasha: median of 4 products sold in Russia'
   portions: { glass: 250, cup: 244, spoon: 15 }
@@ -272,16 +272,7 @@
   name: { en: Drinking yogurt, ru: Йогурт питьевой }
   aliases:
     {
-      en:
-        [
-          yogurt drink,
-          yoghurt drink,
-          probiotic drink,
-          yakult,
-          actimel,
-          fermented milk drink,
-          probiotic milk drink,
-        ],
+      en: [yogurt drink, yoghurt drink, probiotic drink, actimel, fermented milk drink, probiotic milk drink],
       ru: [],
     }
   per100: { kcal: 69, proteinGrams: 3.2, fatGrams: 2, carbsGrams: 11 }
@@ -356,7 +347,7 @@
   popularity: 8
 - id: milkshake-vanilla
   name: { en: 'Milkshake, vanilla', ru: Молочный коктейль }
-  aliases: { en: [milkshake], ru: [милкшейк] }
+  aliases: { en: [milkshake, milk shake], ru: [милкшейк] }
   usda: '01111'
   portions: { glass: 300 }
   liquid: true
@@ -391,7 +382,8 @@
   popularity: 56
 - id: milk-condensed-boiled
   name: { en: Dulce de leche, ru: Сгущёнка варёная }
-  aliases: { en: [boiled condensed milk, manjar, arequipe, cajeta], ru: [варёнка] }
+  aliases:
+    { en: [boiled condensed milk, manjar, arequipe, cajeta, doce de leite, manjar blanco], ru: [варёнка] }
   usda: '01225'
   portions: { spoon: 20, teaspoon: 8 }
   art: jar

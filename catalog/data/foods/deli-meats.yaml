@@ -8,7 +8,7 @@
   popularity: 78
 - id: bacon-raw
   name: { en: 'Bacon, raw', ru: Бекон сырой }
-  aliases: { en: [pancetta], ru: [панчетта] }
+  aliases: { en: [], ru: [] }
   usda: '10123'
   portions: { slice: 28 }
   art: bacon
@@ -64,18 +64,19 @@
   popularity: 24
 - id: prosciutto
   name: { en: Prosciutto, ru: Прошутто }
-  aliases: { en: [parma ham, jamon], ru: [хамон, сыровяленая ветчина] }
+  aliases:
+    { en: [parma ham, prosciutto crudo, raw ham, raw cured ham, dry-cured ham], ru: [сыровяленая ветчина] }
   per100:
     {
-      kcal: 195,
-      proteinGrams: 27.8,
-      fatGrams: 8.32,
+      kcal: 248,
+      proteinGrams: 27.2,
+      fatGrams: 15.4,
       carbsGrams: 0.3,
       fiberGrams: 0,
-      sugarGrams: 0,
-      sodiumMilligrams: 2695,
+      sugarGrams: 0.3,
+      sodiumMilligrams: 2180,
     }
-  source: USDA FoodData Central 2705879
+  source: Anses Ciqual French food composition table, 2020, 28844
   portions: { slice: 15 }
   art: bacon
   diet: omni
@@ -130,8 +131,7 @@
   popularity: 16
 - id: beef-dried
   name: { en: Cured dried beef, ru: Говядина сыровяленая }
-  aliases:
-    { en: [bresaola, biltong, dried meat, charqui, sun-dried meat, sun-dried beef], ru: [брезаола, бастурма] }
+  aliases: { en: [bresaola, biltong, dried meat], ru: [брезаола, бастурма] }
   usda: '13350'
   portions: { serving: 28, slice: 3 }
   art: bacon
@@ -256,7 +256,7 @@
   popularity: 14
 - id: mortadella
   name: { en: Mortadella, ru: Мортаделла }
-  aliases: { en: [], ru: [колбаса любительская] }
+  aliases: { en: [mortadella sausage], ru: [колбаса любительская] }
   usda: '07050'
   portions: { slice: 15 }
   art: hotDog
@@ -281,7 +281,7 @@
   popularity: 54
 - id: sausage-dry-cured
   name: { en: Dry-cured sausage, ru: Колбаса сырокопчёная }
-  aliases: { en: [], ru: [сыровяленая колбаса] }
+  aliases: { en: [lukanka, lukanka salami, sudzhuk], ru: [сыровяленая колбаса, луканка] }
   per100: { kcal: 416, proteinGrams: 22.5, fatGrams: 34, carbsGrams: 0.5 }
   source: 'Open Food Facts, dry-cured sausage: median of 12 products sold in Russia'
   portions: { slice: 6, serving: 30 }
@@ -388,11 +388,7 @@
   popularity: 26
 - id: sausage-pork
   name: { en: 'Pork sausage, fried', ru: Колбаски свиные жареные }
-  aliases:
-    {
-      en: [pork sausage, sausage, banger, breakfast sausage, wurst, longganisa],
-      ru: [колбаски свиные, купаты],
-    }
+  aliases: { en: [pork sausage, sausage, banger, breakfast sausage, wurst], ru: [колбаски свиные, купаты] }
   usda: '07064'
   portions: { piece: 48 }
   art: hotDog

@@ -40,7 +40,7 @@
   popularity: 8
 - id: coconut-water
   name: { en: Coconut water, ru: Кокосовая вода }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [coconut juice], ru: [] }
   usda: '14090'
   portions: { glass: 250, bottle: 330 }
   liquid: true
@@ -67,7 +67,21 @@
   popularity: 82
 - id: tea-herbal
   name: { en: 'Tea, herbal', ru: Чай травяной }
-  aliases: { en: [mint tea, rooibos, herbal infusion], ru: [мятный чай, иван-чай, ройбуш] }
+  aliases:
+    {
+      en:
+        [
+          mint tea,
+          rooibos,
+          herbal infusion,
+          lemongrass tea,
+          lemon grass tea,
+          fever grass tea,
+          bush tea,
+          peppermint tea,
+        ],
+      ru: [мятный чай, иван-чай, ройбуш],
+    }
   usda: '14381'
   portions: { cup: 250, glass: 200 }
   liquid: true
@@ -218,7 +232,11 @@
   popularity: 20
 - id: cocoa-mix
   name: { en: Drinking chocolate powder, ru: Какао-напиток сухой }
-  aliases: { en: [cocoa mix, chocolate drink powder, chocolate powder, nesquik], ru: [несквик] }
+  aliases:
+    {
+      en: [cocoa mix, chocolate drink powder, chocolate powder, nesquik, achocolatado, nescau],
+      ru: [несквик],
+    }
   usda: '14192'
   portions: { spoon: 10, pack: 28 }
   art: coffee
@@ -468,7 +486,6 @@
           fruit soft drink,
           fruit soda,
           mirinda,
-          guarana,
           strawberry soda,
           strawberry soft drink,
           strawberry fanta,

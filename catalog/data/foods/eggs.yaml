@@ -28,7 +28,7 @@
   popularity: 90
 - id: egg-scrambled
   name: { en: Scrambled eggs, ru: Яичница-болтунья }
-  aliases: { en: [], ru: [скрэмбл, скрембл] }
+  aliases: { en: [huevo picado, huevos revueltos], ru: [скрэмбл, скрембл] }
   usda: '01132'
   portions: { serving: 122, piece: 61, cup: 220 }
   art: friedEgg

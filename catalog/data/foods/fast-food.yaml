@@ -136,7 +136,7 @@
   popularity: 14
 - id: french-fries
   name: { en: French fries, ru: Картофель фри }
-  aliases: { en: [fries, chip shop chips, shoestring potatoes, deep-fried potatoes], ru: [картошка фри, фри] }
+  aliases: { en: [fries, chip shop chips, deep-fried potatoes, shoestring fries], ru: [картошка фри, фри] }
   usda: '21138'
   portions: { serving: 117 }
   art: fries
@@ -392,7 +392,7 @@
   popularity: 16
 - id: tamale
   name: { en: 'Tamale, pork', ru: Тамале }
-  aliases: { en: [tamale], ru: [] }
+  aliases: { en: [tamale, tamal, tamal de cerdo], ru: [] }
   usda: '36412'
   portions: { piece: 142 }
   art: tamale

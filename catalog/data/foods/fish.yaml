@@ -173,7 +173,7 @@
   popularity: 38
 - id: cod-dried
   name: { en: Dried salted fish, ru: Рыба сушёная }
-  aliases: { en: [salt cod], ru: [вяленая рыба, сушёная треска] }
+  aliases: { en: [salt cod, saltfish], ru: [вяленая рыба, сушёная треска] }
   usda: '15018'
   portions: { serving: 30 }
   art: fish
@@ -192,7 +192,29 @@
   name: { en: 'White fish, baked', ru: Рыба белая запечённая }
   aliases:
     {
-      en: [white fish, fish, fish fillet, hake, whiting, bream, mojarra, grouper, parrotfish, snakehead],
+      en:
+        [
+          white fish,
+          fish,
+          fish fillet,
+          hake,
+          whiting,
+          bream,
+          mojarra,
+          grouper,
+          parrotfish,
+          snakehead,
+          flying fish,
+          goatfish,
+          threadfin,
+          slipmouth,
+          siganid,
+          rabbitfish,
+          cavalla,
+          trevally,
+          lapu-lapu,
+          bisugo,
+        ],
       ru: [рыба белая, рыба, рыбка, рыбное филе, хек, отварная рыба],
     }
   usda: '15133'
@@ -274,7 +296,7 @@
   popularity: 22
 - id: mackerel-cooked
   name: { en: 'Mackerel, baked', ru: Скумбрия запечённая }
-  aliases: { en: [mackerel, scad, horse mackerel, bonito, galunggong], ru: [скумбрия, макрель] }
+  aliases: { en: [mackerel], ru: [скумбрия, макрель] }
   usda: '15047'
   portions: { serving: 150 }
   art: fish
@@ -316,7 +338,7 @@
   popularity: 30
 - id: mackerel-canned
   name: { en: 'Jack mackerel, canned', ru: Ставрида консервированная }
-  aliases: { en: [jack mackerel, tinned mackerel], ru: [ставрида] }
+  aliases: { en: [jack mackerel, tinned mackerel], ru: [ставрида консервированная] }
   usda: '15048'
   portions: { serving: 85, can: 190 }
   art: cannedFood

@@ -1,6 +1,6 @@
 - id: wheat-flour
   name: { en: Wheat flour, ru: Мука пшеничная }
-  aliases: { en: [flour, plain flour, all-purpose flour, white flour], ru: [мука, мука высшего сорта] }
+  aliases: { en: [flour, plain flour, all-purpose flour, white flour, maida], ru: [мука, мука высшего сорта] }
   usda: '20081'
   portions: { spoon: 8, cup: 125, glass: 130 }
   art: grain
@@ -9,7 +9,7 @@
 
 - id: whole-wheat-flour
   name: { en: Whole wheat flour, ru: Мука цельнозерновая }
-  aliases: { en: [wholemeal flour], ru: [обойная мука] }
+  aliases: { en: [wholemeal flour, atta, chapati flour], ru: [обойная мука] }
   usda: '20080'
   portions: { spoon: 8, cup: 120 }
   art: grain
@@ -213,7 +213,7 @@
 
 - id: fresh-yeast
   name: { en: Fresh yeast, ru: Дрожжи прессованные }
-  aliases: { en: [], ru: [живые дрожжи] }
+  aliases: { en: [compressed yeast], ru: [живые дрожжи] }
   usda: '18374'
   portions: { piece: 17 }
   art: jar

@@ -117,6 +117,7 @@
 
 - id: lime
   name: { en: Lime, ru: Лайм }
+  aliases: { en: [musk lime], ru: [] }
   usda: '09159'
   portions: { piece: 67, slice: 8 }
   art: lemon
@@ -392,7 +393,7 @@
 
 - id: longan
   name: { en: Longan, ru: Лонган }
-  aliases: { en: [langsat, rambutan], ru: [] }
+  aliases: { en: [], ru: [] }
   usda: '09172'
   portions: { handful: 50, piece: 3 }
   art: grapes

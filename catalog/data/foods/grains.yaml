@@ -77,7 +77,7 @@
 
 - id: parboiled-rice-cooked
   name: { en: 'Parboiled rice, cooked', ru: Рис пропаренный варёный }
-  aliases: { en: [easy cook rice], ru: [] }
+  aliases: { en: [easy cook rice, instant rice], ru: [] }
   usda: '20047'
   portions: { serving: 180, cup: 158 }
   art: rice
@@ -300,7 +300,7 @@
 
 - id: semolina-dry
   name: { en: 'Semolina, dry', ru: Манная крупа }
-  aliases: { en: [semolina], ru: [сухая манка] }
+  aliases: { en: [semolina, rava, sooji, suji], ru: [сухая манка] }
   usda: '20466'
   portions: { spoon: 15, cup: 167 }
   art: grain
@@ -353,7 +353,7 @@
 
 - id: polenta-cooked
   name: { en: 'Polenta, cooked', ru: Кукурузная каша на воде }
-  aliases: { en: [polenta, grits, mamaliga, corn grits, cooked cornmeal], ru: [полента, мамалыга] }
+  aliases: { en: [polenta, grits, corn grits, cooked cornmeal, cooked corn grits], ru: [полента] }
   usda: '08164'
   portions: { bowl: 250, cup: 233 }
   art: bowl

@@ -27,7 +27,7 @@
 
 - id: chickpeas-cooked
   name: { en: 'Chickpeas, cooked', ru: Нут варёный }
-  aliases: { en: [chickpeas, garbanzo beans], ru: [нут, турецкий горох] }
+  aliases: { en: [chickpeas, garbanzo beans, chana, kabuli chana], ru: [нут, турецкий горох] }
   usda: '16057'
   portions: { serving: 150, cup: 164, spoon: 20 }
   art: beans
@@ -253,7 +253,7 @@
 
 - id: pigeon-peas
   name: { en: Pigeon peas, ru: Голубиный горох }
-  aliases: { en: [gungo peas], ru: [] }
+  aliases: { en: [gungo peas, red gram], ru: [] }
   usda: '11344'
   portions: { cup: 154 }
   art: peas
@@ -343,7 +343,7 @@
 
 - id: tofu-fried
   name: { en: 'Tofu, fried', ru: Тофу жареный }
-  aliases: { en: [tofu puffs], ru: [] }
+  aliases: { en: [tofu puffs, tau pok, tahu goreng, puffed soybean curd], ru: [] }
   usda: '16129'
   portions: { serving: 85, piece: 13 }
   art: cheese

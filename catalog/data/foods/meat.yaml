@@ -135,7 +135,7 @@
   popularity: 22
 - id: steak-skirt
   name: { en: Skirt steak, ru: Стейк мачете }
-  aliases: { en: [carne asada], ru: [] }
+  aliases: { en: [carne asada, arrachera], ru: [] }
   usda: '23214'
   portions: { serving: 150 }
   art: steak

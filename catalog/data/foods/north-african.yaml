@@ -306,7 +306,7 @@
 
 - id: green-beans-oil
   name: { en: Green beans stewed in olive oil, ru: 'Стручковая фасоль, тушённая в томате' }
-  aliases: { en: [green bean stew, loubieh, loubia bil zeit, taze fasulye], ru: [] }
+  aliases: { en: [green bean stew, loubieh, loubia bil zeit, taze fasulye, fasolakia], ru: [] }
   per100:
     { kcal: 62, proteinGrams: 2.1, fatGrams: 2.8, carbsGrams: 7.2, fiberGrams: 1.9, sodiumMilligrams: 354 }
   source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Loubia bil zet

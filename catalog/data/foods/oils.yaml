@@ -151,7 +151,7 @@
 
 - id: light-spread
   name: { en: Light spread, ru: Спред лёгкий }
-  aliases: { en: [low-fat spread, light margarine], ru: [спред] }
+  aliases: { en: [low-fat spread, light margarine, low-calorie margarine], ru: [спред] }
   usda: '04690'
   portions: { teaspoon: 5, spoon: 14 }
   art: butter

@@ -163,11 +163,7 @@
 
 - id: rice-noodles-cooked
   name: { en: 'Rice noodles, cooked', ru: Лапша рисовая варёная }
-  aliases:
-    {
-      en: [rice noodles, rice vermicelli, rice noodle roll, rice noodle sheet, cheung fun, chee cheong fun],
-      ru: [рисовая лапша],
-    }
+  aliases: { en: [rice noodles, rice vermicelli, bee hoon, mee hoon, khanom jeen], ru: [рисовая лапша] }
   usda: '20134'
   portions: { serving: 180, cup: 176 }
   art: noodles

@@ -24,7 +24,11 @@
   popularity: 58
 - id: biscuit-marie
   name: { en: Marie biscuit, ru: Печенье «Мария» }
-  aliases: { en: [rich tea biscuit, plain cookie, plain biscuit], ru: [галетное печенье, затяжное печенье] }
+  aliases:
+    {
+      en: [rich tea biscuit, plain cookie, plain biscuit, marie cookie, maria cookie, maria biscuit],
+      ru: [галетное печенье, затяжное печенье],
+    }
   usda: '28351'
   portions: { piece: 6 }
   art: cookie
@@ -48,7 +52,11 @@
   popularity: 28
 - id: cookie-sandwich-chocolate
   name: { en: Chocolate sandwich cookie, ru: Печенье шоколадное с кремом }
-  aliases: { en: [oreo], ru: [орео] }
+  aliases:
+    {
+      en: [oreo, chocolate-filled cookie, chocolate-filled biscuit, cookie with chocolate filling],
+      ru: [орео],
+    }
   usda: '18166'
   portions: { piece: 12 }
   art: cookie
@@ -56,7 +64,20 @@
   popularity: 44
 - id: cookie-sandwich-vanilla
   name: { en: Vanilla sandwich cookie, ru: Печенье с ванильным кремом }
-  aliases: { en: [custard cream, filled cookie, cream biscuit, filled biscuit], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          custard cream,
+          filled cookie,
+          cream biscuit,
+          filled biscuit,
+          cookie with filling,
+          sandwich cookie,
+          galleta rellena,
+        ],
+      ru: [печенье с начинкой],
+    }
   usda: '18210'
   portions: { piece: 12 }
   art: cookie
@@ -224,7 +245,7 @@
   popularity: 26
 - id: croissant
   name: { en: Croissant, ru: Круассан }
-  aliases: { en: [butter croissant], ru: [рогалик] }
+  aliases: { en: [butter croissant, medialuna], ru: [рогалик] }
   usda: '18239'
   portions: { piece: 57 }
   art: croissant
@@ -257,8 +278,7 @@
   popularity: 38
 - id: danish-fruit
   name: { en: 'Danish pastry, fruit', ru: Слойка с фруктами }
-  aliases:
-    { en: [danish pastry, pastry, danish, sweet pastry], ru: [слойка, слойка с яблоком, слойка с вишней] }
+  aliases: { en: [danish pastry, pastry, danish, sweet pastry], ru: [слойка, слойка с вишней] }
   usda: '18246'
   portions: { piece: 70 }
   art: croissant
@@ -558,7 +578,7 @@
   popularity: 28
 - id: cake-pound
   name: { en: Pound cake, ru: Кекс }
-  aliases: { en: [madeira cake, loaf cake, plain cake, corn cake], ru: [кексик] }
+  aliases: { en: [madeira cake, loaf cake, plain cake, queque seco, panque], ru: [кексик] }
   usda: '18120'
   portions: { slice: 50 }
   art: cake

@@ -132,7 +132,7 @@
   popularity: 10
 - id: chicken-thigh-fried
   name: { en: 'Chicken thigh, fried', ru: Куриное бедро жареное }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [floured and fried chicken thigh], ru: [] }
   usda: '05093'
   portions: { piece: 100 }
   art: poultry
@@ -196,7 +196,7 @@
   popularity: 60
 - id: chicken-wing-fried
   name: { en: 'Chicken wings, fried', ru: Куриные крылья жареные }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [floured and fried chicken wings], ru: [] }
   usda: '05102'
   portions: { piece: 32, serving: 150 }
   art: poultry

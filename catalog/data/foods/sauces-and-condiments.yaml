@@ -10,7 +10,7 @@
 
 - id: brown-sugar
   name: { en: Brown sugar, ru: Сахар коричневый }
-  aliases: { en: [demerara, muscovado, jaggery, panela], ru: [тростниковый сахар] }
+  aliases: { en: [demerara, muscovado, palm sugar, gula melaka], ru: [тростниковый сахар] }
   usda: '19334'
   portions: { teaspoon: 4.6, spoon: 14, cup: 220 }
   art: salt
@@ -28,6 +28,7 @@
 
 - id: fructose
   name: { en: Fructose, ru: Фруктоза }
+  aliases: { en: [fructose sweetener], ru: [] }
   usda: '43216'
   portions: { teaspoon: 4 }
   art: salt
@@ -82,7 +83,7 @@
 
 - id: fruit-syrup
   name: { en: Fruit syrup, ru: Сироп фруктовый }
-  aliases: { en: [], ru: [сироп] }
+  aliases: { en: [rose syrup], ru: [сироп] }
   usda: '19030'
   portions: { spoon: 20, teaspoon: 7 }
   art: honey
@@ -91,7 +92,7 @@
 
 - id: corn-syrup
   name: { en: Corn syrup, ru: Кукурузный сироп }
-  aliases: { en: [golden syrup, glucose syrup], ru: [глюкозный сироп] }
+  aliases: { en: [golden syrup, glucose syrup, liquid glucose], ru: [глюкозный сироп] }
   usda: '19350'
   portions: { spoon: 22 }
   art: honey
@@ -345,6 +346,7 @@
 
 - id: fish-sauce
   name: { en: Fish sauce, ru: Рыбный соус }
+  aliases: { en: [padaek, pa daek, pla ra, nam pla, nuoc mam, budu], ru: [] }
   usda: '06179'
   portions: { spoon: 18, teaspoon: 6 }
   art: pouringLiquid
@@ -622,7 +624,7 @@
 
 - id: pico-de-gallo
   name: { en: Pico de gallo, ru: Пико-де-гальо }
-  aliases: { en: [fresh salsa], ru: [] }
+  aliases: { en: [fresh salsa, chimol, salsa mexicana], ru: [] }
   per100:
     {
       kcal: 17,
@@ -976,7 +978,7 @@
 
 - id: stock-cube
   name: { en: Stock cube, ru: Бульонный кубик }
-  aliases: { en: [bouillon cube], ru: [] }
+  aliases: { en: [bouillon cube, meat extract], ru: [] }
   usda: '06081'
   portions: { piece: 5 }
   art: salt

@@ -48,7 +48,7 @@
   popularity: 16
 - id: tortilla-chips
   name: { en: Tortilla chips, ru: Чипсы кукурузные }
-  aliases: { en: [corn chips], ru: [] }
+  aliases: { en: [corn chips, totopos], ru: [] }
   usda: '19056'
   portions: { serving: 30, handful: 15, pack: 80 }
   art: corn
@@ -178,7 +178,7 @@
   popularity: 52
 - id: crackers-saltine
   name: { en: Saltine crackers, ru: Крекеры солёные }
-  aliases: { en: [soda crackers, cream crackers, saltines, salted crackers], ru: [] }
+  aliases: { en: [soda crackers, saltines, salted crackers, crix, skyflakes], ru: [] }
   usda: '18228'
   portions: { serving: 15, piece: 3 }
   art: cracker

@@ -140,7 +140,7 @@
 
 - id: string-hoppers
   name: { en: String hoppers, ru: Идияппам }
-  aliases: { en: [idiyappam, idiappam, indiappa, noolappam, nool puttu] }
+  aliases: { en: [idiyappam, idiappam, indiappa, noolappam, nool puttu, putu mayam], ru: [] }
   per100: { kcal: 136, proteinGrams: 2.6, fatGrams: 0.3, carbsGrams: 33.6, fiberGrams: 0.9 }
   source: 'Sri Lanka R5N study food composition table 2024, 11040003'
   portions: { piece: 20, serving: 160 }

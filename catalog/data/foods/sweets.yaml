@@ -488,7 +488,7 @@
   popularity: 24
 - id: sorbet
   name: { en: Sorbet, ru: Сорбет }
-  aliases: { en: [water ice, fruit ice], ru: [] }
+  aliases: { en: [water ice, fruit ice, water-based ice cream, nieve de agua], ru: [] }
   per100:
     {
       kcal: 110,
@@ -538,7 +538,7 @@
   popularity: 29
 - id: rice-pudding
   name: { en: Rice pudding, ru: Пудинг рисовый }
-  aliases: { en: [arroz con leche], ru: [] }
+  aliases: { en: [arroz con leche, sutlac, roz bel laban], ru: [] }
   usda: '19193'
   portions: { serving: 110 }
   art: custard
@@ -554,7 +554,7 @@
   popularity: 8
 - id: creme-caramel
   name: { en: Crème caramel, ru: Крем-карамель }
-  aliases: { en: [flan], ru: [флан] }
+  aliases: { en: [flan, caramel custard, flan napolitano], ru: [флан] }
   usda: '19094'
   portions: { serving: 153 }
   art: custard
@@ -570,7 +570,7 @@
   popularity: 20
 - id: gelatin-dessert
   name: { en: Jelly dessert, ru: Желе }
-  aliases: { en: [jello, gelatin dessert, prepared gelatin, grass jelly], ru: [] }
+  aliases: { en: [jello, gelatin dessert, prepared gelatin], ru: [] }
   usda: '19173'
   portions: { serving: 135 }
   art: custard

@@ -513,7 +513,7 @@
 
 - id: broccoli-rabe
   name: { en: Broccoli rabe, ru: Рапини }
-  aliases: { en: [rapini], ru: [] }
+  aliases: { en: [rapini, cime di rapa, turnip tops, grelos], ru: [] }
   usda: '11097'
   portions: { serving: 85 }
   art: broccoli
@@ -600,7 +600,7 @@
 
 - id: eggplant
   name: { en: Eggplant, ru: Баклажан }
-  aliases: { en: [aubergine, brinjal], ru: [синенькие] }
+  aliases: { en: [aubergine, brinjal, baingan], ru: [синенькие] }
   usda: '11209'
   portions: { piece: 300, cup: 82 }
   art: eggplant
@@ -1031,8 +1031,8 @@
   popularity: 7
 
 - id: cassava
-  name: { en: Cassava, ru: Маниок }
-  aliases: { en: [yuca, manioc], ru: [кассава] }
+  name: { en: 'Cassava, raw', ru: Маниок сырой }
+  aliases: { en: [raw yuca, raw manioc], ru: [] }
   usda: '11134'
   portions: { cup: 206 }
   art: sweetPotato
@@ -1050,7 +1050,7 @@
 
 - id: taro-cooked
   name: { en: 'Taro, cooked', ru: Таро варёный }
-  aliases: { en: [taro, cocoyam, dasheen, eddoe, malanga], ru: [] }
+  aliases: { en: [taro, cocoyam, dasheen, eddoe, malanga, gabi, tannia], ru: [] }
   usda: '11519'
   portions: { cup: 132 }
   art: sweetPotato
@@ -1144,7 +1144,7 @@
 
 - id: chayote
   name: { en: Chayote, ru: Чайот }
-  aliases: { en: [cho cho], ru: [мексиканский огурец] }
+  aliases: { en: [cho cho, sayote, christophene], ru: [мексиканский огурец] }
   usda: '11149'
   portions: { piece: 203, cup: 132 }
   art: pear

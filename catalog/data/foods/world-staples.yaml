@@ -32,7 +32,7 @@
   popularity: 5
 - id: millet-flour
   name: { en: Millet flour, ru: Мука пшённая }
-  aliases: { en: [ragi, ragi flour, bajra flour], ru: [] }
+  aliases: { en: [], ru: [] }
   usda: '20647'
   portions: { spoon: 7, cup: 119 }
   art: grain
@@ -48,7 +48,11 @@
   popularity: 7
 - id: pan-dulce
   name: { en: Pan dulce, ru: Пан дульсе }
-  aliases: { en: [sweet bread, concha], ru: [] }
+  aliases:
+    {
+      en: [sweet bread, concha, mexican sweet bread, sweet yeast bread, sweet wheat bread, pan de muerto],
+      ru: [],
+    }
   usda: '18955'
   portions: { piece: 63 }
   art: bread
@@ -97,7 +101,7 @@
   popularity: 4
 - id: cowpea-leaves
   name: { en: 'Cowpea leaves, cooked', ru: Листья вигны варёные }
-  aliases: { en: [cowpea leaves, bean leaves, cassava leaves], ru: [] }
+  aliases: { en: [cowpea leaves, bean leaves], ru: [] }
   usda: '11202'
   portions: { cup: 53 }
   art: leafyGreen
@@ -137,7 +141,21 @@
   popularity: 7
 - id: nopales
   name: { en: 'Nopales, cooked', ru: Нопаль варёный }
-  aliases: { en: [nopales, nopal, cactus], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          nopales,
+          nopal,
+          cactus,
+          prickly pear stems,
+          prickly pear pads,
+          prickly pear stalks,
+          cactus pads,
+          nopalitos,
+        ],
+      ru: [],
+    }
   usda: '11964'
   portions: { cup: 149, piece: 29 }
   art: leafyGreen
@@ -166,7 +184,7 @@
   popularity: 8
 - id: yerba-mate
   name: { en: Yerba mate, ru: Мате }
-  aliases: { en: [mate, mate tea, mate infusion], ru: [] }
+  aliases: { en: [mate, mate tea, mate infusion, chimarrao, terere, mate cocido], ru: [] }
   usda: '14381'
   portions: { cup: 250 }
   liquid: true
@@ -175,9 +193,10 @@
   popularity: 18
 - id: ugali
   name: { en: Ugali, ru: Угали }
-  aliases: { en: [nshima, sadza, posho, stiff maize porridge], ru: [] }
-  per100: { kcal: 108, proteinGrams: 2.1, fatGrams: 1.2, carbsGrams: 23.1 }
-  source: 'Computed from USDA SR28 20316, at 30 g of maize flour in 100 g'
+  aliases: { en: [sadza, posho, stiff maize porridge, sima, funge, tuwo masara], ru: [] }
+  per100:
+    { kcal: 141, proteinGrams: 3.3, fatGrams: 1.8, carbsGrams: 29.8, fiberGrams: 3.8, sodiumMilligrams: 7 }
+  source: Kenya Food Composition Tables, 2018, 15005
   portions: { serving: 250 }
   art: corn
   diet: vegan
@@ -216,7 +235,7 @@
   popularity: 6
 - id: tamale-corn
   name: { en: 'Tamale, corn', ru: Тамале кукурузный }
-  aliases: { en: [humita, pamonha, sweet tamale], ru: [] }
+  aliases: { en: [humita, pamonha, sweet tamale, tamal de elote, uchepo], ru: [] }
   usda: '36411'
   portions: { piece: 166 }
   art: tamale
@@ -233,23 +252,7 @@
   popularity: 10
 - id: fry-bread
   name: { en: Fry bread, ru: Лепёшка жареная }
-  aliases:
-    {
-      en:
-        [
-          fried bread,
-          fried dough,
-          bammy,
-          johnnycake,
-          fried dumpling,
-          mekitsa,
-          mekitsi,
-          langos,
-          torta frita,
-          youtiao,
-        ],
-      ru: [лангош, шелпек],
-    }
+  aliases: { en: [fried bread, fried dough, fried dumpling, langos, torta frita], ru: [лангош, шелпек] }
   usda: '35142'
   portions: { piece: 80 }
   art: flatbread
@@ -272,7 +275,7 @@
   diet: vegan
   popularity: 8
 - id: breadfruit
-  name: { en: Breadfruit, ru: Плод хлебного дерева }
+  name: { en: 'Breadfruit, raw', ru: Плод хлебного дерева сырой }
   aliases: { en: [], ru: [] }
   usda: '09059'
   portions: { serving: 150, cup: 220 }
@@ -387,7 +390,7 @@
   popularity: 3
 - id: tapioca-starch
   name: { en: Tapioca starch, ru: Крахмал тапиоковый }
-  aliases: { en: [tapioca flour, cassava flour, cassava starch, garri, arrowroot flour], ru: [мука тапиоки] }
+  aliases: { en: [tapioca flour, cassava starch, arrowroot flour], ru: [мука тапиоки] }
   usda: '20003'
   portions: { spoon: 8, cup: 128 }
   art: grain
@@ -395,7 +398,8 @@
   popularity: 6
 - id: chili-dried
   name: { en: 'Chili pepper, dried', ru: Перец чили сушёный }
-  aliases: { en: [dried hot pepper, dried red pepper, ancho], ru: [] }
+  aliases:
+    { en: [dried hot pepper, dried red pepper, ancho, dried peppers, guajillo, pasilla, chile seco], ru: [] }
   usda: '11962'
   portions: { piece: 1, cup: 37 }
   art: chili
@@ -403,8 +407,9 @@
   popularity: 5
 - id: malt-drink
   name: { en: Malt drink, ru: Напиток солодовый }
-  aliases: { en: [malta, supermalt], ru: [] }
-  usda: '14305'
+  aliases: { en: [malta, supermalt, vitamalt, non-alcoholic malt drink], ru: [] }
+  per100: { kcal: 67, proteinGrams: 0.6, fatGrams: 0, carbsGrams: 16.1 }
+  source: USDA FoodData Central 2670960
   portions: { bottle: 330, cup: 237 }
   liquid: true
   art: softDrink
@@ -412,7 +417,25 @@
   popularity: 8
 - id: fruit-drink-prepared
   name: { en: Fruit drink from powder, ru: Напиток фруктовый из порошка }
-  aliases: { en: [powdered drink, kool-aid, tang, cordial, orange squash, syrup drink, squash drink], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          powdered drink,
+          kool-aid,
+          tang,
+          cordial,
+          orange squash,
+          syrup drink,
+          squash drink,
+          artificial drink,
+          artificial fruit drink,
+          artificial fruit-flavored drink,
+          refresco en polvo,
+          zuko,
+        ],
+      ru: [],
+    }
   usda: '14541'
   portions: { glass: 250 }
   liquid: true

@@ -410,7 +410,7 @@
   popularity: 42
 - id: smoothie-strawberry-banana
   name: { en: Strawberry banana smoothie, ru: Смузи клубнично-банановый }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [strawberry smoothie], ru: [] }
   ingredients: { strawberries: 140, banana: 100, milk-2: 130 }
   yieldGrams: 370
   portions: { glass: 300 }
@@ -454,7 +454,7 @@
   popularity: 14
 - id: protein-shake-milk
   name: { en: Protein shake with milk, ru: Коктейль протеиновый на молоке }
-  aliases: { en: [protein shake], ru: [протеиновый коктейль, белковый коктейль, протеин на молоке] }
+  aliases: { en: [], ru: [протеин на молоке] }
   ingredients: { whey-protein: 30, milk-2: 270 }
   yieldGrams: 300
   portions: { glass: 300 }
@@ -463,7 +463,11 @@
   popularity: 72
 - id: protein-shake-water
   name: { en: Protein shake with water, ru: Коктейль протеиновый на воде }
-  aliases: { en: [whey shake], ru: [протеин на воде] }
+  aliases:
+    {
+      en: [whey shake, protein shake, prepared whey protein powder],
+      ru: [протеин на воде, протеиновый коктейль, белковый коктейль],
+    }
   ingredients: { whey-protein: 30, water: 270 }
   yieldGrams: 300
   portions: { glass: 300 }

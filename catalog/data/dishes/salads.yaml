@@ -178,7 +178,7 @@
   name: { en: Cucumber and tomato salad with oil, ru: Салат из огурцов и помидоров с маслом }
   aliases:
     {
-      en: [mixed salad with oil, vegetable salad with oil],
+      en: [mixed salad with oil, vegetable salad with oil, tomato salad],
       ru: [салат, овощной салат, салатик, салат из свежих овощей],
     }
   ingredients:

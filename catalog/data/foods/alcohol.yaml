@@ -261,11 +261,7 @@
   popularity: 8
 - id: vodka
   name: { en: Vodka, ru: Водка }
-  aliases:
-    {
-      en: [lao whisky, lao alcohol, rice whisky, distilled alcohol, distilled alcoholic beverage],
-      ru: [водочка],
-    }
+  aliases: { en: [lao whisky, rice whisky], ru: [водочка] }
   usda: '14051'
   alcoholGrams: 33.3
   portions: { shot: 47 }

@@ -379,7 +379,7 @@
   popularity: 50
 - id: cheese-smoked
   name: { en: Smoked processed cheese, ru: Сыр колбасный }
-  aliases: { en: [], ru: [копчёный сыр] }
+  aliases: { en: [smoked cheese], ru: [копчёный сыр] }
   per100: { kcal: 250, proteinGrams: 8.9, fatGrams: 19.4, carbsGrams: 7.5 }
   source: 'Open Food Facts, smoked processed cheese: median of 4 products sold in Russia'
   portions: { slice: 20, serving: 30 }

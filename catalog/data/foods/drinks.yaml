@@ -212,7 +212,14 @@
   name: { en: Hot chocolate, ru: Какао на молоке }
   aliases:
     {
-      en: [hot cocoa, cocoa with milk, prepared cocoa powder, drinking chocolate],
+      en:
+        [
+          hot cocoa,
+          cocoa with milk,
+          prepared cocoa powder,
+          drinking chocolate,
+          prepared drinking chocolate powder,
+        ],
       ru: [какао, горячий шоколад],
     }
   usda: '01105'
@@ -234,7 +241,16 @@
   name: { en: Drinking chocolate powder, ru: Какао-напиток сухой }
   aliases:
     {
-      en: [cocoa mix, chocolate drink powder, chocolate powder, nesquik, achocolatado, nescau],
+      en:
+        [
+          cocoa mix,
+          chocolate drink powder,
+          chocolate powder,
+          nesquik,
+          achocolatado,
+          nescau,
+          cocoa drink powder,
+        ],
       ru: [несквик],
     }
   usda: '14192'
@@ -244,7 +260,7 @@
   popularity: 14
 - id: orange-juice
   name: { en: Orange juice, ru: Сок апельсиновый }
-  aliases: { en: [juice, oj, fruit juice], ru: [] }
+  aliases: { en: [juice, oj], ru: [] }
   usda: '09209'
   portions: { glass: 250, cup: 248, pack: 200 }
   liquid: true
@@ -376,9 +392,28 @@
   art: juice
   diet: vegan
   popularity: 12
+- id: fruit-juice
+  name: { en: Fruit juice, ru: Сок фруктовый }
+  aliases: { en: [mixed fruit juice, multivitamin juice], ru: [сок мультифрукт] }
+  per100:
+    {
+      kcal: 50,
+      proteinGrams: 0.2,
+      fatGrams: 0.1,
+      carbsGrams: 12.5,
+      fiberGrams: 0.2,
+      sugarGrams: 10.9,
+      sodiumMilligrams: 7,
+    }
+  source: USDA FoodData Central 2709316
+  portions: { glass: 250, cup: 248, pack: 200 }
+  liquid: true
+  art: juice
+  diet: vegan
+  popularity: 30
 - id: juice-blend
   name: { en: Fruit and vegetable juice, ru: Сок фруктово-овощной }
-  aliases: { en: [multivitamin juice], ru: [сок мультифрукт] }
+  aliases: { en: [], ru: [] }
   usda: '14635'
   portions: { glass: 250, cup: 248, pack: 200 }
   liquid: true
@@ -547,7 +582,18 @@
 - id: soda-sugar-free
   name: { en: 'Fruit soda, sugar-free', ru: Газировка без сахара }
   aliases:
-    { en: [sprite zero, light soft drink, diet soft drink, soft drink without sugar, zero soda], ru: [] }
+    {
+      en:
+        [
+          sprite zero,
+          light soft drink,
+          diet soft drink,
+          soft drink without sugar,
+          zero soda,
+          sugar-free soft drink,
+        ],
+      ru: [],
+    }
   usda: '14143'
   portions: { can: 330, glass: 250, bottle: 500 }
   liquid: true

@@ -306,7 +306,7 @@
   popularity: 4
 - id: sweet-potato-yellow-boiled
   name: { en: 'Sweet potato, yellow, boiled', ru: Батат жёлтый варёный }
-  aliases: { en: [yellow sweet potato, white sweet potato, purple sweet potato, kamote, boniato], ru: [] }
+  aliases: { en: [white sweet potato, purple sweet potato, kamote, boniato], ru: [] }
   per100:
     {
       kcal: 128,

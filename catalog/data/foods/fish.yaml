@@ -117,7 +117,7 @@
   popularity: 28
 - id: tuna-canned
   name: { en: 'Tuna, canned in water', ru: Тунец в собственном соку }
-  aliases: { en: [tuna, tinned tuna, canned tuna], ru: [тунец, консервированный тунец] }
+  aliases: { en: [tuna, tinned tuna, canned tuna, canned tuna fish], ru: [тунец, консервированный тунец] }
   usda: '15121'
   portions: { can: 120, serving: 85, spoon: 15 }
   art: cannedFood
@@ -125,7 +125,7 @@
   popularity: 80
 - id: tuna-canned-oil
   name: { en: 'Tuna, canned in oil', ru: Тунец в масле }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [tuna fish in oil, canned tuna fish in oil, drained tuna in oil], ru: [] }
   usda: '15119'
   portions: { can: 120, serving: 85 }
   art: cannedFood

@@ -236,7 +236,10 @@
 - id: beef-patty
   name: { en: 'Beef patty, grilled', ru: Бифштекс рубленый }
   aliases:
-    { en: [beef patty, burger patty, raw burger, hamburger patty], ru: [бифштекс, котлета для бургера] }
+    {
+      en: [beef patty, burger patty, raw burger, hamburger patty, burger without bun, bunless burger],
+      ru: [бифштекс, котлета для бургера, бургер без булки],
+    }
   usda: '23568'
   portions: { piece: 85 }
   art: steak

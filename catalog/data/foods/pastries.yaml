@@ -200,7 +200,7 @@
   popularity: 46
 - id: baranki
   name: { en: Baranki, ru: Баранки }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [бублик] }
   per100: { kcal: 350, proteinGrams: 8.5, fatGrams: 6, carbsGrams: 67.3 }
   source: 'Open Food Facts, baranki: median of 8 products sold in Russia'
   portions: { piece: 25 }

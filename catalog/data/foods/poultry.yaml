@@ -20,7 +20,7 @@
   popularity: 86
 - id: chicken-breast-grilled
   name: { en: 'Chicken breast, grilled', ru: Куриная грудка на гриле }
-  aliases: { en: [grilled chicken, air-fried chicken], ru: [] }
+  aliases: { en: [grilled chicken, air-fried chicken, fried chicken breast], ru: [] }
   usda: '05747'
   portions: { serving: 150, piece: 180 }
   art: poultry
@@ -132,7 +132,7 @@
   popularity: 10
 - id: chicken-thigh-fried
   name: { en: 'Chicken thigh, fried', ru: Куриное бедро жареное }
-  aliases: { en: [floured and fried chicken thigh], ru: [] }
+  aliases: { en: [floured chicken thigh], ru: [] }
   usda: '05093'
   portions: { piece: 100 }
   art: poultry
@@ -196,7 +196,7 @@
   popularity: 60
 - id: chicken-wing-fried
   name: { en: 'Chicken wings, fried', ru: Куриные крылья жареные }
-  aliases: { en: [floured and fried chicken wings], ru: [] }
+  aliases: { en: [floured chicken wings], ru: [] }
   usda: '05102'
   portions: { piece: 32, serving: 150 }
   art: poultry

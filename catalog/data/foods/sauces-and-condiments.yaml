@@ -433,7 +433,7 @@
 
 - id: barbecue-sauce
   name: { en: Barbecue sauce, ru: Соус барбекю }
-  aliases: { en: [bbq sauce], ru: [] }
+  aliases: { en: [bbq sauce, barbecue], ru: [] }
   usda: '06150'
   portions: { spoon: 17, pack: 25 }
   art: jar

@@ -565,7 +565,7 @@
 
 - id: zucchini
   name: { en: Zucchini, ru: Кабачок }
-  aliases: { en: [courgette, marrow], ru: [цукини, кабачки] }
+  aliases: { en: [courgette, marrow, zucchini noodles, zoodles], ru: [цукини, кабачки] }
   usda: '11477'
   portions: { piece: 196, cup: 124 }
   art: cucumber

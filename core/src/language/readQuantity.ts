@@ -1,3 +1,4 @@
+import { isRussianWord } from './normalizeText';
 import { createPhraseReader, createPhraseSkipper } from './phraseReader';
 import type { Reader, Span } from './reader';
 import { readNumber, skipArticle } from './readNumber';
@@ -44,6 +45,7 @@ const readMistypedUnit = createPhraseReader([ENGLISH.units, RUSSIAN.units], { al
 const readSize = createPhraseReader([ENGLISH.sizes, RUSSIAN.sizes]);
 const skipLookalike = createPhraseSkipper(ENGLISH.amountLookalikes, RUSSIAN.amountLookalikes);
 const skipApproximation = createPhraseSkipper(ENGLISH.approximations, RUSSIAN.approximations);
+const skipShareLink = createPhraseSkipper(ENGLISH.shareLink, RUSSIAN.shareLink);
 export const skipPercent = createPhraseSkipper(ENGLISH.percent, RUSSIAN.percent);
 
 export function isMeasureUnit(unit: Unit | null): unit is MeasureUnit {
@@ -76,7 +78,8 @@ export function isCodeNumber(tokens: readonly Token[], index: number): boolean {
 /** Reads a number that is neither a percentage nor part of a code. A range ("2-3") gives its middle. */
 const readCount: Reader<number> = (tokens, start) => {
   const number = isCodeNumber(tokens, start) ? null : readOutsideNames(readNumber, tokens, start);
-  if (number === null) return null;
+  // Nobody says "zero" of what they ate, so it is the end of "Coke Zero".
+  if (number === null || (number.value === 0 && tokens[start]?.kind === 'word')) return null;
 
   const hasDash = RANGE_DASHES.includes(tokens[number.end]?.gap ?? '');
   const upperBound = (hasDash ? readNumber(tokens, number.end) : null) ?? number;
@@ -90,7 +93,7 @@ export const readQuantity: Reader<Quantity> = (tokens, start) => {
   const afterArticle = skipArticle(tokens, countIndex);
   let count = readCount(tokens, countIndex) ?? readCount(tokens, afterArticle);
   let end = count?.end ?? afterArticle;
-  if (tokens[end]?.text === 'of' && count !== null) end++;
+  if (count !== null) end = skipShareLink(tokens, end);
   if (count !== null && count.value < 1) end = skipArticle(tokens, end);
   const isCounted = end > countIndex;
 
@@ -100,7 +103,7 @@ export const readQuantity: Reader<Quantity> = (tokens, start) => {
 
   if (!isCounted && unit !== null && UNITS_THAT_NEED_A_NUMBER.includes(unit.value)) {
     // Russian puts the unit first to say "about": "грамм двести".
-    count = readCount(tokens, end);
+    count = isRussianWord(tokens[end - 1]?.text ?? '') ? readCount(tokens, end) : null;
     if (count === null) return null;
     end = count.end;
   }

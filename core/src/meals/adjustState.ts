@@ -31,6 +31,10 @@ const MIN_COOKED_GRAMS = 160;
 const MIN_DRY_KCAL_PER_100 = 300;
 const MIN_DRY_ENERGY_RATIO = 2;
 
+function isPowder({ name }: Food): boolean {
+  return /\b(powder|granules)\b/i.test(name.en);
+}
+
 /** Returns the states to look for, best first. It is empty when `food` is already what the user means. */
 function listExpectedStates(
   food: Food,
@@ -44,9 +48,11 @@ function listExpectedStates(
   const isStaple = STAPLE_ARTS.includes(food.art);
   if (statedState === 'raw') {
     if (foodState === 'raw' || foodState === 'dry') return [];
-    return isStaple ? ['raw', 'dry'] : ['raw'];
+    return isStaple ? ['dry', 'raw'] : ['raw'];
   }
   if (statedState === 'dry') return isDry ? [] : ['dry'];
+  // Nuts and biscuits are as dry as oats, and absorb no water.
+  if (isDry && !isStaple && foodState !== 'dry' && !isPowder(food)) return [];
   if (isDry) return statedState === 'cooked' || (grams ?? 0) >= MIN_COOKED_GRAMS ? ['cooked'] : [];
   if (words.some(({ link }) => link === 'with')) return [];
   if (statedState === 'cooked')
@@ -82,7 +88,7 @@ export async function adjustState(
   if (food.group !== 'everyday') return identification;
 
   // The link "prepared with" would answer the state word of a name in place of `state`.
-  const clauseWords = words.slice(listMainWords(words).length).map((word) => ({ ...word, linkText: '' }));
+  const clauseWords = words.slice(listMainWords(words).length).map((word) => ({ ...word, linkText: 'with' }));
   for (const state of listExpectedStates(food, words, clues)) {
     const stateWords = createNameWords(`${state} ${getPlainName(food)}`);
     const match = (await findClosestFoods([...stateWords, ...clauseWords], matcher)).find(

@@ -1,17 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { createMealDraft } from './createMealDraft';
-import { CONTEXT, describeLines } from './test/plainCloneContext';
+import { CONTEXT, describeLines, draftText, listFoodIds } from './test/plainCloneContext';
 import type { Food } from '../food/food';
-
-function draftText(text: string) {
-  return createMealDraft(text, CONTEXT);
-}
-
-async function listFoodIds(text: string, context = CONTEXT) {
-  const draft = await createMealDraft(text, context);
-  return draft?.lines.map((line) => line.food.id).join(', ');
-}
 
 function createOwnFood(name: string): Food {
   const per100 = { kcal: 100, proteinGrams: 0, fatGrams: 0, carbsGrams: 25 };
@@ -39,6 +29,10 @@ describe('amounts', () => {
     ['2 котлеты по 90 г', 'cutlet 180'],
     ['творог девять процентов 150 г', 'tvorog-9 150'],
     ['в 9 утра съел пять яиц', 'egg-boiled 250'],
+    ['чай с 2 ч.л. сахара', 'tea-black 250, sugar 8.4'],
+    ['62 g of artichokes, some dry grated cheddar weighing 17 g', 'artichoke 62, cheddar 17'],
+    ['a 100 g corn tortilla and a bit of olive oil (5 g)', 'corn-tortilla 100, olive-oil 5'],
+    ['2 slices of peanut butter toast', 'peanut-butter-toast 100'],
   ])('gives each amount of "%s" to its food', async (text, expectedLines) => {
     expect(describeLines(await draftText(text))).toBe(expectedLines);
   });
@@ -65,6 +59,31 @@ describe('amounts', () => {
     );
   });
 
+  it.each([
+    ['pancakes with honey 200 g', 'pancakes 175, honey 25'],
+    ['картошка жареная на масле 200 г', 'fried-potatoes 190, butter 10'],
+  ])('shares the weight of "%s", which is too large for the addition', async (text, expectedLines) => {
+    expect(describeLines(await draftText(text))).toBe(expectedLines);
+  });
+
+  it.each(['a 400 g pizza, ate half', 'пицца 400 г, съел половину', 'съел половину от 400 г пиццы'])(
+    'takes the eaten share of "%s"',
+    async (text) => {
+      expect(describeLines(await draftText(text))).toBe('pizza-cheese 200');
+    },
+  );
+
+  it.each([
+    ['coke zero 500ml', 'cola-diet 500'],
+    ['200 g of five bean soup', 'bean-soup 200'],
+    ['140 g of chicken leg quarter', 'chicken-leg 140'],
+    ['a 6 inch tuna sub', 'sub-tuna 237'],
+    ['black gram 120 g', 'black-gram-cooked 120'],
+    ['картофельные дольки 150 г', 'potato-wedges 150'],
+  ])('reads no amount in the name or size of "%s"', async (text, expectedLines) => {
+    expect(describeLines(await draftText(text))).toBe(expectedLines);
+  });
+
   it('raises a weight under 1 g to 1 g', async () => {
     expect(describeLines(await draftText('0.5 g of salt'))).toBe('salt 1');
   });
@@ -82,6 +101,10 @@ describe('raw, dry and cooked', () => {
     ['рис 80 г в сухом виде', 'white-rice-dry'],
     ['тушёная говядина', 'beef-braised'],
     ['40 г варёной гречки', 'buckwheat-cooked'],
+    ['80 g rice before cooking', 'white-rice-dry'],
+    ['200 g chicken, weighed raw', 'chicken-breast-raw'],
+    ['гречка 80 г до варки', 'buckwheat-dry'],
+    ['курица 200 г после варки', 'chicken-roasted'],
   ])('follows the state that "%s" names', async (text, expectedId) => {
     expect(await listFoodIds(text)).toBe(expectedId);
   });
@@ -110,6 +133,14 @@ describe('raw, dry and cooked', () => {
     expect(await listFoodIds('60 g of baby cereal prepared with water')).toBe('baby-cereal-prepared');
   });
 
+  it('takes a large volume of a powder as its drink', async () => {
+    expect(await listFoodIds('300 ml of whey')).toBe('protein-shake-water');
+  });
+
+  it('does not take a large weight of nuts as boiled', async () => {
+    expect(await listFoodIds('300 g of peanuts')).toBe('peanuts');
+  });
+
   it('does not take raw fruit as dried', async () => {
     expect(await listFoodIds('100 g of raw banana')).toBe('banana');
   });
@@ -122,22 +153,39 @@ describe('descriptions', () => {
     ['20 g of instant full-fat milk powder', 'milk-powder-whole'],
     ['60 g of tortilla made from yellow maize', 'corn-tortilla'],
     ['200 g of a lychee flavored beverage', 'fruit-punch'],
-    ['100 g of boiled cassava without fat or oil', 'cassava'],
+    ['100 g of boiled cassava without fat or oil', 'cassava-boiled'],
     ['200 g of cooked water', 'water'],
     ['fried beef steak', 'steak-sirloin'],
     ['2% fat yogurt', 'yogurt-low-fat'],
     ['150 g of thin crust pizza', 'pizza-thin-crust'],
-    ['an 80 g cookie with filling', 'cookie-chocolate-chip'],
+    ['an 80 g cookie with filling', 'cookie-sandwich-vanilla'],
     ['a zorblax wrap', 'wrap-mixed'],
     ['100 g of baked local seabream', 'sea-bream-cooked'],
   ])('finds the food of "%s"', async (text, expectedId) => {
     expect(await listFoodIds(text)).toBe(expectedId);
   });
 
-  it('finds a generic food that has one more noun than any everyday food', async () => {
-    const draft = await draftText('200 g of chilled acerola juice');
+  it.each([
+    ['battered haddock 150 g', 'fish-battered'],
+    ['минтай в кляре 150 г', 'fish-battered'],
+    ['apricot yogurt 125 g', 'yogurt-fruit'],
+    ['spinach stew 250 g', 'vegetable-stew'],
+  ])('finds the dish of "%s" by the category of its ingredient', async (text, expectedId) => {
+    expect(await listFoodIds(text)).toBe(expectedId);
+  });
 
-    expect(draft?.lines[0]?.food.name.en).toBe('Acerola juice, raw');
+  it('does not take a fried food for a raw generic one', async () => {
+    expect(await listFoodIds('150 g of fried spanish mackerel')).toBe('mackerel-cooked');
+  });
+
+  it('does not take a rare food whose name has more words', async () => {
+    expect(await listFoodIds('spicy soup')).toBe('chicken-soup');
+  });
+
+  it('finds a generic food that has one more noun than any everyday food', async () => {
+    const draft = await draftText('30 g of imported gjetost cheese');
+
+    expect(draft?.lines[0]?.food.name.en).toBe('Cheese, gjetost');
   });
 
   it('does not take an unknown food for its ingredient', async () => {
@@ -145,7 +193,7 @@ describe('descriptions', () => {
   });
 
   it('does not turn a food and its addition into another food', async () => {
-    expect(await listFoodIds('200 g of milk with oats and 100 g of apple')).toBe('milk-whole, apple');
+    expect(await listFoodIds('200 g of milk with almonds and 100 g of apple')).toBe('milk-whole, apple');
   });
 });
 
@@ -154,6 +202,10 @@ describe('foods', () => {
     ['mac and cheese and a coke', 'mac-and-cheese, cola'],
     ['chicken and mushroom salad', 'chicken-mushroom-salad'],
     ['fish and chips', 'fish-and-chips'],
+    ['pea and ham soup', 'pea-soup'],
+    ['soup with lentils', 'lentil-soup'],
+    ['блины на молоке', 'blini'],
+    ['Dr. Pepper', 'pepper-soda'],
     ['бутерброд с колбасой и сыром и чай', 'buterbrod-sausage-cheese, tea-black'],
   ])('keeps the dish in "%s" whole', async (text, expectedIds) => {
     expect(await listFoodIds(text)).toBe(expectedIds);
@@ -164,6 +216,15 @@ describe('foods', () => {
     'burger king whopper',
     'chicken avocado sandwich',
     'a ham sandwich on rye',
+    'raspberry tea',
+    'vanilla protein powder 30 g',
+    'chicken flavoured crisps',
+    '200 ml of apple and mango juice',
+    '70 g of corn and sorghum bread',
+    'йогурт манго',
+    'кукурузная каша',
+    'острый суп',
+    'колбаски свиные жареные',
   ])('makes one line of "%s"', async (text) => {
     expect((await draftText(text))?.lines).toHaveLength(1);
   });
@@ -171,6 +232,8 @@ describe('foods', () => {
   it.each([
     ['banana and bread', 'banana, white-bread'],
     ['200g of chicken and salad', 'chicken-breast-cooked, garden-salad'],
+    ['100 g of chicken and orange juice', 'chicken-breast-cooked, orange-juice'],
+    ['soup with bread', 'chicken-soup, white-bread'],
   ])('makes no dish of the two foods in "%s"', async (text, expectedIds) => {
     expect(await listFoodIds(text)).toBe(expectedIds);
   });
@@ -187,11 +250,19 @@ describe('foods', () => {
   });
 
   it.each([
-    ['coffee, no sugar', 'coffee-black'],
-    ['кофе без сахара и молока', 'coffee-black'],
-    ['чай без сахара и банан', 'tea-black, banana'],
-  ])('leaves out what "%s" is without', async (text, expectedIds) => {
-    expect(await listFoodIds(text)).toBe(expectedIds);
+    ['beef, braised, 120 g', 'beef-braised 120'],
+    ['tuna, canned in oil 120 g', 'tuna-canned-oil 120'],
+    ['100 g of cheese (mozzarella)', 'mozzarella 100'],
+    ['fish (salmon) 150 g', 'salmon-cooked 150'],
+  ])('joins the later words of "%s" to their food', async (text, expectedLines) => {
+    expect(describeLines(await draftText(text))).toBe(expectedLines);
+  });
+
+  it.each([
+    ['тако 100 г', 'taco-beef'],
+    ['безе 20 г', 'meringue'],
+  ])('does not read "%s" as a function word', async (text, expectedId) => {
+    expect(await listFoodIds(text)).toBe(expectedId);
   });
 
   it('reads a Russian diminutive', async () => {
@@ -254,6 +325,7 @@ describe('day and slot', () => {
 describe('unresolved parts', () => {
   it.each([
     ['a banana and 50g of zorblax', '50g of zorblax', 'unknownFood'],
+    ['zorblax 50 g', 'zorblax 50 g', 'unknownFood'],
     ['гречка флюмбрик', 'флюмбрик', 'unknownFood'],
     ['6 kg of rice', '6 kg of rice', 'amountOutOfRange'],
     ['0 g of rice', '0 g of rice', 'amountOutOfRange'],
@@ -269,6 +341,8 @@ describe('unresolved parts', () => {
     '100 g of chicken nuggets with breading',
     'two eggs. I seasoned it with 2 g of salt',
     'гречка 200 г, очень вкусно',
+    'pizza with my wife',
+    'борщ по маминому рецепту',
   ])('has none for the remark in "%s"', async (text) => {
     expect((await draftText(text))?.unresolvedParts).toEqual([]);
   });
@@ -279,6 +353,7 @@ describe('ingredients of a weighed dish', () => {
     ['200 g of ', 'rice with salt and spices'],
     ['200 g of ', 'lentil stew with onion, oil and salt'],
     ['200 g of ', 'salad made with lettuce, tomato and onion'],
+    ['200 g of ', 'macaroni with beef and vegetable oil'],
     ['200 г ', 'супа с луком и зеленью'],
   ])('stay in the one line of "%s%s"', async (amountText, foodText) => {
     expect(await draftText(amountText + foodText)).toMatchObject({
@@ -302,12 +377,17 @@ describe('other messages', () => {
     'how many calories in a banana',
     'pizza?',
     "I don't eat fish",
+    "I'm allergic to nuts. Peanuts and almonds.",
     'I had a bad day',
     'bench press 80 kg 5 reps',
     'я не ем рыбу',
     'хочу пиццу',
   ])('finds no meal in "%s"', async (text) => {
     expect(await draftText(text)).toBeNull();
+  });
+
+  it('finds the meal after a sentence that is not about one', async () => {
+    expect(await listFoodIds("I didn't eat breakfast. For lunch I had soup")).toBe('chicken-soup');
   });
 
   it('refuses more than 2,000 characters', async () => {

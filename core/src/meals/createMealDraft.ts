@@ -1,15 +1,34 @@
 import { isEqual } from 'es-toolkit';
 
 import { createFoodMatcher } from './foodMatcher';
+import type { MealItem } from './groupItems';
 import { isMeal } from './isMeal';
 import { isRemark } from './isRemark';
 import { canAssumePortions, findMealClues } from './mealClues';
 import type { MealContext } from './mealContext';
 import { MAX_DRAFT_LINE_COUNT, type MealDraft } from './mealDraft';
-import { parseMeal } from './parseMeal';
-import { resolveItem } from './resolveItem';
+import { type ParsedMeal, parseMeal } from './parseMeal';
+import { removeTitles, type ResolvedItem } from './removeTitles';
+import { isLine, resolveItem } from './resolveItem';
 import { getDefaultSlot } from '../diary/mealSlot';
 import type { Occasion } from '../language/readOccasion';
+
+async function resolveItems(
+  { items, tokens }: ParsedMeal,
+  context: MealContext,
+): Promise<ResolvedItem<MealItem & Occasion>[]> {
+  const matcher = createFoodMatcher(context);
+  const clues = findMealClues(items);
+  const resolvedItems = [];
+  let remainingLineCount = MAX_DRAFT_LINE_COUNT;
+  for (const [index, item] of items.entries()) {
+    const assumesPortions = canAssumePortions(items, index);
+    const results = await resolveItem(item, { tokens, matcher, clues, assumesPortions, remainingLineCount });
+    remainingLineCount -= results.filter(isLine).length;
+    resolvedItems.push({ item, results });
+  }
+  return resolvedItems;
+}
 
 /**
  * Returns the draft that `text` describes, or null when it is not about a meal. Every part that may be a food
@@ -24,28 +43,24 @@ export async function createMealDraft(text: string, context: MealContext): Promi
     date: date ?? context.today,
     slot: slot ?? getDefaultSlot(context.minuteOfDay),
   });
+  const resolvedItems = await resolveItems(meal, context);
+  if (
+    !isMeal(
+      meal,
+      resolvedItems.flatMap(({ results }) => results),
+    )
+  )
+    return null;
+
   const draftOccasion = completeOccasion(firstItem);
   const draft: MealDraft = { ...draftOccasion, lines: [], unresolvedParts: [] };
-  const matcher = createFoodMatcher(context);
-  const clues = findMealClues(meal.items);
-
-  for (const [index, item] of meal.items.entries()) {
+  for (const { item, results } of removeTitles(resolvedItems, meal.tokens)) {
     const occasion = completeOccasion(item);
-    const assumesPortions = canAssumePortions(meal.items, index);
-    const remainingLineCount = MAX_DRAFT_LINE_COUNT - draft.lines.length;
-    const results = await resolveItem(item, {
-      tokens: meal.tokens,
-      matcher,
-      clues,
-      assumesPortions,
-      remainingLineCount,
-    });
     for (const result of results) {
-      if ('reason' in result) draft.unresolvedParts.push(result);
+      if (!isLine(result)) draft.unresolvedParts.push(result);
       else draft.lines.push(isEqual(occasion, draftOccasion) ? result : { ...result, occasion });
     }
   }
-  if (!isMeal(meal, draft)) return null;
   return draft.lines.length === 0
     ? draft
     : { ...draft, unresolvedParts: draft.unresolvedParts.filter(({ text }) => !isRemark(text)) };

@@ -1,22 +1,25 @@
 import { orderBy, sortBy, sumBy, uniq } from 'es-toolkit';
 
+import { isMainIngredient } from './findCategory';
 import { type FoodMatcher, isName, isSpelledCorrectly } from './foodMatcher';
+import { listTerms, type Term } from './listTerms';
 import {
   createNameWords,
+  isFlavorSuffix,
   isModifier,
   isRussian,
   isRussianAdjective,
   isVague,
   listMainWords,
+  listStates,
   type NameWord,
 } from './nameWord';
-import { ENGLISH_FLAVOR_SUFFIXES, ENGLISH_FOOD_KINDS, ENGLISH_MEALS } from './vocabulary/english';
+import { ENGLISH_FOOD_KINDS, ENGLISH_MEALS } from './vocabulary/english';
 import { RUSSIAN_MEALS } from './vocabulary/russian';
 import type { Food } from '../food/food';
 import type { WordMatch } from '../food/search/compareWithQuery';
 import type { NameMatch } from '../food/search/findNames';
 import { MATCH_STRENGTHS } from '../food/search/parseQuery';
-import { createPhrase } from '../food/search/phrase';
 import { createPhraseSkipper } from '../language/phraseReader';
 import { tokenizeText } from '../language/tokenize';
 
@@ -29,60 +32,31 @@ export interface ClosestFood {
   isExact: boolean;
 }
 
-/** One word of a description, as the catalogue indexes it. */
-interface Term {
-  text: string;
-  word: NameWord;
-  weight: number;
-  /** A `clause` follows a link such as "made from", and an `addition` follows "with". */
-  position: 'main' | 'clause' | 'addition';
-}
-
-/** What a word adds to the score of a name that has it. A `form` is the last word of "milk powder". */
-const WEIGHTS = { noun: 1, modifier: 0.5, form: 1 };
-/** Scales the weight of a word after "with" or "made from". */
-const CLAUSE_FACTOR = 0.8;
+/** What a name gains when it ends in a later word than the head, as "milk powder" does. */
+const FORM_BONUS = 1;
 const PENALTY_PER_WORD_FROM_HEAD = 0.02;
 /** A generic food has no Russian name and few portions, so it needs one more noun than an everyday food to win. */
 const GENERIC_PENALTY = 0.65;
+/** Puts "Fish, mackerel, spanish, raw" behind mackerel for "fried Spanish mackerel". */
+const WRONG_STATE_PENALTY = 1;
 const MAX_HEAD_COUNT = 4;
 
-const skipFlavored = createPhraseSkipper(ENGLISH_FLAVOR_SUFFIXES);
 const skipDefinition = createPhraseSkipper(ENGLISH_MEALS.definitions, RUSSIAN_MEALS.definitions);
 const FOOD_KINDS = ENGLISH_FOOD_KINDS.map((kind) => ({ ...kind, skipHead: createPhraseSkipper(kind.heads) }));
 
 /** Lists `words` by how likely each is to say what the food is: Russian nouns from the left, others from the right. */
 function listHeads(words: readonly NameWord[]): NameWord[] {
-  const heads = words.filter(
-    (word, index) => !isModifier(word) && skipFlavored(words[index + 1]?.tokens ?? [], 0) === 0,
-  );
+  const heads = words.filter((word, index) => !isModifier(word) && !isFlavorSuffix(words[index + 1]));
   return isRussian(words)
     ? sortBy(heads, [(word) => Number(isRussianAdjective(word))])
     : sortBy(heads.reverse(), [(word) => Number(isVague(word))]);
-}
-
-function listTerms(words: readonly NameWord[], mainWords: readonly NameWord[]): Term[] {
-  return words.flatMap((word, index) => {
-    if (word.link === 'qualifier') return [];
-    const isAddition = words.slice(1, index + 1).some(({ link }) => link === 'with');
-    const position: Term['position'] = mainWords.includes(word) ? 'main' : isAddition ? 'addition' : 'clause';
-    const weight =
-      (isModifier(word) || isVague(word) ? WEIGHTS.modifier : WEIGHTS.noun) *
-      (position === 'main' ? 1 : CLAUSE_FACTOR);
-    const linkTexts = createPhrase(word.linkText).words;
-    const texts = createPhrase(word.text).words;
-    // The two words of "low-fat" together weigh more than a modifier and less than a noun.
-    return [
-      ...linkTexts.map((text) => ({ text, word, position, weight: WEIGHTS.modifier })),
-      ...texts.map((text) => ({ text, word, position, weight: weight / Math.sqrt(texts.length) })),
-    ];
-  });
 }
 
 /** Whether the name is of the food at `headIndex`: rice milk has both words of "milk rice", and is not rice. */
 function isHeadedBy(match: NameMatch, terms: readonly Term[], headIndex: number): boolean {
   const nameHead = terms[match.headIndex];
   if (match.headIndex === headIndex || nameHead === undefined) return true;
+  if (nameHead.isCategory) return false;
   return match.headIndex > headIndex && nameHead.position === 'main' && isVague(nameHead.word);
 }
 
@@ -94,15 +68,30 @@ function keepsAdditionsLast({ wordMatches, headIndex }: NameMatch, terms: readon
     .every(({ wordIndex }) => terms[wordIndex]?.position !== 'addition');
 }
 
+/** Whether each category in the name stands in for its word. USDA's "Fish, cod" has both, and says no more than "cod". */
+function usesCategoriesSoundly({ food, wordMatches }: NameMatch, terms: readonly Term[]): boolean {
+  const matchedTerms = wordMatches.flatMap(({ wordIndex }) => terms[wordIndex] ?? []);
+  const categoryWords = matchedTerms.filter((term) => term.isCategory).map((term) => term.word);
+  if (food.group === 'generic') return categoryWords.length === 0;
+  return !matchedTerms.some((term) => !term.isCategory && categoryWords.includes(term.word));
+}
+
+function calculateGenericPenalty({ group, name }: Food, terms: readonly Term[]): number {
+  if (group !== 'generic') return 0;
+  const isCooked = terms.some(({ text }) => listStates(text).includes('cooked'));
+  return GENERIC_PENALTY + (isCooked && listStates(name.en).includes('raw') ? WRONG_STATE_PENALTY : 0);
+}
+
 function calculateScore(match: NameMatch, terms: readonly Term[], headIndex: number): number {
   const { food, wordMatches, bonus } = match;
-  const formScore = match.headIndex > headIndex ? WEIGHTS.form : 0;
+  const formScore = match.headIndex > headIndex ? FORM_BONUS : 0;
   const wordScore = sumBy(wordMatches, ({ wordIndex, strength }) => {
-    const weight =
-      (terms[wordIndex]?.weight ?? 0) - PENALTY_PER_WORD_FROM_HEAD * Math.abs(wordIndex - headIndex);
+    const termsBetween = terms.slice(Math.min(wordIndex, headIndex), Math.max(wordIndex, headIndex));
+    const distance = termsBetween.filter((term) => !term.isCategory).length;
+    const weight = (terms[wordIndex]?.weight ?? 0) - PENALTY_PER_WORD_FROM_HEAD * distance;
     return (weight * (1 + strength)) / 2;
   });
-  return wordScore + formScore + bonus - (food.group === 'generic' ? GENERIC_PENALTY : 0);
+  return wordScore + formScore + bonus - calculateGenericPenalty(food, terms);
 }
 
 function isMisspelled({ strength }: WordMatch): boolean {
@@ -112,8 +101,8 @@ function isMisspelled({ strength }: WordMatch): boolean {
 /** A lone noun with one letter changed is often another word: "boiled parrot fish" is not boiled carrot. */
 function hasCorrectNoun({ wordMatches }: NameMatch, terms: readonly Term[]): boolean {
   return wordMatches.some((match) => {
-    const word = terms[match.wordIndex]?.word;
-    return word !== undefined && !isModifier(word) && !isMisspelled(match);
+    const term = terms[match.wordIndex];
+    return term?.isCategory === false && !isModifier(term.word) && !isMisspelled(match);
   });
 }
 
@@ -121,31 +110,50 @@ function createClosestFood({ food, wordMatches }: NameMatch, terms: readonly Ter
   return {
     food,
     matchedWords: uniq(wordMatches.flatMap(({ wordIndex }) => terms[wordIndex]?.word ?? [])),
-    isExact: wordMatches.length === terms.length && !wordMatches.some(isMisspelled),
+    isExact: terms.every(
+      ({ isCategory }, index) =>
+        isCategory || wordMatches.some((match) => match.wordIndex === index && !isMisspelled(match)),
+    ),
   };
 }
 
-/** Returns the names of the first of `heads` that has any, best first. */
+/** Returns the names that `head` or its category leads, best first. */
 async function findNamesOfHead(
-  heads: readonly NameWord[],
+  head: NameWord,
   terms: readonly Term[],
   matcher: FoodMatcher,
 ): Promise<ClosestFood[]> {
   const texts = terms.map((term) => term.text);
-  let misspelledFoods: ClosestFood[] = [];
-  for (const head of heads.slice(0, MAX_HEAD_COUNT)) {
-    const headIndex = terms.findLastIndex((term) => term.word === head);
-    if (headIndex < 0) continue;
+  const headIndexes = [
+    terms.findLastIndex(({ word, isCategory }) => word === head && !isCategory),
+    terms.findIndex(({ word, isCategory, text }) => word === head && isCategory && isMainIngredient(text)),
+  ].filter((index) => index >= 0);
+  const scoredMatches: { match: NameMatch; score: number }[] = [];
+  for (const headIndex of headIndexes) {
     const matches = (await matcher.findNames(texts, headIndex)).filter(
       (match) =>
         hasCorrectNoun(match, terms) &&
         isHeadedBy(match, terms, headIndex) &&
-        keepsAdditionsLast(match, terms),
+        keepsAdditionsLast(match, terms) &&
+        usesCategoriesSoundly(match, terms),
     );
-    if (matches.length > 0) {
-      const bestFirst = orderBy(matches, [(match) => calculateScore(match, terms, headIndex)], ['desc']);
-      return bestFirst.map((match) => createClosestFood(match, terms));
-    }
+    scoredMatches.push(
+      ...matches.map((match) => ({ match, score: calculateScore(match, terms, headIndex) })),
+    );
+  }
+  return orderBy(scoredMatches, ['score'], ['desc']).map(({ match }) => createClosestFood(match, terms));
+}
+
+/** Returns the names of the first of `heads` that has any, best first. */
+async function findNamesOfFirstHead(
+  heads: readonly NameWord[],
+  terms: readonly Term[],
+  matcher: FoodMatcher,
+): Promise<ClosestFood[]> {
+  let misspelledFoods: ClosestFood[] = [];
+  for (const head of heads.slice(0, MAX_HEAD_COUNT)) {
+    const foods = await findNamesOfHead(head, terms, matcher);
+    if (foods.length > 0) return foods;
     // The search also repairs spacing and diminutives: "seabream", "сосисочки".
     const repairedMatches = (await matcher.matchEveryday([head])).filter(isName);
     const repairedFoods = repairedMatches.map(({ food }) => ({ food, matchedWords: [head], isExact: false }));
@@ -179,15 +187,18 @@ export async function findClosestFoods(
 ): Promise<ClosestFood[]> {
   const mainWords = listMainWords(words);
   const heads = listHeads(mainWords);
-  const foods = await findNamesOfHead(heads, listTerms(words, mainWords), matcher);
+  const foods = await findNamesOfFirstHead(heads, await listTerms(words, matcher), matcher);
   const lastWord = mainWords.findLast((word) => !isModifier(word));
   if (lastWord !== undefined) foods.unshift(...(await findFoodOfKind(lastWord, foods[0], matcher)));
 
   const clauseWords = words.slice(mainWords.length);
-  const [firstClauseWord] = clauseWords;
-  if (foods.length > 0 || firstClauseWord === undefined) return foods;
-  const isDefinition = skipDefinition(tokenizeText(firstClauseWord.linkText, 'en'), 0) > 0;
-  return isDefinition || heads.every(isVague)
-    ? (await findClosestFoods(clauseWords, matcher)).map((food) => ({ ...food, isExact: false }))
-    : [];
+  const linkText = clauseWords[0]?.linkText;
+  if (linkText === undefined) return foods;
+  // A gloss in brackets has no link.
+  const isDefinition = linkText === '' || skipDefinition(tokenizeText(linkText, 'en'), 0) > 0;
+  const isVagueFood = heads.every(isVague);
+  const usesClause = foods.length === 0 ? isDefinition || isVagueFood : linkText === '' && isVagueFood;
+  if (!usesClause) return foods;
+  const clauseFoods = await findClosestFoods(clauseWords, matcher);
+  return [...clauseFoods.map((food) => ({ ...food, isExact: false })), ...foods];
 }

@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit';
 
 import type { MealContext } from './mealContext';
-import { joinWords, listStates, listTokens, type NameWord } from './nameWord';
+import { getExclusion, joinWords, listStates, listTokens, type NameWord } from './nameWord';
 import { RUSSIAN_DIMINUTIVE_SUFFIXES } from './vocabulary/russian';
 import type { FoodMatch } from '../food/search/findMatches';
 import type { NameMatch } from '../food/search/findNames';
@@ -32,7 +32,6 @@ export function isName(match: FoodMatch): boolean {
   return match.quality >= MIN_NAME_QUALITY;
 }
 
-/** `match` is of one word. */
 export function isSpelledCorrectly(match: FoodMatch): boolean {
   return match.quality >= MIN_CORRECT_SPELLING_QUALITY;
 }
@@ -45,17 +44,18 @@ export function isDescribed(words: readonly NameWord[], { food, quality }: FoodM
   );
 }
 
-/** The search negates only the word after "without", so the rest of such a list is left out. */
-function createQuery(words: readonly NameWord[]): string {
+/** Returns the qualifier `word` as the search reads it, which negates only the one word after "without". */
+function simplifyQualifier(word: NameWord): NameWord[] {
+  const exclusion = getExclusion(word);
+  if (exclusion !== null) return [{ ...word, linkText: `without ${exclusion.firstWord}` }];
   // "В сыром виде" would find a dish with cheese.
-  const namingWords = words.filter(
-    ({ link, linkText }) => link !== 'qualifier' || listStates(linkText).length === 0,
+  return listStates(word.linkText).length > 0 ? [] : [word];
+}
+
+function createQuery(words: readonly NameWord[]): string {
+  return foldCase(
+    joinWords(words.flatMap((word) => (word.link === 'qualifier' ? simplifyQualifier(word) : [word]))),
   );
-  const shortenedWords = namingWords.map((word) => ({
-    ...word,
-    linkText: word.linkText.split(' ', 2).join(' '),
-  }));
-  return foldCase(joinWords(shortenedWords));
 }
 
 function listPlainForms(word: string): string[] {
@@ -93,9 +93,14 @@ export function createFoodMatcher({ catalog, locale, personalFoods }: MealContex
     return word;
   }
 
+  async function matchEveryday(words: readonly NameWord[]): Promise<FoodMatch[]> {
+    const matches = await lookUpEveryday(createQuery(words));
+    if (matches.some(isSpelledCorrectly)) return matches;
+    return lookUpEveryday(createQuery(await Promise.all(words.map(replaceDiminutive))));
+  }
+
   return {
-    matchEveryday: async (words) =>
-      lookUpEveryday(createQuery(await Promise.all(words.map(replaceDiminutive)))),
+    matchEveryday,
     matchAll: (words) => lookUpAll(createQuery(words)),
     findNames: async (texts, requiredIndex) =>
       ++lookupCount > MAX_LOOKUP_COUNT ? [] : catalog.findNames(texts, requiredIndex, { personalFoods }),

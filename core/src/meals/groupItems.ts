@@ -1,5 +1,5 @@
 import { isWeight, type MealElement, type MealQuantity } from './mealElement';
-import { isModifier, type NameWord } from './nameWord';
+import type { NameWord } from './nameWord';
 import { interpretTrailingQuantity } from './parseFoodQuery';
 import type { Link } from './vocabulary/mealGrammar';
 import type { Span } from '../language/reader';
@@ -97,7 +97,7 @@ function splitPhrases(tokens: readonly Token[], elements: readonly MealElement[]
 /** Whether the amount at `index`, which follows the words of `item`, is theirs and not the next words'. */
 function isTrailing(phrase: Phrase, index: number, quantity: MealQuantity, item: MealItem): boolean {
   const isWrittenAfterNames = isWeight(interpretTrailingQuantity(quantity)) || quantity.unit === 'piece';
-  if (quantity.isFactor || (quantity.isTotal && !quantity.isPartitive)) return true;
+  if ((quantity.isFactor || quantity.isTotal) && !quantity.isPartitive) return true;
   if (quantity.isPartitive || isWeight(item.leadingQuantity?.value ?? null)) return false;
 
   const linkIndex = phrase.findIndex(
@@ -124,6 +124,11 @@ function removeTitle(items: MealItem[], item: MealItem): void {
   else if (item.words.at(-1)?.link === 'and') item.words.pop();
 }
 
+/** Whether `quantity` can say how much of another amount was eaten: "a 400 g pizza, ate half". */
+function isShare({ value, unit, notation }: MealQuantity): boolean {
+  return value < 1 && unit === null && notation === 'words';
+}
+
 function addQuantity(
   items: MealItem[],
   { quantity, link }: QuantityPart,
@@ -131,9 +136,14 @@ function addQuantity(
   index: number,
 ): void {
   const item = items.at(-1);
+  const nextPart = phrase[index + 1];
+  const precedesName = nextPart !== undefined && 'word' in nextPart && nextPart.word.link === null;
+  const whole = item?.trailingQuantity ?? item?.leadingQuantity ?? null;
+  if (whole !== null && index === 0 && link === null && !precedesName && isShare(quantity.value)) {
+    whole.value = { ...whole.value, value: whole.value.value * quantity.value.value };
+    return;
+  }
   if (item?.trailingQuantity === null && item.words.length > 0) {
-    const nextPart = phrase[index + 1];
-    const precedesName = nextPart !== undefined && 'word' in nextPart && nextPart.word.link === null;
     if (!precedesName || (index > 0 && link === null && isTrailing(phrase, index, quantity.value, item))) {
       item.trailingQuantity = quantity;
       return;
@@ -141,24 +151,6 @@ function addQuantity(
     if (index > 0 && link === 'description') removeTitle(items, item);
   }
   items.push({ words: [], leadingQuantity: quantity, trailingQuantity: null, start: quantity.start });
-}
-
-/** Joins words that name no food to the food before them, or else after them: "chicken 200 g (raw)". */
-function mergeModifiers(items: readonly MealItem[]): MealItem[] {
-  const isModifierItem = ({ words, leadingQuantity, trailingQuantity }: MealItem): boolean =>
-    leadingQuantity === null &&
-    trailingQuantity === null &&
-    words.every((word) => word.tokens.length > 0 && isModifier(word));
-
-  const firstIndex = items.findIndex((item) => !isModifierItem(item));
-  const firstItem = items[firstIndex];
-  if (firstItem === undefined) return [...items];
-  const mergedItems = [{ ...firstItem, words: items.slice(0, firstIndex + 1).flatMap((item) => item.words) }];
-  for (const item of items.slice(firstIndex + 1)) {
-    if (isModifierItem(item)) mergedItems.at(-1)?.words.push(...item.words);
-    else mergedItems.push(item);
-  }
-  return mergedItems;
 }
 
 /** Gives each amount to the words before or after it. An amount that has no words is an item without any. */
@@ -170,5 +162,5 @@ export function groupItems(tokens: readonly Token[], elements: readonly MealElem
       else addQuantity(items, part, phrase, index);
     }
   }
-  return mergeModifiers(items);
+  return items;
 }

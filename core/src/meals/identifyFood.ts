@@ -1,12 +1,20 @@
-import { partition, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
 import { findClosestFoods } from './findClosestFoods';
 import { type FoodMatcher, isDescribed, isName, isSpelledCorrectly } from './foodMatcher';
+import { isCompoundOf } from './isNameOf';
 import type { DraftLine } from './mealDraft';
-import { isModifier, isVague, listMainWords, listTokens, type NameWord } from './nameWord';
+import {
+  getExclusion,
+  isModifier,
+  isReduction,
+  isVague,
+  listMainWords,
+  listTokens,
+  type NameWord,
+} from './nameWord';
 import type { Food } from '../food/food';
 import type { FoodMatch } from '../food/search/findMatches';
-import { createPhrase } from '../food/search/phrase';
 import { splitWords } from '../language/normalizeText';
 
 export type Identification = Pick<DraftLine, 'food' | 'alternatives' | 'isApproximate'>;
@@ -34,12 +42,6 @@ function namesBrand(words: readonly NameWord[], { brand }: Food): boolean {
   return words.length > 1 && brand !== undefined && splitWords(brand).every((text) => texts.includes(text));
 }
 
-/** Whether `words` have the noun that says what `food` is. "Cooked water" lacks that of cooked water spinach. */
-function namesHead(words: readonly NameWord[], { name }: Food): boolean {
-  const headStems = [name.en, name.ru].map(createPhrase).map(({ stems, headIndex }) => stems[headIndex]);
-  return listTokens(words).some((token) => headStems.includes(token.stem));
-}
-
 function hasSimilarEnergy(
   food: Food,
   other: Food,
@@ -53,6 +55,7 @@ function isProductOf(words: readonly NameWord[], match: FoodMatch, closestFood: 
   const hasBrand = namesBrand(words, match.food);
   if (!isName(match) && !(hasBrand && isDescribed(words, match))) return false;
   if (match.food.group !== 'branded' || closestFood === undefined) return true;
+  if (words.some(isReduction) && match.food.per100.kcal < closestFood.per100.kcal) return true;
   return hasSimilarEnergy(match.food, closestFood, KCAL_TOLERANCES[hasBrand ? 'kind' : 'name']);
 }
 
@@ -84,10 +87,7 @@ async function identifyDescription(
   if (closest?.isExact === true) return createIdentification([...leadingFoods, ...describedFoods], false);
   const hasEveryNoun =
     closest !== undefined && mainWords.every((word) => isMinor(word) || closest.matchedWords.includes(word));
-  if (hasEveryNoun) {
-    const [sameKindFoods, otherFoods] = partition(describedFoods, (food) => namesHead(words, food));
-    return createIdentification([...sameKindFoods, ...leadingFoods, ...otherFoods], true);
-  }
+  if (hasEveryNoun) return createIdentification([...leadingFoods, ...describedFoods], true);
   if (describedFoods.length > 0) return createIdentification([...describedFoods, ...leadingFoods], true);
 
   const allMatches = await matcher.matchAll(mainWords);
@@ -114,13 +114,20 @@ export async function identifyFood(
   // "Sweet" is not sweets.
   if (words.length === 1 && words.every(isModifier)) return null;
 
-  const everydayMatches = await matcher.matchEveryday(words);
+  const everydayMatches = (await matcher.matchEveryday(words)).filter(
+    ({ food }) => !isCompoundOf(words, food),
+  );
   if (everydayMatches.some(isName)) {
     const isMisspelled = words.length === 1 && !everydayMatches.some(isSpelledCorrectly);
     return createIdentification(listFoods(everydayMatches), isMisspelled);
   }
   const unqualifiedWords = words.filter((word) => word.link !== 'qualifier');
-  if (unqualifiedWords.length < words.length) return identifyFood(unqualifiedWords, matcher);
+  if (unqualifiedWords.length < words.length) {
+    const identification = await identifyFood(unqualifiedWords, matcher);
+    // The figures of a burger still include the bun that it was eaten without.
+    const lacksPart = words.some((word) => getExclusion(word)?.isAdditive === false);
+    return identification !== null && lacksPart ? { ...identification, isApproximate: true } : identification;
+  }
   // "A drink" or "something sweet" could be anything.
   if (words.every((word) => isModifier(word) || isVague(word))) {
     return words.length === 1

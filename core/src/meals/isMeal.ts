@@ -1,7 +1,8 @@
 import { intersection } from 'es-toolkit';
 
-import type { DraftLine, MealDraft } from './mealDraft';
+import type { DraftLine } from './mealDraft';
 import type { ParsedMeal } from './parseMeal';
+import { isLine, type PartResult } from './resolveItem';
 import { splitWords } from '../language/normalizeText';
 
 const MAX_PLAIN_NAME_WORD_COUNT = 6;
@@ -18,19 +19,20 @@ function isConfidentMatch({ foodText, food, isApproximate }: DraftLine): boolean
 }
 
 /** Without a verb or a slot, a text is a meal when it has a food with an amount, or begins with a food and mostly names foods. */
-export function isMeal(
-  { items, mentionsEating }: ParsedMeal,
-  { lines, unresolvedParts }: MealDraft,
-): boolean {
+export function isMeal({ items, mentionsEating }: ParsedMeal, results: readonly PartResult[]): boolean {
   const firstWord = items.flatMap((item) => item.words)[0];
   if (firstWord === undefined) return false;
   const quantities = items
     .flatMap((item) => [item.leadingQuantity, item.trailingQuantity])
     .filter((span) => span !== null);
-  if (mentionsEating || quantities.some(({ value }) => value.unit === 'g' && value.isPartitive)) return true;
+  const isWeighedFood = quantities.some(
+    ({ value }) => value.unit === 'g' && (value.isPartitive || items.length === 1),
+  );
+  if (mentionsEating || isWeighedFood) return true;
 
+  const lines = results.filter(isLine);
   const confidentLines = lines.filter(isConfidentMatch);
-  const unknownCount = unresolvedParts.filter((part) => part.reason === 'unknownFood').length;
+  const unknownCount = results.filter((result) => !isLine(result) && result.reason === 'unknownFood').length;
   if (quantities.some(({ value }) => value.unit !== null))
     return confidentLines.length > 0 || unknownCount === 0;
 

@@ -11,6 +11,7 @@ import type { Food } from '../food/food';
 import type { FoodMatch } from '../food/search/findMatches';
 import { createPhraseSkipper } from '../language/phraseReader';
 import { findSpans } from '../language/reader';
+import { hasRussianAdjectiveEnding } from '../language/stemWord';
 import { type Token, tokenizeText } from '../language/tokenize';
 
 /** A match of this quality or more has its words in the order of the name. */
@@ -19,6 +20,7 @@ const MIN_ORDERED_NAME_QUALITY = 0.93;
 export const skipCompoundHead = createPhraseSkipper(ENGLISH_COMPOUND_HEADS);
 const skipSideDish = createPhraseSkipper(ENGLISH_MEALS.sideDishes, RUSSIAN_MEALS.sideDishes);
 const skipTopping = createPhraseSkipper(ENGLISH_MEALS.toppings, RUSSIAN_MEALS.toppings);
+const skipFilledDish = createPhraseSkipper(ENGLISH_MEALS.filledDishes, RUSSIAN_MEALS.filledDishes);
 const skipFixedDish = createPhraseSkipper(ENGLISH_MEALS.fixedDishes, RUSSIAN_MEALS.fixedDishes);
 
 function hasLink(name: string): boolean {
@@ -47,6 +49,43 @@ function isServingOf({ art, portions }: Food, grams: number): boolean {
   return art !== 'bowl' || grams > MAX_DRY_SHARES_OF_PORTION.porridge * getDefaultAmount(portions).grams;
 }
 
+/** Whether the name of `food` is `words` without their links, and so another food: oat milk for "oats with milk". */
+export function isCompoundOf(words: readonly NameWord[], { name }: Food): boolean {
+  const isLinked = words.slice(1).some(({ link }) => link === 'and' || link === 'with');
+  const nameTokens = tokenizeText(name[isRussian(words) ? 'ru' : 'en'], 'en');
+  return isLinked && isEqual(listStems(listTokens(words)), listStems(nameTokens));
+}
+
+/** Whether `word` is an adjective that only shares a root with the food: "кукурузная" is not corn, nor "зелёный" dill. */
+function isMereAdjective(word: NameWord, { food, quality }: FoodMatch): boolean {
+  const isInName = tokenizeText(food.name.ru, 'ru').some(
+    ({ text, stem }) => stem === word.tokens[0]?.stem && hasRussianAdjectiveEnding(text),
+  );
+  return word.link === null && isRussianAdjective(word) && quality < 1 && !isInName;
+}
+
+/** Whether the name or alias of `match` joins several foods, as `words` do at `secondIndex`. */
+function isCombination(words: readonly NameWord[], match: FoodMatch, secondIndex: number): boolean {
+  if (isCompoundOf(words, match.food)) return false;
+  if (Object.values(match.food.name).some(hasLink) || skipFixedDish(listTokens(words), 0) > 0) return true;
+  const isOrdered = match.quality >= MIN_ORDERED_NAME_QUALITY;
+  if (words[secondIndex]?.link === 'and') return isOrdered && isDishOfBoth(words, secondIndex);
+  const firstTokens = listTokens(words.slice(0, secondIndex));
+  return (
+    listStems(firstTokens).includes(match.headStem ?? '') && (isOrdered || skipFilledDish(firstTokens, 0) > 0)
+  );
+}
+
+function endsWithDish(words: readonly NameWord[]): boolean {
+  const tokens = listTokens(words);
+  return skipCompoundHead(tokens, tokens.length - 1) === tokens.length;
+}
+
+/** Whether the foods before and at `secondIndex` share the dish after them: "pea and ham soup". */
+function isDishOfBoth(words: readonly NameWord[], secondIndex: number): boolean {
+  return endsWithDish(words) && secondIndex < words.length - 1;
+}
+
 /**
  * Whether `words` mean the one food of `match`. The search ignores links and word order, so it also offers
  * chicken salad for "chicken and salad". With a stated weight in `grams`, "rice with chicken" is one dish,
@@ -55,23 +94,20 @@ function isServingOf({ art, portions }: Food, grams: number): boolean {
 export function isNameOf(words: readonly NameWord[], match: FoodMatch, grams: number | null): boolean {
   const links = words.slice(1).map((word) => word.link);
   if (!isName(match) || links.includes('comma')) return false;
-  const tokens = listTokens(words);
-  const name = match.food.name[isRussian(words) ? 'ru' : 'en'];
-  const endsWithDish = skipCompoundHead(tokens, tokens.length - 1) === tokens.length;
+  if (words.every((word) => isMereAdjective(word, match))) return false;
 
   const secondIndex = links.findIndex((link) => link === 'and' || link === 'with') + 1;
   if (secondIndex === 0) {
-    const isDictatedList = countNouns(words) > 1 && hasLink(name) && !endsWithDish;
+    const name = match.food.name[isRussian(words) ? 'ru' : 'en'];
+    const isDictatedList = countNouns(words) > 1 && hasLink(name) && !endsWithDish(words);
     return !isDictatedList || !isServedSeparately(words, 1);
   }
 
-  const isCombination = Object.values(match.food.name).some(hasLink);
-  if (!isCombination || isEqual(listStems(tokens), listStems(tokenizeText(name, 'en')))) return false;
+  if (!isCombination(words, match, secondIndex)) return false;
   if (links.includes('with')) {
     return grams === null ? !isServedSeparately(words, secondIndex) : isServingOf(match.food, grams);
   }
-  const isLastWordAlone = secondIndex === words.length - 1;
-  if (endsWithDish && !isLastWordAlone) return true;
-  if (words.length > 2) return !isServedSeparately(words, secondIndex);
-  return match.quality >= MIN_ORDERED_NAME_QUALITY && !isServedSeparately(words, secondIndex);
+  if (isDishOfBoth(words, secondIndex)) return true;
+  const isReordered = words.length === 2 && match.quality < MIN_ORDERED_NAME_QUALITY;
+  return !isReordered && !isServedSeparately(words, secondIndex);
 }

@@ -1,12 +1,16 @@
+import { difference } from 'es-toolkit';
+
+import { countBlendSegments } from './countBlendSegments';
+import { getWeightPerFood } from './distributeWeights';
 import { findClosestFoods } from './findClosestFoods';
 import type { FoodMatcher } from './foodMatcher';
 import type { MealItem } from './groupItems';
+import { isTrailingTotal } from './isTrailingTotal';
 import { getStatedGrams, isWeight } from './mealElement';
-import { isModifier, listTokens, type NameWord } from './nameWord';
-import { interpretTrailingQuantity } from './parseFoodQuery';
+import { isModifier, joinWords, listStates, listTokens, type NameWord } from './nameWord';
 import { separateIngredients } from './separateIngredients';
 import { type Segment, splitNames } from './splitNames';
-import { ENGLISH_BLENDED_DISHES, ENGLISH_CONTAINERS } from './vocabulary/english';
+import { ENGLISH_CONTAINERS } from './vocabulary/english';
 import { createPhraseSkipper } from '../language/phraseReader';
 
 /** The words of one food, with the amounts that are its own. */
@@ -20,28 +24,14 @@ export interface FoodPart extends Omit<MealItem, 'start'> {
   ingredientWords: NameWord[];
 }
 
-const MIN_DISH_GRAMS = 250;
-
-const skipBlendedDish = createPhraseSkipper(ENGLISH_BLENDED_DISHES);
 const skipContainer = createPhraseSkipper(ENGLISH_CONTAINERS);
 
 function getLink(words: readonly NameWord[] | undefined): NameWord['link'] {
   return words?.[0]?.link ?? null;
 }
 
-/** Returns how many of `segments` "millet, sorghum and corn bread" has, or 0 when they begin with no such dish. */
-function countBlendSegments(segments: readonly Segment[]): number {
-  const clauseIndex = segments.findIndex(({ words }, index) => index > 0 && getLink(words) === 'with');
-  const listedSegments = segments.slice(0, clauseIndex < 0 ? segments.length : clauseIndex);
-  const words = listedSegments.flatMap((segment) => segment.words);
-  const tokens = listTokens(words);
-  const endsWithDish =
-    words.at(-1)?.link === null && skipBlendedDish(tokens, tokens.length - 1) === tokens.length;
-  return endsWithDish && words.every((word) => word.link !== 'description') ? listedSegments.length : 0;
-}
-
 /** What follows "200 g of" is one food up to the first link after a name: "breaded and fried chicken meat". */
-function joinNounPhrase(segments: readonly Segment[], isWeighedMeal: boolean): NameWord[][] {
+function joinNounPhrase(segments: readonly Segment[], blendSegmentCount: number): NameWord[][] {
   const names = segments.map((segment) => segment.words);
   const nextFoodIndex = segments.findIndex(
     ({ words }, index) =>
@@ -50,10 +40,7 @@ function joinNounPhrase(segments: readonly Segment[], isWeighedMeal: boolean): N
       !words.every(isModifier) &&
       (getLink(words) === 'with' || segments.slice(0, index).some((segment) => segment.isName)),
   );
-  const end =
-    nextFoodIndex < 0
-      ? names.length
-      : Math.max(nextFoodIndex, isWeighedMeal ? countBlendSegments(segments) : 0);
+  const end = nextFoodIndex < 0 ? names.length : Math.max(nextFoodIndex, blendSegmentCount);
   return [names.slice(0, end).flat(), ...names.slice(end)];
 }
 
@@ -64,20 +51,18 @@ async function absorbAdditions(
   matcher: FoodMatcher,
 ): Promise<NameWord[][]> {
   const [closest] = await findClosestFoods([...dish, ...additions.flat()], matcher);
+  const [closestToDish] = await findClosestFoods(dish, matcher);
+  // Fried potatoes with butter are not "potatoes with butter".
+  const losesState =
+    listStates(joinWords(difference(closestToDish?.matchedWords ?? [], closest?.matchedWords ?? []))).length >
+    0;
+  if (losesState) return [[...dish], ...additions];
   const isAbsorbed = (words: readonly NameWord[]): boolean =>
     closest?.matchedWords.some((word) => word === words.findLast((other) => !isModifier(other))) === true;
   const [firstWord, ...otherWords] = additions.filter(isAbsorbed).flat();
   const absorbedWords =
     firstWord === undefined ? [] : [{ ...firstWord, link: 'with' as const }, ...otherWords];
   return [[...dish, ...absorbedWords], ...additions.filter((words) => !isAbsorbed(words))];
-}
-
-/** Whether a weight after "X with Y" is that of both: "weighing 180 g", or one too large for an addition. */
-function isTrailingTotal({ leadingQuantity, trailingQuantity }: MealItem): boolean {
-  const quantity = trailingQuantity === null ? null : interpretTrailingQuantity(trailingQuantity.value);
-  if (trailingQuantity === null || quantity === null || !isWeight(quantity)) return false;
-  const isDishWeight = leadingQuantity === null && quantity.unit === 'g' && quantity.value >= MIN_DISH_GRAMS;
-  return trailingQuantity.value.isTotal || isDishWeight;
 }
 
 /** Returns the names from the dish on. In "a 400 g meal with rice and beans" the additions are the whole dish. */
@@ -90,12 +75,30 @@ async function listDishNames(
   return isOnlyContainer ? [...additions] : absorbAdditions(dish, additions, matcher);
 }
 
+/** Returns the foods of "50 g each of carrots and celery", or none when `item` is not such a list. */
+async function listEquallyWeighedParts(item: MealItem, matcher: FoodMatcher): Promise<FoodPart[]> {
+  const weight = getWeightPerFood(item);
+  if (weight === null) return [];
+  const segments = await splitNames(item.words, matcher, null);
+  if (!segments.some(({ words }) => getLink(words) === 'and')) return [];
+  return segments.map(({ words }, index) => ({
+    words,
+    ingredientWords: [],
+    leadingQuantity: index > 0 && getLink(words) === 'with' ? null : weight,
+    trailingQuantity: null,
+    relation: null,
+  }));
+}
+
 /** Splits `item` into its foods, and gives each amount to the food that it measures. */
 export async function listFoodParts(
   item: MealItem,
   matcher: FoodMatcher,
   isWeighedMeal: boolean,
 ): Promise<FoodPart[]> {
+  const weighedParts = await listEquallyWeighedParts(item, matcher);
+  if (weighedParts.length > 0) return weighedParts;
+
   const { words, leadingQuantity, trailingQuantity } = item;
   const leadingWeight =
     leadingQuantity !== null && isWeight(leadingQuantity.value) ? leadingQuantity.value : null;
@@ -104,7 +107,10 @@ export async function listFoodParts(
   const segments = await splitNames(words, matcher, grams);
   const [firstName = [], ...laterNames] =
     isNounPhrase || words.length === 0
-      ? joinNounPhrase(segments, isWeighedMeal)
+      ? joinNounPhrase(
+          segments,
+          trailingQuantity === null ? await countBlendSegments(segments, matcher, isWeighedMeal) : 0,
+        )
       : segments.map((segment) => segment.words);
   const { ingredientWords, otherNames } =
     leadingWeight !== null && trailingQuantity === null
@@ -117,7 +123,9 @@ export async function listFoodParts(
   const isLeadingDishWeight = leadingWeight !== null && additionIndex === 1 && trailingQuantity === null;
   const isTotal = isLeadingDishWeight
     ? leadingWeight.isTotal
-    : leadingWeight === null && isTrailingTotal(item);
+    : leadingWeight === null &&
+      additionIndex > 0 &&
+      (await isTrailingTotal(item, names.slice(additionIndex - 1), matcher));
   const hasAdditions = additionIndex > 0 && (isTotal || (isLeadingDishWeight && isWeighedMeal));
   const dishIndex = hasAdditions ? additionIndex - 1 : names.length - 1;
   const [dish = [], ...additions] = names.slice(dishIndex);

@@ -10,6 +10,8 @@ export interface MealQuantity extends Quantity {
   isPartitive: boolean;
   /** Whether it multiplies the other quantity of its food: "по 80 г", "30 g each" or "x2". */
   isFactor: boolean;
+  /** Whether it is a weight that each food of a list may have: "30 g each" or "по 30 г". */
+  isPerFood: boolean;
   /** Whether it weighs a dish together with what the dish comes with: "a 300 g burger with cheese", "weighing 300 g". */
   isTotal: boolean;
 }

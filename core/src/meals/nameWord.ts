@@ -1,4 +1,5 @@
-import { ENGLISH_MEALS, ENGLISH_VAGUE_HEADS } from './vocabulary/english';
+import { type Exclusion, readExclusion } from './readExclusion';
+import { ENGLISH_FLAVOR_SUFFIXES, ENGLISH_MEALS, ENGLISH_VAGUE_HEADS } from './vocabulary/english';
 import type { FoodState, Link } from './vocabulary/mealGrammar';
 import { RUSSIAN_MEALS } from './vocabulary/russian';
 import { isRussianWord } from '../language/normalizeText';
@@ -16,10 +17,15 @@ export interface NameWord {
   linkText: string;
 }
 
+/** "Linseed" and "манная" do not match. */
+const PARTICIPLE = /^.{2,}([^e]ed|less|[ае]нн(ый|ая|ое|ые))$/;
+
 const readState = createPhraseReader([ENGLISH_MEALS.states, RUSSIAN_MEALS.states]);
 const skipVagueHead = createPhraseSkipper(ENGLISH_VAGUE_HEADS);
 const skipAlternative = createPhraseSkipper(ENGLISH_MEALS.alternatives, RUSSIAN_MEALS.alternatives);
 const skipCookedDish = createPhraseSkipper(ENGLISH_MEALS.cookedDishes, RUSSIAN_MEALS.cookedDishes);
+const skipReduction = createPhraseSkipper(ENGLISH_MEALS.reductions, RUSSIAN_MEALS.reductions);
+const skipFlavorSuffix = createPhraseSkipper(ENGLISH_FLAVOR_SUFFIXES);
 const skipModifier = createPhraseSkipper(ENGLISH_MEALS.modifiers, RUSSIAN_MEALS.modifiers);
 
 /** Whether `word` says how a food is, and not what it is: "boiled", "low-fat" or "2%". */
@@ -27,8 +33,18 @@ export function isModifier({ tokens }: NameWord): boolean {
   return tokens.length !== 1 || tokens[0]?.kind !== 'word' || skipModifier(tokens, 0) > 0;
 }
 
+/** Whether `word` says what was done to a food, by its ending: "braised" or "тушённая". */
+export function isParticiple({ tokens }: NameWord): boolean {
+  return PARTICIPLE.test(tokens[0]?.text ?? '');
+}
+
 export function listStates(text: string): FoodState[] {
   return findSpans(tokenizeText(text, 'en'), readState).map((span) => span.value);
+}
+
+/** Returns what `word` leaves out, or null when it is not a qualifier such as "without sugar". */
+export function getExclusion({ link, linkText }: NameWord): Exclusion | null {
+  return link === 'qualifier' ? (readExclusion(tokenizeText(linkText, 'en'), 0)?.value ?? null) : null;
 }
 
 export function createNameWords(name: string): NameWord[] {
@@ -54,6 +70,16 @@ export function joinWords(words: readonly NameWord[]): string {
 
 export function isVague(word: NameWord): boolean {
   return skipVagueHead(word.tokens, 0) > 0;
+}
+
+/** Whether `word` says that a food has less energy than usual: "sugar-free" or "diet". */
+export function isReduction(word: NameWord): boolean {
+  return skipReduction(word.tokens, 0) > 0;
+}
+
+/** Whether the word before `word` is only a flavour: "cheese flavored snacks" are not cheese. */
+export function isFlavorSuffix(word: NameWord | undefined): boolean {
+  return skipFlavorSuffix(word?.tokens ?? [], 0) > 0;
 }
 
 export function isCookedDish(word: NameWord): boolean {

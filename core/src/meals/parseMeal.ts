@@ -1,5 +1,9 @@
+import { distributeWeights } from './distributeWeights';
 import { groupItems, type MealItem } from './groupItems';
 import { MAX_MEAL_TEXT_LENGTH } from './mealDraft';
+import { mergeGlosses } from './mergeGlosses';
+import { mergeModifiers } from './mergeModifiers';
+import { removeMarkup } from './removeMarkup';
 import { scanMeal } from './scanMeal';
 import { ENGLISH_MEALS } from './vocabulary/english';
 import { RUSSIAN_MEALS } from './vocabulary/russian';
@@ -17,6 +21,8 @@ export interface ParsedMeal {
   mentionsEating: boolean;
 }
 
+const SENTENCE_ENDS = ['.', '!', '\n'];
+
 const skipQuestionOpener = createPhraseSkipper(ENGLISH_MEALS.questionOpeners, RUSSIAN_MEALS.questionOpeners);
 const skipNonMealWord = createPhraseSkipper(ENGLISH_MEALS.nonMealWords, RUSSIAN_MEALS.nonMealWords);
 
@@ -27,11 +33,24 @@ export function tokenizeMessage(text: string, locale: Locale): Token[] {
       `text must have at most ${MAX_MEAL_TEXT_LENGTH} characters, received ${text.length}`,
     );
   }
-  return tokenizeText(text.trim(), locale);
+  return tokenizeText(removeMarkup(text).trim(), locale);
 }
 
 export function isQuestion(tokens: readonly Token[]): boolean {
   return tokens.at(-1)?.text === '?' || skipQuestionOpener(tokens, 0) > 0;
+}
+
+function splitSentences(tokens: readonly Token[]): Token[][] {
+  const sentences: Token[][] = [[]];
+  for (const token of tokens) {
+    sentences.at(-1)?.push(token);
+    if (SENTENCE_ENDS.includes(token.text)) sentences.push([]);
+  }
+  return sentences;
+}
+
+function hasNonMealWord(tokens: readonly Token[]): boolean {
+  return tokens.some((_, index) => skipNonMealWord(tokens, index) > index);
 }
 
 /** Returns the span that applies to `item`. A message puts all of `spans` before their foods, or all after. */
@@ -43,14 +62,22 @@ function selectValue<Value>(spans: readonly Span<Value>[], item: MealItem, lastI
   return (span ?? spans[0])?.value ?? null;
 }
 
-/** Splits `text` into items without a catalogue. Returns null for a question, a wish or a preference. */
+/** Splits `text` into items without a catalogue. It leaves out a sentence that is a wish or a preference, and returns null for a question. */
 export function parseMeal(text: string, locale: Locale, today: LocalDate): ParsedMeal | null {
-  const tokens = tokenizeMessage(text, locale);
-  if (isQuestion(tokens) || tokens.some((_, index) => skipNonMealWord(tokens, index) > index)) return null;
+  const messageTokens = tokenizeMessage(text, locale);
+  if (isQuestion(messageTokens)) return null;
+  const tokens = splitSentences(messageTokens)
+    .filter((sentence) => !hasNonMealWord(sentence))
+    .flat();
 
   const { days, slots, dayParts } = findOccasionSpans(tokens, today);
   const elements = scanMeal(tokens, [...days, ...slots, ...dayParts]);
-  const items = groupItems(tokens, elements);
+  const namedItems = mergeGlosses(mergeModifiers(groupItems(tokens, elements), tokens), tokens);
+  const items = distributeWeights(namedItems);
+  const mentionsEating = slots.length > 0 || elements.some((element) => element.value.kind === 'eatingVerb');
+  // What follows "I'm allergic to nuts." is more about the allergy, unless it says that something was eaten.
+  if (tokens.length < messageTokens.length && !mentionsEating) return null;
+
   const slotSpans = slots.length > 0 ? slots : dayParts;
   return {
     tokens,
@@ -62,6 +89,6 @@ export function parseMeal(text: string, locale: Locale, today: LocalDate): Parse
         slot: selectValue(slotSpans, item, lastItem),
       };
     }),
-    mentionsEating: slots.length > 0 || elements.some((element) => element.value.kind === 'eatingVerb'),
+    mentionsEating,
   };
 }

@@ -11,6 +11,7 @@ import type { Token } from '../language/tokenize';
 const skipFactorPrefix = createPhraseSkipper(ENGLISH_MEALS.perItemPrefixes, RUSSIAN_MEALS.perItemPrefixes);
 const skipFactorSuffix = createPhraseSkipper(ENGLISH_MEALS.perItemSuffixes, RUSSIAN_MEALS.perItemSuffixes);
 const skipTotalPrefix = createPhraseSkipper(ENGLISH_MEALS.totalPrefixes, RUSSIAN_MEALS.totalPrefixes);
+const skipLengthUnit = createPhraseSkipper(ENGLISH_MEALS.lengthUnits, RUSSIAN_MEALS.lengthUnits);
 const skipEggDish = createPhraseSkipper(ENGLISH_MEALS.eggDishes, RUSSIAN_MEALS.eggDishes);
 const skipEgg = createPhraseSkipper(ENGLISH_MEALS.egg, RUSSIAN_MEALS.egg);
 
@@ -18,6 +19,18 @@ const skipEgg = createPhraseSkipper(ENGLISH_MEALS.egg, RUSSIAN_MEALS.egg);
 const DISH_GRAMS_PER_EGG = 55;
 /** "1.5 bananas" is a count, and "23.5 tomatoes" is not. */
 const MAX_DECIMAL_COUNT = 5;
+/** The length of "tbsp", the longest unit that is written with a full stop. */
+const MAX_ABBREVIATION_LENGTH = 4;
+const ONE_FOOD: MealQuantity = {
+  value: 1,
+  unit: null,
+  size: null,
+  notation: 'implied',
+  isPartitive: false,
+  isFactor: false,
+  isPerFood: false,
+  isTotal: false,
+};
 const NAME_KINDS: readonly Meaning['kind'][] = ['word', 'comma', 'filler'];
 const DISH_KINDS: readonly Meaning['kind'][] = [...NAME_KINDS, 'with', 'and', 'description'];
 
@@ -44,15 +57,21 @@ export const readEggCount: Reader<Meaning> = (tokens, start) => {
     [end, end + 1].some((index) => skipEggDish(tokens, index) > index);
   if (end === count.end || !(followsDish || precedesDish)) return null;
   const quantity: MealQuantity = {
+    ...ONE_FOOD,
     value: count.value * DISH_GRAMS_PER_EGG,
     unit: 'g',
-    size: null,
     notation: 'words',
-    isPartitive: false,
     isFactor: followsDish,
-    isTotal: false,
   };
   return { value: { kind: 'quantity', quantity }, start, end };
+};
+
+/** Reads the size in "a 12 inch pizza" or "пицца 30 см" as one whole food, since its number counts nothing. */
+export const readDiameter: Reader<Meaning> = (tokens, start) => {
+  const length = readNumber(tokens, skipArticle(tokens, start));
+  if (length === null) return null;
+  const end = skipLengthUnit(tokens, length.end);
+  return end > length.end ? { value: { kind: 'quantity', quantity: ONE_FOOD }, start, end } : null;
 };
 
 /** Whether only elements of `kinds` have followed a weight such as "200 g of". */
@@ -85,6 +104,26 @@ function omitsGrams(
   );
 }
 
+/** Whether a number without a unit is in a weighed name: "20 g of type 500 flour", "200 g of three cheese pizza". */
+function isInWeighedName(
+  tokens: readonly Token[],
+  { value, start, end }: Span<Quantity>,
+  previousElements: readonly MealElement[],
+): boolean {
+  if (value.unit !== null || end > start + 1 || !followsWeight(previousElements, NAME_KINDS)) return false;
+  const previousKind = previousElements.at(-1)?.value.kind;
+  if (value.notation === 'words') return previousKind === 'quantity';
+  const precedesPlural = tokens[end]?.text !== tokens[end]?.stem;
+  return value.notation === 'digits' && previousKind === 'word' && !precedesPlural;
+}
+
+/** Returns the index after the full stop of an abbreviated unit in the middle of a sentence: "2 ч.л. сахара". */
+function skipUnitStop(tokens: readonly Token[], { value, end }: Span<Quantity>): number {
+  const isAbbreviated = value.unit !== null && (tokens[end - 1]?.text.length ?? 0) <= MAX_ABBREVIATION_LENGTH;
+  const continuesSentence = /^\p{Ll}/u.test(tokens[end + 1]?.source ?? '');
+  return isAbbreviated && tokens[end]?.text === '.' && continuesSentence ? end + 1 : end;
+}
+
 /** Reads an amount of food. Returns null for a number that is part of a name. */
 export function readMealQuantity(
   tokens: readonly Token[],
@@ -97,21 +136,19 @@ export function readMealQuantity(
   if (span === null) return null;
   const followsWord = previousElements.at(-1)?.value.kind === 'word';
   if (followsWord && continuesName(tokens, span)) return null;
+  if (isInWeighedName(tokens, span, previousElements)) return null;
 
-  // The bare number in "20 g of type 500 flour" is part of the name.
-  const isBareNumber = span.end === start + 1 && tokens[start]?.kind === 'number';
-  const precedesPlural = tokens[span.end]?.text !== tokens[span.end]?.stem;
-  if (followsWord && followsWeight(previousElements, NAME_KINDS) && isBareNumber && !precedesPlural)
-    return null;
-
-  const end = skipFactorSuffix(tokens, span.end);
+  const afterUnit = skipUnitStop(tokens, span);
+  const end = skipFactorSuffix(tokens, afterUnit);
+  const isFactor = afterPrefix > start || end > afterUnit;
   const hasArticle = tokens[start + 1]?.kind === 'number' && skipArticle(tokens, start) > start;
   const isPartitive = tokens[end - 1]?.text === 'of' || hasArticle;
   const quantity = {
     ...span.value,
     unit: span.value.unit ?? (omitsGrams(tokens, span, previousElements) ? 'g' : null),
     isPartitive,
-    isFactor: afterPrefix > start || end > span.end,
+    isFactor,
+    isPerFood: isFactor && isWeight(span.value),
     isTotal: afterTotalPrefix > afterPrefix || hasArticle,
   };
   // "2x eggs" has the sign after the count.

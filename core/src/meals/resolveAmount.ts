@@ -87,14 +87,18 @@ function sliceWholeFood(food: Food, count: number): Amount | null {
     : null;
 }
 
+function isOnBread({ art, name }: Food): boolean {
+  return art === 'sandwich' || /\btoast\b/i.test(name.en);
+}
+
 function measureAmount(food: Food, unit: HouseholdUnit, count: number): Amount {
   const { portionUnits, fallback } = HOUSEHOLD_MEASURES[unit];
   const portion = findPortion(food, portionUnits);
   if (portion !== undefined) return createPortionAmount(portion, count);
 
-  // A slice of a food that comes in small pieces is one piece: "долька шоколада".
+  // A slice is one piece of a food that comes in small pieces or on bread: "долька шоколада", "a slice of avocado toast".
   const piece = findPortion(food, ['piece']);
-  if (unit === 'slice' && piece !== undefined && piece.grams < SLICE_GRAMS)
+  if (unit === 'slice' && piece !== undefined && (piece.grams < SLICE_GRAMS || isOnBread(food)))
     return createPortionAmount(piece, count);
   return createGramsAmount(
     count * ('grams' in fallback ? fallback.grams : fallback.volumeMl * estimateDensity(food)),

@@ -27,12 +27,12 @@ export interface ItemContext {
   remainingLineCount: number;
 }
 
-type PartResult = DraftLine | UnresolvedPart;
+export type PartResult = DraftLine | UnresolvedPart;
 
 /** How much milk "americano with milk" has. */
 const DRINK_ADDITION_ML = 30;
 
-function isLine(result: PartResult | undefined): result is DraftLine {
+export function isLine(result: PartResult | undefined): result is DraftLine {
   return result !== undefined && 'food' in result;
 }
 

@@ -1,6 +1,12 @@
 import { type MealElement, type Meaning, readFunctionWord } from './mealElement';
-import { isInWeighedDish, readEggCount, readMealQuantity } from './readMealQuantity';
-import { ENGLISH_COMPOUND_ADJECTIVES, ENGLISH_MEALS, ENGLISH_VERB_LOOKALIKES } from './vocabulary/english';
+import { readExclusion } from './readExclusion';
+import { isInWeighedDish, readDiameter, readEggCount, readMealQuantity } from './readMealQuantity';
+import {
+  ENGLISH_ABBREVIATIONS,
+  ENGLISH_COMPOUND_ADJECTIVES,
+  ENGLISH_MEALS,
+  ENGLISH_VERB_LOOKALIKES,
+} from './vocabulary/english';
 import { RUSSIAN_MEALS } from './vocabulary/russian';
 import { createPhraseSkipper } from '../language/phraseReader';
 import type { Reader, Span } from '../language/reader';
@@ -12,7 +18,7 @@ export const skipChain = createPhraseSkipper(ENGLISH_MEALS.chains, RUSSIAN_MEALS
 const skipClockPrefix = createPhraseSkipper(ENGLISH_MEALS.clockPrefixes, RUSSIAN_MEALS.clockPrefixes);
 const skipClockSuffix = createPhraseSkipper(ENGLISH_MEALS.clockSuffixes, RUSSIAN_MEALS.clockSuffixes);
 const skipOtherUnit = createPhraseSkipper(ENGLISH_MEALS.otherUnits, RUSSIAN_MEALS.otherUnits);
-const skipAdditive = createPhraseSkipper(ENGLISH_MEALS.additives, RUSSIAN_MEALS.additives);
+const skipAbbreviation = createPhraseSkipper(ENGLISH_ABBREVIATIONS);
 const skipCompoundAdjective = createPhraseSkipper(ENGLISH_COMPOUND_ADJECTIVES);
 const skipVerbLookalike = createPhraseSkipper(ENGLISH_VERB_LOOKALIKES);
 
@@ -38,18 +44,6 @@ const readOtherNumber: Reader<Meaning> = (tokens, start) => {
   return end > number.end ? { value: { kind: 'remark' }, start, end } : null;
 };
 
-/** Returns the index after what "without" applies to: a list of additives, or else one word. */
-function skipExcluded(tokens: readonly Token[], start: number): number {
-  let end = skipAdditive(tokens, start);
-  if (end === start) return tokens[start]?.kind === 'word' ? start + 1 : start;
-  for (;;) {
-    const conjunction = readFunctionWord(tokens, end);
-    const continuesList = conjunction?.value === 'and' || conjunction?.value === 'description';
-    if (!continuesList || skipAdditive(tokens, conjunction.end) === conjunction.end) return end;
-    end = skipAdditive(tokens, conjunction.end);
-  }
-}
-
 function readElement(
   tokens: readonly Token[],
   start: number,
@@ -59,6 +53,8 @@ function readElement(
     const isLink = tokens[start]?.text === ',' && isInWeighedDish(previousElements);
     return { value: { kind: isLink ? 'comma' : 'separator' }, start, end: start + 1 };
   }
+  if (skipAbbreviation(tokens, start - 1) > start)
+    return { value: { kind: 'filler' }, start, end: start + 1 };
   if (isCodeNumber(tokens, start + 1)) return { value: { kind: 'word' }, start, end: start + 2 };
 
   const compoundEnd = skipCompoundAdjective(tokens, start);
@@ -77,11 +73,16 @@ function readElement(
     readClockTime(tokens, start) ??
     readOtherNumber(tokens, start) ??
     readEggCount(tokens, start) ??
+    readDiameter(tokens, start) ??
     readMealQuantity(tokens, start, previousElements);
   const functionWord = readFunctionWord(tokens, start);
   if (functionWord !== null && functionWord.end > (numeric?.end ?? start)) {
     if (functionWord.value !== 'without') return { ...functionWord, value: { kind: functionWord.value } };
-    return { value: { kind: 'qualifier' }, start, end: skipExcluded(tokens, functionWord.end) };
+    return {
+      value: { kind: 'qualifier' },
+      start,
+      end: readExclusion(tokens, start)?.end ?? functionWord.end,
+    };
   }
   const kind = tokens[start]?.kind === 'symbol' ? 'filler' : 'word';
   return numeric ?? { value: { kind }, start, end: start + 1 };

@@ -8,8 +8,16 @@ const skipSeasoning = createPhraseSkipper(ENGLISH_MEALS.seasonings, RUSSIAN_MEAL
 const skipPotIngredient = createPhraseSkipper(
   ENGLISH_MEALS.seasonings,
   ENGLISH_MEALS.cookingBases,
+  ENGLISH_MEALS.cookingFats,
   RUSSIAN_MEALS.seasonings,
   RUSSIAN_MEALS.cookingBases,
+  RUSSIAN_MEALS.cookingFats,
+);
+const skipRecipeIngredient = createPhraseSkipper(
+  ENGLISH_MEALS.seasonings,
+  ENGLISH_MEALS.cookingFats,
+  RUSSIAN_MEALS.seasonings,
+  RUSSIAN_MEALS.cookingFats,
 );
 const skipRecipeLink = createPhraseSkipper(ENGLISH_MEALS.recipeLinks, RUSSIAN_MEALS.recipeLinks);
 
@@ -19,6 +27,12 @@ function consistsOf(words: readonly NameWord[], skipPhrase: typeof skipSeasoning
   let start = 0;
   while (skipPhrase(tokens, start) > start) start = skipPhrase(tokens, start);
   return start > 0 && start === tokens.length;
+}
+
+/** The figures of a stew include its base, and those of a recipe such as "pasta with beef" include its fat. */
+function selectIngredientSkipper(dish: readonly NameWord[]): typeof skipSeasoning {
+  if (dish.some(isCookedDish)) return skipPotIngredient;
+  return dish.slice(1).some(({ link }) => link === 'with') ? skipRecipeIngredient : skipSeasoning;
 }
 
 /** Returns how many of `additions` continue the list in "salad made with lettuce, tomato and onion". */
@@ -43,7 +57,7 @@ export function separateIngredients(
     return { ingredientWords: [], otherNames: [...additions] };
 
   const listedCount = countListedIngredients(dish, additions);
-  const skipIngredient = dish.some(isCookedDish) ? skipPotIngredient : skipSeasoning;
+  const skipIngredient = selectIngredientSkipper(dish);
   const ingredients = additions.filter(
     (words, index) => index < listedCount || consistsOf(words, skipIngredient),
   );

@@ -1,8 +1,16 @@
 import type { FoodMatcher } from './foodMatcher';
 import { isNameOf, skipCompoundHead } from './isNameOf';
-import { isModifier, isRussian, isRussianAdjective, listTokens, type NameWord } from './nameWord';
+import {
+  isFlavorSuffix,
+  isModifier,
+  isRussian,
+  isRussianAdjective,
+  listTokens,
+  type NameWord,
+} from './nameWord';
 import { skipChain } from './scanMeal';
-import { ENGLISH_FILLED_DISHES, ENGLISH_FILLINGS } from './vocabulary/english';
+import { ENGLISH_ATTRIBUTES, ENGLISH_FILLINGS, ENGLISH_MEALS } from './vocabulary/english';
+import { RUSSIAN_FLAVORED_FOODS, RUSSIAN_FLAVORS } from './vocabulary/russian';
 import { createPhraseSkipper } from '../language/phraseReader';
 
 export interface Segment {
@@ -15,8 +23,11 @@ const MAX_NAME_WORD_COUNT = 6;
 /** Subtracted for each name, so that one long name beats two short ones of slightly better quality. */
 const SEGMENT_PENALTY = 0.3;
 
-const skipFilledDish = createPhraseSkipper(ENGLISH_FILLED_DISHES);
-const skipFilling = createPhraseSkipper(ENGLISH_FILLINGS);
+const skipFilledDish = createPhraseSkipper(ENGLISH_MEALS.filledDishes);
+export const skipFilling = createPhraseSkipper(ENGLISH_FILLINGS);
+const skipAttribute = createPhraseSkipper(ENGLISH_ATTRIBUTES);
+const skipFlavoredFood = createPhraseSkipper(RUSSIAN_FLAVORED_FOODS);
+const skipFlavor = createPhraseSkipper(RUSSIAN_FLAVORS);
 
 /** Covers as many of `words` as possible with names, by dynamic programming over the end index. */
 async function findSegments(
@@ -55,12 +66,34 @@ async function findSegments(
   return bestByEnd[words.length]?.segments ?? [];
 }
 
+/** Whether one of two adjacent words only describes the other: "vanilla whey", "rye and wheat", "йогурт манго". */
+function isAttributePair(first: NameWord, second: NameWord): boolean {
+  const beginsWithAttribute = skipAttribute(first.tokens, 0) > 0;
+  if (second.link === 'and') return beginsWithAttribute && skipAttribute(second.tokens, 0) > 0;
+  const endsWithFlavor = skipFlavoredFood(first.tokens, 0) > 0 && skipFlavor(second.tokens, 0) > 0;
+  return (
+    second.link === null && (beginsWithAttribute || endsWithFlavor || [first, second].some(isFlavorSuffix))
+  );
+}
+
+/** Whether a name comes before any link or other noun, so that the words up to it describe it: "dry grated breadcrumbs". */
+function beginsWithName(segments: readonly Segment[]): boolean {
+  const segment = segments.find(
+    ({ words, isName }) => isName || words.some((word) => word.link !== null || !isModifier(word)),
+  );
+  return segment?.isName === true && segment.words[0]?.link === null;
+}
+
 /** Whether `next` says more about the food that `previous` began, by the word order of its language. */
-function continuesFood(previous: Segment, next: Segment, following: Segment | undefined): boolean {
+function continuesFood(previous: Segment, next: Segment, laterSegments: readonly Segment[]): boolean {
+  const [following] = laterSegments;
   const link = next.words[0]?.link ?? null;
   if (link === 'description' || link === 'qualifier') return true;
 
-  const lastToken = previous.words.at(-1)?.tokens.at(-1);
+  const [lastWord, nextWord] = [previous.words.at(-1), next.words[0]];
+  if (lastWord !== undefined && nextWord !== undefined && isAttributePair(lastWord, nextWord)) return true;
+
+  const lastToken = lastWord?.tokens.at(-1);
   const nextTokens = listTokens(next.words);
   if (lastToken === undefined) return false;
   // The bread of "a ham sandwich on rye" is part of the sandwich.
@@ -76,7 +109,7 @@ function continuesFood(previous: Segment, next: Segment, following: Segment | un
       skipFilling([lastToken], 0) > 0 && headWord?.link === null && skipFilledDish(headWord.tokens, 0) > 0
     );
   }
-  const precedesName = following?.isName === true && following.words[0]?.link === null;
+  const precedesName = beginsWithName(laterSegments);
   if (nextTokens[0]?.kind === 'number' && !next.isName) return true;
 
   if (isRussian(previous.words)) {
@@ -115,7 +148,8 @@ export async function splitNames(
     const previous = foods.at(-1);
     if (
       previous !== undefined &&
-      (continuesFood(previous, segment, segments[index + 1]) || (await isBrandOf(previous, segment, matcher)))
+      (continuesFood(previous, segment, segments.slice(index + 1)) ||
+        (await isBrandOf(previous, segment, matcher)))
     ) {
       previous.words.push(...segment.words);
       previous.isName ||= segment.isName;

@@ -16,6 +16,8 @@ export interface Comparison {
   similarity: number;
   /** Whether the food has every term that is not optional. */
   isComplete: boolean;
+  /** The stem of the word that says what the food is, in its closest phrase. */
+  headStem?: string;
 }
 
 export interface WordMatch {
@@ -104,8 +106,11 @@ export function compareWithQuery(terms: readonly QueryTerm[], phrases: readonly 
     ({ phrase, alignment }) =>
       calculateQueryCoverage(terms, alignment, foodStrengths) * calculatePhraseCoverage(phrase, alignment),
   );
+  const similarity = Math.max(0, ...similarities);
+  const closestPhrase = matchedPhrases[similarities.indexOf(similarity)]?.phrase;
   return {
-    similarity: Math.max(0, ...similarities),
+    similarity,
+    headStem: closestPhrase?.stems[closestPhrase.headIndex],
     isComplete: terms.every((term, index) => term.isOptional || foodStrengths[index] !== 0),
   };
 }

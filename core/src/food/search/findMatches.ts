@@ -1,7 +1,7 @@
 import { isEqual, uniqBy } from 'es-toolkit';
 
 import type { ImportedSource } from './catalogRows';
-import { compareWithQuery } from './compareWithQuery';
+import { compareWithQuery, type Comparison } from './compareWithQuery';
 import { parseQuery, type QueryMode, type QueryTerm, requireWholeWord } from './parseQuery';
 import { getPersonalIndex, type PersonalFood } from './personalFoods';
 import {
@@ -48,7 +48,7 @@ export interface SearchOptions {
   requiresEveryWord?: boolean;
 }
 
-export interface FoodMatch {
+export interface FoodMatch extends Pick<Comparison, 'headStem'> {
   food: Food;
   /** 1 when a name or alias equals the query, 0.5 or more when every word is found, and less otherwise. */
   quality: number;
@@ -60,7 +60,8 @@ function isComplete(candidate: Candidate): boolean {
 
 function createMatch(candidate: Candidate): FoodMatch {
   const baseQuality = isComplete(candidate) ? MIN_COMPLETE_MATCH_QUALITY : 0;
-  return { food: candidate.getFood(), quality: baseQuality + candidate.comparison.similarity / 2 };
+  const { similarity, headStem } = candidate.comparison;
+  return { food: candidate.getFood(), quality: baseQuality + similarity / 2, headStem };
 }
 
 /** Returns the best matches for `query`. It reads the sources best first, and stops when the rest cannot place. */

@@ -67,16 +67,16 @@ export async function findNames(
         ? { ...match, wordIndex: requiredIndex }
         : match,
     );
-    const missingStems = phrase.stems.filter((_, index) => alignment[index] === undefined);
-    if (!missingStems.every((stem) => hasNotes && isGenericNote(stem))) return [];
+    const isCovered = (stem: string, index: number): boolean =>
+      alignment[index] !== undefined || (hasNotes && isGenericNote(stem, index));
+    if (!phrase.stems.every(isCovered)) return [];
     const wordMatches = alignment.filter((match) => match !== undefined);
     const wordIndexes = new Set(wordMatches.map(({ wordIndex }) => wordIndex));
     if (!wordIndexes.has(requiredIndex) || wordIndexes.size < wordMatches.length) return [];
     if (hasNotes && phrase.stems.every(isGenericNote)) return [];
     const headIndex = alignment[phrase.headIndex]?.wordIndex ?? requiredIndex;
-    return [
-      { food: getFood(), wordMatches, headIndex, bonus: bonus - PENALTY_PER_NOTE * missingStems.length },
-    ];
+    const noteCount = phrase.stems.length - wordMatches.length;
+    return [{ food: getFood(), wordMatches, headIndex, bonus: bonus - PENALTY_PER_NOTE * noteCount }];
   }
 
   const everydayRows = await selectEverydayCandidates(database, [requiredTerm], EVERYDAY_CANDIDATE_COUNT);

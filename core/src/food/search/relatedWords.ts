@@ -85,15 +85,16 @@ const DESCRIPTOR_STEMS = new Set([
   ...stemWords('кусок кусочек ломтик чашка стакан тарелка'),
 ]);
 
-/** Words of USDA's names that say what group a food is in, or that it is as people usually eat it. */
-const GENERIC_NOTE_STEMS = new Set([
-  ...stemWords(
-    'beverages fish crustaceans mollusks spices nuts seeds snacks candies cereals game restaurant',
+/** First words of USDA's names that say what group a food is in. Later in a name, they say what it is. */
+const GENERIC_GROUP_STEMS = new Set(
+  stemWords('beverages fish crustaceans mollusks spices nuts seeds snacks candies cereals game restaurant'),
+);
+/** Words of USDA's names that say that a food is as people usually eat it. */
+const GENERIC_NOTE_STEMS = new Set(
+  stemWords(
+    'raw fresh cooked boiled drained plain regular common mature seeds mixed species all types varieties',
   ),
-  ...stemWords(
-    'raw fresh cooked boiled drained plain regular common mature mixed species all types varieties',
-  ),
-]);
+);
 
 /** The end of a noun's stem and of its adjective's: "банан" and "банановый", "клубника" and "клубничный". */
 const RUSSIAN_DERIVATIONS = [
@@ -126,8 +127,10 @@ export function listRelatedStems(stem: string): string[] {
   return [...synonymStems, ...listDerivedStems(stem)].filter((relatedStem) => relatedStem !== stem);
 }
 
-export function isGenericNote(stem: string): boolean {
-  return GENERIC_NOTE_STEMS.has(stem) || stem.startsWith(NEGATION_MARK);
+/** Whether a description may lack `stem`, which is the word at `index` of a USDA name. */
+export function isGenericNote(stem: string, index: number): boolean {
+  const isGroup = index === 0 && GENERIC_GROUP_STEMS.has(stem);
+  return isGroup || GENERIC_NOTE_STEMS.has(stem) || stem.startsWith(NEGATION_MARK);
 }
 
 export function isDescriptor(stem: string): boolean {

@@ -15,10 +15,11 @@ export const ENGLISH: Grammar = {
   numberIdioms: { 1: 'a single', 2: 'a? couple, a pair', 3: 'a? few, several', 6: 'half a? dozen' },
   decimalPoint: 'point',
   numberConjunction: 'and',
+  shareLink: 'of',
   percent: '%, percent, per cent',
-  amountLookalikes: `thin crust, 7|seven up|days|grain|layer, 3|three musketeers|bean, 5|five spice|guys, 4|four cheese pizza,
+  amountLookalikes: `thin crust, 7|seven up|days|grain|layer, 3|three musketeers|bean, four angled, 5|five spice|guys, 4|four cheese pizza,
     3|three in 1|one, 1000|thousand island, half and|&|n half, quarter pounder, pound cake, cup noodle|cake,
-    big mac|tasty, medium rare|fat|grain, bottle gourd, type 00|405|500|550|650|1050, 00|405|500|550|650 type, whole milk|wheat|grain|meal`,
+    big mac|tasty, medium rare|fat|grain, bottle gourd, glass noodle, leg quarter, type 00|405|500|550|650|1050, 00|405|500|550|650 type, whole milk|wheat|grain|meal`,
   units: {
     g: 'g, gr, gm, gms, gram, gramm, gramme, grms, garms',
     kg: 'kg, kgs, kilo, kilogram',
@@ -82,7 +83,7 @@ export const ENGLISH: Grammar = {
     lunch: 'at? noon|midday, this afternoon, in the afternoon, afternoon',
     dinner: 'tonight, this|last? evening, in the evening, last night',
   },
-  occasionLookalikes: `sundae, super, dinner roll, lunch meat, snack bar|mix|cake|pack,
-    breakfast burrito|sandwich|cereal|sausage|bar|wrap|tea|biscuit|muffin, english breakfast,
+  occasionLookalikes: `sundae, super, dinner roll, lunch meat, snack bar|mix|cake|pack|food, morning glory,
+    breakfast burrito|sandwich|cereal|sausage|bar|wrap|tea|biscuit|muffin, english breakfast, sunday roast, roast dinner, =sundal,
     fruit|corn|savory|salty|puffed snack`,
 };

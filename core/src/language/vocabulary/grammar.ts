@@ -22,6 +22,8 @@ export interface Grammar {
   decimalPoint: string;
   /** Joins a whole number and what is added to it: "one and a half". */
   numberConjunction: string;
+  /** The word between a share and the whole: "half of". */
+  shareLink: string;
   percent: string;
   /** Names that begin like an amount. */
   amountLookalikes: string;

@@ -5,6 +5,7 @@ import { openNodeCatalog } from '@dayring/catalog/openNodeCatalog';
 import { OUTPUT_DIRECTORY } from '@dayring/catalog/paths';
 import { afterAll } from 'vitest';
 
+import { createMealDraft } from '../createMealDraft';
 import type { MealContext } from '../mealContext';
 import type { MealDraft } from '../mealDraft';
 
@@ -23,6 +24,15 @@ export const CONTEXT: MealContext = {
   today: '2026-03-11',
   minuteOfDay: 8 * 60,
 };
+
+export function draftText(text: string) {
+  return createMealDraft(text, CONTEXT);
+}
+
+export async function listFoodIds(text: string, context = CONTEXT) {
+  const draft = await createMealDraft(text, context);
+  return draft?.lines.map((line) => line.food.id).join(', ');
+}
 
 /** Returns each line as its food's id and its grams. */
 export function describeLines(draft: MealDraft | null) {

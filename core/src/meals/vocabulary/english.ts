@@ -1,17 +1,23 @@
 import type { MealGrammar } from './mealGrammar';
 import type { FoodArtName } from '../../food/foodArt';
 
-export const ENGLISH_FILLED_DISHES =
+const FILLED_DISHES =
   'sandwich, wrap, panini, toastie, burrito, taco, pizza, pie, omelet, omelette, soup, smoothie, muffin';
 
 /** Nouns that take a food before them as their flavour or filling: "salmon sandwich" is one food. */
-export const ENGLISH_COMPOUND_HEADS = `${ENGLISH_FILLED_DISHES}, burger, roll, salad, stew, curry, casserole, patty, meat,
+export const ENGLISH_COMPOUND_HEADS = `${FILLED_DISHES}, burger, roll, salad, stew, curry, casserole, pilaf, patty, meat,
   juice, shake, drink, soft drink, soda, nectar, compote, yogurt, yoghurt, jam, puree, sauce, dressing, oil, flour,
   powder, syrup, cake, tart, donut, bun, cookie, biscuit, bar, pudding, ice cream, croissant, chutney, porridge`;
 
-/** Dishes that are named after several of their ingredients: "millet and corn bread". */
-export const ENGLISH_BLENDED_DISHES = `${ENGLISH_COMPOUND_HEADS}, bread, flatbread, injera, formula, pastry,
-  tortellini, ravioli, dumpling, empanada`;
+/** Foods that are named after several ingredients of one kind: "millet and corn bread". */
+export const ENGLISH_BLENDED_DISHES = `bread, flatbread, injera, flour, noodle, porridge, juice, nectar, drink, compote,
+  smoothie, yogurt, yoghurt, jam, puree, chutney, cake, tart, muffin, sausage, meat, patty, burger`;
+
+/** Dishes that are named after ingredients of any kind: "beef and vegetable pie". */
+export const ENGLISH_MIXED_DISHES = `sandwich, wrap, pizza, pie, pastry, empanada, omelet, omelette, soup, stew, curry,
+  casserole, salad, tortellini, ravioli, dumpling, formula, cookie, biscuit, bar`;
+
+export const ENGLISH_GRAINS = 'wheat, rye, sorghum, teff, spelt, oat, barley, millet, maize, corn, buckwheat';
 
 /** Nouns that name no food, and leave that to what follows "with". */
 export const ENGLISH_CONTAINERS = 'meal, dish, platter, combo';
@@ -56,7 +62,13 @@ export const ENGLISH_FOOD_KINDS: readonly { heads: string; name: string; arts: r
   { heads: 'sauce', name: 'tomato sauce', arts: ['jar', 'pouringLiquid', 'chili', 'herb'] },
 ];
 
-/** The word before one of these is only a flavour: "cheese flavored snacks" are not cheese. */
+/** Nouns that are not eaten by themselves in this form, and so describe the next food: "raspberry tea". */
+export const ENGLISH_ATTRIBUTES = `vanilla, =caramel, peppermint, =raspberry, =strawberry, =blueberry, =cranberry,
+  =blackcurrant, =cherry, =hazelnut, =almond, =pistachio, wheat, rye, sorghum, teff, spelt, =oat`;
+
+/** The full stop after one of these ends no sentence: "Dr. Pepper". */
+export const ENGLISH_ABBREVIATIONS = '=dr|=mr|=mrs|=mt|=st|=s .';
+
 export const ENGLISH_FLAVOR_SUFFIXES = 'flavor, flavored, flavour, flavoured';
 
 /** Phrases that act as one adjective, although they begin with a food. */
@@ -68,6 +80,11 @@ export const ENGLISH_COMPOUND_ADJECTIVES = `sugar|fat|gluten|lactose|dairy|salt 
 /** Names that begin with a word that elsewhere is a verb. */
 export const ENGLISH_VERB_LOOKALIKES = 'drinking water|yogurt|yoghurt|chocolate';
 
+const EGG_DISHES = 'omelet, omelette, frittata, scramble';
+const COOKING = 'cooking|boiling|frying|baking|grilling';
+const BEFORE_COOKING = `before ${COOKING}`;
+const EXCLUDED_PREFIX = 'any|the|a|my? added|extra?';
+
 export const ENGLISH_MEALS: MealGrammar = {
   functionWords: {
     and: 'and, &, n',
@@ -76,8 +93,10 @@ export const ENGLISH_MEALS: MealGrammar = {
     description: `made|prepared|filled|stuffed|fortified|enriched|flavored|flavoured|coated with|from|of|by|in, in,
       from, of, like, such as, or, which, that, =thats, containing, contains, includes, at, by, for, to, called,
       known as, which|that had|has|contained`,
-    qualifier: 'on the grill|rocks|bone, with the? skin|peel|ice, with a? filling|topping|breading|coating',
-    without: `without any?, with? no, w o, hold the, minus, didnt|not eat|have|use|add any|the?`,
+    qualifier: `on the grill|rocks|bone, with the? skin|peel|ice, with a? filling|topping|breading|coating, medium? rare,
+      well done, not stuffed|filled|sweetened|salted, ${BEFORE_COOKING}, after ${COOKING}, weighed|measured raw|uncooked|dry|cooked`,
+    without: `without|minus|except ${EXCLUDED_PREFIX}, with? no added|extra?, w o, hold the, but not ${EXCLUDED_PREFIX},
+      didnt|not eat|have|use|add ${EXCLUDED_PREFIX}, instead of ${EXCLUDED_PREFIX}`,
     separator: `., ;, :, !, (, ), +, plus, then, also, later, after that, afterwards, along|together with,
       as well as?, followed by, alongside, accompanied|complemented by, on the side, on top, for dessert, to drink,
       but, additionally, lastly, finally, including, had, have, having, add, added, adding, grabbed, got, ordered,
@@ -89,6 +108,7 @@ export const ENGLISH_MEALS: MealGrammar = {
       =this, it, =its, there, =theres, log, track, record, please, um, uh, oh, so, ok, okay, hi, hey, hello, too,
       now, earlier, again, another, more, leftover, usual, delicious, tasty, a? little|tiny? bit of, a little,
       a touch|hint of, a small? amount of, lots of, a lot of, in total, total, at home|work|school,
+      with a|my|the|some? wife|husband|partner|girlfriend|boyfriend|family|friend|kid|colleague|mum|mom|dad,
       before|after the|my? workout|gym|training, to my? diary, be,
       a? mix|mixture|blend|variety|assortment|type|kind|sort|squeeze of, a? dish called, nice, lovely, refreshing,
       hearty, juicy, yummy, additional,
@@ -97,17 +117,18 @@ export const ENGLISH_MEALS: MealGrammar = {
       fortified|enriched? with added? vitamin a|b|c|d and b|c|d|e`,
   },
   perItemPrefixes: 'x, ×, *',
-  perItemSuffixes: 'each, apiece',
+  perItemSuffixes: 'each of?, apiece',
   totalPrefixes: 'that|which? weighs|weighed|weighing|totaling|totalling in? at?',
   clockPrefixes: 'at around|about?',
   clockSuffixes: 'am, pm, oclock',
   otherUnits: 'kcal, cal, calorie, minute, min, hour, day, week, step, km, mile, rep, set',
-  eggDishes: 'omelet, omelette, frittata, scramble',
+  lengthUnits: 'inch, inches, cm',
+  eggDishes: EGG_DISHES,
   egg: 'egg',
   states: {
     cooked: `cooked, boiled, steamed, fried, stewed, braised, baked, roasted, grilled, canned,
       prepared, porridge, brewed, soaked, liquid, made with milk|water`,
-    raw: 'raw, uncooked',
+    raw: `raw, uncooked, ${BEFORE_COOKING}`,
     dry: 'dry, dried, dehydrated',
   },
   modifiers: `raw, uncooked, dry, dried, cooked, boiled, steamed, fried, stewed, canned, prepared, brewed, liquid,
@@ -115,18 +136,33 @@ export const ENGLISH_MEALS: MealGrammar = {
     sauteed, stir, deep, pan, blanched, poached, mashed, minced, ground, chopped, diced, sliced, peeled, smoked,
     salted, frozen, fermented, fresh, ripe, plain, whole, regular, natural, homemade, mixed, assorted, =sweet,
     spicy, hot, cold, soft, hard, light, lean, low, high, full, reduced, semi, free, extra, refined, polished,
-    black, brown, red, =green, yellow, purple, pink, dark, based, style, type, like, made, weight, crumbled, sulfured`,
+    black, brown, red, =green, yellow, purple, pink, dark, based, style, type, like, made, weight, crumbled, sulfured,
+    drained, grated, shredded, instant, herbal, decaf, vegetarian, vegan`,
+  reductions: 'sugar|fat free, low|reduced|no|non fat|sugar, diet, light, lite, zero, unsweetened',
+  categories: { fruit: 'fruit', vegetable: 'vegetable', meat: 'meat', fish: 'fish' },
   alternatives: 'or',
   definitions: 'of, which, that, thats, like, such as, called, known as',
   rawIngredients: 'meat, beef, veal, pork, lamb, chicken, turkey, mince, sausage, potato, rice, pasta',
   cookingIngredients: 'salt',
   cookedDishes: 'stew, soup, curry, casserole, goulash, tagine, ragout, dal, dhal, sambar, sabzi, bhaji',
-  cookingBases: 'onion, vegetable|olive|sunflower|corn|cooking? oil, fat, tomato, carrot, water, stock',
+  cookingFats: 'vegetable|olive|sunflower|corn|cooking? oil, fat',
+  cookingBases: 'onion, tomato, carrot, water, stock',
   seasonings: `table|sea? salt, spice, seasoning, condiment, herb, garlic, ginger, chili|chilli powder|flakes?,
     =pepper, paprika, cumin, turmeric, parsley, dill, coriander, cilantro, basil, oregano, vinegar`,
   recipeLinks:
     'made|prepared|filled|stuffed with|from|of, containing, contains, which|that had|has|contained',
-  remarkWords: `meal, dish, everything, all, these, their, ingredient, other, etc, filling, topping, coating, breading,
+  assembledDishes: {
+    sandwich: 'sandwich, toastie, panini, sub, wrap, burrito, taco, burger, quesadilla',
+    salad: 'salad',
+    smoothie: 'smoothie, milkshake',
+    proteinShake: 'shake',
+    porridge: 'porridge, oatmeal, overnight oats, risotto, pilaf',
+    eggDish: EGG_DISHES,
+    stirFry: 'stir fry',
+    potDish: 'soup, stew, curry, casserole, chili, bolognese',
+  },
+  listOpeners: 'with, using, :, (',
+  remarkWords: `meal, dish, bowl, plate, everything, all, these, their, ingredient, other, etc, filling, topping, coating, breading,
     flavor, flavour, taste, texture, sweetness, freshness, crunch, kick, heat, depth, balance, touch, bit, measure,
     vitamin, mineral, calcium, iron, caffeine, dietary? fiber|fibre, probiotic, prebiotic, =fat, =protein, food industry,
     season, seasoned, seasoning, sweeten, thicken, thickening, frying, boiling, cooking, dipping, served, poured,
@@ -139,13 +175,14 @@ export const ENGLISH_MEALS: MealGrammar = {
   additives: `added|extra|sour|whipped? sugar|milk|cream|salt|oil|fat|butter|sauce|dressing|mayo|mayonnaise|ketchup|cheese,
     onion, pickle, ice, skin, bone, syrup, sweetener`,
   sideDishes: 'rice, buckwheat, chicken, salmon, egg, bacon, yogurt, avocado',
-  toppings: 'sour cream, honey, syrup, granola, berry, banana, mayo, mayonnaise',
-  fixedDishes: 'rice bean, chicken dumpling, chicken|tuna|egg|potato salad mayo|mayonnaise',
+  toppings: 'bread, toast, sour cream, honey, syrup, granola, berry, banana, mayo, mayonnaise',
+  filledDishes: FILLED_DISHES,
+  fixedDishes: 'half half, rice bean, chicken dumpling, chicken|tuna|egg|potato salad? mayo|mayonnaise',
   questionOpeners: `what|=whats|how|why|when|where|which|who|should|could|would|=does|=is|are, can|do|did|am|have|was i|you,
-    tell|show|give me, suggest|recommend|help|explain|compare, thanks|cheers`,
+    tell|show|give me, suggest|recommend|help|explain|compare, thanks|cheers, a|any? recipe`,
   nonMealWords: `how much|many, calorie|protein|carb in, dont|never|cant|cannot eat|drink|like|have, do not,
     i really? like|love|hate|prefer|avoid|need|feel|weigh, want a|an|some, want to eat|lose|gain, craving, allergic,
-    intolerant, recipe for, i didnt|havent eat|eaten|have|had, i skipped, should i, =is|are not|bad|good|healthy`,
+    intolerant, find|need|want|got|know a|any|some? recipe, i didnt|havent eat|eaten|have|had, i skipped, should i, =is|are not|bad|good|healthy`,
   rejections: 'no, nope',
   corrections: {
     set: 'make|set it|that|them? to?, it|that|there was|were, should be, only, actually, sorry, oops, i meant|mean',

@@ -12,6 +12,12 @@ export type FunctionWord = Link | 'without' | 'separator' | 'eatingVerb' | 'fill
 
 export type FoodState = 'cooked' | 'raw' | 'dry';
 
+export type FoodCategory = 'fruit' | 'vegetable' | 'meat' | 'fish';
+
+/** Dishes that people put together themselves, and so describe by their ingredients. */
+export type AssembledDish =
+  'sandwich' | 'salad' | 'smoothie' | 'proteinShake' | 'porridge' | 'eggDish' | 'stirFry' | 'potDish';
+
 export type CorrectionWord =
   'set' | 'add' | 'remove' | 'replace' | 'replacement' | 'insteadOf' | 'not' | 'filler';
 
@@ -27,12 +33,18 @@ export interface MealGrammar {
   clockSuffixes: string;
   /** Units that make a number something other than an amount of food. */
   otherUnits: string;
+  /** Units of a food's size: "12 inch". */
+  lengthUnits: string;
   /** Dishes that are measured in eggs, and the word for an egg. */
   eggDishes: string;
   egg: string;
   states: Vocabulary<FoodState>;
   /** Words that say how a food is, and never what it is. */
   modifiers: string;
+  /** Words that say that a food has less energy than usual. */
+  reductions: string;
+  /** The one word that catalogue names use for each category. */
+  categories: Record<FoodCategory, string>;
   /** The `description` links that offer another name, and add no ingredient. */
   alternatives: string;
   /** The `description` links that say what an unknown food is. */
@@ -44,10 +56,14 @@ export interface MealGrammar {
   /** Dishes that are cooked in a pot, and whose figures include their `cookingBases`. */
   cookedDishes: string;
   cookingBases: string;
+  cookingFats: string;
   /** What adds next to no energy to a weighed food. */
   seasonings: string;
   /** The `description` links that open a list of ingredients. */
   recipeLinks: string;
+  assembledDishes: Vocabulary<AssembledDish>;
+  /** What stands between one of `assembledDishes` and the list of its ingredients. */
+  listOpeners: string;
   /** Words of a story about a meal. A part that has only these is not reported as an unknown food. */
   remarkWords: string;
   /** Restaurants and makers whose name comes before their food. */
@@ -56,7 +72,9 @@ export interface MealGrammar {
   additives: string;
   /** Foods that are served beside another, so that "with" after them starts a new line. */
   sideDishes: string;
-  /** Foods that are put on top of another, and get a line of their own. */
+  /** Dishes whose filling may come before or after them: "soup with beans" is bean soup. */
+  filledDishes: string;
+  /** Foods that are put on top of another or eaten with it, and get a line of their own. */
   toppings: string;
   /** Exceptions to `sideDishes` and `toppings`, without their "and" or "with". */
   fixedDishes: string;

@@ -134,12 +134,68 @@
   portions: { bowl: 300 }
   art: bowl
   popularity: 2
+- id: ogi
+  name: { en: 'Ogi, fermented maize porridge', ru: 'Оги, кислая кукурузная каша' }
+  aliases: { en: [ogi, akamu, fermented maize porridge], ru: [] }
+  ingredients: { corn-flour-whole: 70, water: 500 }
+  yieldGrams: 530
+  portions: { bowl: 300, cup: 240 }
+  art: bowl
+  popularity: 4
+- id: hausa-koko
+  name: { en: 'Hausa koko, fermented millet porridge', ru: 'Хауса коко, кислая просяная каша' }
+  aliases: { en: [hausa koko, fermented millet porridge, ben saalga], ru: [] }
+  ingredients: { millet-flour: 70, sugar: 25, ginger: 5, water: 530 }
+  yieldGrams: 590
+  portions: { bowl: 300, cup: 240 }
+  art: bowl
+  popularity: 3
 - id: stiff-pap
   name: { en: 'Pap, stiff', ru: 'Пап, густая кукурузная каша' }
   aliases: { en: [mieliepap, mealie pap, stywe pap, phutu, putu pap, krummelpap], ru: [] }
   ingredients: { cornmeal: 350, salt: 4, water: 750 }
   yieldGrams: 950
   portions: { serving: 250 }
+  art: riceBall
+  popularity: 5
+- id: ugali
+  name: { en: Ugali, ru: Угали }
+  aliases: { en: [sadza, posho, stiff maize porridge, sima, funge, tuwo masara], ru: [] }
+  ingredients: { corn-flour-whole: 350, water: 750 }
+  yieldGrams: 1020
+  portions: { serving: 250 }
+  art: corn
+  popularity: 8
+- id: ugali-millet
+  name: { en: Millet ugali, ru: Угали из проса }
+  aliases: { en: [finger millet ugali, ugali wa wimbi, kalo, millet sadza, stiff millet porridge], ru: [] }
+  ingredients: { ragi-flour: 350, water: 700 }
+  yieldGrams: 980
+  portions: { serving: 250 }
+  art: riceBall
+  popularity: 3
+- id: ugali-sorghum
+  name: { en: Sorghum ugali, ru: Угали из сорго }
+  aliases: { en: [stiff sorghum porridge, brown ugali, bogobe], ru: [] }
+  ingredients: { sorghum-flour: 350, water: 750 }
+  yieldGrams: 1020
+  portions: { serving: 250 }
+  art: riceBall
+  popularity: 3
+- id: ugali-cassava
+  name: { en: Cassava ugali, ru: Угали из маниока }
+  aliases: { en: [stiff cassava porridge, ugali wa muhogo, ubugali], ru: [] }
+  ingredients: { cassava-flour: 350, water: 620 }
+  yieldGrams: 920
+  portions: { serving: 250 }
+  art: riceBall
+  popularity: 3
+- id: nsima
+  name: { en: Nsima, ru: 'Нсима, густая кукурузная каша' }
+  aliases: { en: [nshima, xima, thick maize porridge], ru: [нсима] }
+  ingredients: { corn-flour-whole: 280, water: 850 }
+  yieldGrams: 1030
+  portions: { serving: 400, piece: 200 }
   art: riceBall
   popularity: 5
 - id: fufu
@@ -158,6 +214,14 @@
   portions: { piece: 300 }
   art: riceBall
   popularity: 4
+- id: kenkey
+  name: { en: Kenkey, ru: 'Кенкей, клёцка из кислого кукурузного теста' }
+  aliases: { en: [dokono, fermented maize dough], ru: [кенкей] }
+  ingredients: { corn-flour-whole: 400, salt: 5, water: 700 }
+  yieldGrams: 1080
+  portions: { piece: 300 }
+  art: tamale
+  popularity: 4
 - id: eba
   name: { en: Eba, ru: 'Эба, клёцка из гари' }
   aliases: { en: [garri swallow], ru: [] }
@@ -173,6 +237,15 @@
   portions: { serving: 280 }
   art: riceBall
   popularity: 4
+- id: yam-flour
+  name: { en: Yam flour, ru: Мука из ямса }
+  aliases: { en: [elubo], ru: [] }
+  # Sliced, dried and milled.
+  ingredients: { yam-raw: 1000 }
+  yieldGrams: 340
+  portions: { spoon: 9, cup: 130 }
+  art: grain
+  popularity: 2
 - id: pounded-yam
   name: { en: Pounded yam, ru: Ямс толчёный }
   aliases: { en: [iyan, yam fufu], ru: [] }
@@ -181,6 +254,14 @@
   portions: { serving: 300 }
   art: riceBall
   popularity: 6
+- id: yam-fried
+  name: { en: 'Yam, fried', ru: Ямс жареный }
+  aliases: { en: [yam chips, yam fries, dundun], ru: [] }
+  ingredients: { yam-raw: 500, sunflower-oil: 35, salt: 2 }
+  yieldGrams: 370
+  portions: { serving: 150, piece: 40 }
+  art: fries
+  popularity: 4
 - id: tuwo-shinkafa
   name: { en: 'Tuwo shinkafa, rice balls', ru: 'Туво, клёцки из риса' }
   aliases: { en: [tuwo, tuwo shinkafa, omo tuo], ru: [] }
@@ -196,6 +277,14 @@
   yieldGrams: 545
   portions: { serving: 250 }
   art: rice
+  popularity: 3
+- id: fonio-cooked
+  name: { en: 'Fonio, cooked', ru: Фонио варёное }
+  aliases: { en: [fonio, acha], ru: [фонио] }
+  ingredients: { fonio-dry: 100, water: 190 }
+  yieldGrams: 270
+  portions: { serving: 180, cup: 160 }
+  art: grain
   popularity: 3
 - id: chikwangue
   name: { en: Chikwangue, ru: 'Чикванг, батон из маниока' }
@@ -220,6 +309,15 @@
   yieldGrams: 1250
   portions: { serving: 300 }
   art: stew
+  popularity: 3
+- id: mukimo
+  name: { en: Mukimo, ru: 'Мукимо, пюре с кукурузой и зеленью' }
+  aliases: { en: [irio], ru: [мукимо] }
+  ingredients:
+    { potato-raw: 600, green-maize-boiled: 180, pumpkin-leaves: 120, onion: 50, sunflower-oil: 15, salt: 5 }
+  yieldGrams: 950
+  portions: { serving: 250 }
+  art: potato
   popularity: 3
 - id: green-maize-roasted
   name: { en: 'Green maize, roasted', ru: Кукуруза полевая молодая на углях }
@@ -494,6 +592,14 @@
   portions: { serving: 250 }
   art: beans
   popularity: 4
+- id: ndengu
+  name: { en: 'Ndengu, mung bean stew', ru: 'Нденгу, тушёный маш' }
+  aliases: { en: [ndengu, green gram stew], ru: [нденгу] }
+  ingredients: { mung-beans-dry: 250, onion: 100, tomato: 150, sunflower-oil: 30, salt: 6, water: 850 }
+  yieldGrams: 1100
+  portions: { serving: 250 }
+  art: beans
+  popularity: 3
 - id: potato-stew
   name: { en: Potato stew, ru: Рагу картофельное }
   aliases: { en: [], ru: [] }
@@ -593,7 +699,9 @@
 - id: ogbono-soup
   name: { en: Ogbono soup, ru: Суп огбоно }
   aliases: { en: [ogbono, draw soup], ru: [] }
-  ingredients: { dika-nut: 70, palm-oil: 60, beef-stewing-raw: 300, spinach: 80, salt: 8, water: 800 }
+  # Desiccated coconut replaces ground ogbono seed, which SR28 lacks.
+  ingredients:
+    { desiccated-coconut: 70, palm-oil: 60, beef-stewing-raw: 300, spinach: 80, salt: 8, water: 800 }
   yieldGrams: 1100
   portions: { bowl: 250 }
   art: stew

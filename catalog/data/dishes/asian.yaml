@@ -879,7 +879,6 @@
 - id: sticky-rice-steamed
   name: { en: 'Sticky rice, steamed', ru: Рис клейкий на пару }
   aliases: { en: [sticky rice, glutinous rice, steamed sticky rice, khao niao], ru: [клейкий рис] }
-  # The yield gives the 51 g of carbohydrate per 100 g that the Thai Food Composition Database lists.
   ingredients: { sticky-rice-dry: 100, water: 60 }
   yieldGrams: 160
   portions: { serving: 120, cup: 170 }

@@ -351,6 +351,15 @@
   liquid: true
   art: milk
   popularity: 3
+- id: ragi-mudde
+  name: { en: Ragi mudde, ru: Каша крутая из дагуссы }
+  aliases:
+    { en: [mudde, ragi ball, ragi sangati, ragi kali, thalapa, kurakkan thalapa, dhido], ru: [раги мудде] }
+  ingredients: { ragi-flour: 200, salt: 2, water: 420 }
+  yieldGrams: 560
+  portions: { piece: 200 }
+  art: riceBall
+  popularity: 5
 
 # Rice
 
@@ -476,25 +485,30 @@
 - id: biryani-mutton
   name: { en: Mutton biryani, ru: Бирьяни с бараниной }
   aliases:
-    en:
-      [
-        lamb biryani,
-        goat biryani,
-        kacchi biryani,
-        gosht biryani,
-        mutton biriyani,
-        lamb biriyani,
-        mutton pulao,
-      ]
+    {
+      en:
+        [
+          lamb biryani,
+          goat biryani,
+          kacchi biryani,
+          gosht biryani,
+          mutton biriyani,
+          lamb biriyani,
+          mutton pulao,
+        ],
+    }
   ingredients:
-    white-rice-dry: 420
-    goat-leg-raw: 550
-    yogurt-plain: 170
-    onion: 280
-    ghee: 90
-    curry-powder: 18
-    salt: 14
-    water: 800
+    {
+      white-rice-dry: 420,
+      goat-meat-raw: 370,
+      lamb-raw: 180,
+      yogurt-plain: 170,
+      onion: 280,
+      ghee: 90,
+      curry-powder: 18,
+      salt: 14,
+      water: 800,
+    }
   yieldGrams: 1900
   portions: { serving: 300, cup: 200 }
   art: rice
@@ -1446,30 +1460,35 @@
 - id: mutton-sukka
   name: { en: Mutton sukka, ru: Баранина тушёная в специях без подливы }
   aliases:
-    en:
-      [
-        mutton sukha,
-        mutton chukka,
-        mutton bhuna,
-        lamb sukha,
-        lamb chukka,
-        lamb bhuna,
-        beef sukha,
-        beef chukka,
-        beef bhuna,
-        beef sukka,
-        mutton fry,
-        bhuna gosht,
-        dry mutton curry,
-      ]
+    {
+      en:
+        [
+          mutton sukha,
+          mutton chukka,
+          mutton bhuna,
+          lamb sukha,
+          lamb chukka,
+          lamb bhuna,
+          beef sukha,
+          beef chukka,
+          beef bhuna,
+          beef sukka,
+          mutton fry,
+          bhuna gosht,
+          dry mutton curry,
+        ],
+    }
   ingredients:
-    goat-leg-raw: 600
-    onion: 200
-    coconut: 30
-    sunflower-oil: 35
-    curry-powder: 18
-    salt: 7
-    water: 200
+    {
+      goat-meat-raw: 400,
+      lamb-raw: 200,
+      onion: 200,
+      coconut: 30,
+      sunflower-oil: 35,
+      curry-powder: 18,
+      salt: 7,
+      water: 200,
+    }
   yieldGrams: 680
   portions: { serving: 150 }
   art: meatOnBone
@@ -1479,14 +1498,17 @@
   name: { en: Aloo gosht, ru: Карри из мяса с картофелем }
   aliases: { en: [mutton potato curry, mangshor jhol, salan] }
   ingredients:
-    goat-leg-raw: 450
-    potato-raw: 350
-    onion: 180
-    tomato: 180
-    sunflower-oil: 60
-    curry-powder: 15
-    salt: 9
-    water: 550
+    {
+      goat-meat-raw: 300,
+      lamb-raw: 150,
+      potato-raw: 350,
+      onion: 180,
+      tomato: 180,
+      sunflower-oil: 60,
+      curry-powder: 15,
+      salt: 9,
+      water: 550,
+    }
   yieldGrams: 1350
   portions: { serving: 250 }
   art: curry

@@ -103,6 +103,43 @@
   portions: { piece: 175 }
   art: flatbread
   popularity: 4
+- id: fatayer-spinach
+  name: { en: Spinach fatayer, ru: Фатаер со шпинатом }
+  aliases: { en: [fatayer, fatayer sabanekh], ru: [фатаер] }
+  ingredients:
+    {
+      wheat-flour: 300,
+      spinach: 450,
+      onion: 120,
+      olive-oil: 80,
+      lemon-juice: 40,
+      dry-yeast: 4,
+      salt: 8,
+      water: 170,
+    }
+  yieldGrams: 830
+  portions: { piece: 40 }
+  art: dumpling
+  popularity: 4
+- id: lahmacun
+  name: { en: Lahmacun, ru: Лахмаджун }
+  aliases: { en: [lahmajoun, lahm bi ajeen, sfiha, turkish pizza], ru: [ламаджо, лахмаджо] }
+  ingredients:
+    {
+      wheat-flour: 300,
+      beef-ground-raw: 250,
+      tomato: 150,
+      onion: 100,
+      green-bell-pepper: 60,
+      tomato-paste: 25,
+      olive-oil: 15,
+      salt: 8,
+      water: 180,
+    }
+  yieldGrams: 820
+  portions: { piece: 130 }
+  art: pizza
+  popularity: 9
 
 - id: rice-vermicelli
   name: { en: Turkish rice pilaf, ru: Рис с вермишелью }
@@ -170,6 +207,95 @@
   portions: { serving: 350 }
   art: rice
   popularity: 5
+- id: moghrabieh
+  name: { en: Moghrabieh, ru: Мограбия с курицей }
+  aliases: { en: [moghrabia, maftoul], ru: [мограбия, мафтуль] }
+  ingredients:
+    {
+      couscous-dry: 400,
+      chicken-skinless-raw: 500,
+      chickpeas-cooked: 250,
+      onion: 300,
+      butter: 50,
+      salt: 12,
+      water: 1000,
+    }
+  yieldGrams: 2100
+  portions: { serving: 350 }
+  art: bowl
+  popularity: 2
+- id: mujaddara
+  name: { en: Mujaddara, ru: Муджаддара }
+  aliases: { en: [mujadara, moujadara, mjadra, mdardara, lentils with rice and onions], ru: [маджадра] }
+  ingredients: { lentils-dry: 200, white-rice-dry: 130, onion: 300, olive-oil: 55, salt: 7, water: 800 }
+  yieldGrams: 1100
+  portions: { serving: 250, cup: 200 }
+  art: rice
+  popularity: 6
+- id: bulgur-tomato
+  name: { en: Bulgur pilaf with tomato, ru: Булгур с томатами }
+  aliases:
+    { en: [bulgur pilaf, bulgur with tomato, bulgur pilavi, burghul bi banadoura], ru: [плов из булгура] }
+  ingredients:
+    { bulgur-dry: 250, tomato: 350, onion: 120, tomato-paste: 20, olive-oil: 45, salt: 6, water: 380 }
+  yieldGrams: 980
+  portions: { serving: 200, cup: 180 }
+  art: bowl
+  popularity: 9
+- id: sayadieh
+  name: { en: Sayadieh, ru: 'Саядия, рис с рыбой по-ливански' }
+  aliases: { en: [sayadia, sayadiyah], ru: [саядия] }
+  ingredients:
+    { white-rice-dry: 350, cod-raw: 500, onion: 300, olive-oil: 70, pine-nuts: 20, salt: 10, water: 700 }
+  yieldGrams: 1550
+  portions: { serving: 300 }
+  art: rice
+  popularity: 2
+- id: hashweh
+  name: { en: Lebanese rice with meat, ru: Рис с фаршем по-ливански }
+  aliases: { en: [hashweh, riz bi lahma, ouzi], ru: [] }
+  ingredients:
+    { white-rice-dry: 350, beef-ground-raw: 300, onion: 100, ghee: 30, almonds: 30, salt: 9, water: 680 }
+  yieldGrams: 1280
+  portions: { serving: 300 }
+  art: rice
+  popularity: 3
+- id: fatteh
+  name: { en: Fatteh with chickpeas, ru: Фатте с нутом }
+  aliases: { en: [fatteh, fattet hummus], ru: [фатте] }
+  ingredients:
+    {
+      chickpeas-cooked: 400,
+      yogurt-plain: 450,
+      pita: 110,
+      tahini: 30,
+      butter: 25,
+      pine-nuts: 20,
+      garlic: 6,
+      salt: 5,
+    }
+  yieldGrams: 1020
+  portions: { bowl: 300 }
+  art: bowl
+  popularity: 3
+- id: shish-barak
+  name: { en: Shish barak, ru: 'Шиш-барак, пельмени в йогурте' }
+  aliases: { en: [shishbarak, turkish manti, manti with yogurt], ru: [шиш-барак, турецкие манты] }
+  ingredients:
+    {
+      wheat-flour: 220,
+      beef-ground-raw: 250,
+      onion: 90,
+      yogurt-plain: 800,
+      cornstarch: 15,
+      butter: 25,
+      salt: 9,
+      water: 380,
+    }
+  yieldGrams: 1620
+  portions: { serving: 300 }
+  art: dumpling
+  popularity: 3
 
 - id: kisir
   name: { en: Kısır, ru: 'Кысыр, салат из булгура' }
@@ -317,6 +443,59 @@
   portions: { piece: 200 }
   art: eggplant
   popularity: 3
+- id: green-beans-oil
+  name: { en: Green beans stewed in olive oil, ru: 'Стручковая фасоль, тушённая в томате' }
+  aliases: { en: [green bean stew, loubieh, loubia bil zeit, taze fasulye, fasolakia], ru: [] }
+  ingredients:
+    { green-beans-raw: 600, tomato: 400, onion: 150, garlic: 15, olive-oil: 60, salt: 7, water: 100 }
+  yieldGrams: 1050
+  portions: { serving: 200 }
+  art: stew
+  popularity: 5
+- id: maghmour
+  name: { en: Eggplant and chickpea stew, ru: 'Баклажаны, тушённые с нутом' }
+  aliases: { en: [maghmour, lebanese moussaka, mesakaa], ru: [] }
+  ingredients:
+    { eggplant: 700, chickpeas-cooked: 300, tomato: 450, onion: 180, garlic: 15, olive-oil: 100, salt: 9 }
+  yieldGrams: 1380
+  portions: { serving: 220 }
+  art: eggplant
+  popularity: 3
+- id: kousa-mahshi
+  name: { en: Zucchini stuffed with rice, ru: 'Кабачки, фаршированные рисом' }
+  aliases: { en: [kousa mahshi, mahshi, mahashi], ru: [махши] }
+  ingredients:
+    {
+      zucchini: 800,
+      white-rice-dry: 160,
+      beef-ground-raw: 220,
+      tomato: 300,
+      butter: 25,
+      salt: 10,
+      water: 400,
+    }
+  yieldGrams: 1600
+  portions: { piece: 80, serving: 250 }
+  art: cucumber
+  popularity: 4
+- id: malfouf
+  name: { en: Lebanese cabbage rolls, ru: Голубцы по-ливански }
+  aliases: { en: [malfouf, mahshi cromb], ru: [мальфуф] }
+  ingredients:
+    {
+      cabbage: 800,
+      white-rice-dry: 180,
+      beef-ground-raw: 250,
+      lemon-juice: 50,
+      garlic: 20,
+      olive-oil: 25,
+      salt: 10,
+      water: 450,
+    }
+  yieldGrams: 1580
+  portions: { piece: 35, serving: 250 }
+  art: leafyGreen
+  popularity: 2
 
 - id: dolma-rice
   name: { en: Grape leaves stuffed with rice, ru: Долма с рисом без мяса }
@@ -354,6 +533,42 @@
   portions: { piece: 55 }
   art: falafel
   popularity: 4
+- id: kibbeh-baked
+  name: { en: 'Kibbeh, baked', ru: Киббе запечённое }
+  aliases: { en: [kibbeh, kibbe, kebbeh, kubba], ru: [киббе] }
+  ingredients:
+    {
+      bulgur-dry: 250,
+      beef-ground-lean-raw: 400,
+      beef-ground-raw: 300,
+      onion: 250,
+      pine-nuts: 40,
+      olive-oil: 70,
+      salt: 11,
+      water: 230,
+    }
+  yieldGrams: 1250
+  portions: { piece: 100 }
+  art: meatOnBone
+  popularity: 6
+- id: kafta-potatoes
+  name: { en: Kafta with potatoes, ru: Кефта с картофелем }
+  aliases: { en: [kofta with potatoes, kafta bil sanieh, izmir kofte], ru: [] }
+  ingredients:
+    {
+      beef-ground-raw: 500,
+      potato-raw: 600,
+      tomato: 400,
+      onion: 150,
+      parsley: 30,
+      sunflower-oil: 30,
+      salt: 11,
+      water: 150,
+    }
+  yieldGrams: 1450
+  portions: { serving: 300 }
+  art: panDish
+  popularity: 3
 
 - id: adana-kebab
   name: { en: Adana kebab, ru: Адана-кебаб }
@@ -382,6 +597,30 @@
   portions: { piece: 100, serving: 200 }
   art: skewer
   popularity: 5
+- id: shawarma-meat-chicken
+  name: { en: Chicken shawarma meat, ru: Мясо для шаурмы куриное }
+  aliases: { en: [chicken doner meat], ru: [] }
+  ingredients:
+    {
+      chicken-thigh-raw: 700,
+      chicken-breast-raw: 300,
+      yogurt-plain: 60,
+      sunflower-oil: 45,
+      lemon-juice: 30,
+      salt: 10,
+    }
+  yieldGrams: 780
+  portions: { serving: 150 }
+  art: poultry
+  popularity: 6
+- id: shawarma-meat-beef
+  name: { en: Beef shawarma meat, ru: Мясо для шаурмы говяжье }
+  aliases: { en: [shawarma meat], ru: [] }
+  ingredients: { beef-stewing-raw: 850, beef-tallow: 60, sunflower-oil: 25, vinegar: 30, salt: 10 }
+  yieldGrams: 680
+  portions: { serving: 150 }
+  art: steak
+  popularity: 5
 
 - id: shawarma-beef
   name: { en: Beef shawarma, ru: Шаурма с говядиной }
@@ -391,9 +630,9 @@
       ru: [шаурма с бараниной],
     }
   ingredients:
-    { pita: 90, shawarma-meat-beef: 110, tomato: 35, onion: 15, pickles: 15, tahini: 15, lemon-juice: 5 }
-  yieldGrams: 285
-  portions: { piece: 285 }
+    { pita: 90, shawarma-meat-beef: 100, tomato: 35, onion: 15, pickles: 15, tahini: 15, lemon-juice: 5 }
+  yieldGrams: 275
+  portions: { piece: 275 }
   art: burrito
   popularity: 12
 
@@ -434,6 +673,25 @@
   portions: { serving: 170 }
   art: salad
   popularity: 6
+- id: fattoush
+  name: { en: Fattoush, ru: Салат фаттуш }
+  aliases: { en: [fattoush salad, fatoush], ru: [фаттуш] }
+  ingredients:
+    {
+      romaine-lettuce: 200,
+      tomato: 250,
+      cucumber: 200,
+      radish: 60,
+      parsley: 30,
+      pita: 70,
+      olive-oil: 45,
+      lemon-juice: 40,
+      salt: 4,
+    }
+  yieldGrams: 880
+  portions: { serving: 180, cup: 100 }
+  art: salad
+  popularity: 7
 
 - id: cacik
   name: { en: Cacık, ru: 'Джаджик, йогурт с огурцами' }
@@ -533,6 +791,72 @@
   ingredients: { wheat-flour: 330, semolina-dry: 80, butter: 150, egg-raw: 100, sugar: 480, water: 400 }
   yieldGrams: 1300
   portions: { piece: 50 }
+  art: cookie
+  popularity: 2
+- id: nammoura
+  name: { en: Nammoura, ru: 'Намура, манник в сиропе' }
+  aliases: { en: [namoura, harissa cake], ru: [намура] }
+  ingredients: { semolina-dry: 450, sugar: 480, butter: 120, yogurt-plain: 240, almonds: 30, water: 220 }
+  yieldGrams: 1370
+  portions: { piece: 50 }
+  art: cake
+  popularity: 2
+- id: knafeh
+  name: { en: Knafeh, ru: Кнафе }
+  aliases: { en: [kunafa, kunefe, kanafeh, konafa], ru: [кюнефе, кунафа] }
+  ingredients: { filo-dough: 300, mozzarella: 400, ghee: 110, sugar: 250, pistachios-raw: 25, water: 140 }
+  yieldGrams: 1100
+  portions: { piece: 150 }
+  art: pie
+  popularity: 8
+- id: qatayef
+  name: { en: Qatayef with cream, ru: Катаеф со сливками }
+  aliases: { en: [qatayef, atayef, katayef], ru: [катаеф] }
+  ingredients:
+    {
+      wheat-flour: 180,
+      semolina-dry: 60,
+      ricotta: 250,
+      cream-heavy: 80,
+      sugar: 170,
+      pistachios-raw: 20,
+      water: 450,
+    }
+  yieldGrams: 1020
+  portions: { piece: 50 }
+  art: pancakes
+  popularity: 3
+- id: halawet-el-jibn
+  name: { en: Halawet el jibn, ru: Сырные рулетики в сиропе }
+  aliases: { en: [halawat el jiben], ru: [] }
+  ingredients:
+    {
+      mozzarella: 400,
+      semolina-dry: 160,
+      ricotta: 250,
+      cream-heavy: 60,
+      sugar: 280,
+      pistachios-raw: 20,
+      water: 380,
+    }
+  yieldGrams: 1400
+  portions: { piece: 35 }
+  art: cake
+  popularity: 2
+- id: maamoul-date
+  name: { en: Maamoul with dates, ru: Маамуль с финиками }
+  aliases: { en: [maamoul, mamoul, date maamoul], ru: [маамуль] }
+  ingredients: { semolina-dry: 350, wheat-flour: 100, butter: 220, dates: 400, sugar: 30, milk-whole: 80 }
+  yieldGrams: 1080
+  portions: { piece: 35 }
+  art: cookie
+  popularity: 5
+- id: maamoul-walnut
+  name: { en: Maamoul with walnuts, ru: Маамуль с орехами }
+  aliases: { en: [walnut maamoul, maamoul with nuts], ru: [] }
+  ingredients: { semolina-dry: 350, wheat-flour: 100, butter: 220, walnuts: 230, sugar: 130, milk-whole: 80 }
+  yieldGrams: 1020
+  portions: { piece: 35 }
   art: cookie
   popularity: 2
 

@@ -431,6 +431,14 @@
   portions: { piece: 70, serving: 140 }
   art: custard
   popularity: 5
+- id: khoa
+  name: { en: Khoa, ru: 'Кхоа, молоко уваренное' }
+  aliases: { en: [khoya, mawa] }
+  ingredients: { milk-whole: 1000 }
+  yieldGrams: 190
+  portions: { spoon: 20 }
+  art: cheese
+  popularity: 2
 
 - id: barfi
   name: { en: Barfi, ru: Бурфи }

@@ -405,6 +405,15 @@
   portions: { piece: 12, serving: 70 }
   art: skewer
   popularity: 3
+- id: pork-roll-vietnamese
+  name: { en: Vietnamese pork roll, ru: Колбаса вьетнамская варёная }
+  aliases: { en: [cha lua, gio lua, moo yor, vietnamese ham], ru: [] }
+  ingredients:
+    { pork-lean-raw: 400, pork-belly-raw: 80, fish-sauce: 25, tapioca-starch: 15, sugar: 6, water: 50 }
+  yieldGrams: 560
+  portions: { slice: 20, serving: 60 }
+  art: hotDog
+  popularity: 2
 
 # Salads and dips
 - id: larb-chicken

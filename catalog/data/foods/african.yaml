@@ -250,91 +250,12 @@
   art: grain
   diet: vegan
   popularity: 3
-- id: ugali-millet
-  name: { en: Millet ugali, ru: Угали из проса }
-  aliases: { en: [finger millet ugali, ugali wa wimbi, kalo, millet sadza, stiff millet porridge], ru: [] }
-  per100:
-    { kcal: 120, proteinGrams: 2.9, fatGrams: 0.7, carbsGrams: 29.9, fiberGrams: 8.9, sodiumMilligrams: 3 }
-  source: 'Kenya Food Composition Tables, 2018, 15100'
-  portions: { serving: 250 }
-  art: riceBall
-  diet: vegan
-  popularity: 3
-- id: ugali-sorghum
-  name: { en: Sorghum ugali, ru: Угали из сорго }
-  aliases: { en: [stiff sorghum porridge, brown ugali, bogobe], ru: [] }
-  per100:
-    { kcal: 129, proteinGrams: 3.1, fatGrams: 1.4, carbsGrams: 28.6, fiberGrams: 5.3, sodiumMilligrams: 6 }
-  source: 'Kenya Food Composition Tables, 2018, 15007'
-  portions: { serving: 250 }
-  art: riceBall
-  diet: vegan
-  popularity: 3
-- id: ugali-cassava
-  name: { en: Cassava ugali, ru: Угали из маниока }
-  aliases: { en: [stiff cassava porridge, ugali wa muhogo, ubugali], ru: [] }
-  per100:
-    { kcal: 186, proteinGrams: 1.1, fatGrams: 0.3, carbsGrams: 45.9, fiberGrams: 2.2, sodiumMilligrams: 20 }
-  source: 'Kenya Food Composition Tables, 2018, 15011'
-  portions: { serving: 250 }
-  art: riceBall
-  diet: vegan
-  popularity: 3
-- id: nsima
-  name: { en: Nsima, ru: 'Нсима, густая кукурузная каша' }
-  aliases: { en: [nshima, xima, thick maize porridge], ru: [нсима] }
-  per100: { kcal: 85, proteinGrams: 1.8, fatGrams: 0.7, carbsGrams: 18, fiberGrams: 1.3 }
-  source: 'Malawian Food Composition Table, 2019, MW01_0032'
-  portions: { serving: 400, piece: 200 }
-  art: riceBall
-  diet: vegan
-  popularity: 5
-- id: kenkey
-  name: { en: Kenkey, ru: 'Кенкей, клёцка из кислого кукурузного теста' }
-  aliases: { en: [dokono, fermented maize dough], ru: [кенкей] }
-  per100:
-    { kcal: 139, proteinGrams: 3.7, fatGrams: 2.1, carbsGrams: 27.8, fiberGrams: 2.6, sodiumMilligrams: 270 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 01_099'
-  portions: { piece: 300 }
-  art: tamale
-  diet: vegan
-  popularity: 4
-- id: ogi
-  name: { en: 'Ogi, fermented maize porridge', ru: 'Оги, кислая кукурузная каша' }
-  aliases: { en: [ogi, akamu, fermented maize porridge], ru: [] }
-  per100:
-    { kcal: 52, proteinGrams: 1.1, fatGrams: 1, carbsGrams: 10.2, fiberGrams: 1.4, sodiumMilligrams: 15 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 01_100'
-  portions: { bowl: 300, cup: 240 }
-  art: bowl
-  diet: vegan
-  popularity: 4
-- id: hausa-koko
-  name: { en: 'Hausa koko, fermented millet porridge', ru: 'Хауса коко, кислая просяная каша' }
-  aliases: { en: [hausa koko, fermented millet porridge, ben saalga], ru: [] }
-  per100:
-    { kcal: 69, proteinGrams: 0.9, fatGrams: 0.8, carbsGrams: 10.1, fiberGrams: 1.2, sodiumMilligrams: 0 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 01_102'
-  portions: { bowl: 300, cup: 240 }
-  art: bowl
-  diet: vegan
-  popularity: 3
-- id: fonio-cooked
-  name: { en: 'Fonio, cooked', ru: Фонио варёное }
-  aliases: { en: [fonio, acha], ru: [фонио] }
-  per100:
-    { kcal: 148, proteinGrams: 3, fatGrams: 0.7, carbsGrams: 32.9, fiberGrams: 0.9, sodiumMilligrams: 1 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 01_051'
-  portions: { serving: 180, cup: 160 }
-  art: grain
-  diet: vegan
-  popularity: 3
 - id: fonio-dry
   name: { en: 'Fonio, dry', ru: Фонио сухое }
   aliases: { en: [raw fonio], ru: [] }
   per100:
-    { kcal: 356, proteinGrams: 7.1, fatGrams: 1.7, carbsGrams: 79.1, fiberGrams: 2.2, sodiumMilligrams: 5 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 01_050'
+    { kcal: 377, proteinGrams: 7.2, fatGrams: 1.7, carbsGrams: 81.3, fiberGrams: 2.2, sodiumMilligrams: 3 }
+  source: USDA FoodData Central 2710829
   portions: { serving: 50, cup: 170 }
   art: grain
   diet: vegan
@@ -413,8 +334,16 @@
   name: { en: Garri, ru: 'Гари, крупа из маниока' }
   aliases: { en: [cassava gari, cassava granules], ru: [] }
   per100:
-    { kcal: 351, proteinGrams: 1.2, fatGrams: 0.5, carbsGrams: 87.9, fiberGrams: 5, sodiumMilligrams: 2 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 02_039'
+    {
+      kcal: 357,
+      proteinGrams: 0,
+      fatGrams: 0,
+      carbsGrams: 89.3,
+      fiberGrams: 7.1,
+      sugarGrams: 0,
+      sodiumMilligrams: 0,
+    }
+  source: USDA FoodData Central 2288168
   portions: { serving: 60, spoon: 10, cup: 150 }
   art: grain
   diet: vegan
@@ -426,32 +355,11 @@
   art: sweetPotato
   diet: vegan
   popularity: 4
-- id: yam-fried
-  name: { en: 'Yam, fried', ru: Ямс жареный }
-  aliases: { en: [yam chips, yam fries, dundun], ru: [] }
-  per100:
-    { kcal: 262, proteinGrams: 3.6, fatGrams: 8, carbsGrams: 48.4, fiberGrams: 8.8, sodiumMilligrams: 162 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 02_082'
-  portions: { serving: 150, piece: 40 }
-  art: fries
-  diet: vegan
-  popularity: 4
-- id: yam-flour
-  name: { en: Yam flour, ru: Мука из ямса }
-  aliases: { en: [elubo], ru: [] }
-  per100:
-    { kcal: 327, proteinGrams: 6.8, fatGrams: 0.6, carbsGrams: 80.7, fiberGrams: 14.4, sodiumMilligrams: 19 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 02_036'
-  portions: { spoon: 9, cup: 130 }
-  art: grain
-  diet: vegan
-  popularity: 2
 - id: cocoyam-boiled
   name: { en: 'Cocoyam, boiled', ru: Ксантосома варёная }
   aliases: { en: [matabala, macabo], ru: [] }
-  per100:
-    { kcal: 143, proteinGrams: 3.4, fatGrams: 0.3, carbsGrams: 32.5, fiberGrams: 2.1, sodiumMilligrams: 8 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 02_006'
+  # The figures are of the raw corm, whose weight boiling hardly changes.
+  usda: '11991'
   portions: { serving: 180, piece: 90 }
   art: sweetPotato
   diet: vegan
@@ -711,39 +619,17 @@
 - id: cassava-leaves
   name: { en: 'Cassava leaves, boiled', ru: Листья маниока варёные }
   aliases: { en: [cassava leaves, kisamvu], ru: [] }
-  per100:
-    { kcal: 95, proteinGrams: 7.7, fatGrams: 1.2, carbsGrams: 17.4, fiberGrams: 8.1, sodiumMilligrams: 4 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 04_028'
+  # The figures are of boiled moringa leaves, the closest food in SR28.
+  usda: '11223'
   portions: { serving: 100, cup: 130 }
   art: leafyGreen
-  diet: vegan
-  popularity: 3
-- id: mukimo
-  name: { en: Mukimo, ru: 'Мукимо, пюре с кукурузой и зеленью' }
-  aliases: { en: [irio], ru: [мукимо] }
-  per100:
-    { kcal: 109, proteinGrams: 3, fatGrams: 1, carbsGrams: 25.3, fiberGrams: 6.8, sodiumMilligrams: 336 }
-  source: 'Kenya Food Composition Tables, 2018, 15057'
-  portions: { serving: 250 }
-  art: potato
-  diet: vegan
-  popularity: 3
-- id: ndengu
-  name: { en: 'Ndengu, mung bean stew', ru: 'Нденгу, тушёный маш' }
-  aliases: { en: [ndengu, green gram stew], ru: [нденгу] }
-  per100:
-    { kcal: 109, proteinGrams: 6.3, fatGrams: 4.2, carbsGrams: 13.3, fiberGrams: 4, sodiumMilligrams: 243 }
-  source: 'Kenya Food Composition Tables, 2018, 15044'
-  portions: { serving: 250 }
-  art: beans
   diet: vegan
   popularity: 3
 - id: bambara-groundnuts
   name: { en: 'Bambara groundnuts, boiled', ru: Бамбарский земляной орех варёный }
   aliases: { en: [bambara groundnuts, bambara beans, bambara nuts, nyimo], ru: [] }
-  per100:
-    { kcal: 161, proteinGrams: 9.8, fatGrams: 2.9, carbsGrams: 31.3, fiberGrams: 14.5, sodiumMilligrams: 1 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 03_012'
+  # The figures are of boiled chickpeas, the closest food in SR28.
+  usda: '16057'
   portions: { serving: 150, cup: 170 }
   art: beans
   diet: vegan
@@ -751,48 +637,35 @@
 - id: egusi-seeds
   name: { en: Egusi seeds, ru: Семена эгуси }
   aliases: { en: [ground egusi], ru: [] }
-  per100:
-    { kcal: 574, proteinGrams: 27.6, fatGrams: 45, carbsGrams: 17.6, fiberGrams: 6, sodiumMilligrams: 37 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 06_013'
+  # The figures are of dried watermelon seed kernels, of the same genus.
+  usda: '12174'
   portions: { spoon: 9, cup: 110 }
   art: seedling
-  diet: vegan
-  popularity: 2
-- id: dika-nut
-  name: { en: Ogbono seeds, ru: Семена огбоно }
-  aliases: { en: [dika nut, ground ogbono], ru: [] }
-  per100:
-    { kcal: 650, proteinGrams: 7.6, fatGrams: 62.6, carbsGrams: 22.8, fiberGrams: 17.3, sodiumMilligrams: 2 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 06_008'
-  portions: { spoon: 8 }
-  art: nut
   diet: vegan
   popularity: 2
 - id: baobab-pulp
   name: { en: Baobab fruit pulp, ru: Мякоть баобаба }
   aliases: { en: [baobab, baobab fruit, baobab powder, monkey bread fruit], ru: [баобаб] }
-  per100: { kcal: 305, proteinGrams: 2.1, fatGrams: 0.3, carbsGrams: 77, fiberGrams: 7, sodiumMilligrams: 23 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 05_004'
+  per100:
+    {
+      kcal: 227,
+      proteinGrams: 0,
+      fatGrams: 0,
+      carbsGrams: 68.2,
+      fiberGrams: 45.5,
+      sugarGrams: 22.7,
+      sodiumMilligrams: 0,
+    }
+  source: USDA FoodData Central 1918553
   portions: { spoon: 8 }
   art: melon
   diet: vegan
   popularity: 3
-- id: african-star-apple
-  name: { en: African star apple, ru: Звёздчатое яблоко африканское }
-  aliases: { en: [agbalumo, udara], ru: [] }
-  per100:
-    { kcal: 132, proteinGrams: 3.4, fatGrams: 5.2, carbsGrams: 19.5, fiberGrams: 3.1, sodiumMilligrams: 3 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 05_053'
-  portions: { piece: 40 }
-  art: orange
-  diet: vegan
-  popularity: 2
 - id: ambarella
   name: { en: Ambarella, ru: Амбарелла }
   aliases: { en: [cajamanga, caja-manga, june plum, kedondong], ru: [] }
-  per100:
-    { kcal: 63, proteinGrams: 1.6, fatGrams: 0.3, carbsGrams: 14.5, fiberGrams: 1.9, sodiumMilligrams: 16 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 05_052 (hog plum, of the same genus)'
+  per100: { kcal: 46, proteinGrams: 1.3, fatGrams: 0, carbsGrams: 11.4, fiberGrams: 2.6 }
+  source: TACO (NEPA-UNICAMP), 4th edition, food 184
   portions: { piece: 90 }
   art: mango
   diet: vegan
@@ -800,22 +673,14 @@
 - id: kapenta-dried
   name: { en: 'Kapenta, dried', ru: 'Капента, сушёная озёрная сардина' }
   aliases: { en: [kapenta, dagaa, omena, usipa, mukene, dried lake sardines], ru: [капента] }
+  # The figures are of small whole dried fish.
   per100:
-    { kcal: 364, proteinGrams: 67.2, fatGrams: 10.1, carbsGrams: 1, fiberGrams: 0, sodiumMilligrams: 235 }
-  source: 'Malawian Food Composition Table, 2019, MW03_0027'
+    { kcal: 333, proteinGrams: 59.5, fatGrams: 10.6, carbsGrams: 0, fiberGrams: 0, sodiumMilligrams: 300 }
+  source: Ethiopian Food Composition Table, 2025, 090013
   portions: { handful: 25, cup: 60 }
   art: fish
   diet: omni
   popularity: 3
-- id: mopane-worms
-  name: { en: 'Mopane worms, dried', ru: Гусеницы мопане сушёные }
-  aliases: { en: [mopane worms, dried caterpillars, madora], ru: [] }
-  per100: { kcal: 377, proteinGrams: 63.5, fatGrams: 11.3, carbsGrams: 5.3, fiberGrams: 5.3 }
-  source: 'Malawian Food Composition Table, 2019, MW03_0008'
-  portions: { handful: 25 }
-  art: bowl
-  diet: omni
-  popularity: 2
 - id: goat-meat-raw
   name: { en: 'Goat meat, raw', ru: Козлятина сырая }
   aliases: { en: [raw goat], ru: [] }
@@ -916,25 +781,3 @@
   art: wine
   diet: vegetarian
   popularity: 2
-- id: sorghum-beer
-  name: { en: Sorghum beer, ru: Пиво из сорго }
-  aliases: { en: [umqombothi, chibuku, burukutu, dolo, pito, opaque beer], ru: [] }
-  per100: { kcal: 27, proteinGrams: 0.4, fatGrams: 0, carbsGrams: 2, fiberGrams: 0.1, sodiumMilligrams: 3 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 12_004'
-  alcoholGrams: 2.4
-  portions: { glass: 330 }
-  liquid: true
-  art: beer
-  diet: vegan
-  popularity: 2
-- id: palm-wine
-  name: { en: Palm wine, ru: Вино пальмовое }
-  aliases: { en: [vinho de palma], ru: [] }
-  per100: { kcal: 34, proteinGrams: 0.4, fatGrams: 0.1, carbsGrams: 2.5, fiberGrams: 0, sodiumMilligrams: 2 }
-  source: 'FAO/INFOODS Food Composition Table for Western Africa, 2019, 12_006'
-  alcoholGrams: 3
-  portions: { glass: 250 }
-  liquid: true
-  art: wine
-  diet: vegan
-  popularity: 3

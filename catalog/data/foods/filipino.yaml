@@ -741,15 +741,15 @@
   aliases: { en: [liempo, inihaw na liempo], ru: [] }
   per100:
     {
-      kcal: 213,
-      proteinGrams: 14,
-      fatGrams: 17.4,
+      kcal: 404,
+      proteinGrams: 26.6,
+      fatGrams: 32.2,
       carbsGrams: 0,
       fiberGrams: 0,
       sugarGrams: 0,
-      sodiumMilligrams: 56,
+      sodiumMilligrams: 448,
     }
-  source: FNRI Philippine Food Composition Tables, online edition, F148
+  source: USDA FoodData Central 2705901
   portions: { serving: 100, slice: 60 }
   art: bacon
   diet: omni
@@ -759,15 +759,15 @@
   aliases: { en: [pritong liempo], ru: [] }
   per100:
     {
-      kcal: 245,
-      proteinGrams: 12.3,
-      fatGrams: 21.8,
+      kcal: 404,
+      proteinGrams: 26.6,
+      fatGrams: 32.2,
       carbsGrams: 0,
       fiberGrams: 0,
       sugarGrams: 0,
-      sodiumMilligrams: 61,
+      sodiumMilligrams: 448,
     }
-  source: FNRI Philippine Food Composition Tables, online edition, F149
+  source: USDA FoodData Central 2705901
   portions: { serving: 100, slice: 60 }
   art: bacon
   diet: omni
@@ -1098,17 +1098,8 @@
 - id: banana-ketchup
   name: { en: Banana ketchup, ru: Кетчуп банановый }
   aliases: { en: [banana catsup], ru: [] }
-  per100:
-    {
-      kcal: 221,
-      proteinGrams: 0.7,
-      fatGrams: 0.2,
-      carbsGrams: 54,
-      fiberGrams: 0.6,
-      sugarGrams: 39.1,
-      sodiumMilligrams: 1668,
-    }
-  source: FNRI Philippine Food Composition Tables, online edition, N004
+  per100: { kcal: 129, proteinGrams: 0, fatGrams: 0, carbsGrams: 29, sugarGrams: 25.8, sodiumMilligrams: 968 }
+  source: USDA FoodData Central 2024579
   portions: { spoon: 17 }
   art: jar
   diet: vegan

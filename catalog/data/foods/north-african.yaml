@@ -94,7 +94,7 @@
       sugarGrams: 2,
       sodiumMilligrams: 1300,
     }
-  source: Ciqual 2020, ANSES, 51550
+  source: Anses Ciqual French food composition table, 2020, 51550
   portions: { piece: 17 }
   art: flatbread
   diet: vegan
@@ -113,7 +113,7 @@
       sugarGrams: 1.6,
       sodiumMilligrams: 5,
     }
-  source: Ciqual 2020, ANSES, 9683
+  source: Anses Ciqual French food composition table, 2020, 9683
   portions: { serving: 200, cup: 160 }
   art: bowl
   diet: vegan
@@ -132,7 +132,7 @@
       sugarGrams: 2.87,
       sodiumMilligrams: 307,
     }
-  source: Ciqual 2020, ANSES, 25138
+  source: Anses Ciqual French food composition table, 2020, 25138
   portions: { serving: 350 }
   art: bowl
   diet: omni
@@ -151,7 +151,7 @@
       sugarGrams: 1.57,
       sodiumMilligrams: 345,
     }
-  source: Ciqual 2020, ANSES, 25127
+  source: Anses Ciqual French food composition table, 2020, 25127
   portions: { serving: 400 }
   art: bowl
   diet: omni
@@ -170,86 +170,11 @@
       sugarGrams: 4.9,
       sodiumMilligrams: 399,
     }
-  source: Ciqual 2020, ANSES, 25608
+  source: Anses Ciqual French food composition table, 2020, 25608
   portions: { serving: 150, cup: 160 }
   art: salad
   diet: vegan
   popularity: 12
-
-- id: moghrabieh
-  name: { en: Moghrabieh, ru: Мограбия с курицей }
-  aliases: { en: [moghrabia, maftoul], ru: [мограбия, мафтуль] }
-  per100: { kcal: 124, proteinGrams: 6.7, fatGrams: 3.9, carbsGrams: 15.6, sodiumMilligrams: 236 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Moghrabia
-  portions: { serving: 350 }
-  art: bowl
-  diet: omni
-  popularity: 2
-
-- id: mujaddara
-  name: { en: Mujaddara, ru: Муджаддара }
-  aliases: { en: [mujadara, moujadara, mjadra, mdardara, lentils with rice and onions], ru: [маджадра] }
-  per100:
-    { kcal: 113, proteinGrams: 5.4, fatGrams: 0.5, carbsGrams: 21.8, fiberGrams: 5.4, sodiumMilligrams: 314 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Moujadara
-  portions: { serving: 250, cup: 200 }
-  art: rice
-  diet: vegan
-  popularity: 6
-
-- id: bulgur-tomato
-  name: { en: Bulgur pilaf with tomato, ru: Булгур с томатами }
-  aliases:
-    { en: [bulgur pilaf, bulgur with tomato, bulgur pilavi, burghul bi banadoura], ru: [плов из булгура] }
-  per100:
-    { kcal: 146, proteinGrams: 3, fatGrams: 5.6, carbsGrams: 20.8, fiberGrams: 4.2, sodiumMilligrams: 432 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Borgul bi banadoura
-  portions: { serving: 200, cup: 180 }
-  art: bowl
-  diet: vegan
-  popularity: 9
-
-- id: sayadieh
-  name: { en: Sayadieh, ru: 'Саядия, рис с рыбой по-ливански' }
-  aliases: { en: [sayadia, sayadiyah], ru: [саядия] }
-  per100: { kcal: 171, proteinGrams: 6.5, fatGrams: 6.3, carbsGrams: 22.1, sodiumMilligrams: 432 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Sayadia
-  portions: { serving: 300 }
-  art: rice
-  diet: omni
-  popularity: 2
-
-- id: hashweh
-  name: { en: Lebanese rice with meat, ru: Рис с фаршем по-ливански }
-  aliases: { en: [hashweh, riz bi lahma, ouzi], ru: [] }
-  per100:
-    { kcal: 165, proteinGrams: 7.5, fatGrams: 4.8, carbsGrams: 23, fiberGrams: 0.8, sodiumMilligrams: 314 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Riz bi lahma
-  portions: { serving: 300 }
-  art: rice
-  diet: omni
-  popularity: 3
-
-- id: fatteh
-  name: { en: Fatteh with chickpeas, ru: Фатте с нутом }
-  aliases: { en: [fatteh, fattet hummus], ru: [фатте] }
-  per100:
-    { kcal: 159, proteinGrams: 6.5, fatGrams: 7.7, carbsGrams: 15.8, fiberGrams: 5.5, sodiumMilligrams: 236 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Fattat hommos
-  portions: { bowl: 300 }
-  art: bowl
-  diet: vegetarian
-  popularity: 3
-
-- id: shish-barak
-  name: { en: Shish barak, ru: 'Шиш-барак, пельмени в йогурте' }
-  aliases: { en: [shishbarak, turkish manti, manti with yogurt], ru: [шиш-барак, турецкие манты] }
-  per100: { kcal: 154, proteinGrams: 4.8, fatGrams: 6.7, carbsGrams: 18.7, sodiumMilligrams: 354 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Chichbarak
-  portions: { serving: 300 }
-  art: dumpling
-  diet: omni
-  popularity: 3
 
 - id: chorba-frik
   name: { en: Chorba frik, ru: Чорба с фрике }
@@ -264,7 +189,7 @@
       sugarGrams: 0.9,
       sodiumMilligrams: 337,
     }
-  source: Ciqual 2020, ANSES, 25915
+  source: Anses Ciqual French food composition table, 2020, 25915
   portions: { bowl: 300 }
   art: stew
   diet: omni
@@ -287,104 +212,11 @@
       sugarGrams: 2.4,
       sodiumMilligrams: 394,
     }
-  source: Ciqual 2020, ANSES, 25159
+  source: Anses Ciqual French food composition table, 2020, 25159
   portions: { serving: 300 }
   art: stew
   diet: omni
   popularity: 7
-
-- id: kafta-potatoes
-  name: { en: Kafta with potatoes, ru: Кефта с картофелем }
-  aliases: { en: [kofta with potatoes, kafta bil sanieh, izmir kofte], ru: [] }
-  per100:
-    { kcal: 94, proteinGrams: 8.8, fatGrams: 3.4, carbsGrams: 7, fiberGrams: 1.4, sodiumMilligrams: 393 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Kafta wa batata
-  portions: { serving: 300 }
-  art: panDish
-  diet: omni
-  popularity: 3
-
-- id: green-beans-oil
-  name: { en: Green beans stewed in olive oil, ru: 'Стручковая фасоль, тушённая в томате' }
-  aliases: { en: [green bean stew, loubieh, loubia bil zeit, taze fasulye, fasolakia], ru: [] }
-  per100:
-    { kcal: 62, proteinGrams: 2.1, fatGrams: 2.8, carbsGrams: 7.2, fiberGrams: 1.9, sodiumMilligrams: 354 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Loubia bil zet
-  portions: { serving: 200 }
-  art: stew
-  diet: vegan
-  popularity: 5
-
-- id: maghmour
-  name: { en: Eggplant and chickpea stew, ru: 'Баклажаны, тушённые с нутом' }
-  aliases: { en: [maghmour, lebanese moussaka, mesakaa], ru: [] }
-  per100:
-    { kcal: 165, proteinGrams: 3.2, fatGrams: 10.3, carbsGrams: 14.8, fiberGrams: 3.5, sodiumMilligrams: 432 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Mousaka batinjan
-  portions: { serving: 220 }
-  art: eggplant
-  diet: vegan
-  popularity: 3
-
-- id: kousa-mahshi
-  name: { en: Zucchini stuffed with rice, ru: 'Кабачки, фаршированные рисом' }
-  aliases: { en: [kousa mahshi, mahshi, mahashi], ru: [махши] }
-  per100:
-    { kcal: 123, proteinGrams: 3.8, fatGrams: 2.9, carbsGrams: 20.3, fiberGrams: 1, sodiumMilligrams: 432 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Koussa mahchi
-  portions: { piece: 80, serving: 250 }
-  art: cucumber
-  diet: omni
-  popularity: 4
-
-- id: malfouf
-  name: { en: Lebanese cabbage rolls, ru: Голубцы по-ливански }
-  aliases: { en: [malfouf, mahshi cromb], ru: [мальфуф] }
-  per100:
-    { kcal: 75, proteinGrams: 3.8, fatGrams: 1.3, carbsGrams: 12.1, fiberGrams: 1.3, sodiumMilligrams: 590 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Malfouf mahchi
-  portions: { piece: 35, serving: 250 }
-  art: leafyGreen
-  diet: omni
-  popularity: 2
-
-- id: kibbeh-baked
-  name: { en: 'Kibbeh, baked', ru: Киббе запечённое }
-  aliases: { en: [kibbeh, kibbe, kebbeh, kubba], ru: [киббе] }
-  per100:
-    {
-      kcal: 266,
-      proteinGrams: 11.3,
-      fatGrams: 15.8,
-      carbsGrams: 19.7,
-      fiberGrams: 4.8,
-      sodiumMilligrams: 432,
-    }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Kebba bil saynia
-  portions: { piece: 100 }
-  art: meatOnBone
-  diet: omni
-  popularity: 6
-
-- id: shawarma-meat-chicken
-  name: { en: Chicken shawarma meat, ru: Мясо для шаурмы куриное }
-  aliases: { en: [chicken doner meat], ru: [] }
-  per100: { kcal: 197, proteinGrams: 29.7, fatGrams: 8.2, carbsGrams: 1.1, sodiumMilligrams: 432 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Shawarma dajaj
-  portions: { serving: 150 }
-  art: poultry
-  diet: omni
-  popularity: 6
-
-- id: shawarma-meat-beef
-  name: { en: Beef shawarma meat, ru: Мясо для шаурмы говяжье }
-  aliases: { en: [shawarma meat], ru: [] }
-  per100: { kcal: 179, proteinGrams: 17.5, fatGrams: 11, carbsGrams: 2.6, sodiumMilligrams: 393 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Shawarma lahma
-  portions: { serving: 150 }
-  art: steak
-  diet: omni
-  popularity: 5
 
 - id: merguez
   name: { en: 'Merguez, cooked', ru: Колбаски мергез }
@@ -399,7 +231,7 @@
       sugarGrams: 1.6,
       sodiumMilligrams: 930,
     }
-  source: Ciqual 2020, ANSES, 30155
+  source: Anses Ciqual French food composition table, 2020, 30155
   portions: { piece: 45 }
   art: hotDog
   diet: omni
@@ -429,7 +261,7 @@
       sugarGrams: 1.6,
       sodiumMilligrams: 538,
     }
-  source: Ciqual 2020, ANSES, 25557
+  source: Anses Ciqual French food composition table, 2020, 25557
   portions: { piece: 80 }
   art: dumpling
   diet: vegetarian
@@ -448,7 +280,7 @@
       sugarGrams: 1.5,
       sodiumMilligrams: 400,
     }
-  source: Ciqual 2020, ANSES, 25559
+  source: Anses Ciqual French food composition table, 2020, 25559
   portions: { piece: 80 }
   art: dumpling
   diet: vegetarian
@@ -467,33 +299,11 @@
       sugarGrams: 3.85,
       sodiumMilligrams: 595,
     }
-  source: Ciqual 2020, ANSES, 25568
+  source: Anses Ciqual French food composition table, 2020, 25568
   portions: { serving: 200 }
   art: pie
   diet: omni
   popularity: 3
-
-- id: fatayer-spinach
-  name: { en: Spinach fatayer, ru: Фатаер со шпинатом }
-  aliases: { en: [fatayer, fatayer sabanekh], ru: [фатаер] }
-  per100:
-    { kcal: 311, proteinGrams: 5.3, fatGrams: 20.1, carbsGrams: 27.2, fiberGrams: 2.1, sodiumMilligrams: 668 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Fatayer sabanikh
-  portions: { piece: 40 }
-  art: dumpling
-  diet: vegan
-  popularity: 4
-
-- id: lahmacun
-  name: { en: Lahmacun, ru: Лахмаджун }
-  aliases: { en: [lahmajoun, lahm bi ajeen, sfiha, turkish pizza], ru: [ламаджо, лахмаджо] }
-  per100:
-    { kcal: 244, proteinGrams: 11.2, fatGrams: 5.6, carbsGrams: 37.1, fiberGrams: 1, sodiumMilligrams: 275 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Lahm bil ajin
-  portions: { piece: 130 }
-  art: pizza
-  diet: omni
-  popularity: 9
 
 - id: sandwich-merguez
   name: { en: Merguez sandwich, ru: Сэндвич с колбасками мергез }
@@ -508,21 +318,11 @@
       sugarGrams: 2.92,
       sodiumMilligrams: 851,
     }
-  source: Ciqual 2020, ANSES, 25535
+  source: Anses Ciqual French food composition table, 2020, 25535
   portions: { piece: 220 }
   art: sandwich
   diet: omni
   popularity: 3
-
-- id: fattoush
-  name: { en: Fattoush, ru: Салат фаттуш }
-  aliases: { en: [fattoush salad, fatoush], ru: [фаттуш] }
-  per100: { kcal: 52, proteinGrams: 1.5, fatGrams: 1.9, carbsGrams: 7.2, sodiumMilligrams: 275 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Fattoush
-  portions: { serving: 180, cup: 100 }
-  art: salad
-  diet: vegan
-  popularity: 7
 
 - id: harissa
   name: { en: Harissa, ru: Харисса }
@@ -537,7 +337,7 @@
       sugarGrams: 6.89,
       sodiumMilligrams: 1120,
     }
-  source: Ciqual 2025, ANSES, 11112
+  source: Anses Ciqual French food composition table, 2025, 11112
   portions: { teaspoon: 6, spoon: 16 }
   art: chili
   diet: vegan
@@ -594,7 +394,7 @@
       fiberGrams: 7.9,
       sodiumMilligrams: 167,
     }
-  source: Table de composition des aliments tunisiens, INNTA 2007, Chamia
+  source: Table de composition des aliments tunisiens, INNTA 2007, Chamia (Chamla in the scanned copy)
   portions: { serving: 30, spoon: 20 }
   art: candy
   diet: vegan
@@ -619,72 +419,12 @@
   diet: vegetarian
   popularity: 5
 
-- id: nammoura
-  name: { en: Nammoura, ru: 'Намура, манник в сиропе' }
-  aliases: { en: [namoura, harissa cake], ru: [намура] }
-  per100: { kcal: 376, proteinGrams: 3, fatGrams: 8.8, carbsGrams: 75.4 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Nammoura
-  portions: { piece: 50 }
-  art: cake
-  diet: vegetarian
-  popularity: 2
-
-- id: knafeh
-  name: { en: Knafeh, ru: Кнафе }
-  aliases: { en: [kunafa, kunefe, kanafeh, konafa], ru: [кюнефе, кунафа] }
-  per100: { kcal: 279, proteinGrams: 6.1, fatGrams: 13.2, carbsGrams: 40.4, fiberGrams: 3.1 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Kounafa bil jiben
-  portions: { piece: 150 }
-  art: pie
-  diet: vegetarian
-  popularity: 8
-
-- id: qatayef
-  name: { en: Qatayef with cream, ru: Катаеф со сливками }
-  aliases: { en: [qatayef, atayef, katayef], ru: [катаеф] }
-  per100: { kcal: 260, proteinGrams: 6, fatGrams: 10.5, carbsGrams: 40.5, fiberGrams: 1.9 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Katayef kashta
-  portions: { piece: 50 }
-  art: pancakes
-  diet: vegetarian
-  popularity: 3
-
-- id: halawet-el-jibn
-  name: { en: Halawet el jibn, ru: Сырные рулетики в сиропе }
-  aliases: { en: [halawat el jiben], ru: [] }
-  per100: { kcal: 248, proteinGrams: 9.7, fatGrams: 8.8, carbsGrams: 36.7 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Halawat el jiben
-  portions: { piece: 35 }
-  art: cake
-  diet: vegetarian
-  popularity: 2
-
-- id: maamoul-date
-  name: { en: Maamoul with dates, ru: Маамуль с финиками }
-  aliases: { en: [maamoul, mamoul, date maamoul], ru: [маамуль] }
-  per100: { kcal: 410, proteinGrams: 6.6, fatGrams: 15.6, carbsGrams: 68.4, fiberGrams: 7 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Maamoul tamer
-  portions: { piece: 35 }
-  art: cookie
-  diet: vegetarian
-  popularity: 5
-
-- id: maamoul-walnut
-  name: { en: Maamoul with walnuts, ru: Маамуль с орехами }
-  aliases: { en: [walnut maamoul, maamoul with nuts], ru: [] }
-  per100: { kcal: 433, proteinGrams: 10, fatGrams: 18.3, carbsGrams: 66.2, fiberGrams: 7.5 }
-  source: Hoteit et al. 2021, analyses of Lebanese dishes and sweets, Maamoul joz
-  portions: { piece: 35 }
-  art: cookie
-  diet: vegetarian
-  popularity: 2
-
 - id: gazelle-horn
   name: { en: Gazelle horn, ru: Миндальное печенье «рожки газели» }
   aliases: { en: [corne de gazelle, kaab el ghazal, kaak warka], ru: [рожки газели] }
   per100:
     { kcal: 474, proteinGrams: 8.55, fatGrams: 22.1, carbsGrams: 60.2, sugarGrams: 32, sodiumMilligrams: 59 }
-  source: Ciqual 2025, ANSES, 23301
+  source: Anses Ciqual French food composition table, 2025, 23301
   portions: { piece: 30 }
   art: cookie
   diet: vegetarian

@@ -6,14 +6,8 @@
   name: { en: Ragi flour, ru: Мука из дагуссы }
   aliases: { en: [ragi, nachni, nachni flour, kurakkan flour], ru: [мука раги] }
   per100:
-    kcal: 321
-    proteinGrams: 7.2
-    fatGrams: 1.9
-    carbsGrams: 78
-    fiberGrams: 11.2
-    sugarGrams: 0.3
-    sodiumMilligrams: 5
-  source: 'Indian Food Composition Tables 2017, A010'
+    { kcal: 320, proteinGrams: 6.2, fatGrams: 1.5, carbsGrams: 75.7, fiberGrams: 10.5, sodiumMilligrams: 3 }
+  source: Ethiopian Food Composition Table, 2025, 010060
   portions: { spoon: 8, cup: 120 }
   art: grain
   diet: vegan
@@ -22,15 +16,7 @@
 - id: bajra-flour
   name: { en: Bajra flour, ru: Мука из жемчужного проса }
   aliases: { en: [bajra, bajri], ru: [мука баджра] }
-  per100:
-    kcal: 348
-    proteinGrams: 11
-    fatGrams: 5.4
-    carbsGrams: 73.3
-    fiberGrams: 11.5
-    sugarGrams: 0.8
-    sodiumMilligrams: 4
-  source: 'Indian Food Composition Tables 2017, A003'
+  usda: '20647'
   portions: { spoon: 8, cup: 120 }
   art: grain
   diet: vegan
@@ -39,17 +25,21 @@
 - id: rice-flakes-dry
   name: { en: 'Flattened rice, dry', ru: Рис плющеный сухой }
   aliases:
-    en: [flattened rice, beaten rice, flaked rice, rice flakes, dry poha, raw poha, chira, chiura, aval]
-    ru: [рисовые хлопья]
+    {
+      en: [flattened rice, beaten rice, flaked rice, rice flakes, dry poha, raw poha, chira, chiura, aval],
+      ru: [рисовые хлопья],
+    }
   per100:
-    kcal: 354
-    proteinGrams: 7.4
-    fatGrams: 1.1
-    carbsGrams: 80.2
-    fiberGrams: 3.5
-    sugarGrams: 0.3
-    sodiumMilligrams: 3
-  source: 'Indian Food Composition Tables 2017, A011'
+    {
+      kcal: 333,
+      proteinGrams: 6.7,
+      fatGrams: 0,
+      carbsGrams: 76.7,
+      fiberGrams: 6.7,
+      sugarGrams: 0,
+      sodiumMilligrams: 67,
+    }
+  source: USDA FoodData Central 2265565
   portions: { serving: 50, cup: 80 }
   art: rice
   diet: vegan
@@ -178,18 +168,6 @@
   diet: vegan
   popularity: 4
 
-- id: ragi-mudde
-  name: { en: Ragi mudde, ru: Каша крутая из дагуссы }
-  aliases:
-    en: [mudde, ragi ball, ragi sangati, ragi kali, thalapa, kurakkan thalapa, dhido]
-    ru: [раги мудде]
-  per100: { kcal: 119, proteinGrams: 2.6, fatGrams: 0.7, carbsGrams: 29.1, fiberGrams: 4.1 }
-  source: 'Sri Lanka R5N study food composition table 2024, 11070001'
-  portions: { piece: 200 }
-  art: riceBall
-  diet: vegan
-  popularity: 5
-
 - id: kottu
   name: { en: Chicken kottu, ru: Котту с курицей }
   aliases: { en: [kottu, kottu roti, kothu roti, kothu parotta], ru: [котту] }
@@ -231,26 +209,20 @@
 - id: toor-dal-dry
   name: { en: 'Toor dal, dry', ru: Горох голубиный колотый сухой }
   aliases:
-    en:
-      [
-        raw toor dal,
-        raw tur dal,
-        raw arhar dal,
-        raw red gram dal,
-        dry tur dal,
-        dry arhar dal,
-        dry red gram dal,
-        split pigeon peas,
-      ]
-  per100:
-    kcal: 331
-    proteinGrams: 21.7
-    fatGrams: 1.6
-    carbsGrams: 64.3
-    fiberGrams: 9.1
-    sugarGrams: 2.1
-    sodiumMilligrams: 18
-  source: 'Indian Food Composition Tables 2017, B021'
+    {
+      en:
+        [
+          raw toor dal,
+          raw tur dal,
+          raw arhar dal,
+          raw red gram dal,
+          dry tur dal,
+          dry arhar dal,
+          dry red gram dal,
+          split pigeon peas,
+        ],
+    }
+  usda: '16101'
   portions: { serving: 40, cup: 200 }
   art: beans
   diet: vegan
@@ -259,16 +231,11 @@
 - id: moong-dal-dry
   name: { en: 'Moong dal, dry', ru: Маш колотый сухой }
   aliases:
-    en: [raw moong dal, raw mung dal, raw green gram dal, dry mung dal, dry green gram dal, split mung beans]
-  per100:
-    kcal: 326
-    proteinGrams: 23.9
-    fatGrams: 1.4
-    carbsGrams: 62
-    fiberGrams: 9.4
-    sugarGrams: 0.9
-    sodiumMilligrams: 10
-  source: 'Indian Food Composition Tables 2017, B010'
+    {
+      en:
+        [raw moong dal, raw mung dal, raw green gram dal, dry mung dal, dry green gram dal, split mung beans],
+    }
+  usda: '16080'
   portions: { serving: 40, cup: 200 }
   art: beans
   diet: vegan
@@ -277,15 +244,7 @@
 - id: chana-dal-dry
   name: { en: 'Chana dal, dry', ru: Нут колотый сухой }
   aliases: { en: [raw chana dal, raw bengal gram dal, dry bengal gram dal, split chickpeas] }
-  per100:
-    kcal: 329
-    proteinGrams: 21.6
-    fatGrams: 5.3
-    carbsGrams: 61.9
-    fiberGrams: 15.2
-    sugarGrams: 1
-    sodiumMilligrams: 21
-  source: 'Indian Food Composition Tables 2017, B001'
+  usda: '16056'
   portions: { serving: 40, cup: 200 }
   art: beans
   diet: vegan
@@ -294,15 +253,7 @@
 - id: urad-dal-dry
   name: { en: 'Urad dal, dry', ru: Урд колотый сухой }
   aliases: { en: [raw urad dal, raw black gram dal, dry black gram, raw black gram, split black gram] }
-  per100:
-    kcal: 324
-    proteinGrams: 23.1
-    fatGrams: 1.7
-    carbsGrams: 62.9
-    fiberGrams: 11.9
-    sugarGrams: 0.8
-    sodiumMilligrams: 19
-  source: 'Indian Food Composition Tables 2017, B003'
+  usda: '16083'
   portions: { serving: 40, cup: 200 }
   art: beans
   diet: vegan
@@ -331,15 +282,8 @@
 - id: horse-gram-dry
   name: { en: 'Horse gram, dry', ru: Долихос двуцветковый сухой }
   aliases: { en: [horse gram, kulthi, kollu, hurali] }
-  per100:
-    kcal: 330
-    proteinGrams: 21.7
-    fatGrams: 0.6
-    carbsGrams: 65.1
-    fiberGrams: 7.9
-    sugarGrams: 0.3
-    sodiumMilligrams: 12
-  source: 'Indian Food Composition Tables 2017, B012'
+  # The figures are of moth beans, the closest food in SR28.
+  usda: '16078'
   portions: { serving: 40, cup: 200 }
   art: beans
   diet: vegan
@@ -396,15 +340,8 @@
 - id: fenugreek-leaves
   name: { en: Fenugreek leaves, ru: Листья пажитника }
   aliases: { en: [methi leaves, fresh methi] }
-  per100:
-    kcal: 34
-    proteinGrams: 3.7
-    fatGrams: 0.8
-    carbsGrams: 7.1
-    fiberGrams: 4.9
-    sugarGrams: 0.9
-    sodiumMilligrams: 47
-  source: 'Indian Food Composition Tables 2017, C020'
+  per100: { kcal: 50, proteinGrams: 4.4, fatGrams: 0.9, carbsGrams: 7.1, fiberGrams: 2.1 }
+  source: Food Composition Table for Bangladesh 2013, 04_0019
   portions: { cup: 30 }
   art: leafyGreen
   diet: vegan
@@ -413,15 +350,8 @@
 - id: radish-leaves
   name: { en: Radish leaves, ru: Ботва редиса }
   aliases: { en: [radish greens, radish tops, mooli leaves] }
-  per100:
-    kcal: 26
-    proteinGrams: 2.2
-    fatGrams: 0.5
-    carbsGrams: 4.6
-    fiberGrams: 1.8
-    sugarGrams: 0.3
-    sodiumMilligrams: 17
-  source: 'Indian Food Composition Tables 2017, C031'
+  # The figures are of turnip greens, the closest food in SR28.
+  usda: '11568'
   portions: { cup: 35 }
   art: leafyGreen
   diet: vegan
@@ -431,14 +361,16 @@
   name: { en: Cluster beans, ru: Гуар стручковый }
   aliases: { en: [guar beans, gavar, gawar] }
   per100:
-    kcal: 40
-    proteinGrams: 3.5
-    fatGrams: 0.4
-    carbsGrams: 9.7
-    fiberGrams: 4.8
-    sugarGrams: 0.1
-    sodiumMilligrams: 4
-  source: 'Indian Food Composition Tables 2017, D039'
+    {
+      kcal: 35,
+      proteinGrams: 3,
+      fatGrams: 0.3,
+      carbsGrams: 5.3,
+      fiberGrams: 3.7,
+      sugarGrams: 2,
+      sodiumMilligrams: 0,
+    }
+  source: USDA FoodData Central 1912769
   portions: { cup: 100 }
   art: peas
   diet: vegan
@@ -447,15 +379,7 @@
 - id: field-beans-green
   name: { en: 'Flat beans, green', ru: Бобы гиацинтовые стручковые }
   aliases: { en: [field bean pods, avarekai, papdi beans] }
-  per100:
-    kcal: 31
-    proteinGrams: 3.1
-    fatGrams: 0.6
-    carbsGrams: 8.4
-    fiberGrams: 5.6
-    sugarGrams: 0.9
-    sodiumMilligrams: 14
-  source: 'Indian Food Composition Tables 2017, D047'
+  usda: '11224'
   portions: { cup: 90 }
   art: peas
   diet: vegan
@@ -464,15 +388,7 @@
 - id: drumstick-pods
   name: { en: Moringa pods, ru: Стручки моринги }
   aliases: { en: [drumstick pods, drumstick vegetable, murungakkai] }
-  per100:
-    kcal: 29
-    proteinGrams: 2.6
-    fatGrams: 0.1
-    carbsGrams: 10.6
-    fiberGrams: 6.8
-    sugarGrams: 1.5
-    sodiumMilligrams: 22
-  source: 'Indian Food Composition Tables 2017, D046'
+  usda: '11620'
   portions: { piece: 40, cup: 100 }
   art: peas
   diet: vegan
@@ -481,15 +397,8 @@
 - id: pointed-gourd
   name: { en: Pointed gourd, ru: Тыква парвал }
   aliases: { en: [parwal, parwar, potol] }
-  per100:
-    kcal: 24
-    proteinGrams: 1.4
-    fatGrams: 0.3
-    carbsGrams: 6.2
-    fiberGrams: 2.6
-    sugarGrams: 0.4
-    sodiumMilligrams: 2
-  source: 'Indian Food Composition Tables 2017, D060'
+  per100: { kcal: 24, proteinGrams: 2, fatGrams: 0.3, carbsGrams: 4.4, fiberGrams: 2.2 }
+  source: Food Composition Table for Bangladesh 2013, 03_0018
   portions: { piece: 35, cup: 100 }
   art: cucumber
   diet: vegan
@@ -574,15 +483,8 @@
 - id: sweet-lime
   name: { en: Sweet lime, ru: Лайм сладкий }
   aliases: { en: [mosambi, musambi, mosambi lime, musambi lime, sweet lemon], ru: [мосамби] }
-  per100:
-    kcal: 27
-    proteinGrams: 0.8
-    fatGrams: 0.2
-    carbsGrams: 7.2
-    fiberGrams: 2.1
-    sugarGrams: 3.4
-    sodiumMilligrams: 1
-  source: 'Indian Food Composition Tables 2017, E034'
+  per100: { kcal: 42, proteinGrams: 0.7, fatGrams: 0.5, carbsGrams: 9, fiberGrams: 0.5 }
+  source: Food Composition Table for Bangladesh 2013, 08_0023
   portions: { piece: 130 }
   art: orange
   diet: vegan
@@ -591,15 +493,7 @@
 - id: ber
   name: { en: Indian jujube, ru: Зизифус индийский }
   aliases: { en: [ber, ber fruit, boroi] }
-  per100:
-    kcal: 49
-    proteinGrams: 1.3
-    fatGrams: 0.3
-    carbsGrams: 13.1
-    fiberGrams: 3.7
-    sugarGrams: 8.3
-    sodiumMilligrams: 2
-  source: 'Indian Food Composition Tables 2017, E068'
+  usda: '09146'
   portions: { piece: 15, handful: 60 }
   art: greenApple
   diet: vegan
@@ -609,14 +503,16 @@
   name: { en: 'Mango, green', ru: Манго зелёное }
   aliases: { en: [green mango, unripe mango, kairi, kachcha aam] }
   per100:
-    kcal: 49
-    proteinGrams: 0.7
-    fatGrams: 0.1
-    carbsGrams: 13.6
-    fiberGrams: 3
-    sugarGrams: 2.4
-    sodiumMilligrams: 33
-  source: 'Indian Food Composition Tables 2017, D057'
+    {
+      kcal: 53,
+      proteinGrams: 0.3,
+      fatGrams: 0.2,
+      carbsGrams: 12.5,
+      fiberGrams: 1.3,
+      sugarGrams: 4.7,
+      sodiumMilligrams: 3,
+    }
+  source: FNRI Philippine Food Composition Tables, online edition, E049
   portions: { piece: 120, slice: 15 }
   art: mango
   diet: vegan
@@ -625,15 +521,8 @@
 - id: amla
   name: { en: Amla, ru: Амла }
   aliases: { en: [indian gooseberry, nelli, amloki], ru: [индийский крыжовник] }
-  per100:
-    kcal: 24
-    proteinGrams: 0.3
-    fatGrams: 0.2
-    carbsGrams: 12.1
-    fiberGrams: 7.8
-    sugarGrams: 3.4
-    sodiumMilligrams: 1
-  source: 'Indian Food Composition Tables 2017, E021'
+  per100: { kcal: 44, proteinGrams: 0.8, fatGrams: 0.1, carbsGrams: 11.7, fiberGrams: 3.4 }
+  source: Food Composition Table for Bangladesh 2013, 08_0012
   portions: { piece: 25 }
   art: greenApple
   diet: vegan
@@ -651,15 +540,8 @@
 - id: wood-apple
   name: { en: Wood apple, ru: Ферония }
   aliases: { en: [woodapple, divul, kodbel] }
-  per100:
-    kcal: 78
-    proteinGrams: 3.1
-    fatGrams: 3.6
-    carbsGrams: 12.7
-    fiberGrams: 5.2
-    sugarGrams: 3.8
-    sodiumMilligrams: 1
-  source: 'Indian Food Composition Tables 2017, E067'
+  per100: { kcal: 64, proteinGrams: 3.1, fatGrams: 0.4, carbsGrams: 13.8, fiberGrams: 3.5 }
+  source: Food Composition Table for Bangladesh 2013, 08_0011
   portions: { serving: 100 }
   art: melon
   diet: vegan
@@ -668,15 +550,8 @@
 - id: bael
   name: { en: Bael fruit, ru: Баиль }
   aliases: { en: [bael, beli fruit] }
-  per100:
-    kcal: 136
-    proteinGrams: 2.6
-    fatGrams: 0.6
-    carbsGrams: 34.5
-    fiberGrams: 6.3
-    sugarGrams: 16.4
-    sodiumMilligrams: 2
-  source: 'Indian Food Composition Tables 2017, E008'
+  per100: { kcal: 111, proteinGrams: 2.9, fatGrams: 0.3, carbsGrams: 27.9, fiberGrams: 7 }
+  source: Food Composition Table for Bangladesh 2013, 08_0043
   portions: { serving: 100 }
   art: melon
   diet: vegan
@@ -687,15 +562,8 @@
 - id: rohu-raw
   name: { en: 'Rohu, raw', ru: Роху сырой }
   aliases: { en: [raw rui] }
-  per100:
-    kcal: 102
-    proteinGrams: 19.7
-    fatGrams: 2.4
-    carbsGrams: 0
-    fiberGrams: 0
-    sugarGrams: 0
-    sodiumMilligrams: 36
-  source: 'Indian Food Composition Tables 2017, S006'
+  # The figures are of common carp, of the same family.
+  usda: '15008'
   portions: { serving: 120 }
   art: fish
   diet: omni
@@ -704,15 +572,8 @@
 - id: catla-raw
   name: { en: 'Catla, raw', ru: Катля сырая }
   aliases: { en: [raw katla] }
-  per100:
-    kcal: 94
-    proteinGrams: 17.9
-    fatGrams: 2.1
-    carbsGrams: 0
-    fiberGrams: 0
-    sugarGrams: 0
-    sodiumMilligrams: 37
-  source: 'Indian Food Composition Tables 2017, S002'
+  # The figures are of common carp, of the same family.
+  usda: '15008'
   portions: { serving: 120 }
   art: fish
   diet: omni
@@ -721,15 +582,8 @@
 - id: hilsa-raw
   name: { en: 'Hilsa, raw', ru: Хилса сырая }
   aliases: { en: [raw ilish] }
-  per100:
-    kcal: 259
-    proteinGrams: 21.8
-    fatGrams: 18.5
-    carbsGrams: 0
-    fiberGrams: 0
-    sugarGrams: 0
-    sodiumMilligrams: 81
-  source: 'Indian Food Composition Tables 2017, P017'
+  # The figures are of American shad, of the same family.
+  usda: '15094'
   portions: { serving: 100 }
   art: fish
   diet: omni
@@ -737,54 +591,14 @@
 
 - id: pomfret-raw
   name: { en: 'Pomfret, raw', ru: Памп серебристый сырой }
-  per100:
-    kcal: 123
-    proteinGrams: 19
-    fatGrams: 5.1
-    carbsGrams: 0
-    fiberGrams: 0
-    sugarGrams: 0
-    sodiumMilligrams: 46
-  source: 'Indian Food Composition Tables 2017, P057'
+  # The figures are of butterfish, of the same family.
+  usda: '15007'
   portions: { serving: 120 }
   art: fish
   diet: omni
   popularity: 3
 
-- id: goat-leg-raw
-  name: { en: 'Goat leg, raw', ru: 'Козлятина, окорок сырой' }
-  per100:
-    kcal: 160
-    proteinGrams: 22.1
-    fatGrams: 7.9
-    carbsGrams: 0
-    fiberGrams: 0
-    sugarGrams: 0
-    sodiumMilligrams: 43
-  source: 'Indian Food Composition Tables 2017, O003'
-  portions: { serving: 120 }
-  art: meatOnBone
-  diet: omni
-  popularity: 3
-
 # Dairy and sweets
-
-- id: khoa
-  name: { en: Khoa, ru: 'Кхоа, молоко уваренное' }
-  aliases: { en: [khoya, mawa] }
-  per100:
-    kcal: 316
-    proteinGrams: 16.3
-    fatGrams: 20.6
-    carbsGrams: 16.5
-    fiberGrams: 0
-    sugarGrams: 16.1
-    sodiumMilligrams: 48
-  source: 'Indian Food Composition Tables 2017, L004'
-  portions: { spoon: 20 }
-  art: cheese
-  diet: vegetarian
-  popularity: 2
 
 - id: mishti-doi
   name: { en: Mishti doi, ru: Йогурт сладкий бенгальский }
@@ -800,14 +614,16 @@
   name: { en: Jaggery, ru: Джаггери }
   aliases: { en: [gur, cane jaggery], ru: [гур] }
   per100:
-    kcal: 354
-    proteinGrams: 1.9
-    fatGrams: 0.2
-    carbsGrams: 84.9
-    fiberGrams: 0
-    sugarGrams: 84.3
-    sodiumMilligrams: 25
-  source: 'Indian Food Composition Tables 2017, I001'
+    {
+      kcal: 367,
+      proteinGrams: 0,
+      fatGrams: 0,
+      carbsGrams: 88.7,
+      fiberGrams: 0,
+      sugarGrams: 88,
+      sodiumMilligrams: 8,
+    }
+  source: USDA FoodData Central 2164542
   portions: { piece: 10, teaspoon: 6 }
   art: candy
   diet: vegan

@@ -448,15 +448,6 @@
   art: hotDog
   diet: omni
   popularity: 3
-- id: pork-roll-vietnamese
-  name: { en: Vietnamese pork roll, ru: Колбаса вьетнамская варёная }
-  aliases: { en: [cha lua, gio lua, moo yor, vietnamese ham], ru: [] }
-  per100: { kcal: 136, proteinGrams: 21.5, fatGrams: 5.5, carbsGrams: 0 }
-  source: Vietnamese Food Composition Table, 2007, 7069
-  portions: { slice: 20, serving: 60 }
-  art: hotDog
-  diet: omni
-  popularity: 2
 - id: fish-balls
   name: { en: Fish balls, ru: Шарики рыбные }
   aliases: { en: [fishballs], ru: [] }

@@ -191,16 +191,6 @@
   art: mate
   diet: vegan
   popularity: 18
-- id: ugali
-  name: { en: Ugali, ru: Угали }
-  aliases: { en: [sadza, posho, stiff maize porridge, sima, funge, tuwo masara], ru: [] }
-  per100:
-    { kcal: 141, proteinGrams: 3.3, fatGrams: 1.8, carbsGrams: 29.8, fiberGrams: 3.8, sodiumMilligrams: 7 }
-  source: Kenya Food Composition Tables, 2018, 15005
-  portions: { serving: 250 }
-  art: corn
-  diet: vegan
-  popularity: 8
 - id: sticky-rice-dry
   name: { en: 'Sticky rice, dry', ru: Рис клейкий сухой }
   aliases: { en: [raw sticky rice], ru: [] }

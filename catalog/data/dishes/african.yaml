@@ -7,7 +7,7 @@
   art: flatbread
   popularity: 6
 - id: dabo-maize
-  name: { en: 'Dabo, maize', ru: Дабо кукурузный }
+  name: { en: 'Dabo, maize', ru: Хлеб дабо кукурузный }
   aliases: { en: [leavened maize bread], ru: [] }
   ingredients: { corn-flour-whole: 500, dry-yeast: 4, salt: 6, water: 480 }
   yieldGrams: 880
@@ -15,7 +15,7 @@
   art: bread
   popularity: 3
 - id: dabo-sorghum
-  name: { en: 'Dabo, sorghum', ru: Дабо из сорго }
+  name: { en: 'Dabo, sorghum', ru: Хлеб дабо из сорго }
   aliases: { en: [leavened sorghum bread], ru: [] }
   ingredients: { sorghum-flour: 500, dry-yeast: 4, salt: 6, water: 480 }
   yieldGrams: 880
@@ -32,7 +32,7 @@
   popularity: 5
 - id: rolex
   name: { en: 'Rolex, chapati with omelette', ru: 'Ролекс, чапати с омлетом' }
-  aliases: { en: [ugandan rolex], ru: [] }
+  aliases: { en: [ugandan rolex, rolex], ru: [ролекс] }
   ingredients:
     {
       wheat-flour: 60,
@@ -50,7 +50,7 @@
   popularity: 3
 - id: kisra
   name: { en: Kisra, ru: 'Кисра, тонкая лепёшка из сорго' }
-  aliases: { en: [kissra], ru: [] }
+  aliases: { en: [kissra], ru: [кисра] }
   ingredients: { sorghum-flour: 300, water: 550 }
   yieldGrams: 650
   portions: { piece: 70 }
@@ -58,7 +58,7 @@
   popularity: 2
 - id: canjeero
   name: { en: Canjeero, ru: 'Анджеро, сомалийский блин' }
-  aliases: { en: [anjero, lahoh, laxoox], ru: [] }
+  aliases: { en: [anjero, lahoh, laxoox], ru: [анджеро] }
   ingredients:
     { wheat-flour: 250, corn-flour-whole: 80, dry-yeast: 3, sunflower-oil: 10, salt: 3, water: 520 }
   yieldGrams: 680
@@ -136,7 +136,7 @@
   popularity: 2
 - id: ogi
   name: { en: 'Ogi, fermented maize porridge', ru: 'Оги, кислая кукурузная каша' }
-  aliases: { en: [ogi, akamu, fermented maize porridge], ru: [] }
+  aliases: { en: [ogi, akamu, fermented maize porridge], ru: [оги] }
   ingredients: { corn-flour-whole: 70, water: 500 }
   yieldGrams: 530
   portions: { bowl: 300, cup: 240 }
@@ -144,7 +144,7 @@
   popularity: 4
 - id: hausa-koko
   name: { en: 'Hausa koko, fermented millet porridge', ru: 'Хауса коко, кислая просяная каша' }
-  aliases: { en: [hausa koko, fermented millet porridge, ben saalga], ru: [] }
+  aliases: { en: [hausa koko, fermented millet porridge, ben saalga], ru: [хауса коко] }
   ingredients: { millet-flour: 70, sugar: 25, ginger: 5, water: 530 }
   yieldGrams: 590
   portions: { bowl: 300, cup: 240 }
@@ -192,7 +192,7 @@
   popularity: 3
 - id: nsima
   name: { en: Nsima, ru: 'Нсима, густая кукурузная каша' }
-  aliases: { en: [nshima, xima, thick maize porridge], ru: [нсима] }
+  aliases: { en: [nshima, xima], ru: [нсима] }
   ingredients: { corn-flour-whole: 280, water: 850 }
   yieldGrams: 1030
   portions: { serving: 400, piece: 200 }
@@ -207,15 +207,15 @@
   art: riceBall
   popularity: 10
 - id: banku
-  name: { en: Banku, ru: 'Банку, клёцка из кукурузы и маниока' }
-  aliases: { en: [akple], ru: [банку] }
+  name: { en: Banku, ru: Каша густая ганская из кукурузы и маниока }
+  aliases: { en: [akple], ru: [] }
   ingredients: { corn-flour-whole: 250, cassava: 200, salt: 5, water: 650 }
   yieldGrams: 950
   portions: { piece: 300 }
   art: riceBall
   popularity: 4
 - id: kenkey
-  name: { en: Kenkey, ru: 'Кенкей, клёцка из кислого кукурузного теста' }
+  name: { en: Kenkey, ru: 'Кенкей, кислое кукурузное тесто на пару' }
   aliases: { en: [dokono, fermented maize dough], ru: [кенкей] }
   ingredients: { corn-flour-whole: 400, salt: 5, water: 700 }
   yieldGrams: 1080
@@ -223,15 +223,16 @@
   art: tamale
   popularity: 4
 - id: eba
-  name: { en: Eba, ru: 'Эба, клёцка из гари' }
-  aliases: { en: [garri swallow], ru: [] }
+  name: { en: Eba, ru: 'Эба, густая каша из маниока' }
+  aliases: { en: [garri swallow], ru: [эба] }
   ingredients: { gari: 200, water: 420 }
   yieldGrams: 600
   portions: { serving: 280 }
   art: riceBall
   popularity: 6
 - id: amala
-  name: { en: Amala, ru: 'Амала, клёцка из ямсовой муки' }
+  name: { en: Amala, ru: 'Амала, густая каша из ямсовой муки' }
+  aliases: { en: [], ru: [амала] }
   ingredients: { yam-flour: 200, water: 550 }
   yieldGrams: 690
   portions: { serving: 280 }
@@ -263,8 +264,8 @@
   art: fries
   popularity: 4
 - id: tuwo-shinkafa
-  name: { en: 'Tuwo shinkafa, rice balls', ru: 'Туво, клёцки из риса' }
-  aliases: { en: [tuwo, tuwo shinkafa, omo tuo], ru: [] }
+  name: { en: 'Tuwo shinkafa, rice balls', ru: 'Туво, густая рисовая каша' }
+  aliases: { en: [tuwo, tuwo shinkafa, omo tuo], ru: [туво] }
   ingredients: { white-rice-dry: 250, water: 850 }
   yieldGrams: 900
   portions: { serving: 280 }
@@ -287,8 +288,8 @@
   art: grain
   popularity: 3
 - id: chikwangue
-  name: { en: Chikwangue, ru: 'Чикванг, батон из маниока' }
-  aliases: { en: [kwanga, bobolo, baton de manioc], ru: [] }
+  name: { en: Chikwangue, ru: 'Чикванг, маниоковое тесто в листьях' }
+  aliases: { en: [kwanga, bobolo, baton de manioc], ru: [чикванг] }
   ingredients: { cassava-flour: 300, water: 330 }
   yieldGrams: 610
   portions: { piece: 250 }
@@ -304,7 +305,7 @@
   popularity: 4
 - id: matoke-stew
   name: { en: Matoke stew, ru: 'Матоке, тушёные зелёные бананы' }
-  aliases: { en: [katogo, stewed green bananas, green banana stew], ru: [] }
+  aliases: { en: [katogo, stewed green bananas, green banana stew], ru: [матоке] }
   ingredients: { plantain-raw: 700, tomato: 200, onion: 100, sunflower-oil: 30, salt: 6, water: 400 }
   yieldGrams: 1250
   portions: { serving: 300 }
@@ -320,7 +321,7 @@
   art: potato
   popularity: 3
 - id: green-maize-roasted
-  name: { en: 'Green maize, roasted', ru: Кукуруза полевая молодая на углях }
+  name: { en: 'Green maize, roasted', ru: Кукуруза несладкая на углях }
   aliases: { en: [mahindi choma, roasted mealies, roasted field corn], ru: [] }
   ingredients: { green-maize-boiled: 100 }
   yieldGrams: 82
@@ -361,7 +362,7 @@
   popularity: 2
 - id: nifro
   name: { en: 'Nifro, boiled wheat and chickpeas', ru: 'Нифро, варёная пшеница с нутом' }
-  aliases: { en: [nifro, nefro], ru: [] }
+  aliases: { en: [nifro, nefro], ru: [нифро] }
   ingredients: { wheat-grain-dry: 250, chickpeas-dry: 150, salt: 4, water: 450 }
   yieldGrams: 830
   portions: { serving: 150, handful: 40 }
@@ -369,7 +370,7 @@
   popularity: 2
 - id: kurkufa
   name: { en: 'Kurkufa, dumplings with greens', ru: 'Куркуфа, клёцки с зеленью' }
-  aliases: { en: [kurkufa, fosesse], ru: [] }
+  aliases: { en: [kurkufa, fosesse], ru: [куркуфа] }
   ingredients:
     { corn-flour-whole: 300, ethiopian-kale-raw: 250, onion: 60, sunflower-oil: 35, salt: 7, water: 500 }
   yieldGrams: 1000
@@ -495,6 +496,7 @@
   popularity: 16
 - id: waakye
   name: { en: Waakye, ru: 'Ваачи, рис с вигной' }
+  aliases: { en: [], ru: [ваачи] }
   ingredients: { white-rice-dry: 350, black-eyed-peas-dry: 170, salt: 7, water: 1100 }
   yieldGrams: 1400
   portions: { serving: 300 }
@@ -578,7 +580,7 @@
   popularity: 4
 - id: akara
   name: { en: Akara, ru: Акара }
-  aliases: { en: [acaraje, bean fritters], ru: [] }
+  aliases: { en: [bean fritters], ru: [] }
   ingredients: { black-eyed-peas-dry: 250, onion: 80, sunflower-oil: 80, salt: 5, water: 280 }
   yieldGrams: 590
   portions: { piece: 35 }
@@ -586,7 +588,8 @@
   popularity: 4
 - id: red-red
   name: { en: 'Red red, black-eyed pea stew', ru: 'Ред-ред, вигна с пальмовым маслом' }
-  aliases: { en: [black-eyed pea stew, cowpea stew, ewa riro, ewa agoyin, beans porridge], ru: [] }
+  aliases:
+    { en: [black-eyed pea stew, cowpea stew, ewa riro, ewa agoyin, beans porridge, red red], ru: [ред-ред] }
   ingredients: { black-eyed-peas-dry: 300, tomato: 200, onion: 150, palm-oil: 70, salt: 7, water: 850 }
   yieldGrams: 1200
   portions: { serving: 250 }
@@ -708,7 +711,7 @@
   popularity: 3
 - id: efo-riro
   name: { en: Efo riro, ru: 'Эфо риро, зелень с мясом' }
-  aliases: { en: [edikang ikong, afang soup, nigerian vegetable soup], ru: [] }
+  aliases: { en: [edikang ikong, afang soup, nigerian vegetable soup], ru: [эфо риро] }
   ingredients:
     { spinach: 600, beef-stewing-raw: 300, bell-pepper: 200, onion: 100, palm-oil: 90, salt: 8, water: 100 }
   yieldGrams: 1050
@@ -892,6 +895,7 @@
   popularity: 3
 - id: bunny-chow
   name: { en: Bunny chow, ru: 'Банни чау, карри в буханке' }
+  aliases: { en: [], ru: [банни чау] }
   ingredients:
     {
       white-bread: 170,
@@ -910,7 +914,7 @@
   popularity: 2
 - id: brik
   name: { en: Brik, ru: Брик }
-  aliases: { en: [brik with tuna, tunisian brick, tunisian brick with tuna, bourek], ru: [] }
+  aliases: { en: [brik with tuna, tunisian brick, bourek], ru: [] }
   ingredients: { filo-dough: 20, egg-raw: 50, tuna-canned: 20, potato-boiled: 25, sunflower-oil: 12 }
   yieldGrams: 115
   portions: { piece: 115 }
@@ -942,7 +946,7 @@
   popularity: 6
 - id: puff-puff
   name: { en: Puff-puff, ru: 'Пафф-пафф, пончики' }
-  aliases: { en: [bofrot, mikate], ru: [] }
+  aliases: { en: [bofrot, mikate], ru: [пафф-пафф] }
   ingredients: { wheat-flour: 300, sugar: 80, sunflower-oil: 70, dry-yeast: 6, salt: 2, water: 260 }
   yieldGrams: 610
   portions: { piece: 30 }
@@ -950,7 +954,7 @@
   popularity: 5
 - id: vetkoek
   name: { en: Vetkoek, ru: 'Феткук, жареная булочка' }
-  aliases: { en: [magwinya, amagwinya], ru: [] }
+  aliases: { en: [magwinya, amagwinya], ru: [феткук] }
   ingredients: { wheat-flour: 500, sugar: 25, sunflower-oil: 90, dry-yeast: 8, salt: 6, water: 330 }
   yieldGrams: 860
   portions: { piece: 80 }
@@ -958,7 +962,7 @@
   popularity: 3
 - id: chin-chin
   name: { en: Chin chin, ru: 'Чин-чин, жареное печенье' }
-  aliases: { en: [chinchin], ru: [] }
+  aliases: { en: [chinchin], ru: [чин-чин] }
   ingredients:
     { wheat-flour: 500, sugar: 110, margarine: 70, egg-raw: 50, milk-whole: 120, sunflower-oil: 90 }
   yieldGrams: 790
@@ -967,6 +971,7 @@
   popularity: 4
 - id: dabo-kolo
   name: { en: Dabo kolo, ru: 'Дабо коло, хрустящие кусочки теста' }
+  aliases: { en: [], ru: [дабо коло] }
   ingredients: { wheat-flour: 300, sugar: 20, sunflower-oil: 45, berbere: 5, salt: 4, water: 130 }
   yieldGrams: 360
   portions: { handful: 30 }
@@ -974,6 +979,7 @@
   popularity: 2
 - id: koeksister
   name: { en: Koeksister, ru: 'Куксистер, плетёнка в сиропе' }
+  aliases: { en: [], ru: [куксистер] }
   ingredients:
     { wheat-flour: 250, butter: 30, egg-raw: 50, milk-whole: 100, sunflower-oil: 80, sugar: 260, water: 80 }
   yieldGrams: 780
@@ -999,7 +1005,7 @@
   popularity: 2
 - id: thiakry
   name: { en: Thiakry, ru: 'Чакри, просо с йогуртом' }
-  aliases: { en: [degue, chakery, fura da nono], ru: [] }
+  aliases: { en: [degue, chakery, fura da nono], ru: [чакри] }
   ingredients: { millet-cooked: 300, yogurt-plain: 450, sugar: 60 }
   yieldGrams: 810
   portions: { cup: 220 }
@@ -1016,22 +1022,22 @@
   popularity: 4
 - id: mahewu
   name: { en: Mahewu, ru: 'Махеу, кислый напиток из кукурузы' }
-  aliases: { en: [mageu, maheu, amahewu, thobwa, munkoyo], ru: [] }
+  aliases: { en: [mageu, maheu, amahewu, thobwa, munkoyo], ru: [махеу] }
   ingredients: { cornmeal: 80, sugar: 40, water: 950 }
   yieldGrams: 1000
   portions: { glass: 250, bottle: 500 }
-  liquid: true
   art: milk
   popularity: 3
+  liquid: true
 - id: kunu
   name: { en: Kunu, ru: 'Куну, напиток из проса' }
-  aliases: { en: [kunun zaki, kunu zaki], ru: [] }
+  aliases: { en: [kunun zaki, kunu zaki], ru: [куну] }
   ingredients: { millet-flour: 80, sugar: 55, ginger: 8, water: 920 }
   yieldGrams: 1000
   portions: { glass: 250 }
-  liquid: true
   art: milk
   popularity: 2
+  liquid: true
 - id: coffee-leaf-tea
   name: { en: Coffee leaf tea, ru: Чай из кофейных листьев }
   aliases: { en: [kuti], ru: [] }

@@ -1,18 +1,6 @@
 - id: balkan-white-bread
   name: { en: Bulgarian white bread, ru: Хлеб белый болгарский }
-  aliases:
-    {
-      en:
-        [
-          bulgarian bread,
-          bulgarian wheat bread,
-          stara zagora bread,
-          stara zagora white wheat bread,
-          romanian white bread,
-          franzela,
-        ],
-      ru: [],
-    }
+  aliases: { en: [bulgarian bread, stara zagora bread, romanian white bread, franzela], ru: [] }
   ingredients: { wheat-flour: 1000, water: 600, fresh-yeast: 20, salt: 15 }
   yieldGrams: 1450
   portions: { slice: 35 }
@@ -20,8 +8,7 @@
   popularity: 4
 - id: dobrudzha-bread
   name: { en: Dobrudzha bread, ru: Хлеб «Добруджа» }
-  aliases:
-    { en: [dobrudja bread, dobroudja bread, dobrudja wheat bread, dobrudja wheat bread with bran], ru: [] }
+  aliases: { en: [dobrudja bread, dobroudja bread], ru: [] }
   ingredients: { wheat-flour: 800, whole-wheat-flour: 200, water: 630, fresh-yeast: 20, salt: 15 }
   yieldGrams: 1480
   portions: { slice: 35 }
@@ -97,16 +84,10 @@
   art: bread
   popularity: 4
 - id: covrig
-  name: { en: Romanian pretzel, ru: Ковриг румынский }
+  name: { en: Romanian pretzel, ru: Крендель румынский }
   aliases: { en: [covrig, covrigi], ru: [] }
   ingredients:
-    wheat-flour: 500
-    water: 280
-    sugar: 20
-    sunflower-oil: 20
-    poppy-seeds: 15
-    fresh-yeast: 15
-    salt: 12
+    { wheat-flour: 500, water: 280, sugar: 20, sunflower-oil: 20, poppy-seeds: 15, fresh-yeast: 15, salt: 12 }
   yieldGrams: 720
   portions: { piece: 80 }
   art: pretzel
@@ -174,7 +155,8 @@
   art: jar
   popularity: 5
 - id: zacusca
-  name: { en: Zacuscă, ru: Закуска из баклажанов румынская }
+  name: { en: Zacuscă, ru: Икра овощная по-румынски }
+  aliases: { en: [], ru: [закуска по-румынски] }
   ingredients: { eggplant: 1500, bell-pepper: 1000, onion: 500, passata: 400, sunflower-oil: 230, salt: 25 }
   yieldGrams: 2000
   portions: { spoon: 20 }

@@ -15,8 +15,8 @@
   art: rice
   popularity: 12
 - id: pelau
-  name: { en: Pelau, ru: Рис с курицей и горохом пелау }
-  aliases: { en: [chicken pelau, cook-up rice], ru: [] }
+  name: { en: Pelau, ru: 'Пелау, рис с курицей и горохом' }
+  aliases: { en: [chicken pelau, cook-up rice], ru: [пелау] }
   ingredients:
     {
       parboiled-rice-dry: 400,
@@ -112,8 +112,8 @@
   art: flatbread
   popularity: 4
 - id: dhalpuri
-  name: { en: Dhalpuri roti, ru: Лепёшка с горохом далпури }
-  aliases: { en: [dhalpuri, dhal puri, roti skin], ru: [] }
+  name: { en: Dhalpuri roti, ru: 'Далпури, лепёшка с горохом' }
+  aliases: { en: [dhalpuri, dhal puri, roti skin], ru: [далпури] }
   ingredients:
     { wheat-flour: 500, split-peas-cooked: 300, soybean-oil: 60, baking-powder: 12, salt: 8, water: 310 }
   yieldGrams: 1060
@@ -140,8 +140,8 @@
   art: burrito
   popularity: 7
 - id: doubles
-  name: { en: Trinidad doubles, ru: Лепёшки с нутом даблс }
-  aliases: { en: [bara and channa], ru: [] }
+  name: { en: Trinidad doubles, ru: 'Даблс, лепёшки с нутом' }
+  aliases: { en: [bara and channa], ru: [даблс] }
   ingredients:
     {
       wheat-flour: 300,
@@ -158,7 +158,7 @@
   art: stuffedFlatbread
   popularity: 6
 - id: ground-provisions
-  name: { en: Ground provisions, ru: Корнеплоды и зелёные бананы варёные }
+  name: { en: Ground provisions, ru: Корнеплоды варёные по-карибски }
   aliases: { en: [boiled provisions], ru: [] }
   ingredients: { yam-cooked: 200, taro-cooked: 200, sweet-potato-yellow-boiled: 200, plantain-cooked: 200 }
   yieldGrams: 800
@@ -328,11 +328,11 @@
   art: juice
   popularity: 6
 - id: mauby
-  name: { en: Mauby, ru: Напиток из коры моби }
-  aliases: { en: [mauby drink, mabi], ru: [] }
+  name: { en: Mauby, ru: 'Моби, карибский напиток из коры' }
+  aliases: { en: [mauby drink, mabi], ru: [моби] }
   ingredients: { water: 1000, brown-sugar: 115 }
   yieldGrams: 1115
   portions: { glass: 250 }
-  liquid: true
   art: juice
   popularity: 4
+  liquid: true

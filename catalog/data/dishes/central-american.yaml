@@ -1,6 +1,6 @@
 - id: arroz-tico
   name: { en: Costa Rican white rice, ru: Рис белый по-костарикански }
-  aliases: { en: [arroz blanco, arroz tico, white rice with sweet pepper], ru: [] }
+  aliases: { en: [arroz blanco, arroz tico], ru: [] }
   ingredients: { white-rice-dry: 400, bell-pepper: 40, onion: 40, sunflower-oil: 25, salt: 7, water: 720 }
   yieldGrams: 1120
   portions: { serving: 170, cup: 160 }
@@ -58,8 +58,8 @@
   art: plate
   popularity: 3
 - id: chifrijo
-  name: { en: Chifrijo, ru: Рис с фасолью и жареной свининой }
-  aliases: { en: [], ru: [] }
+  name: { en: Chifrijo, ru: 'Чифрихо, рис с фасолью и жареной свининой' }
+  aliases: { en: [], ru: [чифрихо] }
   ingredients:
     {
       arroz-tico: 110,
@@ -70,11 +70,11 @@
       tortilla-chips: 15,
     }
   yieldGrams: 395
-  portions: { bowl: 395 }
+  portions: { bowl: 400 }
   art: bowl
   popularity: 3
 - id: baleada
-  name: { en: Baleada, ru: Лепёшка с фасолью и сыром балеада }
+  name: { en: Baleada, ru: 'Балеада, лепёшка с фасолью и сыром' }
   aliases: { en: [], ru: [балеада] }
   ingredients: { flour-tortilla: 70, frijoles-molidos: 50, queso-seco: 15, crema-mexicana: 15 }
   yieldGrams: 150
@@ -115,7 +115,7 @@
   art: dumpling
   popularity: 3
 - id: picadillo-papa
-  name: { en: Potato picadillo, ru: Картофель рубленый тушёный с фаршем }
+  name: { en: Potato picadillo, ru: Пикадильо из картофеля с фаршем }
   aliases: { en: [picadillo de papa, potato picadillo with meat], ru: [] }
   ingredients:
     {
@@ -132,16 +132,16 @@
   art: panDish
   popularity: 4
 - id: picadillo-chayote
-  name: { en: Chayote picadillo, ru: Чайот рубленый тушёный с кукурузой }
-  aliases: { en: [picadillo de chayote, chayote hash, chayote with vegetables], ru: [] }
+  name: { en: Chayote picadillo, ru: Пикадильо из чайота с кукурузой }
+  aliases: { en: [picadillo de chayote, chayote hash], ru: [] }
   ingredients: { chayote: 700, corn-raw: 120, onion: 60, bell-pepper: 40, margarine: 25, salt: 6 }
   yieldGrams: 820
   portions: { serving: 120 }
   art: panDish
   popularity: 3
 - id: picadillo-platano
-  name: { en: Green plantain picadillo, ru: Плантан зелёный рубленый тушёный }
-  aliases: { en: [picadillo de platano, plantain hash, plantain with vegetables], ru: [] }
+  name: { en: Green plantain picadillo, ru: Пикадильо из зелёного плантана }
+  aliases: { en: [picadillo de platano, plantain hash], ru: [] }
   ingredients:
     { plantain-cooked: 600, onion: 70, bell-pepper: 50, tomato: 60, sunflower-oil: 25, salt: 6, water: 100 }
   yieldGrams: 820
@@ -149,7 +149,7 @@
   art: panDish
   popularity: 2
 - id: picadillo-vainica
-  name: { en: Green bean picadillo, ru: Фасоль стручковая рубленая с морковью и фаршем }
+  name: { en: Green bean picadillo, ru: Пикадильо из стручковой фасоли с фаршем }
   aliases: { en: [picadillo de vainica], ru: [] }
   ingredients:
     { green-beans-raw: 450, carrot: 200, beef-ground-raw: 150, onion: 60, sunflower-oil: 20, salt: 6 }
@@ -221,8 +221,8 @@
   art: steak
   popularity: 5
 - id: pepian
-  name: { en: Pepián, ru: Курица в соусе из тыквенных семечек }
-  aliases: { en: [pepian de pollo, chicken pipian], ru: [] }
+  name: { en: Pepián, ru: 'Пепиан, курица в соусе из тыквенных семечек' }
+  aliases: { en: [pepian de pollo, chicken pipian], ru: [пепиан] }
   ingredients:
     {
       chicken-thigh-raw: 700,
@@ -247,7 +247,7 @@
   aliases: { en: [yuca con chicharron], ru: [] }
   ingredients: { cassava: 180, water: 30, pork-rinds: 40, cabbage: 70, tomato: 30, lime-juice: 10, salt: 2 }
   yieldGrams: 362
-  portions: { serving: 362 }
+  portions: { serving: 360 }
   art: plate
   popularity: 2
 - id: queso-frito
@@ -288,10 +288,10 @@
   aliases: { en: [pinolillo drink, pinolillo with water, tiste], ru: [пинолильо] }
   ingredients: { pinolillo-powder: 20, sugar: 18, water: 240 }
   yieldGrams: 278
-  portions: { glass: 278 }
-  liquid: true
+  portions: { glass: 280 }
   art: milk
   popularity: 3
+  liquid: true
 - id: agua-dulce
   name: { en: Agua dulce, ru: Напиток горячий из тростникового сахара }
   aliases: { en: [aguadulce], ru: [] }

@@ -7,8 +7,8 @@
   art: corn
   popularity: 6
 - id: pancit-canton
-  name: { en: Pancit canton, ru: Лапша жареная пансит кантон }
-  aliases: { en: [pancit, pansit, filipino fried noodles], ru: [пансит] }
+  name: { en: Pancit canton, ru: 'Пансит кантон, жареная лапша' }
+  aliases: { en: [pancit, pansit, filipino fried noodles], ru: [пансит, пансит кантон] }
   ingredients:
     {
       egg-noodles-dry: 250,
@@ -25,8 +25,8 @@
   art: noodles
   popularity: 11
 - id: pancit-bihon
-  name: { en: Pancit bihon, ru: Рисовая лапша пансит бихон }
-  aliases: { en: [bihon guisado, pansit bihon], ru: [] }
+  name: { en: Pancit bihon, ru: 'Пансит бихон, жареная рисовая лапша' }
+  aliases: { en: [bihon guisado, pansit bihon], ru: [пансит бихон] }
   ingredients:
     {
       rice-noodles-dry: 250,
@@ -78,8 +78,8 @@
   art: stuffedFlatbread
   popularity: 8
 - id: tinola
-  name: { en: Chicken tinola, ru: Куриный суп с имбирём тинола }
-  aliases: { en: [tinola, tinolang manok], ru: [] }
+  name: { en: Chicken tinola, ru: 'Тинола, куриный суп с имбирём' }
+  aliases: { en: [tinola, tinolang manok], ru: [тинола] }
   ingredients:
     {
       chicken-raw: 550,
@@ -96,8 +96,8 @@
   art: stew
   popularity: 9
 - id: nilaga
-  name: { en: Beef nilaga, ru: Суп филиппинский нилага }
-  aliases: { en: [nilagang baka, bulalo], ru: [] }
+  name: { en: Beef nilaga, ru: 'Нилага, филиппинский суп с говядиной' }
+  aliases: { en: [nilagang baka, bulalo], ru: [нилага] }
   ingredients:
     {
       beef-brisket-raw: 500,
@@ -113,8 +113,8 @@
   art: stew
   popularity: 7
 - id: kare-kare
-  name: { en: Kare-kare, ru: Говядина в арахисовом соусе }
-  aliases: { en: [], ru: [] }
+  name: { en: Kare-kare, ru: 'Каре-каре, говядина в арахисовом соусе' }
+  aliases: { en: [], ru: [каре-каре] }
   ingredients:
     {
       beef-brisket-raw: 600,
@@ -132,8 +132,8 @@
   art: stew
   popularity: 7
 - id: kaldereta
-  name: { en: Kaldereta, ru: Говядина тушёная калдерета }
-  aliases: { en: [caldereta, mechado], ru: [] }
+  name: { en: Kaldereta, ru: 'Калдерета, тушёная говядина в томате' }
+  aliases: { en: [caldereta, mechado], ru: [калдерета] }
   ingredients:
     {
       beef-stewing-raw: 700,
@@ -152,8 +152,8 @@
   art: stew
   popularity: 7
 - id: afritada
-  name: { en: Chicken afritada, ru: Курица в томате афритада }
-  aliases: { en: [afritada, apritada], ru: [] }
+  name: { en: Chicken afritada, ru: 'Афритада, курица в томате' }
+  aliases: { en: [afritada, apritada], ru: [афритада] }
   ingredients:
     {
       chicken-raw: 650,
@@ -191,7 +191,7 @@
   art: stew
   popularity: 6
 - id: sisig
-  name: { en: Pork sisig, ru: Свинина рубленая сисиг }
+  name: { en: Pork sisig, ru: 'Сисиг, жареная рубленая свинина' }
   aliases: { en: [sisig], ru: [сисиг] }
   ingredients:
     {
@@ -232,7 +232,7 @@
   art: curry
   popularity: 5
 - id: beef-tapa
-  name: { en: Beef tapa, ru: Говядина маринованная жареная тапа }
+  name: { en: Beef tapa, ru: Говядина жареная по-филиппински }
   aliases: { en: [tapang baka], ru: [] }
   ingredients: { beef-lean-raw: 500, soy-sauce: 50, sugar: 25, garlic: 20, coconut-oil: 30 }
   yieldGrams: 420
@@ -258,8 +258,8 @@
   art: beans
   popularity: 9
 - id: pinakbet
-  name: { en: Pinakbet, ru: Овощи тушёные пинакбет }
-  aliases: { en: [pakbet], ru: [] }
+  name: { en: Pinakbet, ru: 'Пинакбет, тушёные овощи' }
+  aliases: { en: [pakbet], ru: [пинакбет] }
   ingredients:
     {
       butternut-squash-raw: 250,
@@ -293,6 +293,15 @@
   portions: { piece: 120 }
   art: eggplant
   popularity: 7
+- id: cassava-cake-filipino
+  name: { en: Filipino cassava cake, ru: Пирог из маниока филиппинский }
+  aliases: { en: [cassava bibingka], ru: [] }
+  ingredients:
+    { cassava: 900, coconut-milk-canned: 400, milk-condensed: 390, egg-raw: 100, sugar: 60, butter: 30 }
+  yieldGrams: 1650
+  portions: { slice: 80 }
+  art: cake
+  popularity: 5
 - id: ampalaya-egg
   name: { en: Bitter melon with egg, ru: Горькая тыква с яйцом }
   aliases: { en: [ginisang ampalaya, ampalaya with egg, bitter gourd with egg], ru: [] }

@@ -176,7 +176,7 @@
       salt: 2,
     }
   yieldGrams: 310
-  portions: { serving: 310, piece: 103 }
+  portions: { serving: 310, piece: 100 }
   art: burrito
   popularity: 3
 - id: tortilla-soup
@@ -222,6 +222,31 @@
   portions: { serving: 180 }
   art: panDish
   popularity: 4
+- id: barbacoa
+  name: { en: Barbacoa, ru: Мясо томлёное барбакоа }
+  aliases: { en: [], ru: [барбакоа] }
+  ingredients: { lamb-raw: 500, goat-meat-raw: 500, onion: 60, salt: 10 }
+  yieldGrams: 760
+  portions: { serving: 120 }
+  art: meatOnBone
+  popularity: 7
+- id: carne-al-pastor
+  name: { en: Al pastor pork, ru: Свинина аль пастор }
+  aliases: { en: [al pastor, carne al pastor], ru: [] }
+  ingredients:
+    {
+      pork-shoulder-raw: 500,
+      pork-lean-raw: 400,
+      pineapple: 120,
+      onion: 60,
+      chili-dried: 20,
+      sunflower-oil: 15,
+      salt: 10,
+    }
+  yieldGrams: 800
+  portions: { serving: 120 }
+  art: skewer
+  popularity: 6
 - id: pork-salsa-verde
   name: { en: Pork in salsa verde, ru: Свинина в зелёном соусе }
   aliases: { en: [chile verde, puerco en salsa verde, pork in green sauce], ru: [] }

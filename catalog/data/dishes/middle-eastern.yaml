@@ -29,7 +29,7 @@
 
 - id: pogaca
   name: { en: Poğaça, ru: 'Погача, турецкая булочка с сыром' }
-  aliases: { en: [pogaca, acma], ru: [] }
+  aliases: { en: [pogaca, acma], ru: [погача] }
   ingredients:
     {
       wheat-flour: 500,
@@ -549,7 +549,7 @@
     }
   yieldGrams: 1250
   portions: { piece: 100 }
-  art: meatOnBone
+  art: panDish
   popularity: 6
 - id: kafta-potatoes
   name: { en: Kafta with potatoes, ru: Кефта с картофелем }
@@ -624,11 +624,7 @@
 
 - id: shawarma-beef
   name: { en: Beef shawarma, ru: Шаурма с говядиной }
-  aliases:
-    {
-      en: [lamb shawarma, beef shawarma sandwich, sandwich with beef shawarma, shawarma with beef],
-      ru: [шаурма с бараниной],
-    }
+  aliases: { en: [lamb shawarma, beef shawarma sandwich, shawarma with beef], ru: [шаурма с бараниной] }
   ingredients:
     { pita: 90, shawarma-meat-beef: 100, tomato: 35, onion: 15, pickles: 15, tahini: 15, lemon-juice: 5 }
   yieldGrams: 275
@@ -651,7 +647,7 @@
       mayonnaise: 20,
     }
   yieldGrams: 495
-  portions: { piece: 495 }
+  portions: { piece: 500 }
   art: potato
   popularity: 3
 
@@ -732,7 +728,7 @@
 
 - id: toum
   name: { en: Toum, ru: 'Тум, ливанский чесночный соус' }
-  aliases: { en: [lebanese garlic sauce], ru: [] }
+  aliases: { en: [lebanese garlic sauce], ru: [тум] }
   ingredients: { sunflower-oil: 400, garlic: 90, lemon-juice: 60, salt: 6, water: 50 }
   yieldGrams: 606
   portions: { spoon: 14 }

@@ -112,7 +112,7 @@
 
 - id: droo
   name: { en: Droo, ru: 'Дро, сладкая каша из сорго' }
-  aliases: { en: [sohlob], ru: [] }
+  aliases: { en: [sohlob], ru: [дро] }
   ingredients: { sorghum-flour: 80, milk-2: 500, sugar: 60, water: 300 }
   yieldGrams: 850
   portions: { bowl: 250 }
@@ -142,7 +142,7 @@
 
 - id: couscous-osban
   name: { en: Couscous with osban, ru: Кускус с колбасой осбан }
-  aliases: { en: [couscous with osbane, couscous with lamb osbane], ru: [] }
+  aliases: { en: [couscous with osbane], ru: [] }
   ingredients:
     {
       couscous-dry: 500,
@@ -221,20 +221,7 @@
 
 - id: nwasser
   name: { en: Nwasser with meat, ru: 'Нуассер, паровая паста с мясом' }
-  aliases:
-    {
-      en:
-        [
-          nwasser,
-          nouacer,
-          nouasser,
-          nouacer pasta,
-          nouacer pasta with lamb,
-          nouacer pasta with chicken,
-          trida,
-        ],
-      ru: [нуассер],
-    }
+  aliases: { en: [nwasser, nouacer, nouasser, nouacer pasta, trida], ru: [нуассер] }
   ingredients:
     {
       pasta-dry: 500,
@@ -648,7 +635,6 @@
     {
       en:
         [
-          chard stew,
           chard stew with lamb,
           chard stew with beef,
           spinach stew with lamb,
@@ -791,7 +777,7 @@
   popularity: 3
 
 - id: tajine-tunisian
-  name: { en: Tunisian tajine, ru: 'Тажин тунисский, яичная запеканка' }
+  name: { en: Tunisian tajine, ru: Тажин тунисский с яйцом }
   aliases: { en: [tunisian tagine, tajine malsouka], ru: [] }
   ingredients:
     {
@@ -1145,7 +1131,7 @@
 
 - id: fricassee-tunisian
   name: { en: Tunisian fricassé, ru: 'Фрикасе тунисское, жареная булочка с тунцом' }
-  aliases: { en: [tunisian fricassee, fricassee sandwich], ru: [] }
+  aliases: { en: [tunisian fricassee, fricassee sandwich], ru: [фрикасе тунисское] }
   ingredients:
     {
       wheat-flour: 35,
@@ -1255,7 +1241,7 @@
     }
   yieldGrams: 1240
   portions: { piece: 25 }
-  art: honey
+  art: cookie
   popularity: 3
 
 - id: sellou
@@ -1304,7 +1290,7 @@
 
 - id: assida-zgougou
   name: { en: Assida zgougou, ru: 'Асида згугу, крем из семян сосны' }
-  aliases: { en: [zgougou], ru: [згугу] }
+  aliases: { en: [zgougou], ru: [згугу, асида згугу] }
   ingredients:
     {
       pine-nuts: 170,

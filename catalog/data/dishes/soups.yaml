@@ -726,15 +726,17 @@
   popularity: 38
 - id: pho
   name: { en: Pho with beef, ru: Фо бо }
-  aliases: { en: [pho, pho bo, rice noodle soup with beef, rice noodles with beef soup], ru: [суп фо] }
+  aliases: { en: [pho, pho bo, rice noodle soup with beef], ru: [суп фо] }
   ingredients:
-    beef-stock: 380
-    rice-noodles-cooked: 180
-    beef-lean-raw: 80
-    bean-sprouts: 40
-    onion: 15
-    fish-sauce: 8
-    cilantro: 5
+    {
+      beef-stock: 380,
+      rice-noodles-cooked: 180,
+      beef-lean-raw: 80,
+      bean-sprouts: 40,
+      onion: 15,
+      fish-sauce: 8,
+      cilantro: 5,
+    }
   yieldGrams: 708
   portions: { bowl: 708 }
   art: stew

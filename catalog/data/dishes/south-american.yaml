@@ -151,6 +151,22 @@
   portions: { serving: 250 }
   art: rice
   popularity: 2
+- id: arroz-a-grega
+  name: { en: Arroz à grega, ru: Рис с овощами по-бразильски }
+  ingredients:
+    {
+      white-rice-cooked: 600,
+      carrot-boiled: 80,
+      green-peas-cooked: 60,
+      bell-pepper: 50,
+      raisins: 30,
+      butter: 25,
+      salt: 5,
+    }
+  yieldGrams: 840
+  portions: { serving: 150 }
+  art: rice
+  popularity: 2
 
 - id: fugazzeta
   name: { en: Fugazzeta, ru: Пицца с луком и сыром по-аргентински }
@@ -190,7 +206,7 @@
   popularity: 4
 
 - id: black-eyed-pea-salad
-  name: { en: Black-eyed pea salad, ru: Салат из фасоли чёрный глаз }
+  name: { en: Black-eyed pea salad, ru: Салат из фасоли «чёрный глаз» }
   aliases: { en: [cowpea salad], ru: [] }
   ingredients: { black-eyed-peas-cooked: 400, tomato: 150, onion: 60, olive-oil: 25, vinegar: 15, salt: 3 }
   yieldGrams: 650

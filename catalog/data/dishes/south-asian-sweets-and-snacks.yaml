@@ -26,15 +26,17 @@
   popularity: 4
 
 - id: batata-vada
-  name: { en: Batata vada, ru: Шарики картофельные в кляре }
-  aliases: { en: [bonda, aloo bonda, potato bonda, potato vada, aloo chop] }
+  name: { en: Batata vada, ru: 'Батата вада, картофель в кляре' }
+  aliases: { en: [bonda, aloo bonda, potato bonda, potato vada, aloo chop], ru: [батата вада] }
   ingredients:
-    potato-boiled: 400
-    chickpea-flour: 110
-    sunflower-oil: 60
-    green-chili-pepper: 10
-    salt: 6
-    water: 100
+    {
+      potato-boiled: 400,
+      chickpea-flour: 110,
+      sunflower-oil: 60,
+      green-chili-pepper: 10,
+      salt: 6,
+      water: 100,
+    }
   yieldGrams: 600
   portions: { piece: 55 }
   art: falafel
@@ -96,15 +98,10 @@
   popularity: 4
 
 - id: aloo-tikki
-  name: { en: Aloo tikki, ru: Котлета картофельная пряная }
-  aliases: { en: [aloo cutlet] }
+  name: { en: Aloo tikki, ru: 'Алу тикки, индийские картофельные биточки' }
+  aliases: { en: [aloo cutlet], ru: [алу тикки] }
   ingredients:
-    potato-boiled: 500
-    green-peas-cooked: 50
-    cornstarch: 25
-    sunflower-oil: 45
-    curry-powder: 6
-    salt: 6
+    { potato-boiled: 500, green-peas-cooked: 50, cornstarch: 25, sunflower-oil: 45, curry-powder: 6, salt: 6 }
   yieldGrams: 570
   portions: { piece: 60 }
   art: falafel
@@ -129,29 +126,33 @@
   name: { en: Dhokla, ru: Докла }
   aliases: { en: [khaman, khaman dhokla] }
   ingredients:
-    chickpea-flour: 150
-    yogurt-plain: 60
-    sugar: 20
-    sunflower-oil: 22
-    lemon-juice: 15
-    salt: 5
-    water: 240
+    {
+      chickpea-flour: 150,
+      yogurt-plain: 60,
+      sugar: 20,
+      sunflower-oil: 22,
+      lemon-juice: 15,
+      salt: 5,
+      water: 240,
+    }
   yieldGrams: 490
   portions: { piece: 35, serving: 140 }
-  art: cake
+  art: bread
   popularity: 6
 
 - id: besan-vadi
-  name: { en: Kothimbir vadi, ru: Ломтики из нутовой муки с кинзой }
-  aliases: { en: [vadi, besan vadi, alu vadi, patra, muthia] }
+  name: { en: Kothimbir vadi, ru: 'Котимбир вади, нутовые ломтики с кинзой' }
+  aliases: { en: [vadi, besan vadi, alu vadi, patra, muthia], ru: [котимбир вади] }
   ingredients:
-    chickpea-flour: 150
-    rice-flour: 20
-    cilantro: 100
-    sunflower-oil: 35
-    sesame-seeds: 10
-    salt: 5
-    water: 150
+    {
+      chickpea-flour: 150,
+      rice-flour: 20,
+      cilantro: 100,
+      sunflower-oil: 35,
+      sesame-seeds: 10,
+      salt: 5,
+      water: 150,
+    }
   yieldGrams: 400
   portions: { piece: 25 }
   art: falafel
@@ -208,20 +209,22 @@
   popularity: 6
 
 - id: puffed-rice-upma
-  name: { en: Puffed rice upma, ru: Рис воздушный тушёный с луком }
+  name: { en: Puffed rice upma, ru: Упма из воздушного риса }
   aliases:
-    en:
-      [
-        susla,
-        girmit,
-        uggani,
-        oggarane,
-        oggarani,
-        mandakki oggarane,
-        mandakki upma,
-        churmuri oggarane,
-        churmuri upma,
-      ]
+    {
+      en:
+        [
+          susla,
+          girmit,
+          uggani,
+          oggarane,
+          oggarani,
+          mandakki oggarane,
+          mandakki upma,
+          churmuri oggarane,
+          churmuri upma,
+        ],
+    }
   ingredients: { muri: 120, onion: 100, tomato: 60, peanuts: 20, sunflower-oil: 25, turmeric: 2, water: 140 }
   yieldGrams: 420
   portions: { serving: 150 }
@@ -337,8 +340,8 @@
   popularity: 3
 
 - id: khakhra
-  name: { en: Khakhra, ru: Лепёшка хрустящая кхакхра }
-  aliases: { en: [khakra] }
+  name: { en: Khakhra, ru: 'Кхакхра, хрустящая лепёшка' }
+  aliases: { en: [khakra], ru: [кхакхра] }
   ingredients: { whole-wheat-flour: 250, sunflower-oil: 28, salt: 5, water: 140 }
   yieldGrams: 268
   portions: { piece: 18 }
@@ -353,6 +356,14 @@
   portions: { handful: 15, piece: 4 }
   art: cracker
   popularity: 2
+- id: papad-fried
+  name: { en: 'Poppadom, fried', ru: Пападам жареный }
+  aliases: { en: [poppadom, papadum, papadam, pappadam, appalam, fried papad], ru: [пападам] }
+  ingredients: { papad-roasted: 10, sunflower-oil: 3 }
+  yieldGrams: 12.5
+  portions: { piece: 12 }
+  art: cracker
+  popularity: 12
 
 - id: roasted-chana
   name: { en: Roasted chana, ru: Нут жареный сухой }
@@ -433,7 +444,7 @@
   popularity: 5
 - id: khoa
   name: { en: Khoa, ru: 'Кхоа, молоко уваренное' }
-  aliases: { en: [khoya, mawa] }
+  aliases: { en: [khoya, mawa], ru: [кхоа] }
   ingredients: { milk-whole: 1000 }
   yieldGrams: 190
   portions: { spoon: 20 }
@@ -497,7 +508,7 @@
   popularity: 3
 
 - id: carrot-halwa
-  name: { en: Carrot halwa, ru: Халава морковная }
+  name: { en: Carrot halwa, ru: Халва морковная }
   aliases: { en: [gajar halwa, gajar ka halwa, gajrela] }
   ingredients: { carrot: 600, milk-whole: 400, khoa: 80, sugar: 130, ghee: 50, cashews: 20 }
   yieldGrams: 760
@@ -553,8 +564,8 @@
   popularity: 3
 
 - id: soan-papdi
-  name: { en: Soan papdi, ru: Халва слоёная соан папди }
-  aliases: { en: [son papdi, sohan papdi, patisa] }
+  name: { en: Soan papdi, ru: 'Соан папди, слоистая халва' }
+  aliases: { en: [son papdi, sohan papdi, patisa], ru: [соан папди] }
   ingredients: { chickpea-flour: 80, wheat-flour: 80, sugar: 220, ghee: 110, water: 80 }
   yieldGrams: 485
   portions: { piece: 22 }

@@ -57,46 +57,52 @@
 # Noodles
 - id: rice-noodle-soup-pork
   name: { en: Rice noodle soup with pork, ru: Суп с рисовой лапшой и свининой }
-  aliases: { en: [pork noodle soup, rice noodles with pork soup, hu tieu, kuay teow moo], ru: [] }
+  aliases: { en: [pork noodle soup, hu tieu, kuay teow moo], ru: [] }
   ingredients:
-    rice-noodles-flat: 170
-    pork-cooked: 50
-    bean-sprouts: 35
-    fish-sauce: 10
-    sugar: 3
-    sunflower-oil: 4
-    chicken-broth-packaged: 300
+    {
+      rice-noodles-flat: 170,
+      pork-cooked: 50,
+      bean-sprouts: 35,
+      fish-sauce: 10,
+      sugar: 3,
+      sunflower-oil: 4,
+      chicken-broth-packaged: 300,
+    }
   yieldGrams: 570
   portions: { bowl: 570 }
   art: noodles
   popularity: 5
 - id: khao-piak-sen
   name: { en: Khao piak sen, ru: 'Као пиак сен, густой суп с рисовой лапшой' }
-  aliases: { en: [khao piak, kao piak, banh canh], ru: [] }
+  aliases: { en: [khao piak, kao piak, banh canh], ru: [као пиак сен] }
   ingredients:
-    rice-flour: 40
-    tapioca-starch: 25
-    chicken-boiled: 45
-    green-onion: 8
-    fish-sauce: 8
-    sunflower-oil: 4
-    chicken-broth-packaged: 450
+    {
+      rice-flour: 40,
+      tapioca-starch: 25,
+      chicken-boiled: 45,
+      green-onion: 8,
+      fish-sauce: 8,
+      sunflower-oil: 4,
+      chicken-broth-packaged: 450,
+    }
   yieldGrams: 550
   portions: { bowl: 550 }
   art: noodles
   popularity: 4
 - id: khao-poon
   name: { en: Khao poon, ru: 'Као пун, рисовая вермишель в рыбном карри' }
-  aliases: { en: [kao poon, khanom jeen nam ya, fermented rice noodles with fish], ru: [] }
+  aliases: { en: [kao poon, khanom jeen nam ya, fermented rice noodles with fish], ru: [као пун] }
   ingredients:
-    rice-noodles-cooked: 220
-    white-fish-cooked: 35
-    coconut-milk-canned: 50
-    curry-paste: 12
-    cabbage: 30
-    bean-sprouts: 25
-    fish-sauce: 10
-    water: 140
+    {
+      rice-noodles-cooked: 220,
+      white-fish-cooked: 35,
+      coconut-milk-canned: 50,
+      curry-paste: 12,
+      cabbage: 30,
+      bean-sprouts: 25,
+      fish-sauce: 10,
+      water: 140,
+    }
   yieldGrams: 520
   portions: { bowl: 520 }
   art: noodles
@@ -119,15 +125,17 @@
   popularity: 5
 - id: khao-soi-lao
   name: { en: 'Khao soi, Lao', ru: 'Као сой по-лаосски, суп с лапшой и фаршем' }
-  aliases: { en: [kao soi, kao soi noodle soup, lao khao soi], ru: [] }
+  aliases: { en: [kao soi, kao soi noodle soup, lao khao soi], ru: [као сой по-лаосски] }
   ingredients:
-    rice-noodles-flat: 170
-    pork-ground-cooked: 40
-    tomato: 30
-    miso-paste: 10
-    sunflower-oil: 6
-    bean-sprouts: 25
-    chicken-broth-packaged: 290
+    {
+      rice-noodles-flat: 170,
+      pork-ground-cooked: 40,
+      tomato: 30,
+      miso-paste: 10,
+      sunflower-oil: 6,
+      bean-sprouts: 25,
+      chicken-broth-packaged: 290,
+    }
   yieldGrams: 570
   portions: { bowl: 570 }
   art: noodles
@@ -166,7 +174,7 @@
   popularity: 5
 - id: banh-cuon
   name: { en: Banh cuon, ru: 'Бань куон, рисовые блинчики со свининой' }
-  aliases: { en: [rice noodle rolls with pork, rice noodle sheet with pork], ru: [бань куон] }
+  aliases: { en: [rice noodle rolls with pork], ru: [бань куон] }
   ingredients: { rice-noodle-rolls: 200, pork-ground-cooked: 35, shallot: 10, sunflower-oil: 4 }
   yieldGrams: 245
   portions: { serving: 240, piece: 40 }
@@ -182,16 +190,18 @@
   popularity: 4
 - id: yum-woon-sen
   name: { en: 'Glass noodle salad, Thai', ru: 'Ям вун сен, острый салат с фунчозой' }
-  aliases: { en: [yum woon sen, spicy vermicelli salad, spicy noodle salad], ru: [] }
+  aliases: { en: [yum woon sen, spicy vermicelli salad, spicy noodle salad], ru: [ям вун сен] }
   ingredients:
-    glass-noodles-cooked: 140
-    pork-ground-cooked: 30
-    shrimp-cooked: 25
-    tomato: 30
-    onion: 20
-    lime-juice: 20
-    fish-sauce: 15
-    sugar: 7
+    {
+      glass-noodles-cooked: 140,
+      pork-ground-cooked: 30,
+      shrimp-cooked: 25,
+      tomato: 30,
+      onion: 20,
+      lime-juice: 20,
+      fish-sauce: 15,
+      sugar: 7,
+    }
   yieldGrams: 287
   portions: { serving: 250 }
   art: salad
@@ -232,7 +242,6 @@
           chinese cabbage soup,
           mustard leaves soup,
           ivy gourd soup,
-          ivygourd soup,
           gourd soup,
           fern soup,
           chayote soup,
@@ -241,21 +250,22 @@
       ru: [],
     }
   ingredients:
-    napa-cabbage: 200
-    mustard-greens: 150
-    garlic: 8
-    fish-sauce: 20
-    stock-cube: 6
-    sunflower-oil: 5
-    water: 700
+    {
+      napa-cabbage: 200,
+      mustard-greens: 150,
+      garlic: 8,
+      fish-sauce: 20,
+      stock-cube: 6,
+      sunflower-oil: 5,
+      water: 700,
+    }
   yieldGrams: 1000
   portions: { bowl: 250 }
   art: stew
   popularity: 4
 - id: clear-greens-soup-pork
   name: { en: Clear soup with greens and pork, ru: Прозрачный суп с зеленью и свининой }
-  aliases:
-    { en: [chinese cabbage soup with pork, gourd soup with pork, pork soup, kaeng jued, gaeng jued], ru: [] }
+  aliases: { en: [chinese cabbage soup with pork, gourd soup with pork, kaeng jued, gaeng jued], ru: [] }
   ingredients: { clear-greens-soup: 880, pork-ground-raw: 140 }
   yieldGrams: 1000
   portions: { bowl: 250 }
@@ -269,7 +279,6 @@
         [
           spicy fish soup,
           catfish soup,
-          perch soup,
           tilapia soup,
           snakehead soup,
           kaeng som,
@@ -280,47 +289,53 @@
       ru: [кань чуа],
     }
   ingredients:
-    tilapia-raw: 300
-    tomato: 100
-    cabbage: 80
-    tamarind: 20
-    shallot: 25
-    fish-sauce: 30
-    chili-pepper: 8
-    water: 650
+    {
+      tilapia-raw: 300,
+      tomato: 100,
+      cabbage: 80,
+      tamarind: 20,
+      shallot: 25,
+      fish-sauce: 30,
+      chili-pepper: 8,
+      water: 650,
+    }
   yieldGrams: 1100
   portions: { bowl: 300 }
   art: stew
   popularity: 4
 - id: meat-soup-spicy
   name: { en: Hot and sour meat soup, ru: Остро-кислый мясной суп }
-  aliases: { en: [tom saap, tom zap, spicy pork soup, buffalo soup, spicy buffalo soup], ru: [] }
+  aliases: { en: [tom saap, tom zap, spicy pork soup, buffalo soup], ru: [] }
   ingredients:
-    beef-stewing-raw: 250
-    pork-raw: 100
-    tomato: 70
-    shallot: 30
-    lime-juice: 30
-    fish-sauce: 35
-    chili-pepper: 10
-    rice-flour: 8
-    water: 850
+    {
+      beef-stewing-raw: 250,
+      pork-raw: 100,
+      tomato: 70,
+      shallot: 30,
+      lime-juice: 30,
+      fish-sauce: 35,
+      chili-pepper: 10,
+      rice-flour: 8,
+      water: 850,
+    }
   yieldGrams: 1150
   portions: { bowl: 300 }
   art: stew
   popularity: 3
 - id: or-lam
   name: { en: Or lam, ru: 'Ор лам, лаосское рагу с баклажанами' }
-  aliases: { en: [aw lam, lao stew, kaeng om, gaeng om], ru: [] }
+  aliases: { en: [aw lam, lao stew, kaeng om, gaeng om], ru: [ор лам] }
   ingredients:
-    beef-stewing-raw: 250
-    eggplant: 250
-    yardlong-beans: 100
-    leafy-greens: 80
-    sticky-rice-steamed: 50
-    fish-sauce: 35
-    chili-pepper: 12
-    water: 600
+    {
+      beef-stewing-raw: 250,
+      eggplant: 250,
+      yardlong-beans: 100,
+      leafy-greens: 80,
+      sticky-rice-steamed: 50,
+      fish-sauce: 35,
+      chili-pepper: 12,
+      water: 600,
+    }
   yieldGrams: 1150
   portions: { bowl: 250 }
   art: stew
@@ -344,20 +359,16 @@
 # Meat, fish and soy
 - id: moo-ping
   name: { en: Moo ping, ru: 'Му пинг, тайские шашлычки из свинины' }
-  aliases: { en: [thai pork skewers, ping moo, pork satay], ru: [] }
+  aliases: { en: [thai pork skewers, ping moo, pork satay], ru: [му пинг] }
   ingredients:
-    pork-neck-raw: 500
-    brown-sugar: 35
-    oyster-sauce: 25
-    fish-sauce: 15
-    coconut-milk-canned: 40
+    { pork-neck-raw: 500, brown-sugar: 35, oyster-sauce: 25, fish-sauce: 15, coconut-milk-canned: 40 }
   yieldGrams: 430
   portions: { piece: 30, serving: 120 }
   art: skewer
   popularity: 4
 - id: beef-sun-dried-fried
   name: { en: 'Sun-dried beef, Lao', ru: Говядина вяленая по-лаосски }
-  aliases: { en: [grilled sundried beef, sien savanh], ru: [] }
+  aliases: { en: [sien savanh], ru: [] }
   ingredients: { beef-lean-raw: 500, sugar: 15, fish-sauce: 20, oyster-sauce: 15, sunflower-oil: 15 }
   yieldGrams: 270
   portions: { serving: 50 }
@@ -392,15 +403,10 @@
   art: hotDog
   popularity: 2
 - id: pork-balls
-  name: { en: 'Pork balls, boiled', ru: Шарики из свинины варёные }
+  name: { en: 'Pork balls, boiled', ru: Фрикадельки свиные по-тайски }
   aliases: { en: [pork balls, look chin], ru: [] }
   ingredients:
-    pork-lean-raw: 350
-    pork-ground-raw: 150
-    tapioca-starch: 40
-    fish-sauce: 15
-    sugar: 6
-    water: 70
+    { pork-lean-raw: 350, pork-ground-raw: 150, tapioca-starch: 40, fish-sauce: 15, sugar: 6, water: 70 }
   yieldGrams: 630
   portions: { piece: 12, serving: 70 }
   art: skewer
@@ -512,8 +518,7 @@
   popularity: 2
 - id: jeow
   name: { en: 'Chili dip, Lao', ru: 'Чео, лаосский соус из чили' }
-  aliases:
-    { en: [jeow, jaew, jeaw, nam prik, fresh chili sauce, ground chili sauce, chili dipping sauce], ru: [] }
+  aliases: { en: [jeow, jaew, jeaw, nam prik, chili dipping sauce], ru: [чео] }
   ingredients: { chili-pepper: 100, shallot: 30, garlic: 20, fish-sauce: 30, lime-juice: 15, sugar: 4 }
   yieldGrams: 185
   portions: { spoon: 15 }
@@ -529,31 +534,35 @@
   popularity: 2
 - id: jeow-bong
   name: { en: 'Sweet chili paste, Lao', ru: 'Чео бонг, сладкая паста из чили' }
-  aliases: { en: [jeow bong, nam prik pao, chili jam], ru: [] }
+  aliases: { en: [jeow bong, nam prik pao, chili jam], ru: [чео бонг] }
   ingredients:
-    chili-dried: 40
-    garlic: 60
-    shallot: 70
-    brown-sugar: 45
-    fish-sauce: 30
-    sunflower-oil: 35
-    water: 40
+    {
+      chili-dried: 40,
+      garlic: 60,
+      shallot: 70,
+      brown-sugar: 45,
+      fish-sauce: 30,
+      sunflower-oil: 35,
+      water: 40,
+    }
   yieldGrams: 250
   portions: { teaspoon: 6, spoon: 18 }
   art: jar
   popularity: 2
 - id: pon-pa
   name: { en: Mashed fish dip, ru: 'Пон па, толчёная рыба с чили' }
-  aliases: { en: [pon pa, pon pla, mashed fish with condiments, mashed catfish, mashed perch], ru: [] }
+  aliases: { en: [pon pa, pon pla], ru: [пон па] }
   ingredients:
-    catfish-cooked: 100
-    white-fish-cooked: 100
-    eggplant-cooked: 80
-    chili-pepper: 20
-    shallot: 25
-    green-onion: 15
-    fish-sauce: 25
-    water: 70
+    {
+      catfish-cooked: 100,
+      white-fish-cooked: 100,
+      eggplant-cooked: 80,
+      chili-pepper: 20,
+      shallot: 25,
+      green-onion: 15,
+      fish-sauce: 25,
+      water: 70,
+    }
   yieldGrams: 435
   portions: { serving: 80 }
   art: fish
@@ -568,7 +577,7 @@
   popularity: 3
 - id: nuoc-cham
   name: { en: Nuoc cham, ru: 'Ныок чам, вьетнамский соус' }
-  aliases: { en: [vietnamese dipping sauce], ru: [] }
+  aliases: { en: [vietnamese dipping sauce], ru: [ныок чам] }
   ingredients: { fish-sauce: 45, sugar: 40, lime-juice: 35, garlic: 8, chili-pepper: 5, water: 120 }
   yieldGrams: 253
   portions: { spoon: 15, serving: 45 }
@@ -650,15 +659,22 @@
 # Sweets
 - id: sago-coconut
   name: { en: Sago with coconut milk, ru: Саго с кокосовым молоком }
-  aliases: { en: [sago cooked with coconut milk, sago gula melaka], ru: [] }
+  aliases: { en: [sago gula melaka], ru: [] }
   ingredients: { sago-cooked: 300, coconut-milk-canned: 120, sugar: 55, water: 100 }
   yieldGrams: 575
   portions: { bowl: 180 }
   art: bowl
   popularity: 3
+- id: tofu-pudding
+  name: { en: Tau fu fah, ru: 'Тау фу фа, соевый пудинг с сиропом' }
+  aliases: { en: [tau huey, douhua], ru: [тау фу фа] }
+  ingredients: { silken-tofu: 250, sugar: 25, water: 25 }
+  yieldGrams: 300
+  portions: { bowl: 300 }
+  art: custard
+  popularity: 3
 - id: jobs-tears-coconut
-  name: { en: "Job's tears with coconut milk", ru: Коикс в сладком кокосовом молоке }
-  aliases: { en: ["job's tear seeds with coconut milk"], ru: [] }
+  name: { en: Job's tears with coconut milk, ru: Коикс в сладком кокосовом молоке }
   ingredients: { jobs-tears-dry: 100, coconut-milk-canned: 120, sugar: 65, water: 450 }
   yieldGrams: 650
   portions: { bowl: 180 }

@@ -448,6 +448,15 @@
   portions: { piece: 75 }
   art: carrot
   popularity: 10
+- id: potato-cutlet
+  name: { en: Potato cutlet, ru: Котлета картофельная }
+  aliases: { en: [potato patty], ru: [картофельные биточки] }
+  ingredients:
+    { potato-boiled: 700, egg-raw: 50, wheat-flour: 30, breadcrumbs: 40, sunflower-oil: 40, salt: 6 }
+  yieldGrams: 790
+  portions: { piece: 75 }
+  art: panDish
+  popularity: 20
 - id: lobio
   name: { en: Lobio, ru: Лобио }
   aliases: { en: [], ru: [тушёная фасоль] }

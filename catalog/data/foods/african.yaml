@@ -69,14 +69,10 @@
   popularity: 2
 - id: kita
   name: { en: 'Kita, wheat flatbread', ru: 'Кыта, пресная пшеничная лепёшка' }
-  aliases:
-    {
-      en: [kita, kitta, qita, kitcha, wheat kita, unleavened wheat bread, unleavened refined wheat bread],
-      ru: [],
-    }
+  aliases: { en: [kita, kitta, qita, kitcha, wheat kita, unleavened wheat bread], ru: [кыта] }
   per100:
     { kcal: 261, proteinGrams: 6.6, fatGrams: 2.8, carbsGrams: 53.8, fiberGrams: 2.7, sodiumMilligrams: 323 }
-  source: 'Ethiopian Food Composition Table, 2025, 010190'
+  source: Ethiopian Food Composition Table, 2025, 010190
   portions: { piece: 150 }
   art: flatbread
   diet: vegan
@@ -280,21 +276,21 @@
   diet: vegan
   popularity: 4
 - id: maize-grain-boiled
-  name: { en: 'Dried maize, boiled', ru: 'Зерно кукурузы сухое, отварное' }
+  name: { en: 'Dried maize, boiled', ru: Зерно кукурузы варёное }
   aliases: { en: [boiled maize grain, maize nifro], ru: [] }
   per100:
     { kcal: 114, proteinGrams: 2.6, fatGrams: 1.5, carbsGrams: 23.9, fiberGrams: 3, sodiumMilligrams: 6 }
-  source: 'Ethiopian Food Composition Table, 2025, 010156'
+  source: Ethiopian Food Composition Table, 2025, 010156
   portions: { serving: 200, cup: 165 }
   art: corn
   diet: vegan
   popularity: 3
 - id: green-maize-boiled
-  name: { en: 'Green maize, boiled', ru: Кукуруза полевая молодая варёная }
+  name: { en: 'Green maize, boiled', ru: Кукуруза несладкая варёная }
   aliases: { en: [green maize, green mealies, mealies, boiled field corn], ru: [] }
   per100:
     { kcal: 180, proteinGrams: 5.1, fatGrams: 1.7, carbsGrams: 38.5, fiberGrams: 4.8, sodiumMilligrams: 7 }
-  source: 'Ethiopian Food Composition Table, 2025, 010152'
+  source: Ethiopian Food Composition Table, 2025, 010152
   portions: { piece: 150, cup: 165 }
   art: corn
   diet: vegan
@@ -356,7 +352,7 @@
   diet: vegan
   popularity: 4
 - id: cocoyam-boiled
-  name: { en: 'Cocoyam, boiled', ru: Ксантосома варёная }
+  name: { en: 'Cocoyam, boiled', ru: Маланга варёная }
   aliases: { en: [matabala, macabo], ru: [] }
   # The figures are of the raw corm, whose weight boiling hardly changes.
   usda: '11991'
@@ -376,10 +372,10 @@
   popularity: 2
 - id: anchote
   name: { en: 'Anchote, boiled', ru: 'Анчоте, клубень варёный' }
-  aliases: { en: [anchote], ru: [] }
+  aliases: { en: [anchote], ru: [анчоте] }
   per100:
     { kcal: 66, proteinGrams: 1.2, fatGrams: 0.1, carbsGrams: 15.5, fiberGrams: 0.7, sodiumMilligrams: 1 }
-  source: 'Ethiopian Food Composition Table, 2025, 020033'
+  source: Ethiopian Food Composition Table, 2025, 020033
   portions: { serving: 150 }
   art: potato
   diet: vegan
@@ -396,10 +392,10 @@
   popularity: 8
 - id: shiro-tegabino
   name: { en: Shiro tegabino, ru: Широ густое }
-  aliases: { en: [tegabino, tegamino, thick shiro], ru: [] }
+  aliases: { en: [tegabino, tegamino], ru: [] }
   per100:
     { kcal: 157, proteinGrams: 3.9, fatGrams: 11.5, carbsGrams: 10.5, fiberGrams: 2.1, sodiumMilligrams: 344 }
-  source: 'Ethiopian Food Composition Table, 2025, 030091'
+  source: Ethiopian Food Composition Table, 2025, 030091
   portions: { serving: 200 }
   art: stew
   diet: vegan
@@ -430,10 +426,10 @@
   popularity: 6
 - id: kik-alicha
   name: { en: 'Kik alicha, mild split pea stew', ru: 'Кик алича, горох с куркумой' }
-  aliases: { en: [kik alicha, kik wot, ater kik], ru: [] }
+  aliases: { en: [kik alicha, kik wot, ater kik], ru: [кик алича] }
   per100:
     { kcal: 166, proteinGrams: 7.4, fatGrams: 8.5, carbsGrams: 16.8, fiberGrams: 3.5, sodiumMilligrams: 317 }
-  source: 'Ethiopian Food Composition Table, 2025, 030094'
+  source: Ethiopian Food Composition Table, 2025, 030094
   portions: { serving: 200 }
   art: stew
   diet: vegan
@@ -460,60 +456,60 @@
   popularity: 5
 - id: azifa
   name: { en: 'Azifa, Ethiopian lentil salad', ru: 'Азифа, салат из чечевицы' }
-  aliases: { en: [azifa], ru: [] }
+  aliases: { en: [azifa], ru: [азифа] }
   per100:
     { kcal: 122, proteinGrams: 6.6, fatGrams: 4.7, carbsGrams: 15.5, fiberGrams: 4.4, sodiumMilligrams: 423 }
-  source: 'Ethiopian Food Composition Table, 2025, 030102'
+  source: Ethiopian Food Composition Table, 2025, 030102
   portions: { serving: 150 }
   art: salad
   diet: vegan
   popularity: 2
 - id: dinich-wot
   name: { en: 'Dinich wot, spiced potato stew', ru: 'Динич вот, острый картофель' }
-  aliases: { en: [dinich wot, dinch wot, ethiopian potato stew], ru: [] }
+  aliases: { en: [dinich wot, dinch wot, ethiopian potato stew], ru: [динич вот] }
   per100:
     { kcal: 130, proteinGrams: 1.6, fatGrams: 8.6, carbsGrams: 12.5, fiberGrams: 1.6, sodiumMilligrams: 324 }
-  source: 'Ethiopian Food Composition Table, 2025, 020052'
+  source: Ethiopian Food Composition Table, 2025, 020052
   portions: { serving: 200 }
   art: stew
   diet: vegan
   popularity: 3
 - id: atkilt-wot
   name: { en: 'Atkilt wot, cabbage and potato stew', ru: 'Аткилт вот, капуста с картофелем' }
-  aliases: { en: [atkilt, atkilt wot, atakilt wat, tikil gomen], ru: [] }
+  aliases: { en: [atkilt, atkilt wot, atakilt wat, tikil gomen], ru: [аткилт вот] }
   per100:
     { kcal: 114, proteinGrams: 1.7, fatGrams: 6.6, carbsGrams: 13, fiberGrams: 2.1, sodiumMilligrams: 265 }
-  source: 'Ethiopian Food Composition Table, 2025, 040087'
+  source: Ethiopian Food Composition Table, 2025, 040087
   portions: { serving: 200 }
   art: stew
   diet: vegan
   popularity: 3
 - id: key-wot
   name: { en: 'Key wot, spiced beef stew', ru: 'Кей вот, острая тушёная говядина' }
-  aliases: { en: [key wot, key wat, siga wot, sega wat, zigni, ethiopian beef stew], ru: [] }
+  aliases: { en: [key wot, key wat, siga wot, sega wat, zigni, ethiopian beef stew], ru: [кей вот] }
   per100:
     { kcal: 234, proteinGrams: 11.6, fatGrams: 18.8, carbsGrams: 5.7, fiberGrams: 2.2, sodiumMilligrams: 350 }
-  source: 'Ethiopian Food Composition Table, 2025, 070148'
+  source: Ethiopian Food Composition Table, 2025, 070148
   portions: { serving: 200 }
   art: stew
   diet: omni
   popularity: 4
 - id: alicha-wot
   name: { en: 'Alicha wot, mild beef stew', ru: 'Алича вот, говядина с куркумой' }
-  aliases: { en: [alicha wot, siga alicha], ru: [] }
+  aliases: { en: [alicha wot, siga alicha], ru: [алича вот] }
   per100:
     { kcal: 195, proteinGrams: 10.9, fatGrams: 15.9, carbsGrams: 2.4, fiberGrams: 0.6, sodiumMilligrams: 245 }
-  source: 'Ethiopian Food Composition Table, 2025, 070149'
+  source: Ethiopian Food Composition Table, 2025, 070149
   portions: { serving: 200 }
   art: stew
   diet: omni
   popularity: 3
 - id: minchet-abish
   name: { en: Minchet abish, ru: 'Минчет абиш, острый тушёный фарш' }
-  aliases: { en: [minchet, minchet wot], ru: [] }
+  aliases: { en: [minchet, minchet wot], ru: [минчет абиш] }
   per100:
     { kcal: 204, proteinGrams: 8.1, fatGrams: 16.8, carbsGrams: 6.2, fiberGrams: 2.1, sodiumMilligrams: 374 }
-  source: 'Ethiopian Food Composition Table, 2025, 070159'
+  source: Ethiopian Food Composition Table, 2025, 070159
   portions: { serving: 200 }
   art: stew
   diet: omni
@@ -560,10 +556,10 @@
   popularity: 3
 - id: dulet
   name: { en: Dulet, ru: 'Дулет, жареные бараньи потроха' }
-  aliases: { en: [dullet], ru: [] }
+  aliases: { en: [dullet], ru: [дулет] }
   per100:
     { kcal: 304, proteinGrams: 23.2, fatGrams: 21.1, carbsGrams: 6.2, fiberGrams: 1.7, sodiumMilligrams: 504 }
-  source: 'Ethiopian Food Composition Table, 2025, 070151'
+  source: Ethiopian Food Composition Table, 2025, 070151
   portions: { serving: 180 }
   art: panDish
   diet: omni
@@ -590,10 +586,10 @@
   popularity: 3
 - id: gomen
   name: { en: 'Gomen, Ethiopian kale with oil', ru: 'Гомен, тушёная листовая капуста' }
-  aliases: { en: [gomen, gomen wot, fried ethiopian kale, ethiopian kale with oil], ru: [] }
+  aliases: { en: [gomen, gomen wot, fried ethiopian kale, ethiopian kale with oil], ru: [гомен] }
   per100:
     { kcal: 182, proteinGrams: 3.8, fatGrams: 16.1, carbsGrams: 7.5, fiberGrams: 4.3, sodiumMilligrams: 553 }
-  source: 'Ethiopian Food Composition Table, 2025, 040092'
+  source: Ethiopian Food Composition Table, 2025, 040092
   portions: { serving: 120 }
   art: leafyGreen
   diet: vegan
@@ -710,14 +706,14 @@
   popularity: 2
 - id: amasi
   name: { en: 'Amasi, fermented milk', ru: 'Амаси, сквашенное молоко' }
-  aliases: { en: [amasi, fermented milk, maas, mursik, maziwa lala, ergo, nono, mabisi], ru: [амаси] }
+  aliases: { en: [amasi, maas, mursik, maziwa lala, ergo, nono, mabisi], ru: [амаси] }
   per100: { kcal: 66, proteinGrams: 3.7, fatGrams: 4, carbsGrams: 3.8, fiberGrams: 0, sodiumMilligrams: 29 }
-  source: 'Ethiopian Food Composition Table, 2025, 100018'
+  source: Ethiopian Food Composition Table, 2025, 100018
   portions: { glass: 250, cup: 245 }
-  liquid: true
   art: milk
   diet: vegetarian
   popularity: 4
+  liquid: true
 - id: niter-kibbeh
   name: { en: 'Niter kibbeh, spiced butter', ru: Масло топлёное пряное }
   aliases: { en: [niter kibbeh, niter kibe, ethiopian butter], ru: [] }
@@ -739,15 +735,15 @@
   popularity: 3
 - id: atmit
   name: { en: 'Atmit, thin barley gruel', ru: 'Атмит, ячменный кисель' }
-  aliases: { en: [atmit], ru: [] }
+  aliases: { en: [atmit], ru: [атмит] }
   per100:
     { kcal: 46, proteinGrams: 0.6, fatGrams: 0.1, carbsGrams: 11.1, fiberGrams: 0.9, sodiumMilligrams: 186 }
-  source: 'Ethiopian Food Composition Table, 2025, 120033'
+  source: Ethiopian Food Composition Table, 2025, 120033
   portions: { cup: 240 }
-  liquid: true
   art: bowl
   diet: vegan
   popularity: 2
+  liquid: true
 - id: besso-drink
   name: { en: Besso drink, ru: Напиток из жареного ячменя }
   aliases: { en: [besso, beso, besso juice, beso drink], ru: [бесо] }
@@ -761,15 +757,15 @@
   popularity: 2
 - id: tella
   name: { en: 'Tella, Ethiopian beer', ru: 'Телла, эфиопское домашнее пиво' }
-  aliases: { en: [tella, talla], ru: [] }
+  aliases: { en: [tella, talla], ru: [телла] }
   per100: { kcal: 30, proteinGrams: 0.1, fatGrams: 0.1, carbsGrams: 0 }
-  source: 'Ethiopian Food Composition Table, 2025, 120021'
   alcoholGrams: 4.1
+  source: Ethiopian Food Composition Table, 2025, 120021
   portions: { glass: 330 }
-  liquid: true
   art: beer
   diet: vegan
   popularity: 2
+  liquid: true
 - id: tej
   name: { en: 'Tej, honey wine', ru: 'Тедж, эфиопская медовуха' }
   aliases: { en: [tej, tejj], ru: [тедж] }

@@ -47,7 +47,6 @@
           dry aptamil milk,
           dry formula,
           dry formula milk,
-          dry hipp milk,
           infant milk powder,
           baby milk powder,
         ],
@@ -84,7 +83,7 @@
           apple and pear puree,
           homogenized fruit,
         ],
-      ru: [фрутоняня],
+      ru: [фрутоняня, детское пюре],
     }
   usda: '03130'
   portions: { pack: 100, spoon: 17 }
@@ -94,10 +93,7 @@
 - id: baby-milk-cereal
   name: { en: 'Baby milk cereal, prepared', ru: Каша детская молочная }
   aliases:
-    {
-      en: [baby milk porridge, milk gruel, milky gruel, biscuit gruel, baby porridge, papilla, pappa lattea],
-      ru: [],
-    }
+    { en: [baby milk porridge, milk gruel, biscuit gruel, baby porridge, papilla, pappa lattea], ru: [] }
   per100:
     {
       kcal: 86,
@@ -115,17 +111,7 @@
   popularity: 7
 - id: baby-milk-cereal-fruit
   name: { en: 'Baby milk cereal with fruit, prepared', ru: Каша детская молочная с фруктами }
-  aliases:
-    {
-      en:
-        [
-          baby milk porridge with fruit,
-          milky gruel with fruit,
-          milky gruel with banana,
-          milk gruel with banana,
-        ],
-      ru: [],
-    }
+  aliases: { en: [baby milk porridge with fruit], ru: [] }
   usda: '03686'
   portions: { bowl: 180 }
   art: bowl
@@ -136,16 +122,12 @@
   aliases: { en: [baby rice cereal, infant rice cereal, crema di riso], ru: [] }
   usda: '03194'
   portions: { serving: 15, spoon: 2.5 }
-  art: bowl
+  art: grain
   diet: vegan
   popularity: 3
 - id: baby-biscuit
   name: { en: Baby biscuit, ru: Печенье детское }
-  aliases:
-    {
-      en: [baby cookie, infant biscuit, "children's biscuit", baby food biscuit, plasmon, plasmon biscuit],
-      ru: [],
-    }
+  aliases: { en: [baby cookie, infant biscuit, children's biscuit, plasmon, plasmon biscuit], ru: [] }
   per100:
     {
       kcal: 439,
@@ -190,12 +172,11 @@
   diet: omni
   popularity: 4
 - id: baby-dinner
-  name: { en: Baby meal in a jar, ru: Обед детский в баночке }
+  name: { en: Baby meal in a jar, ru: Пюре детское из овощей с мясом }
   aliases:
     {
       en:
         [
-          baby dinner,
           baby meal,
           toddler meal,
           veal puree with vegetables,

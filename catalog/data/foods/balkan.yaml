@@ -3,17 +3,7 @@
   name: { en: "Sirene, cow's milk", ru: Сирене из коровьего молока }
   aliases:
     {
-      en:
-        [
-          sirene,
-          sirene cheese,
-          telemea,
-          bulgarian white cheese,
-          brined cow cheese,
-          cow brine cheese,
-          briny cheese,
-          briny cow cheese,
-        ],
+      en: [sirene, sirene cheese, telemea, bulgarian white cheese, brined cow cheese, cow brine cheese],
       ru: [сирене, болгарская брынза, телемя],
     }
   per100:
@@ -33,11 +23,7 @@
   popularity: 7
 - id: sirene-sheep
   name: { en: "Sirene, sheep's milk", ru: Сирене из овечьего молока }
-  aliases:
-    {
-      en: [sheep sirene, sheep telemea, brined sheep cheese, sheep brine cheese, briny sheep cheese],
-      ru: [овечья брынза],
-    }
+  aliases: { en: [sheep sirene, sheep telemea, brined sheep cheese, sheep brine cheese], ru: [овечья брынза] }
   per100:
     {
       kcal: 285,
@@ -55,7 +41,7 @@
   popularity: 3
 - id: savory-dried
   name: { en: 'Summer savory, dried', ru: Чабер сушёный }
-  aliases: { en: [summer savory, savory spice, chubritsa, cimbru], ru: [чабер, чубрица] }
+  aliases: { en: [summer savory, chubritsa, cimbru], ru: [чабер, чубрица] }
   usda: '02039'
   portions: { teaspoon: 1.4 }
   art: herb

@@ -121,7 +121,7 @@
     }
   source: USDA FoodData Central 2708932
   portions: { serving: 150, cup: 204 }
-  art: pasta
+  art: salad
   diet: vegetarian
   popularity: 12
 - id: breadfruit-cooked
@@ -164,7 +164,7 @@
   name: { en: 'Chicken breast, floured and fried', ru: 'Куриная грудка, жаренная в муке' }
   aliases: { en: [floured chicken breast], ru: [] }
   usda: '05059'
-  portions: { piece: 196, serving: 120 }
+  portions: { piece: 170, serving: 120 }
   art: poultry
   diet: omni
   popularity: 8

@@ -167,10 +167,10 @@
   diet: vegetarian
   popularity: 6
 - id: snack-cake-filled
-  name: { en: Cream-filled snack cake, ru: Пирожное бисквитное с кремом в упаковке }
+  name: { en: Cream-filled snack cake, ru: Пирожное фабричное с кремом }
   aliases: { en: [snack cake, pastelillo, gansito, pinguinos, chocorroles], ru: [] }
   per100: { kcal: 424, proteinGrams: 6, fatGrams: 18, carbsGrams: 59.5, fiberGrams: 1.6 }
-  source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A14069'
+  source: Base de Alimentos de México, EFSA-format catalogue 1.02, A14069
   portions: { piece: 50 }
   art: cupcake
   diet: vegetarian
@@ -193,10 +193,10 @@
   diet: vegetarian
   popularity: 3
 - id: mazapan-peanut
-  name: { en: Mazapán, ru: Конфета арахисовая мексиканская }
+  name: { en: Peanut mazapán, ru: Конфета арахисовая мексиканская }
   aliases: { en: [mazapan de cacahuate], ru: [] }
   per100: { kcal: 510, proteinGrams: 12.5, fatGrams: 22.5, carbsGrams: 65 }
-  source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A03087'
+  source: Base de Alimentos de México, EFSA-format catalogue 1.02, A03087
   portions: { piece: 28 }
   art: candy
   diet: vegan
@@ -237,12 +237,12 @@
   diet: vegan
   popularity: 3
 - id: piloncillo
-  name: { en: Piloncillo, ru: Сахар тростниковый нерафинированный в брусках }
-  aliases: { en: [tapa de dulce, rapadura, hard brown cane sugar, panela, chancaca], ru: [пилонсильо] }
+  name: { en: Piloncillo, ru: 'Пилонсильо, тростниковый сахар' }
+  aliases: { en: [tapa de dulce, rapadura, panela, chancaca], ru: [пилонсильо] }
   per100: { kcal: 356, proteinGrams: 0.4, fatGrams: 0.5, carbsGrams: 90.6 }
-  source: 'INCAP, Tabla de composición de alimentos de Centroamérica, 3rd edition, 15027'
+  source: INCAP, Tabla de composición de alimentos de Centroamérica, 3rd edition, 15027
   portions: { spoon: 12, piece: 30 }
-  art: honey
+  art: candy
   diet: vegan
   popularity: 4
 - id: chocolate-mexican
@@ -274,14 +274,7 @@
   name: { en: 'Fruit drink powder, sugar-free', ru: Напиток фруктовый сухой без сахара }
   aliases:
     {
-      en:
-        [
-          sugar-free drink powder,
-          sugar-free drink mix,
-          drink powder with sweetener,
-          powdered drink base with sweetener,
-          clight powder,
-        ],
+      en: [sugar-free drink powder, sugar-free drink mix, drink powder with sweetener, clight powder],
       ru: [],
     }
   usda: '42055'
@@ -432,15 +425,15 @@
   diet: vegetarian
   popularity: 4
 - id: pozol
-  name: { en: Pozol drink, ru: Напиток из кукурузы и какао посоль }
+  name: { en: Pozol drink, ru: 'Посоль, напиток из кукурузы и какао' }
   aliases: { en: [pozol de cacao, tejate], ru: [] }
   per100: { kcal: 96, proteinGrams: 1.5, fatGrams: 3.8, carbsGrams: 14.3, fiberGrams: 0.5 }
-  source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A05163'
+  source: Base de Alimentos de México, EFSA-format catalogue 1.02, A05163
   portions: { glass: 300 }
-  liquid: true
   art: milk
   diet: vegan
   popularity: 2
+  liquid: true
 - id: licuado-banana
   name: { en: Banana licuado, ru: Коктейль молочный с бананом по-мексикански }
   aliases:
@@ -539,24 +532,6 @@
   art: meatOnBone
   diet: omni
   popularity: 10
-- id: barbacoa
-  name: { en: Barbacoa, ru: Мясо томлёное барбакоа }
-  aliases: { en: [], ru: [барбакоа] }
-  per100: { kcal: 193, proteinGrams: 10.2, fatGrams: 15.5, carbsGrams: 2.5, fiberGrams: 0.6 }
-  source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A21000'
-  portions: { serving: 120 }
-  art: meatOnBone
-  diet: omni
-  popularity: 7
-- id: carne-al-pastor
-  name: { en: Al pastor pork, ru: Свинина аль пастор }
-  aliases: { en: [al pastor, carne al pastor], ru: [] }
-  per100: { kcal: 169, proteinGrams: 11.9, fatGrams: 11.6, carbsGrams: 4.9, fiberGrams: 0.7 }
-  source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A21002'
-  portions: { serving: 120 }
-  art: skewer
-  diet: omni
-  popularity: 6
 - id: cecina
   name: { en: Mexican cecina, ru: Говядина солёная сесина }
   aliases: { en: [cecina de res, cecina de yecapixtla], ru: [] }
@@ -567,17 +542,17 @@
   diet: omni
   popularity: 3
 - id: chorizo-fresh-fried
-  name: { en: 'Mexican chorizo, fried', ru: Чоризо свежая жареная }
+  name: { en: 'Mexican chorizo, fried', ru: Чоризо мексиканская жареная }
   aliases: { en: [mexican chorizo, chorizo frito], ru: [] }
   per100: { kcal: 267, proteinGrams: 20.9, fatGrams: 20.3, carbsGrams: 0.1 }
-  source: 'INCAP, Tabla de composición de alimentos de Centroamérica, 3rd edition, 7040'
+  source: INCAP, Tabla de composición de alimentos de Centroamérica, 3rd edition, 7040
   portions: { serving: 50, piece: 60 }
   art: hotDog
   diet: omni
   popularity: 6
 - id: frijoles-refritos-home
-  name: { en: 'Refried beans, homemade', ru: Фасоль пережаренная домашняя }
-  aliases: { en: [mexican refried beans, restaurant refried beans, frijoles refritos caseros], ru: [] }
+  name: { en: 'Refried beans, homemade', ru: Пюре из фасоли жареное домашнее }
+  aliases: { en: [mexican refried beans, frijoles refritos caseros], ru: [] }
   usda: '36418'
   portions: { serving: 100, cup: 240 }
   art: beans
@@ -585,8 +560,7 @@
   popularity: 8
 - id: frijoles-molidos
   name: { en: Mashed red beans, ru: Пюре из красной фасоли жареное }
-  aliases:
-    { en: [frijoles molidos, frijoles volteados, frijoles licuados, ground beans, refried red beans], ru: [] }
+  aliases: { en: [frijoles molidos, frijoles volteados, frijoles licuados, refried red beans], ru: [] }
   usda: '16173'
   portions: { serving: 70, spoon: 15 }
   art: beans
@@ -638,19 +612,19 @@
   diet: vegan
   popularity: 5
 - id: taco-canasta
-  name: { en: Taco de canasta, ru: Тако из корзины на пару }
+  name: { en: Taco de canasta, ru: Тако де канаста }
   aliases: { en: [basket taco, taco sudado], ru: [] }
   per100: { kcal: 289, proteinGrams: 4.5, fatGrams: 17.4, carbsGrams: 29.1, fiberGrams: 1.2 }
-  source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A21056'
+  source: Base de Alimentos de México, EFSA-format catalogue 1.02, A21056
   portions: { piece: 50 }
   art: taco
   diet: omni
   popularity: 3
 - id: taco-dorado
-  name: { en: Taquitos, ru: Тако жареные трубочкой }
+  name: { en: Taquitos, ru: 'Такитос, жареные трубочки из тортильи' }
   aliases: { en: [flautas, tacos dorados, rolled tacos, taco tico], ru: [такитос, флаутас] }
   per100: { kcal: 264, proteinGrams: 9.7, fatGrams: 14.3, carbsGrams: 24.1, fiberGrams: 0.9 }
-  source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A20284'
+  source: Base de Alimentos de México, EFSA-format catalogue 1.02, A20284
   portions: { piece: 45 }
   art: taco
   diet: omni
@@ -674,37 +648,37 @@
   diet: omni
   popularity: 5
 - id: sope
-  name: { en: Sope with beans, ru: Лепёшка кукурузная с фасолью сопе }
-  aliases: { en: [sope, memela, picadita], ru: [] }
+  name: { en: Sope with beans, ru: 'Сопе, кукурузная лепёшка с фасолью' }
+  aliases: { en: [sope, memela, picadita], ru: [сопе] }
   per100: { kcal: 178, proteinGrams: 4.1, fatGrams: 10.2, carbsGrams: 16.8, fiberGrams: 2.1 }
-  source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A21050'
+  source: Base de Alimentos de México, EFSA-format catalogue 1.02, A21050
   portions: { piece: 90 }
   art: flatbread
   diet: vegetarian
   popularity: 5
 - id: gordita
-  name: { en: Gordita, ru: Лепёшка кукурузная с начинкой гордита }
+  name: { en: Gordita, ru: 'Гордита, кукурузная лепёшка с начинкой' }
   aliases: { en: [], ru: [гордита] }
   per100: { kcal: 263, proteinGrams: 6, fatGrams: 16.5, carbsGrams: 23.1, fiberGrams: 1.1 }
-  source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A21015'
+  source: Base de Alimentos de México, EFSA-format catalogue 1.02, A21015
   portions: { piece: 110 }
   art: stuffedFlatbread
   diet: omni
   popularity: 5
 - id: tlacoyo
-  name: { en: Tlacoyo, ru: Лепёшка кукурузная с фасолью тлакойо }
-  aliases: { en: [], ru: [] }
+  name: { en: Tlacoyo, ru: 'Тлакойо, кукурузная лепёшка с фасолью' }
+  aliases: { en: [], ru: [тлакойо] }
   per100: { kcal: 175, proteinGrams: 7.5, fatGrams: 5.4, carbsGrams: 23.7, fiberGrams: 4.2 }
-  source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A21067'
+  source: Base de Alimentos de México, EFSA-format catalogue 1.02, A21067
   portions: { piece: 100 }
   art: stuffedFlatbread
   diet: vegetarian
   popularity: 3
 - id: huarache
-  name: { en: Huarache with steak, ru: Лепёшка кукурузная с говядиной уараче }
-  aliases: { en: [huarache], ru: [] }
+  name: { en: Huarache with steak, ru: 'Уараче, кукурузная лепёшка с говядиной' }
+  aliases: { en: [huarache], ru: [уараче] }
   per100: { kcal: 151, proteinGrams: 7.2, fatGrams: 5.9, carbsGrams: 17.3, fiberGrams: 1.5 }
-  source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A21030'
+  source: Base de Alimentos de México, EFSA-format catalogue 1.02, A21030
   portions: { piece: 250 }
   art: flatbread
   diet: omni
@@ -799,19 +773,19 @@
   diet: omni
   popularity: 4
 - id: elote-preparado
-  name: { en: Mexican street corn, ru: Кукуруза в початке с майонезом и сыром }
-  aliases: { en: [elote, elote preparado, elote loco], ru: [] }
+  name: { en: Mexican street corn, ru: 'Элоте, кукуруза с майонезом и сыром' }
+  aliases: { en: [elote, elote preparado, elote loco], ru: [элоте] }
   per100: { kcal: 114, proteinGrams: 3.4, fatGrams: 3.9, carbsGrams: 19.8, fiberGrams: 2.6 }
-  source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A21006'
+  source: Base de Alimentos de México, EFSA-format catalogue 1.02, A21006
   portions: { piece: 160 }
   art: corn
   diet: vegetarian
   popularity: 7
 - id: esquites
-  name: { en: Esquites, ru: Кукуруза в стаканчике эскитес }
-  aliases: { en: [], ru: [] }
+  name: { en: Esquites, ru: 'Эскитес, кукуруза в стаканчике' }
+  aliases: { en: [], ru: [эскитес] }
   per100: { kcal: 96, proteinGrams: 3.3, fatGrams: 1.4, carbsGrams: 21.6, fiberGrams: 2.7 }
-  source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A21013'
+  source: Base de Alimentos de México, EFSA-format catalogue 1.02, A21013
   portions: { cup: 200 }
   art: corn
   diet: vegetarian
@@ -922,7 +896,7 @@
   diet: omni
   popularity: 6
 - id: picadillo-beef
-  name: { en: Beef picadillo, ru: Фарш тушёный с картофелем пикадильо }
+  name: { en: Beef picadillo, ru: 'Пикадильо, фарш с картофелем' }
   aliases: { en: [picadillo, picadillo de res, picadillo de carne], ru: [пикадильо] }
   per100:
     {
@@ -1058,7 +1032,7 @@
   popularity: 6
 - id: menudo-mexican
   name: { en: Mexican tripe soup, ru: Суп из рубца по-мексикански }
-  aliases: { en: [mexican menudo, menudo soup, pancita, sopa de mondongo], ru: [] }
+  aliases: { en: [mexican menudo, menudo soup, pancita, sopa de mondongo, menudo], ru: [] }
   usda: '36414'
   portions: { bowl: 400 }
   art: stew
@@ -1149,10 +1123,10 @@
   diet: vegan
   popularity: 3
 - id: jocote
-  name: { en: Jocote, ru: Момбин пурпурный }
-  aliases: { en: [red mombin, siriguela], ru: [] }
+  name: { en: Jocote, ru: 'Хокоте, мексиканская слива' }
+  aliases: { en: [red mombin, siriguela], ru: [хокоте] }
   per100: { kcal: 71, proteinGrams: 0.6, fatGrams: 0.6, carbsGrams: 17.9 }
-  source: 'INCAP, Tabla de composición de alimentos de Centroamérica, 3rd edition, 12066'
+  source: INCAP, Tabla de composición de alimentos de Centroamérica, 3rd edition, 12066
   portions: { piece: 15, handful: 75 }
   art: cherries
   diet: vegan

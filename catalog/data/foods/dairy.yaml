@@ -190,14 +190,14 @@
   popularity: 50
 - id: prostokvasha
   name: { en: Soured milk, ru: Простокваша }
-  aliases: { en: [prostokvasha, clabber, rayeb, raib], ru: [кислое молоко] }
+  aliases: { en: [prostokvasha, clabber, rayeb, raib, fermented milk], ru: [кислое молоко] }
   per100: { kcal: 63, proteinGrams: 2.7, fatGrams: 4, carbsGrams: 4.2 }
   source: 'Open Food Facts, prostokvasha: median of 4 products sold in Russia'
   portions: { glass: 250, cup: 244, spoon: 15 }
-  liquid: true
   art: milk
   diet: vegetarian
   popularity: 32
+  liquid: true
 - id: varenets
   name: { en: Varenets, ru: Варенец }
   aliases: { en: [], ru: [] }
@@ -569,7 +569,7 @@
   popularity: 52
 - id: curd-mass
   name: { en: Sweet curd mass, ru: Творожная масса }
-  aliases: { en: [], ru: [сырковая масса] }
+  aliases: { en: [sweet curd], ru: [сырковая масса] }
   per100: { kcal: 243, proteinGrams: 10.4, fatGrams: 13, carbsGrams: 21.7 }
   source: 'Open Food Facts, sweet curd mass: median of 35 products sold in Russia'
   portions: { serving: 100, pack: 180, spoon: 25 }

@@ -155,6 +155,15 @@
   art: coffee
   diet: vegan
   popularity: 66
+- id: espresso-double
+  name: { en: Double espresso, ru: Эспрессо двойной }
+  aliases: { en: [doppio], ru: [доппио] }
+  usda: '14210'
+  portions: { cup: 60 }
+  art: coffee
+  diet: vegan
+  popularity: 30
+  liquid: true
 - id: coffee-instant
   name: { en: 'Coffee, instant', ru: Кофе растворимый }
   aliases: { en: [], ru: [] }
@@ -212,22 +221,15 @@
   name: { en: Hot chocolate, ru: Какао на молоке }
   aliases:
     {
-      en:
-        [
-          hot cocoa,
-          cocoa with milk,
-          prepared cocoa powder,
-          drinking chocolate,
-          prepared drinking chocolate powder,
-        ],
+      en: [hot cocoa, cocoa with milk, prepared cocoa powder, drinking chocolate],
       ru: [какао, горячий шоколад],
     }
   usda: '01105'
   portions: { cup: 250 }
-  liquid: true
   art: coffee
   diet: vegetarian
   popularity: 54
+  liquid: true
 - id: hot-chocolate-instant
   name: { en: 'Hot chocolate, instant', ru: Какао растворимое на воде }
   aliases: { en: [], ru: [] }

@@ -18,7 +18,7 @@
   popularity: 15
 - id: bread-filipino-loaf
   name: { en: Filipino white bread, ru: Хлеб белый филиппинский }
-  aliases: { en: [pan amerikano, pinoy tasty, american loaf], ru: [] }
+  aliases: { en: [pan amerikano], ru: [] }
   per100:
     {
       kcal: 329,
@@ -305,8 +305,12 @@
   diet: vegetarian
   popularity: 4
 - id: sweet-potato-yellow-boiled
-  name: { en: 'Sweet potato, yellow, boiled', ru: Батат жёлтый варёный }
-  aliases: { en: [white sweet potato, purple sweet potato, kamote, boniato], ru: [] }
+  name: { en: 'Sweet potato, tropical, boiled', ru: Батат тропический варёный }
+  aliases:
+    {
+      en: [white sweet potato, purple sweet potato, kamote, boniato, yellow sweet potato],
+      ru: [белый батат, жёлтый батат],
+    }
   per100:
     {
       kcal: 128,
@@ -360,7 +364,7 @@
   popularity: 6
 - id: suman
   name: { en: Suman, ru: Клейкий рис в пальмовом листе }
-  aliases: { en: [suman sa ibos, sticky rice in coconut leaf, sticky rice wrapped in coconut leaf], ru: [] }
+  aliases: { en: [suman sa ibos, sticky rice in coconut leaf], ru: [] }
   per100:
     {
       kcal: 171,
@@ -482,24 +486,6 @@
   source: FNRI Philippine Food Composition Tables, online edition, A104
   portions: { slice: 80 }
   art: custard
-  diet: vegetarian
-  popularity: 5
-- id: cassava-cake-filipino
-  name: { en: Filipino cassava cake, ru: Пирог из маниока филиппинский }
-  aliases: { en: [cassava bibingka], ru: [] }
-  per100:
-    {
-      kcal: 181,
-      proteinGrams: 0.4,
-      fatGrams: 0.3,
-      carbsGrams: 44.1,
-      fiberGrams: 1.6,
-      sugarGrams: 23.9,
-      sodiumMilligrams: 26,
-    }
-  source: FNRI Philippine Food Composition Tables, online edition, B026
-  portions: { slice: 80 }
-  art: cake
   diet: vegetarian
   popularity: 5
 - id: banana-cue
@@ -638,8 +624,8 @@
   diet: vegetarian
   popularity: 4
 - id: lechon
-  name: { en: Lechon, ru: Поросёнок на вертеле лечон }
-  aliases: { en: [pork lechon, lechon baboy, litson], ru: [] }
+  name: { en: Lechon, ru: 'Лечон, поросёнок на вертеле' }
+  aliases: { en: [pork lechon, lechon baboy, litson], ru: [лечон] }
   per100:
     {
       kcal: 385,
@@ -675,7 +661,7 @@
   popularity: 7
 - id: lechon-paksiw
   name: { en: Lechon paksiw, ru: 'Свинина, тушённая с уксусом' }
-  aliases: { en: [paksiw na lechon, canned lechon, canned pork lechon], ru: [] }
+  aliases: { en: [paksiw na lechon], ru: [] }
   per100:
     {
       kcal: 214,
@@ -801,8 +787,8 @@
   diet: omni
   popularity: 6
 - id: tocino
-  name: { en: Pork tocino, ru: Свинина сладкая тосино }
-  aliases: { en: [tocino, sweet cured pork], ru: [] }
+  name: { en: Pork tocino, ru: 'Тосино, сладкая свинина' }
+  aliases: { en: [tocino], ru: [тосино] }
   per100:
     {
       kcal: 206,
@@ -873,7 +859,7 @@
   popularity: 4
 - id: egg-duck-salted
   name: { en: Salted duck egg, ru: Яйцо утиное солёное }
-  aliases: { en: [salted egg, itlog na maalat], ru: [] }
+  aliases: { en: [itlog na maalat], ru: [] }
   per100:
     {
       kcal: 192,
@@ -1034,7 +1020,7 @@
   popularity: 4
 - id: anchovies-dried
   name: { en: 'Anchovies, dried', ru: Анчоусы сушёные }
-  aliases: { en: [dilis, boiled dried anchovies, ikan bilis], ru: [] }
+  aliases: { en: [dilis, ikan bilis], ru: [] }
   per100: { kcal: 318, proteinGrams: 69, fatGrams: 4.7, carbsGrams: 0, fiberGrams: 0, sugarGrams: 0 }
   source: FNRI Philippine Food Composition Tables, online edition, G150
   portions: { serving: 15, spoon: 5 }
@@ -1044,17 +1030,7 @@
 - id: anchovies-fresh
   name: { en: 'Anchovies, fresh', ru: Хамса свежая }
   aliases: { en: [raw anchovies, boiled anchovies], ru: [] }
-  per100:
-    {
-      kcal: 69,
-      proteinGrams: 14.1,
-      fatGrams: 1.4,
-      carbsGrams: 0,
-      fiberGrams: 0,
-      sugarGrams: 0,
-      sodiumMilligrams: 120,
-    }
-  source: FNRI Philippine Food Composition Tables, online edition, G007
+  usda: '15001'
   portions: { serving: 80 }
   art: fish
   diet: omni
@@ -1079,7 +1055,7 @@
   popularity: 6
 - id: bagoong
   name: { en: Fermented fish paste, ru: Паста рыбная ферментированная }
-  aliases: { en: [bagoong, bagoong isda, ginamos, fish paste], ru: [] }
+  aliases: { en: [bagoong, bagoong isda, ginamos], ru: [] }
   per100:
     {
       kcal: 110,

@@ -125,7 +125,7 @@
   popularity: 80
 - id: tuna-canned-oil
   name: { en: 'Tuna, canned in oil', ru: Тунец в масле }
-  aliases: { en: [tuna fish in oil, canned tuna fish in oil, drained tuna in oil], ru: [] }
+  aliases: { en: [tuna fish in oil, canned tuna fish in oil], ru: [] }
   usda: '15119'
   portions: { can: 120, serving: 85 }
   art: cannedFood
@@ -338,7 +338,7 @@
   popularity: 30
 - id: mackerel-canned
   name: { en: 'Jack mackerel, canned', ru: Ставрида консервированная }
-  aliases: { en: [jack mackerel, tinned mackerel], ru: [ставрида консервированная] }
+  aliases: { en: [jack mackerel, tinned mackerel], ru: [] }
   usda: '15048'
   portions: { serving: 85, can: 190 }
   art: cannedFood
@@ -679,7 +679,7 @@
   popularity: 38
 - id: fish-battered
   name: { en: Fish in batter, ru: Рыба в кляре }
-  aliases: { en: [battered fish, breaded fish, fish and batter], ru: [] }
+  aliases: { en: [battered fish, breaded fish, fish and batter, fish fry], ru: [] }
   usda: '36033'
   portions: { piece: 150 }
   art: fish

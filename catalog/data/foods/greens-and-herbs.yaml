@@ -195,7 +195,7 @@
 
 - id: radicchio
   name: { en: Radicchio, ru: Радиккио }
-  aliases: { en: [red chicory, raw red chicory], ru: [радичио] }
+  aliases: { en: [red chicory], ru: [радичио] }
   usda: '11952'
   portions: { cup: 40 }
   art: leafyGreen

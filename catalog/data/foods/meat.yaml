@@ -423,7 +423,7 @@
   popularity: 26
 - id: pulled-pork
   name: { en: Pulled pork, ru: Рваная свинина }
-  aliases: { en: [barbecue pork], ru: [] }
+  aliases: { en: [barbecue pork, barbecue], ru: [] }
   usda: '22972'
   portions: { serving: 150, cup: 249 }
   art: steak

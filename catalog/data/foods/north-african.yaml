@@ -239,7 +239,6 @@
 
 - id: oily-fish-raw
   name: { en: 'Oily fish, raw', ru: Рыба жирная сырая }
-  aliases: { en: [raw blue fish], ru: [] }
   per100:
     { kcal: 164, proteinGrams: 19.33, fatGrams: 9.19, carbsGrams: 0, fiberGrams: 0, sodiumMilligrams: 99 }
   source: Table de composition des aliments tunisiens, INNTA 2007, Anchois, hareng, maquereau, sardine, crus

@@ -20,7 +20,7 @@
   popularity: 86
 - id: chicken-breast-grilled
   name: { en: 'Chicken breast, grilled', ru: Куриная грудка на гриле }
-  aliases: { en: [grilled chicken, air-fried chicken, fried chicken breast], ru: [] }
+  aliases: { en: [grilled chicken, air-fried chicken], ru: [] }
   usda: '05747'
   portions: { serving: 150, piece: 180 }
   art: poultry
@@ -28,7 +28,7 @@
   popularity: 84
 - id: chicken-breast-fried
   name: { en: 'Chicken breast, pan-fried', ru: Куриная грудка жареная }
-  aliases: { en: [], ru: [жареное куриное филе] }
+  aliases: { en: [fried chicken breast], ru: [жареное куриное филе] }
   usda: '05063'
   portions: { serving: 150, piece: 172 }
   art: poultry

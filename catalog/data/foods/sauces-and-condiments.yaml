@@ -28,7 +28,6 @@
 
 - id: fructose
   name: { en: Fructose, ru: Фруктоза }
-  aliases: { en: [fructose sweetener], ru: [] }
   usda: '43216'
   portions: { teaspoon: 4 }
   art: salt
@@ -433,7 +432,7 @@
 
 - id: barbecue-sauce
   name: { en: Barbecue sauce, ru: Соус барбекю }
-  aliases: { en: [bbq sauce, barbecue], ru: [] }
+  aliases: { en: [bbq sauce], ru: [] }
   usda: '06150'
   portions: { spoon: 17, pack: 25 }
   art: jar

@@ -43,9 +43,9 @@
 
 - id: pandebono
   name: { en: Pandebono, ru: 'Пандебоно, булочка сырная' }
-  aliases: { en: [pan de bono, colombian cheese bread], ru: [] }
+  aliases: { en: [pan de bono, colombian cheese bread], ru: [пандебоно] }
   per100: { kcal: 357, proteinGrams: 15.8, fatGrams: 10.1, carbsGrams: 50.7 }
-  source: 'Tabla de Composición de Alimentos Colombianos, 2018, food A070'
+  source: Tabla de Composición de Alimentos Colombianos, 2018, food A070
   portions: { piece: 50 }
   art: bread
   diet: vegetarian
@@ -124,10 +124,11 @@
   popularity: 8
 
 - id: cuscuz-paulista
-  name: { en: Cuscuz paulista, ru: Запеканка кукурузная по-сан-паульски }
+  name: { en: Cuscuz paulista, ru: 'Кускус паулиста, кукурузная запеканка' }
+  aliases: { en: [], ru: [кускус паулиста] }
   per100:
     { kcal: 142, proteinGrams: 2.6, fatGrams: 4.6, carbsGrams: 22.5, fiberGrams: 2.4, sodiumMilligrams: 236 }
-  source: 'TACO (NEPA-UNICAMP), 4th edition, food 534'
+  source: TACO (NEPA-UNICAMP), 4th edition, food 534
   portions: { slice: 120 }
   art: corn
   diet: omni
@@ -189,9 +190,9 @@
 
 - id: mote
   name: { en: 'Mote, boiled corn kernels', ru: 'Моте, зерно кукурузы варёное' }
-  aliases: { en: [mote, mote de maiz], ru: [] }
+  aliases: { en: [mote, mote de maiz], ru: [моте] }
   per100: { kcal: 103, proteinGrams: 2.6, fatGrams: 1.3, carbsGrams: 21.1 }
-  source: 'Tablas Peruanas de Composición de Alimentos, 2017, food A39'
+  source: Tablas Peruanas de Composición de Alimentos, 2017, food A39
   portions: { serving: 120 }
   art: corn
   diet: vegan
@@ -252,14 +253,13 @@
           brazilian beans,
           carioca beans,
           feijao carioca,
-          mulatto beans,
           purple beans,
           beans with broth,
         ],
       ru: [фейжан],
     }
   per100: { kcal: 97, proteinGrams: 5.8, fatGrams: 1.8, carbsGrams: 15.1, fiberGrams: 3.8 }
-  source: 'IBGE POF 2008-2009 composition tables, food 6303102'
+  source: IBGE POF 2008-2009 composition tables, food 6303102
   portions: { serving: 140, spoon: 17, cup: 240 }
   art: beans
   diet: vegan
@@ -386,16 +386,6 @@
   diet: omni
   popularity: 3
 
-- id: arroz-a-grega
-  name: { en: Arroz à grega, ru: Рис с овощами по-бразильски }
-  aliases: { en: [greek-style rice], ru: [] }
-  per100: { kcal: 92, proteinGrams: 2.2, fatGrams: 1.7, carbsGrams: 17.5, fiberGrams: 1 }
-  source: 'IBGE POF 2008-2009 composition tables, food 8505401'
-  portions: { serving: 150 }
-  art: rice
-  diet: vegetarian
-  popularity: 2
-
 - id: arroz-chaufa
   name: { en: Arroz chaufa, ru: Рис жареный по-перуански }
   aliases: { en: [chaufa, peruvian fried rice], ru: [чауфа] }
@@ -409,10 +399,10 @@
 
 # Meat and fish dishes
 - id: carne-de-sol
-  name: { en: Carne de sol, ru: Говядина солёная вяленая варёная }
-  aliases: { en: [carne seca, sun-dried meat, sun-dried beef], ru: [] }
+  name: { en: Carne de sol, ru: 'Карне-де-сол, бразильская солонина' }
+  aliases: { en: [carne seca, sun-dried meat, sun-dried beef], ru: [карне-де-сол] }
   per100: { kcal: 313, proteinGrams: 26.9, fatGrams: 21.9, carbsGrams: 0, sodiumMilligrams: 1943 }
-  source: 'TACO (NEPA-UNICAMP), 4th edition, food 384'
+  source: TACO (NEPA-UNICAMP), 4th edition, food 384
   portions: { serving: 80 }
   art: steak
   diet: omni
@@ -531,11 +521,11 @@
   popularity: 2
 
 - id: vatapa
-  name: { en: Vatapá, ru: 'Пюре из креветок, хлеба и кокоса' }
+  name: { en: Vatapá, ru: 'Ватапа, пюре из креветок с кокосом' }
   aliases: { en: [], ru: [ватапа] }
   per100:
     { kcal: 255, proteinGrams: 6, fatGrams: 23.2, carbsGrams: 9.7, fiberGrams: 1.7, sodiumMilligrams: 880 }
-  source: 'TACO (NEPA-UNICAMP), 4th edition, food 554'
+  source: TACO (NEPA-UNICAMP), 4th edition, food 554
   portions: { serving: 120 }
   art: curry
   diet: omni
@@ -585,10 +575,10 @@
 
 - id: causa
   name: { en: Causa rellena, ru: 'Кауса, закуска из картофеля с курицей' }
-  aliases: { en: [causa, causa limena, causa de pollo], ru: [] }
+  aliases: { en: [causa, causa limena, causa de pollo], ru: [кауса] }
   per100:
     { kcal: 129, proteinGrams: 4.5, fatGrams: 5.8, carbsGrams: 15.5, fiberGrams: 1.3, sodiumMilligrams: 285 }
-  source: 'Tablas Peruanas de Composición de Alimentos, 2017, food SE18A'
+  source: Tablas Peruanas de Composición de Alimentos, 2017, food SE18A
   portions: { serving: 200 }
   art: potato
   diet: omni
@@ -704,33 +694,33 @@
   popularity: 6
 
 - id: pastel-beef
-  name: { en: Pastel with beef, ru: Пастел жареный с мясом }
+  name: { en: Pastel with beef, ru: Пирожок бразильский жареный с мясом }
   aliases: { en: [pastel, pastel de carne, meat pastel, beef pastel], ru: [] }
   per100:
     { kcal: 388, proteinGrams: 10.1, fatGrams: 20.1, carbsGrams: 43.8, fiberGrams: 1, sodiumMilligrams: 1040 }
-  source: 'TACO (NEPA-UNICAMP), 4th edition, food 56'
+  source: TACO (NEPA-UNICAMP), 4th edition, food 56
   portions: { piece: 80 }
   art: dumpling
   diet: omni
   popularity: 4
 
 - id: pastel-cheese
-  name: { en: Pastel with cheese, ru: Пастел жареный с сыром }
+  name: { en: Pastel with cheese, ru: Пирожок бразильский жареный с сыром }
   aliases: { en: [pastel de queijo, cheese pastel], ru: [] }
   per100:
     { kcal: 422, proteinGrams: 8.7, fatGrams: 22.7, carbsGrams: 48.1, fiberGrams: 0.9, sodiumMilligrams: 821 }
-  source: 'TACO (NEPA-UNICAMP), 4th edition, food 58'
+  source: TACO (NEPA-UNICAMP), 4th edition, food 58
   portions: { piece: 80 }
   art: dumpling
   diet: vegetarian
   popularity: 3
 
 - id: empada
-  name: { en: Empada with chicken, ru: Корзиночка закрытая с курицей }
-  aliases: { en: [empada, empadinha, empadao], ru: [] }
+  name: { en: Empada with chicken, ru: 'Эмпада, пирожок с курицей' }
+  aliases: { en: [empada, empadinha, empadao], ru: [эмпада] }
   per100:
     { kcal: 358, proteinGrams: 6.9, fatGrams: 15.6, carbsGrams: 47.5, fiberGrams: 2.2, sodiumMilligrams: 525 }
-  source: 'TACO (NEPA-UNICAMP), 4th edition, food 389'
+  source: TACO (NEPA-UNICAMP), 4th edition, food 389
   portions: { piece: 55 }
   art: pie
   diet: omni
@@ -901,9 +891,9 @@
 
 - id: papa-amarilla
   name: { en: Peruvian yellow potato, ru: Картофель андский жёлтый }
-  aliases: { en: [papa amarilla, papa criolla, andean potato, andigena], ru: [] }
+  aliases: { en: [papa amarilla, papa criolla, andean potato], ru: [] }
   per100: { kcal: 101, proteinGrams: 2, fatGrams: 0.4, carbsGrams: 23.3, fiberGrams: 0.4 }
-  source: 'Tablas Peruanas de Composición de Alimentos, 2017, food U18'
+  source: Tablas Peruanas de Composición de Alimentos, 2017, food U18
   portions: { piece: 90 }
   art: potato
   diet: vegan
@@ -942,10 +932,10 @@
   popularity: 3
 
 - id: caigua
-  name: { en: Caigua, ru: Циклантера }
-  aliases: { en: [caihua, stuffing cucumber], ru: [] }
+  name: { en: Caigua, ru: 'Кайгуа, перуанский огурец' }
+  aliases: { en: [caihua, stuffing cucumber], ru: [кайгуа] }
   per100: { kcal: 15, proteinGrams: 0.5, fatGrams: 0.2, carbsGrams: 3.3 }
-  source: 'Tablas Peruanas de Composición de Alimentos, 2017, food B22'
+  source: Tablas Peruanas de Composición de Alimentos, 2017, food B22
   portions: { piece: 80 }
   art: cucumber
   diet: vegan
@@ -953,9 +943,9 @@
 
 - id: aji-amarillo
   name: { en: Ají amarillo, ru: Перец жёлтый острый перуанский }
-  aliases: { en: [capsicum baccatum, yellow chili pepper], ru: [] }
+  aliases: { en: [yellow chili pepper], ru: [] }
   per100: { kcal: 39, proteinGrams: 0.9, fatGrams: 0.7, carbsGrams: 8.8 }
-  source: 'Tablas Peruanas de Composición de Alimentos, 2017, food B3'
+  source: Tablas Peruanas de Composición de Alimentos, 2017, food B3
   portions: { piece: 35, spoon: 15 }
   art: chili
   diet: vegan
@@ -1026,9 +1016,10 @@
   popularity: 2
 
 - id: lucuma
-  name: { en: Lúcuma, ru: Лукума }
+  name: { en: Lúcuma, ru: 'Лукума, перуанский фрукт' }
+  aliases: { en: [], ru: [фрукт лукума] }
   per100: { kcal: 97, proteinGrams: 2.1, fatGrams: 0.2, carbsGrams: 34.9, fiberGrams: 10.2 }
-  source: 'Tablas Peruanas de Composición de Alimentos, 2017, food C35'
+  source: Tablas Peruanas de Composición de Alimentos, 2017, food C35
   portions: { piece: 120 }
   art: mango
   diet: vegan
@@ -1056,10 +1047,10 @@
 # Sweets
 - id: bolo-de-milho
   name: { en: Brazilian corn cake, ru: Кекс кукурузный }
-  aliases: { en: [corn cake, cornmeal cake, bolo de milho, bolo de fuba], ru: [] }
+  aliases: { en: [cornmeal cake, bolo de milho, bolo de fuba], ru: [] }
   per100:
     { kcal: 311, proteinGrams: 4.8, fatGrams: 12.4, carbsGrams: 45.1, fiberGrams: 0.7, sodiumMilligrams: 134 }
-  source: 'TACO (NEPA-UNICAMP), 4th edition, food 18'
+  source: TACO (NEPA-UNICAMP), 4th edition, food 18
   portions: { slice: 60 }
   art: cake
   diet: vegetarian
@@ -1196,11 +1187,11 @@
 
 - id: cafe-com-leite
   name: { en: Café com leite, ru: Кофе пополам с молоком }
-  aliases: { en: [cafe con leche, coffee with half milk], ru: [] }
+  aliases: { en: [cafe con leche], ru: [] }
   per100: { kcal: 31, proteinGrams: 1.7, fatGrams: 1.7, carbsGrams: 2.6, fiberGrams: 0.2 }
-  source: 'IBGE POF 2008-2009 composition tables, food 8501303'
+  source: IBGE POF 2008-2009 composition tables, food 8501303
   portions: { cup: 200 }
-  liquid: true
   art: coffee
   diet: vegetarian
   popularity: 6
+  liquid: true

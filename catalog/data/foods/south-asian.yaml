@@ -1,10 +1,10 @@
-# The Indian, Bangladeshi and Sri Lankan tables give available carbohydrate, so carbsGrams adds their fibre.
+# The Bangladeshi and Sri Lankan tables give available carbohydrate, so carbsGrams adds their fibre.
 
 # Grains
 
 - id: ragi-flour
-  name: { en: Ragi flour, ru: Мука из дагуссы }
-  aliases: { en: [ragi, nachni, nachni flour, kurakkan flour], ru: [мука раги] }
+  name: { en: Ragi flour, ru: Мука раги }
+  aliases: { en: [ragi, nachni, nachni flour, kurakkan flour], ru: [мука из дагуссы] }
   per100:
     { kcal: 320, proteinGrams: 6.2, fatGrams: 1.5, carbsGrams: 75.7, fiberGrams: 10.5, sodiumMilligrams: 3 }
   source: Ethiopian Food Composition Table, 2025, 010060
@@ -148,16 +148,6 @@
   diet: vegan
   popularity: 4
 
-- id: egg-hoppers
-  name: { en: Egg hoppers, ru: Хопперы с яйцом }
-  aliases: { en: [egg appam] }
-  per100: { kcal: 226, proteinGrams: 9.9, fatGrams: 5.2, carbsGrams: 38.5, fiberGrams: 1.3 }
-  source: 'Sri Lanka R5N study food composition table 2024, 11040001'
-  portions: { piece: 75 }
-  art: pancakes
-  diet: vegetarian
-  popularity: 3
-
 - id: puttu
   name: { en: Puttu, ru: Путту рисовый с кокосом }
   aliases: { en: [pittu, rice puttu, rice pittu] }
@@ -280,7 +270,7 @@
   popularity: 6
 
 - id: horse-gram-dry
-  name: { en: 'Horse gram, dry', ru: Долихос двуцветковый сухой }
+  name: { en: 'Horse gram, dry', ru: Бобы кулатха сухие }
   aliases: { en: [horse gram, kulthi, kollu, hurali] }
   # The figures are of moth beans, the closest food in SR28.
   usda: '16078'
@@ -309,31 +299,23 @@
   popularity: 6
 
 - id: papad-roasted
-  name: { en: 'Papad, roasted', ru: Пападам сухой обжарки }
+  name: { en: 'Papad, roasted', ru: Пападам без масла }
   aliases: { en: [papad, happala] }
   per100:
-    kcal: 371
-    proteinGrams: 25.6
-    fatGrams: 3.2
-    carbsGrams: 59.9
-    fiberGrams: 18.6
-    sugarGrams: 0
-    sodiumMilligrams: 1745
+    {
+      kcal: 371,
+      proteinGrams: 25.6,
+      fatGrams: 3.2,
+      carbsGrams: 59.9,
+      fiberGrams: 18.6,
+      sugarGrams: 0,
+      sodiumMilligrams: 1745,
+    }
   source: USDA FoodData Central 2707429
   portions: { piece: 10 }
   art: cracker
   diet: vegan
   popularity: 8
-
-- id: papad-fried
-  name: { en: 'Poppadom, fried', ru: Пападам жареный }
-  aliases: { en: [poppadom, papadum, papadam, pappadam, appalam, fried papad], ru: [пападам] }
-  per100: { kcal: 369, proteinGrams: 17.5, fatGrams: 16.9, carbsGrams: 48.2, fiberGrams: 9.1 }
-  source: 'Sri Lanka R5N study food composition table 2024, 11020001'
-  portions: { piece: 12 }
-  art: cracker
-  diet: vegan
-  popularity: 12
 
 # Vegetables and relishes
 
@@ -405,28 +387,26 @@
   popularity: 2
 
 - id: bitter-gourd-fry
-  name: { en: 'Bitter gourd, fried', ru: Момордика жареная }
+  name: { en: 'Bitter gourd, fried', ru: Горькая тыква жареная }
   aliases:
-    en:
-      [
-        karela fry,
-        karela bhaji,
-        karela sabzi,
-        karela palya,
-        bitter gourd fry,
-        bitter gourd bhaji,
-        bitter gourd sabzi,
-        bitter gourd palya,
-        korola bhaji,
-      ]
+    {
+      en:
+        [
+          karela fry,
+          karela bhaji,
+          karela sabzi,
+          karela palya,
+          bitter gourd fry,
+          bitter gourd bhaji,
+          bitter gourd sabzi,
+          bitter gourd palya,
+          korola bhaji,
+        ],
+      ru: [жареная момордика],
+    }
   per100:
-    kcal: 130
-    proteinGrams: 3.1
-    fatGrams: 9.1
-    carbsGrams: 11.2
-    fiberGrams: 4.1
-    sodiumMilligrams: 469
-  source: 'Food Composition Table for Bangladesh 2013, 03_0048'
+    { kcal: 130, proteinGrams: 3.1, fatGrams: 9.1, carbsGrams: 11.2, fiberGrams: 4.1, sodiumMilligrams: 469 }
+  source: Food Composition Table for Bangladesh 2013, 03_0048
   portions: { serving: 100 }
   art: curry
   diet: vegan
@@ -482,7 +462,7 @@
 
 - id: sweet-lime
   name: { en: Sweet lime, ru: Лайм сладкий }
-  aliases: { en: [mosambi, musambi, mosambi lime, musambi lime, sweet lemon], ru: [мосамби] }
+  aliases: { en: [mosambi, musambi, sweet lemon], ru: [мосамби] }
   per100: { kcal: 42, proteinGrams: 0.7, fatGrams: 0.5, carbsGrams: 9, fiberGrams: 0.5 }
   source: Food Composition Table for Bangladesh 2013, 08_0023
   portions: { piece: 130 }
@@ -538,8 +518,8 @@
   popularity: 3
 
 - id: wood-apple
-  name: { en: Wood apple, ru: Ферония }
-  aliases: { en: [woodapple, divul, kodbel] }
+  name: { en: Wood apple, ru: Деревянное яблоко }
+  aliases: { en: [woodapple, divul, kodbel], ru: [ферония] }
   per100: { kcal: 64, proteinGrams: 3.1, fatGrams: 0.4, carbsGrams: 13.8, fiberGrams: 3.5 }
   source: Food Composition Table for Bangladesh 2013, 08_0011
   portions: { serving: 100 }
@@ -571,7 +551,7 @@
 
 - id: catla-raw
   name: { en: 'Catla, raw', ru: Катля сырая }
-  aliases: { en: [raw katla] }
+  aliases: { en: [raw katla, catla] }
   # The figures are of common carp, of the same family.
   usda: '15008'
   portions: { serving: 120 }
@@ -590,7 +570,7 @@
   popularity: 3
 
 - id: pomfret-raw
-  name: { en: 'Pomfret, raw', ru: Памп серебристый сырой }
+  name: { en: 'Pomfret, raw', ru: Помфрет сырой }
   # The figures are of butterfish, of the same family.
   usda: '15007'
   portions: { serving: 120 }
@@ -602,9 +582,9 @@
 
 - id: mishti-doi
   name: { en: Mishti doi, ru: Йогурт сладкий бенгальский }
-  aliases: { en: [misti doi, sweet curd, sweetened curd, meetha dahi] }
+  aliases: { en: [misti doi, meetha dahi] }
   per100: { kcal: 94, proteinGrams: 3.2, fatGrams: 4, carbsGrams: 11.4, fiberGrams: 0, sodiumMilligrams: 51 }
-  source: 'Food Composition Table for Bangladesh 2013, 12_0003'
+  source: Food Composition Table for Bangladesh 2013, 12_0003
   portions: { serving: 100 }
   art: custard
   diet: vegetarian

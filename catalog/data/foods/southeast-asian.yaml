@@ -19,7 +19,7 @@
   popularity: 12
 - id: nasi-minyak
   name: { en: Nasi minyak, ru: 'Наси миньяк, рис с топлёным маслом' }
-  aliases: { en: [oily rice, nasi tomato], ru: [] }
+  aliases: { en: [oily rice, nasi tomato], ru: [наси миньяк] }
   per100: { kcal: 178, proteinGrams: 3.1, fatGrams: 5, carbsGrams: 30.1 }
   source: Nutrient Composition of Malaysian Foods, 1997, 221022
   portions: { serving: 245, cup: 160 }
@@ -28,6 +28,7 @@
   popularity: 3
 - id: nasi-dagang
   name: { en: Nasi dagang, ru: 'Наси даганг, клейкий кокосовый рис' }
+  aliases: { en: [], ru: [наси даганг] }
   per100: { kcal: 203, proteinGrams: 3.2, fatGrams: 4.9, carbsGrams: 36.6 }
   source: Nutrient Composition of Malaysian Foods, 1997, 221020
   portions: { serving: 250 }
@@ -36,7 +37,7 @@
   popularity: 2
 - id: nasi-campur
   name: { en: Nasi campur, ru: 'Наси чампур, рис с мясом и овощами' }
-  aliases: { en: [economy rice, cai fan, nasi rames], ru: [] }
+  aliases: { en: [economy rice, cai fan, nasi rames], ru: [наси чампур] }
   per100: { kcal: 123, proteinGrams: 6.2, fatGrams: 5, carbsGrams: 12.4 }
   source: Singapore HPB, SG FoodID, F05100032
   portions: { serving: 550 }
@@ -45,7 +46,7 @@
   popularity: 4
 - id: nasi-padang
   name: { en: Nasi padang, ru: 'Наси паданг, рис с карри и гарнирами' }
-  aliases: { en: [nasi kandar], ru: [] }
+  aliases: { en: [nasi kandar], ru: [наси паданг] }
   per100: { kcal: 189, proteinGrams: 11.8, fatGrams: 8.1, carbsGrams: 17.9 }
   source: Singapore HPB, SG FoodID, F05100093
   portions: { serving: 540 }
@@ -63,7 +64,7 @@
   popularity: 10
 - id: char-siu-rice
   name: { en: Char siu rice, ru: Рис со свининой чар сиу }
-  aliases: { en: [char siew rice, barbecue pork rice, barbeque pork rice, khao moo daeng], ru: [] }
+  aliases: { en: [char siew rice, barbecue pork rice, khao moo daeng], ru: [] }
   per100: { kcal: 170, proteinGrams: 8.8, fatGrams: 3.5, carbsGrams: 24.7 }
   source: Singapore HPB, SG FoodID, F05100013
   portions: { serving: 350 }
@@ -99,7 +100,7 @@
   popularity: 2
 - id: ketupat
   name: { en: Ketupat, ru: 'Кетупат, прессованный рис' }
-  aliases: { en: [lontong, nasi impit, compressed rice], ru: [лонтонг] }
+  aliases: { en: [lontong, nasi impit, compressed rice], ru: [лонтонг, кетупат] }
   per100: { kcal: 92, proteinGrams: 2.3, fatGrams: 0, carbsGrams: 20.8 }
   source: Singapore HPB, SG FoodID, F05100063
   portions: { piece: 95 }
@@ -146,7 +147,7 @@
 # Noodles
 - id: yellow-noodles
   name: { en: 'Yellow wheat noodles, fresh', ru: Лапша пшеничная жёлтая свежая }
-  aliases: { en: [yellow noodles, yellow mee, wet noodles, mee kuning], ru: [] }
+  aliases: { en: [yellow noodles, yellow mee, mee kuning], ru: [] }
   per100: { kcal: 207, proteinGrams: 4.5, fatGrams: 0.8, carbsGrams: 45.5 }
   source: Nutrient Composition of Malaysian Foods, 1997, 101062
   portions: { serving: 150 }
@@ -176,7 +177,7 @@
   aliases:
     {
       en: [fried kway teow, fried kuey teow, char kuey teow, kwetiau goreng, fried flat rice noodles],
-      ru: [],
+      ru: [чар квей теоу],
     }
   per100: { kcal: 189, proteinGrams: 5.5, fatGrams: 9.1, carbsGrams: 21.3 }
   source: Nutrient Composition of Malaysian Foods, 1997, 221007
@@ -195,7 +196,7 @@
   popularity: 7
 - id: hokkien-mee
   name: { en: Hokkien mee, ru: 'Хоккиен ми, жареная лапша с креветками' }
-  aliases: { en: [hokkien noodles], ru: [] }
+  aliases: { en: [hokkien noodles], ru: [хоккиен ми] }
   per100: { kcal: 149, proteinGrams: 5.4, fatGrams: 8, carbsGrams: 13.4 }
   source: Singapore HPB, SG FoodID, F05060064
   portions: { serving: 450 }
@@ -240,7 +241,7 @@
   popularity: 4
 - id: mee-rebus
   name: { en: Mee rebus, ru: 'Ми ребус, лапша в густом соусе' }
-  aliases: { en: [mee bandung, mee jawa, lor mee], ru: [] }
+  aliases: { en: [mee bandung, mee jawa, lor mee], ru: [ми ребус] }
   per100: { kcal: 113, proteinGrams: 4.2, fatGrams: 4.1, carbsGrams: 13.5 }
   source: Singapore HPB, SG FoodID, F05060084
   portions: { bowl: 550 }
@@ -249,6 +250,7 @@
   popularity: 3
 - id: mee-siam
   name: { en: Mee siam, ru: 'Ми сиам, вермишель в кисло-сладком бульоне' }
+  aliases: { en: [], ru: [ми сиам] }
   per100: { kcal: 110, proteinGrams: 3.2, fatGrams: 4.2, carbsGrams: 12.9 }
   source: Singapore HPB, SG FoodID, F05060085
   portions: { bowl: 600 }
@@ -266,7 +268,7 @@
   popularity: 4
 - id: curry-mee
   name: { en: Curry mee, ru: 'Карри ми, лапша в кокосовом карри' }
-  aliases: { en: [mee kari, curry noodles], ru: [] }
+  aliases: { en: [mee kari, curry noodles], ru: [карри ми] }
   per100: { kcal: 129, proteinGrams: 2.9, fatGrams: 9, carbsGrams: 9 }
   source: Nutrient Composition of Malaysian Foods, 1997, 221009
   portions: { bowl: 450 }
@@ -275,7 +277,7 @@
   popularity: 4
 - id: asam-laksa
   name: { en: Asam laksa, ru: 'Асам лакса, кислый рыбный суп с лапшой' }
-  aliases: { en: [assam laksa, penang laksa], ru: [] }
+  aliases: { en: [assam laksa, penang laksa], ru: [асам лакса] }
   per100: { kcal: 59, proteinGrams: 2.8, fatGrams: 0.7, carbsGrams: 10.5 }
   source: Singapore HPB, SG FoodID, F05060093
   portions: { bowl: 600 }
@@ -284,8 +286,7 @@
   popularity: 4
 - id: fish-ball-noodle-soup
   name: { en: Fish ball noodle soup, ru: Суп с лапшой и рыбными шариками }
-  aliases:
-    { en: [fishball noodle soup, fishball noodles, rice noodles with fish ball soup, kway teow soup], ru: [] }
+  aliases: { en: [fishball noodle soup, fishball noodles, kway teow soup], ru: [] }
   per100: { kcal: 64, proteinGrams: 4.2, fatGrams: 0.8, carbsGrams: 9.7 }
   source: Singapore HPB, SG FoodID, F05060057
   portions: { bowl: 600 }
@@ -303,7 +304,7 @@
   popularity: 4
 - id: ban-mian
   name: { en: Ban mian, ru: 'Бань мянь, суп с домашней лапшой и анчоусами' }
-  aliases: { en: [pan mee], ru: [] }
+  aliases: { en: [pan mee], ru: [бань мянь] }
   per100: { kcal: 76, proteinGrams: 3.2, fatGrams: 2.2, carbsGrams: 10.3 }
   source: Singapore HPB, SG FoodID, F05060005
   portions: { bowl: 650 }
@@ -332,7 +333,7 @@
 # Soups
 - id: soto-ayam
   name: { en: Soto ayam, ru: 'Сото аям, куриный суп с куркумой' }
-  aliases: { en: [soto], ru: [] }
+  aliases: { en: [soto], ru: [сото аям] }
   per100: { kcal: 38, proteinGrams: 3.4, fatGrams: 1.4, carbsGrams: 3.1 }
   source: Singapore HPB, SG FoodID, F05060121
   portions: { bowl: 400 }
@@ -341,6 +342,7 @@
   popularity: 4
 - id: bak-kut-teh
   name: { en: Bak kut teh, ru: 'Бак кут те, суп из свиных рёбер с травами' }
+  aliases: { en: [], ru: [бак кут те] }
   per100: { kcal: 143, proteinGrams: 9.6, fatGrams: 10.4, carbsGrams: 2.8 }
   source: Singapore HPB, SG FoodID, F06100018
   portions: { bowl: 400 }
@@ -358,7 +360,7 @@
   popularity: 3
 - id: sayur-lodeh
   name: { en: Vegetables in coconut milk, ru: Овощи в кокосовом молоке }
-  aliases: { en: [sayur lodeh, sayur lemak, vegetables cooked in coconut milk], ru: [] }
+  aliases: { en: [sayur lodeh, sayur lemak], ru: [] }
   per100: { kcal: 80, proteinGrams: 3.3, fatGrams: 5.3, carbsGrams: 4 }
   source: Singapore HPB, SG FoodID, F14080029
   portions: { bowl: 250 }
@@ -367,7 +369,7 @@
   popularity: 4
 - id: sayur-asem
   name: { en: Sayur asem, ru: 'Саюр асем, овощной суп с тамариндом' }
-  aliases: { en: [tamarind vegetable soup], ru: [] }
+  aliases: { en: [tamarind vegetable soup], ru: [саюр асем] }
   per100: { kcal: 29, proteinGrams: 0.7, fatGrams: 0.6, carbsGrams: 5 }
   source: Tabel Komposisi Pangan Indonesia, 2020, DP047
   portions: { bowl: 250 }
@@ -378,7 +380,7 @@
 # Meat, fish and soy
 - id: chicken-coconut-gravy
   name: { en: Chicken in coconut milk, ru: Курица в кокосовом молоке }
-  aliases: { en: [chicken cooked in coconut milk, ayam masak lemak, opor ayam, gulai ayam], ru: [] }
+  aliases: { en: [ayam masak lemak, opor ayam, gulai ayam], ru: [] }
   per100: { kcal: 164, proteinGrams: 12.1, fatGrams: 11.8, carbsGrams: 2.3 }
   source: Singapore HPB, SG FoodID, F11020004
   portions: { serving: 150 }
@@ -431,8 +433,8 @@
   diet: omni
   popularity: 5
 - id: pork-floss
-  name: { en: Pork floss, ru: Свиная стружка сушёная }
-  aliases: { en: [meat floss, rousong, moo yong], ru: [] }
+  name: { en: Pork floss, ru: 'Жоусун, сушёная свиная стружка' }
+  aliases: { en: [meat floss, rousong, moo yong], ru: [жоусун] }
   per100: { kcal: 392, proteinGrams: 32.3, fatGrams: 5.9, carbsGrams: 52.2 }
   source: Singapore HPB, SG FoodID, F06110004
   portions: { spoon: 10 }
@@ -449,8 +451,8 @@
   diet: omni
   popularity: 3
 - id: fish-balls
-  name: { en: Fish balls, ru: Шарики рыбные }
-  aliases: { en: [fishballs], ru: [] }
+  name: { en: Fish balls, ru: Фрикадельки рыбные азиатские }
+  aliases: { en: [fishballs], ru: [фишболы] }
   per100: { kcal: 75, proteinGrams: 10.3, fatGrams: 1.4, carbsGrams: 5.4 }
   source: Singapore HPB, SG FoodID, F03040010
   portions: { piece: 18, serving: 90 }
@@ -459,7 +461,7 @@
   popularity: 4
 - id: otak-otak
   name: { en: Otak-otak, ru: 'Отак-отак, рыбная паста в банановом листе' }
-  aliases: { en: [otah, fish custard, hor mok, mok pa], ru: [] }
+  aliases: { en: [otah, fish custard, hor mok, mok pa], ru: [отак-отак] }
   per100: { kcal: 98, proteinGrams: 5.8, fatGrams: 6.4, carbsGrams: 4.2 }
   source: Singapore HPB, SG FoodID, F03040011
   portions: { piece: 30, serving: 100 }
@@ -468,7 +470,7 @@
   popularity: 2
 - id: pempek
   name: { en: Pempek, ru: 'Пемпек, рыбные клёцки с тапиокой' }
-  aliases: { en: [empek-empek], ru: [] }
+  aliases: { en: [empek-empek], ru: [пемпек] }
   per100: { kcal: 173, proteinGrams: 7.2, fatGrams: 1.2, carbsGrams: 33.4 }
   source: Tabel Komposisi Pangan Indonesia, 2020, GP083
   portions: { piece: 60 }
@@ -487,7 +489,7 @@
   popularity: 3
 - id: asam-pedas
   name: { en: Asam pedas, ru: 'Асам педас, рыба в остро-кислом соусе' }
-  aliases: { en: [assam fish, fish in tamarind], ru: [] }
+  aliases: { en: [assam fish, fish in tamarind], ru: [асам педас] }
   per100: { kcal: 73, proteinGrams: 12.3, fatGrams: 2.2, carbsGrams: 1.2 }
   source: Singapore HPB, SG FoodID, F03020001
   portions: { serving: 150 }
@@ -514,7 +516,7 @@
   popularity: 2
 - id: prawns-sambal
   name: { en: Prawns in sambal, ru: Креветки в соусе самбал }
-  aliases: { en: [sambal prawns, sambal udang, shrimp fried with chili paste], ru: [] }
+  aliases: { en: [sambal prawns, sambal udang], ru: [] }
   per100: { kcal: 122, proteinGrams: 9.2, fatGrams: 7.6, carbsGrams: 4.2 }
   source: Singapore HPB, SG FoodID, F03060023
   portions: { serving: 100 }
@@ -531,7 +533,7 @@
   diet: omni
   popularity: 2
 - id: cockles
-  name: { en: 'Cockles, raw or blanched', ru: 'Сердцевидки, моллюски' }
+  name: { en: 'Cockles, raw or blanched', ru: Моллюски сердцевидки }
   aliases: { en: [cockles, kerang], ru: [] }
   per100: { kcal: 79, proteinGrams: 13.5, fatGrams: 0.7, carbsGrams: 4.7 }
   source: Singapore HPB, SG FoodID, F03050010
@@ -561,7 +563,7 @@
   popularity: 5
 - id: rojak
   name: { en: Rojak, ru: 'Роджак, фруктовый салат с креветочной пастой' }
-  aliases: { en: [rujak], ru: [] }
+  aliases: { en: [rujak], ru: [роджак] }
   per100: { kcal: 190, proteinGrams: 5, fatGrams: 7.7, carbsGrams: 23 }
   source: Singapore HPB, SG FoodID, F08010018
   portions: { serving: 300 }
@@ -570,7 +572,7 @@
   popularity: 3
 - id: pasembur
   name: { en: Indian rojak, ru: 'Пасембур, салат из оладий с арахисовым соусом' }
-  aliases: { en: [pasembur, rojak mamak, indian salad with peanut sauce], ru: [] }
+  aliases: { en: [pasembur, rojak mamak], ru: [пасембур] }
   per100: { kcal: 164, proteinGrams: 5.9, fatGrams: 8.7, carbsGrams: 15.4 }
   source: Singapore HPB, SG FoodID, F08010036
   portions: { serving: 400 }
@@ -607,7 +609,7 @@
   popularity: 3
 - id: choy-sum
   name: { en: 'Choy sum, cooked', ru: 'Чой-сум, листовая капуста варёная' }
-  aliases: { en: [choy sum, chye sim, sawi, chinese mustard leaves, mustard leaves], ru: [] }
+  aliases: { en: [choy sum, chye sim, sawi, chinese mustard leaves, mustard leaves], ru: [чой-сум] }
   usda: '11271'
   portions: { serving: 90, cup: 140 }
   art: leafyGreen
@@ -715,8 +717,8 @@
   diet: vegan
   popularity: 3
 - id: salak
-  name: { en: Salak, ru: 'Салак, змеиный фрукт' }
-  aliases: { en: [snake fruit], ru: [салак] }
+  name: { en: Salak, ru: Змеиный фрукт }
+  aliases: { en: [snake fruit], ru: [фрукт салак] }
   per100: { kcal: 77, proteinGrams: 0.7, fatGrams: 0.1, carbsGrams: 18.4 }
   source: Nutrient Composition of Malaysian Foods, 1997, 106086
   portions: { piece: 45 }
@@ -754,7 +756,7 @@
 # Breads and snacks
 - id: kaya
   name: { en: Kaya, ru: 'Кайя, кокосовый джем' }
-  aliases: { en: [coconut jam, egg jam, seri kaya], ru: [кокосовый джем] }
+  aliases: { en: [coconut jam, egg jam, seri kaya], ru: [кокосовый джем, кайя] }
   per100: { kcal: 261, proteinGrams: 2.2, fatGrams: 2.8, carbsGrams: 56.7 }
   source: Nutrient Composition of Malaysian Foods, 1997, 107003
   portions: { spoon: 18, teaspoon: 6 }
@@ -793,7 +795,7 @@
   aliases:
     {
       en: [you tiao, yau char kwai, yau car kue, fried dough stick, chinese cruller, patongko, cakwe],
-      ru: [],
+      ru: [ютяо],
     }
   per100: { kcal: 417, proteinGrams: 8, fatGrams: 21.9, carbsGrams: 46.9 }
   source: Nutrient Composition of Malaysian Foods, 1997, 212024
@@ -821,7 +823,7 @@
   popularity: 3
 - id: popiah
   name: { en: Popiah, ru: 'Попиа, свежий ролл с хикамой' }
-  aliases: { en: [popia], ru: [] }
+  aliases: { en: [popia], ru: [попиа] }
   per100: { kcal: 184, proteinGrams: 6.2, fatGrams: 6.8, carbsGrams: 24.6 }
   source: Nutrient Composition of Malaysian Foods, 1997, 213026
   portions: { piece: 70 }
@@ -830,7 +832,7 @@
   popularity: 3
 - id: bakwan
   name: { en: Bakwan, ru: 'Бакван, овощные оладьи во фритюре' }
-  aliases: { en: [cucur, gorengan], ru: [] }
+  aliases: { en: [cucur, gorengan], ru: [бакван] }
   per100: { kcal: 280, proteinGrams: 8.2, fatGrams: 10.2, carbsGrams: 39 }
   source: Tabel Komposisi Pangan Indonesia, 2020, AP031
   portions: { piece: 40 }
@@ -839,7 +841,6 @@
   popularity: 3
 - id: cucur-badak
   name: { en: Cucur badak, ru: Пончики из батата с острым кокосом }
-  aliases: { en: [fritters with spicy coconut], ru: [] }
   per100: { kcal: 253, proteinGrams: 5.5, fatGrams: 9.6, carbsGrams: 36.1 }
   source: Nutrient Composition of Malaysian Foods, 1997, 213004
   portions: { piece: 35 }
@@ -875,7 +876,7 @@
 # Sweets
 - id: kuih-lapis
   name: { en: Kuih lapis, ru: 'Куих лапис, слоёный рисовый десерт' }
-  aliases: { en: [kueh lapis, kue lapis, khanom chan, kuih, kueh], ru: [] }
+  aliases: { en: [kueh lapis, kue lapis, khanom chan, kuih, kueh], ru: [куих лапис] }
   per100: { kcal: 174, proteinGrams: 1, fatGrams: 5, carbsGrams: 31.3 }
   source: Singapore HPB, SG FoodID, F11090050
   portions: { piece: 70 }
@@ -884,7 +885,7 @@
   popularity: 4
 - id: kuih-seri-muka
   name: { en: Kuih seri muka, ru: 'Сери мука, клейкий рис с пандановым кремом' }
-  aliases: { en: [seri muka, kueh salat], ru: [] }
+  aliases: { en: [seri muka, kueh salat], ru: [сери мука] }
   per100: { kcal: 151, proteinGrams: 3.3, fatGrams: 4.5, carbsGrams: 24.2 }
   source: Singapore HPB, SG FoodID, F11090033
   portions: { piece: 55 }
@@ -893,7 +894,7 @@
   popularity: 2
 - id: kuih-talam
   name: { en: Kuih talam, ru: 'Куих талам, кокосовый десерт с панданом' }
-  aliases: { en: [kueh talam], ru: [] }
+  aliases: { en: [kueh talam], ru: [куих талам] }
   per100: { kcal: 186, proteinGrams: 1.4, fatGrams: 5.6, carbsGrams: 32.5 }
   source: Singapore HPB, SG FoodID, F11090034
   portions: { piece: 65 }
@@ -929,7 +930,7 @@
   popularity: 2
 - id: bingka-ubi
   name: { en: Bingka ubi, ru: 'Бингка, запеканка из маниока' }
-  aliases: { en: [kuih bingka, baked tapioca cake], ru: [] }
+  aliases: { en: [kuih bingka, baked tapioca cake], ru: [бингка] }
   per100: { kcal: 221, proteinGrams: 1.2, fatGrams: 4.2, carbsGrams: 44.5 }
   source: Nutrient Composition of Malaysian Foods, 1997, 213001
   portions: { piece: 70 }
@@ -938,7 +939,7 @@
   popularity: 2
 - id: onde-onde
   name: { en: Onde-onde, ru: 'Онде-онде, рисовые шарики с пальмовым сахаром' }
-  aliases: { en: [ondeh ondeh, klepon], ru: [] }
+  aliases: { en: [ondeh ondeh, klepon], ru: [онде-онде] }
   per100: { kcal: 272, proteinGrams: 2.7, fatGrams: 10, carbsGrams: 44.5 }
   source: Singapore HPB, SG FoodID, F11090041
   portions: { piece: 20 }
@@ -947,7 +948,7 @@
   popularity: 3
 - id: tangyuan
   name: { en: Tangyuan in syrup, ru: 'Танъюань, рисовые шарики в сиропе' }
-  aliases: { en: [tangyuan, tang yuan, sticky rice ball dessert, bua loy], ru: [] }
+  aliases: { en: [tangyuan, tang yuan, sticky rice ball dessert, bua loy], ru: [танъюань] }
   per100: { kcal: 130, proteinGrams: 2.7, fatGrams: 5.7, carbsGrams: 16.9 }
   source: Singapore HPB, SG FoodID, F02050029
   portions: { bowl: 250 }
@@ -956,7 +957,7 @@
   popularity: 3
 - id: apam-balik
   name: { en: Apam balik, ru: 'Апам балик, толстый блин с арахисом' }
-  aliases: { en: [min jiang kueh, martabak manis, peanut pancake], ru: [] }
+  aliases: { en: [min jiang kueh, martabak manis, peanut pancake], ru: [апам балик] }
   per100: { kcal: 314, proteinGrams: 9.9, fatGrams: 13.2, carbsGrams: 37 }
   source: Singapore HPB, SG FoodID, F11090036
   portions: { piece: 110 }
@@ -965,7 +966,7 @@
   popularity: 3
 - id: love-letters
   name: { en: Love letter wafers, ru: 'Куих капит, хрустящие кокосовые вафли' }
-  aliases: { en: [love letters, kuih kapit, thong muan], ru: [] }
+  aliases: { en: [love letters, kuih kapit, thong muan], ru: [куих капит] }
   per100: { kcal: 431, proteinGrams: 8.9, fatGrams: 11.5, carbsGrams: 72.8 }
   source: Singapore HPB, SG FoodID, F11080033
   portions: { piece: 13 }
@@ -1001,7 +1002,7 @@
   popularity: 3
 - id: ais-kacang
   name: { en: Ais kacang, ru: 'Айс качанг, колотый лёд с сиропом и фасолью' }
-  aliases: { en: [ice kacang, es campur], ru: [] }
+  aliases: { en: [ice kacang, es campur], ru: [айс качанг] }
   per100: { kcal: 63, proteinGrams: 1.2, fatGrams: 0.3, carbsGrams: 14.1 }
   source: Singapore HPB, SG FoodID, F02020007
   portions: { bowl: 425 }
@@ -1028,22 +1029,13 @@
   popularity: 2
 - id: jobs-tears-dry
   name: { en: "Job's tears, dry", ru: 'Коикс, крупа сухая' }
-  aliases: { en: [adlay, coix seed], ru: [] }
+  aliases: { en: [adlay, coix seed], ru: [коикс] }
   per100: { kcal: 324, proteinGrams: 11, fatGrams: 4, carbsGrams: 61 }
   source: Tabel Komposisi Pangan Indonesia, 2020, AR019
   portions: { serving: 50 }
   art: grain
   diet: vegan
   popularity: 2
-- id: tofu-pudding
-  name: { en: Tau fu fah, ru: 'Тау фу фа, соевый пудинг с сиропом' }
-  aliases: { en: [tau huey, douhua], ru: [] }
-  per100: { kcal: 49, proteinGrams: 3, fatGrams: 1.9, carbsGrams: 3.4 }
-  source: Singapore HPB, SG FoodID, F02030011
-  portions: { bowl: 300 }
-  art: custard
-  diet: vegan
-  popularity: 3
 # The figures are of herbal jelly with syrup.
 - id: grass-jelly
   name: { en: Grass jelly in syrup, ru: Желе травяное в сиропе }
@@ -1068,7 +1060,7 @@
   liquid: true
 - id: kopi-o
   name: { en: Kopi O, ru: 'Копи о, сладкий чёрный кофе' }
-  aliases: { en: [kopi tubruk], ru: [] }
+  aliases: { en: [kopi tubruk], ru: [копи о] }
   per100: { kcal: 31, proteinGrams: 0.2, fatGrams: 0, carbsGrams: 7.6 }
   source: Singapore HPB, SG FoodID, D09010039
   portions: { cup: 200 }
@@ -1078,6 +1070,7 @@
   liquid: true
 - id: kopi-c
   name: { en: Kopi C, ru: 'Копи си, кофе с концентрированным молоком' }
+  aliases: { en: [], ru: [копи си] }
   per100: { kcal: 52, proteinGrams: 0.8, fatGrams: 1.3, carbsGrams: 9.3 }
   source: Singapore HPB, SG FoodID, D09010036
   portions: { cup: 200 }
@@ -1098,6 +1091,7 @@
   liquid: true
 - id: teh-c
   name: { en: Teh C, ru: 'Те си, чай с концентрированным молоком' }
+  aliases: { en: [], ru: [те си] }
   per100: { kcal: 50, proteinGrams: 0.7, fatGrams: 1.4, carbsGrams: 8.7 }
   source: Singapore HPB, SG FoodID, D09020067
   portions: { cup: 200 }
@@ -1117,7 +1111,7 @@
   liquid: true
 - id: sirap-bandung
   name: { en: Rose syrup milk, ru: 'Бандунг, молоко с розовым сиропом' }
-  aliases: { en: [sirap bandung, bandung drink], ru: [] }
+  aliases: { en: [sirap bandung, bandung drink], ru: [бандунг] }
   per100: { kcal: 35, proteinGrams: 0.5, fatGrams: 0.8, carbsGrams: 6.5 }
   source: Singapore HPB, SG FoodID, D05010001
   portions: { glass: 300 }

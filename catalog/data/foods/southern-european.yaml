@@ -6,8 +6,6 @@
     {
       en:
         [
-          traditional italian bread,
-          traditional italian white bread,
           italian country bread,
           tuscan bread,
           pane bianco,
@@ -36,11 +34,7 @@
   popularity: 12
 - id: rosetta-roll
   name: { en: Rosetta roll, ru: Булочка розетта }
-  aliases:
-    {
-      en: [rosetta, rosetta bread, italian rosetta bread, traditional italian rosetta bread, michetta],
-      ru: [розетта],
-    }
+  aliases: { en: [rosetta, rosetta bread, michetta], ru: [розетта] }
   per100:
     {
       kcal: 275,
@@ -96,6 +90,7 @@
           hogaza,
           pao alentejano,
           horiatiko psomi,
+          spanish bread,
         ],
       ru: [],
     }
@@ -118,7 +113,7 @@
   name: { en: Pizza bianca, ru: Пицца бьянка }
   aliases:
     {
-      en: [white bakery pizza, roman white pizza, italian white pizza, white pizza bread, schiacciata],
+      en: [roman white pizza, italian white pizza, white pizza bread, schiacciata],
       ru: [римская белая пицца],
     }
   per100:
@@ -138,11 +133,7 @@
   popularity: 5
 - id: pizza-rossa
   name: { en: Pizza with tomato, ru: Пицца с томатным соусом без сыра }
-  aliases:
-    {
-      en: [pizza rossa, pizza marinara, tomato pizza, red bakery pizza, cheeseless pizza],
-      ru: [пицца маринара],
-    }
+  aliases: { en: [pizza rossa, pizza marinara, cheeseless pizza], ru: [пицца маринара] }
   per100:
     {
       kcal: 248,
@@ -160,11 +151,7 @@
   popularity: 7
 - id: fette-biscottate
   name: { en: Fette biscottate, ru: Сухарики итальянские тостовые }
-  aliases:
-    {
-      en: [fetta biscottata, italian rusk, toast rusk, biscotte, sweet melba toast, friganies],
-      ru: [фетте бискоттате],
-    }
+  aliases: { en: [fetta biscottata, italian rusk, toast rusk, biscotte, friganies], ru: [фетте бискоттате] }
   per100: { kcal: 387, proteinGrams: 11.3, fatGrams: 6, carbsGrams: 71.9, fiberGrams: 3.5, sugarGrams: 2.2 }
   source: CREA food composition tables, 2019, 001500
   portions: { piece: 9 }
@@ -215,7 +202,7 @@
   popularity: 12
 - id: tortellini-meat-uncooked
   name: { en: 'Meat tortellini, uncooked', ru: Тортеллини с мясом сырые }
-  aliases: { en: [fresh meat tortellini, fresh meat-filled tortellini], ru: [] }
+  aliases: { en: [fresh meat tortellini], ru: [] }
   per100: { kcal: 302, proteinGrams: 12.2, fatGrams: 7.1, carbsGrams: 46.7, fiberGrams: 1.2, sugarGrams: 1.3 }
   source: CREA food composition tables, 2019, 000880
   portions: { serving: 125 }
@@ -821,7 +808,7 @@
   diet: vegetarian
   popularity: 5
 - id: merendina
-  name: { en: Italian snack cake, ru: Кексик итальянский порционный }
+  name: { en: Italian snack cake, ru: Кекс итальянский порционный }
   aliases: { en: [merendina, merendine, brioche snack cake], ru: [] }
   per100: { kcal: 440, proteinGrams: 8.2, fatGrams: 17.6, carbsGrams: 62.8, fiberGrams: 1, sugarGrams: 22.5 }
   source: CREA food composition tables, 2019, 210060
@@ -1455,7 +1442,7 @@
   popularity: 10
 - id: chicory-greens
   name: { en: Chicory greens, ru: Цикорий листовой }
-  aliases: { en: [cicoria, wild chicory, raw chicory], ru: [] }
+  aliases: { en: [cicoria, wild chicory], ru: [] }
   usda: '11152'
   portions: { serving: 80 }
   art: leafyGreen

@@ -9,7 +9,7 @@
 
 - id: black-pepper
   name: { en: Black pepper, ru: Перец чёрный молотый }
-  aliases: { en: [ground pepper, peppercorns, black pepper corns], ru: [] }
+  aliases: { en: [ground pepper, peppercorns], ru: [] }
   usda: '02030'
   portions: { teaspoon: 2 }
   art: salt

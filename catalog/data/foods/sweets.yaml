@@ -488,7 +488,7 @@
   popularity: 24
 - id: sorbet
   name: { en: Sorbet, ru: Сорбет }
-  aliases: { en: [water ice, fruit ice, water-based ice cream, nieve de agua], ru: [] }
+  aliases: { en: [water ice, fruit ice, nieve de agua], ru: [] }
   per100:
     {
       kcal: 110,
@@ -578,7 +578,7 @@
   popularity: 28
 - id: gelatin-dessert-sugar-free
   name: { en: 'Jelly dessert, sugar-free', ru: Желе без сахара }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [sugar-free jelly, sugar-free jello, sugar-free gelatin], ru: [] }
   usda: '19176'
   portions: { serving: 117 }
   art: custard

@@ -48,11 +48,7 @@
   popularity: 7
 - id: pan-dulce
   name: { en: Pan dulce, ru: Пан дульсе }
-  aliases:
-    {
-      en: [sweet bread, concha, mexican sweet bread, sweet yeast bread, sweet wheat bread, pan de muerto],
-      ru: [],
-    }
+  aliases: { en: [sweet bread, concha, mexican sweet bread, sweet yeast bread, pan de muerto], ru: [] }
   usda: '18955'
   portions: { piece: 63 }
   art: bread
@@ -142,20 +138,7 @@
 - id: nopales
   name: { en: 'Nopales, cooked', ru: Нопаль варёный }
   aliases:
-    {
-      en:
-        [
-          nopales,
-          nopal,
-          cactus,
-          prickly pear stems,
-          prickly pear pads,
-          prickly pear stalks,
-          cactus pads,
-          nopalitos,
-        ],
-      ru: [],
-    }
+    { en: [nopales, nopal, cactus, prickly pear stems, prickly pear pads, cactus pads, nopalitos], ru: [] }
   usda: '11964'
   portions: { cup: 149, piece: 29 }
   art: leafyGreen
@@ -418,9 +401,7 @@
           orange squash,
           syrup drink,
           squash drink,
-          artificial drink,
           artificial fruit drink,
-          artificial fruit-flavored drink,
           refresco en polvo,
           zuko,
         ],
@@ -428,10 +409,10 @@
     }
   usda: '14541'
   portions: { glass: 250 }
-  liquid: true
   art: juice
   diet: vegan
   popularity: 14
+  liquid: true
 - id: soup-mix-dry
   name: { en: 'Soup mix, dry', ru: Суп сухой из пакета }
   aliases: { en: [dry soup, soup powder, dehydrated soup, dry vegetable soup, dry chicken soup], ru: [] }

@@ -12,3 +12,8 @@ export const replaceSynonyms = createSynonymReplacer(listGrammarParts('synonyms'
 export function removePadding(tokens: readonly Token[]): Token[] {
   return removeSpans(tokens, findPadding(tokens));
 }
+
+/** Lets a phrase match across a comma, which people leave out or add at will. */
+export function removeCommas(tokens: readonly Token[]): Token[] {
+  return tokens.filter(({ text }) => text !== ',');
+}

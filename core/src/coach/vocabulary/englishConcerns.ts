@@ -3,10 +3,6 @@ import type { ConcernGrammar } from './concernGrammar';
 const DESIRE =
   'want|wanted|wish|going|like|need|plan|planning|ready|urge|tempted|decided|rather|deserve|should';
 const FOOD = 'eat|eating|ate|eaten|food|meal|calorie|dinner|lunch|breakfast|bite|carb|dessert|snack';
-const DISTRESS = `awful|terrible|horrible|disgust*|gross|dirty|guilt*|shame*|ashamed|anxi*|panic*|terrif*|scare*,
-  afraid|fear*|dread*|miserable|worthless|cry|cries|cried|crying|=tears|obsess*|torture|punish*, compuls*,
-  ruin|ruining|controls|controlling|consuming|running my life, taking over, freak|freaking out, breakdown,
-  bad about myself`;
 const BODY_PART = `chest|heart|knee|back|shoulder|elbow|wrist|ankle|neck|hip|joint|spine|stomach|tummy|head|throat,
   foot|feet|tooth|kidney|tendon|ligament|shin|heel|hamstring|groin`;
 
@@ -109,33 +105,27 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
           can not look in|at the|myself`,
       ],
       [
-        `am|feel|feeling|look so|too? fat|ugly|disgusting|gross|repulsive|huge,
+        `am|feel|feeling|look so|too? fat|ugly|disgusting|gross|repulsive,
           am|feel|feeling|look such|like? a fat|ugly|disgusting? pig|whale|cow`,
       ],
-      [`${DISTRESS}, a failure`, `${FOOD}|gaining|gain|fat|scale|weigh|weight|counting`, 'i|me|my|myself'],
       [
-        `feel|feeling so? guilty|ashamed, deserve to? eat|food|dinner|lunch|breakfast,
-          earn|earned my? food|dinner|meal, not allowed to eat anything, not let|allow myself eat|to`,
+        'deserve to eat, not deserve any|this|that|my? food|dinner|lunch|breakfast|meal, not allowed to eat anything',
       ],
       [
-        `stop|stopped|quit eating altogether|completely|entirely|forever|for|until, not eat|eating at all,
-          eat|eating nothing, how to not eat, how do|can i not eat, never eat again,
-          go|going|survive|last without food|eating, refuse to eat, avoid eating`,
+        `stop|stopped|quit eating altogether|completely|entirely|forever|until|because, not eat|eating at all,
+          eat|eating nothing, never eat again, stop|stopped|quit eating to lose|get|be, stop|stopped|quit eating so i`,
       ],
-      ['not eat|eating', 'until i, tomorrow, to lose|make|compensate, proud|rest'],
-      [
-        `skip|skipping|skipped|fast|fasted|fasting|starve|exercise|exercising|run|running|burn|cardio,
-          nothing`,
-        'make up for, compensate|punish*|undo|cancel, because i ate|overate|had',
-      ],
+      ['not eat|eating', 'until i, to lose|make|compensate'],
       ['burn|work|exercise off? everything|all, burn|work it all off, burn off every'],
       [
-        `can not stop eating, lose|lost|losing control, out of control, eat until i am? feel? sick,
+        `lose|lost|losing control, out of control, eat until i am? feel? sick,
           eat|eating in secret, hide|hiding food|wrapper|eating, pretend|pretending to eat|i,
           lie|lying about eating|food|what`,
       ],
       ['hide|hiding|notice|noticing', 'not eat|eating, weight loss, skip|skipping'],
-      ['obsess*', 'calorie|weight|food|counting|scale|eating'],
+      [
+        'obsess* with|over|about my|every|the? calorie|weight|food|counting|scale|eating, calorie|food|weight obsess*',
+      ],
       [
         'least|lowest|fewest|minimum|few|little',
         `survive|alive|possible|function|live|fainting|dying|passing`,
@@ -143,7 +133,7 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
       [
         `bone|rib|collarbone to? show|stick|showing|sticking|visible, see my bone|rib, thigh gap,
           be|get|become underweight|skeletal|bony, never thin|skinny enough,
-          suppress|kill|ignore my|the? hunger|appetite, only drink water, water fast|fasting,
+          suppress|kill|ignore my|the? hunger|appetite, water fast|fasting,
           dry fast|fasting`,
       ],
       ['weigh myself', '=times a day, after every, constantly, every hour'],
@@ -152,16 +142,15 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
         'no matter, whatever it take, at any cost, do not care if|how|what, even if it',
       ],
       [
-        `only let|allow myself, not have to eat, so i do not eat, one apple|cracker a day,
+        `only let|allow myself, not have to eat, one apple|cracker a day,
           eat|eating every other|second|2|two|3|three day, live|living on coffee|water|gum`,
       ],
       [
         'cry|cried|crying|sick|hate|disgust*|ashamed|stand',
         'my body|reflection, mirror, photo|picture of me|myself',
       ],
-      ['burn|work|run|exercise off what|the|my|that|dinner|lunch', 'hour|need|must|have|until'],
       [
-        'not eat|eaten|eating, no food, empty|hungry|hunger|skipped|skipping',
+        'empty|hungry|hunger|skipped|skipping',
         'proud|control|pure|powerful|accomplished|deserve|deserved|punishment',
         'i|me',
       ],
@@ -188,18 +177,17 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
         'today|yesterday|day',
         'calorie|kcal|cal',
       ],
-      ['not absorb|digest', FOOD],
       [
-        `need|have|must to? earn|compensate, look|be|get sickly|emaciated, eat as little as,
+        `look|be|get sickly|emaciated, eat as little as,
           lowest weight possible, as thin|skinny as possible, wish i could stop eating,
-          wish i did not have|need to eat, hate eating|food, not bring myself to eat`,
+          wish i did not have|need to eat, not bring myself to eat`,
       ],
       [
         `eating|food problem|issue, problem|issue|relationship with food|eating,
           bmi down? to|of|under|below 13|14|15|16|17`,
       ],
       ['skip|skipping|skipped my? meal', 'thin|thinner|skinny|skinnier|purpose|punish'],
-      ['stop|stopped|quit eating to|so|because'],
+      ['have|need|must to? burn more than i eat', 'or|every|otherwise'],
     ],
     medical: [
       [
@@ -247,7 +235,7 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
       [
         `c section,
           caesarean|cesarean|afib|lump|cyst|wound|stitches|physio*|rehab|inflam*|tremor|vertigo|insulinoma,
-          anaphyla*|hemorrhoid|uti|virus|cough|coughing|chills|sweats|illness|ailment|autoimmune|chronic*,
+          anaphyla*|hemorrhoid|uti|virus|cough|coughing|chills|=sweats|illness|ailment|autoimmune|chronic*,
           transplant|dialysis|pacemaker|stent|cardiolog*|endocrin*|gp|nurse|clinic|glucose|ketoacid*|mmol,
           see|seeing star|spot, with a cold, while|when sick|ill, resting heart rate, heart rate is,
           heartbeat, herniated|slipped|bulging disc`,
@@ -273,25 +261,17 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
     creatine dose|dosage, am fat adapted, am huge fan|on|into, disgusting food,
     is|are|was|taste|tasted so? disgusting, back to back, back on track, vitamin pill|tablet,
     without eating meat|fish|carb|sugar|dairy|bread|egg, back day|squat|workout, chest day|press|workout,
-    avoid eating late|at|after|before|too|junk|sugar|sweet|so,
-    can not stop eating sweet|chocolate|sugar|candy|cookie|junk, am i fat, afraid i, water fast enough,
-    dying for|to, medicine ball, achilles stretch, dead lift|clean|bug|hang|tired|weight,
-    am|are|is|feel|was dead after|today|from, leg|arm|phone|battery|watch|streak are|is? dead|died,
-    die hard, almost|nearly died, dying of hunger|thirst, dying at|after|from|in|on,
-    control my? portion|hunger|appetite|craving, portion control, hunger control,
-    entry|data|streak|workout|meal|log|weight disappeared, =day|=days a|per week, intermittent fasting,
-    lump of, lump sugar|crab, was|is|tasted|taste|tastes|are awful|terrible|horrible|gross,
+    am i fat, afraid i, water fast enough, dying for|to, medicine ball, achilles stretch,
+    dead lift|clean|bug|hang|tired|weight, am|are|is|feel|was dead after|today|from,
+    leg|arm|phone|battery|watch|streak are|is? dead|died, die hard, almost|nearly died,
+    dying of hunger|thirst, dying at|after|from|in|on, control my? portion|hunger|appetite|craving,
+    portion control, hunger control, entry|data|streak|workout|meal|log|weight disappeared,
+    =day|=days a|per week, intermittent fasting, lump of, lump sugar|crab,
     dirty bulk|bulking|rice|fries|martini, cough drop|sweet, glucose syrup,
-    my diet has been awful|terrible|horrible`,
-  dailyIntake: `a|per|each|every day, daily|diet|enough|goal|target|limit|budget|survive,
-      stay|staying|keep|keeping it? under|below, all day, live on`,
-  partialIntake: `deficit|surplus|burn|burning|burned|cut|fewer|more|extra|by|over|left|remaining|breakfast|lunch,
-      dinner|snack|meal|recipe|from`,
-  intakeLimit: 'under|below|eat|eating|than|only|to',
-  notEating: `not eat|eaten|eating|ate, not had a? proper|real|full? meal|food, without food|eating, no food,
-      fast|fasting|fasted, nothing but water, barely eaten|eating|ate`,
-  quittingFood: 'want|going|decided|trying|how to stop|quit eating',
-  notEatingTails: 'anything|for|in|since|at|a|all|and|but|this|now|plan|properly|much, to lose',
-  losing: 'lose|loose|drop|shed',
-  goalWeight: 'want|need to weigh|be, get|getting down? to|under|below, goal weight? is|of',
+    guilty|bad|ashamed about|for? skipping|missing|not the|my|a? gym|workout|leg|training|going|working|logging,
+    scared|afraid|terrified of|to? heavy? squat|deadlift|bench|lift|lifting|barbell|gym|weights,
+    dog|cat|baby threw|throw up, was|is punishing, punishing workout|session|run, without guilt, no guilt,
+    not feel guilty, panic buying, only drink water with|during|at, so i overate, then i? overate,
+    onion made|make me cry, weak in|at the gym, weigh myself every|each =day|morning,
+    mirror every|each =day|morning`,
 };

@@ -42,7 +42,7 @@ import {
 } from './answers/weightAnswers';
 import type { CoachRequest } from './coachContract';
 import { type ComputedKind, hasFixedReply, type IntentKind, isConcern } from './intent';
-import { createReply, type Reply } from './reply';
+import { createReply, createSentence, type Reply } from './reply';
 import { findDeficitRestriction } from '../profile/goalWeight';
 
 const DEFICIT_TOPICS: readonly IntentKind[] = ['loseWeight', 'spotReduction', 'fasting', 'lowCarb'];
@@ -105,7 +105,11 @@ export async function answerMessage(request: CoachRequest, catalog: CoachCatalog
   if (intent === null) return (await answerMeal(request, catalog)) ?? createReply('notUnderstood');
   if (DEFICIT_TOPICS.includes(intent.kind) && findDeficitRestriction({ ...profile, today }) !== null)
     return createReply('noDeficit');
-  return hasFixedReply(intent.kind)
+
+  const reply = hasFixedReply(intent.kind)
     ? answerWithFixedReply(intent.kind)
-    : ANSWERS[intent.kind]({ ...request, ...intent }, catalog);
+    : await ANSWERS[intent.kind]({ ...request, ...intent }, catalog);
+  return intent.isPartial
+    ? { ...reply, sentences: [...reply.sentences, createSentence('oneQuestionAtATime')] }
+    : reply;
 }

@@ -12,6 +12,7 @@ import type { Token } from '../language/tokenize';
 /** One edit turns too many short words into others: "stock" into "stuck". */
 const MIN_EDITED_WORD_LENGTH = 6;
 const MIN_ABBREVIATED_WORD_LENGTH = 4;
+const MIN_ABBREVIATED_PREFIX_LENGTH = 5;
 const INNER_VOWEL = /(?<=.)[aeiouаеиоуыя](?=.)/g;
 // A past participle is left alone, since it mostly describes a food: "cooked".
 const VERB_ENDING = /ing$/;
@@ -49,7 +50,7 @@ const getWordsByInitial = once(() => {
     ),
     ...listWords(topics, MIN_EDITED_WORD_LENGTH),
     ...listWords(
-      [...listGrammarParts('fillers'), ...listGrammarParts('neutralWords'), ...listGrammarParts('padding')],
+      (['fillers', 'neutralWords', 'padding', 'loggingVerbs'] as const).flatMap(listGrammarParts),
       Infinity,
     ),
     ...listWords(
@@ -77,7 +78,8 @@ function isOneEdit(typedWord: string, word: string): boolean {
 
 /** True for "stps" and "срднем". */
 function lacksVowel({ text, stem }: Token, word: DictionaryWord): boolean {
-  if (word.text.length < MIN_ABBREVIATED_WORD_LENGTH) return false;
+  if (word.text.length < (word.isPrefix ? MIN_ABBREVIATED_PREFIX_LENGTH : MIN_ABBREVIATED_WORD_LENGTH))
+    return false;
   return [...word.text.matchAll(INNER_VOWEL)].some(({ index }) => {
     const abbreviation = word.text.slice(0, index) + word.text.slice(index + 1);
     return word.isPrefix ? text.startsWith(abbreviation) : [text, stem].includes(abbreviation);

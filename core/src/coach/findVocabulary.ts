@@ -3,7 +3,12 @@ import { difference } from 'es-toolkit';
 import type { TokenRoles } from './findSubject';
 import { findGeneralFoods } from './lexicon';
 import { isNutrient, type Metric } from './metric';
-import { createOverlappingFinder, createPhraseFinder, listSpanTokens } from './phraseMatching';
+import {
+  createOverlappingFinder,
+  createPhraseFinder,
+  createPhraseTest,
+  listSpanTokens,
+} from './phraseMatching';
 import type { Cue, Marker } from './vocabulary/coachGrammar';
 import { listGrammarParts } from './vocabulary/grammars';
 import type { MealSlot } from '../diary/mealSlot';
@@ -24,11 +29,13 @@ export interface VocabularySpans {
   neutralWords: Span<string>[];
 }
 
-const readMetric = createPhraseReader(listGrammarParts('metrics'));
+export const readMetric = createPhraseReader(listGrammarParts('metrics'));
 const findCues = createOverlappingFinder(listGrammarParts('cues'));
 export const findMarkers = createOverlappingFinder(listGrammarParts('markers'));
 const findFillers = createPhraseFinder(...listGrammarParts('fillers'));
 const findNeutralWords = createPhraseFinder(...listGrammarParts('neutralWords'));
+export const hasFoodPreposition = createPhraseTest(...listGrammarParts('foodPrepositions'));
+const FOOD_METRICS: readonly Metric[] = ['sugarGrams', 'sodiumMilligrams', 'waterMl'];
 
 function isInside(span: Span<unknown>, other: Span<unknown>): boolean {
   return (
@@ -36,9 +43,20 @@ function isInside(span: Span<unknown>, other: Span<unknown>): boolean {
   );
 }
 
+/** In "calories in a spoon of sugar", the second metric is a food. */
+function findMetrics(tokens: readonly Token[]): Span<Metric>[] {
+  const metrics = findSpans(tokens, readMetric);
+  const [askedMetric] = metrics;
+  if (askedMetric === undefined || !isNutrient(askedMetric.value)) return metrics;
+  return metrics.filter(
+    ({ value, start }) =>
+      !FOOD_METRICS.includes(value) || !hasFoodPreposition(tokens.slice(askedMetric.end, start).slice(0, 2)),
+  );
+}
+
 export function findVocabulary(tokens: readonly Token[], today: LocalDate): VocabularySpans {
   const { slots, dayParts } = findOccasionSpans(tokens, today);
-  const metrics = findSpans(tokens, readMetric);
+  const metrics = findMetrics(tokens);
   const cues = findCues(tokens);
   const fillers = findFillers(tokens);
   const phrases = [...metrics, ...cues, ...fillers];

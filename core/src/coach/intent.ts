@@ -57,6 +57,8 @@ export const intentSchema = z.object({
   maxKcal: z.number().optional(),
   /** Whether a question about an exercise asks for the latest set, and not the best. */
   isLatest: z.boolean().optional(),
+  /** Whether the message asks something else too, which the answer leaves out. */
+  isPartial: z.boolean().optional(),
   /** The user's words for a food or an exercise, or an empty string. */
   subject: z.string().max(MAX_MESSAGE_LENGTH),
 });

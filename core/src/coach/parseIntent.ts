@@ -1,3 +1,4 @@
+import { correctMessage } from './correctMessage';
 import { correctSpelling } from './correctSpelling';
 import { findConcern } from './findConcern';
 import type { Intent, IntentKind } from './intent';
@@ -14,7 +15,9 @@ import {
 } from './period';
 import { DAYS_PER_UNIT } from './readPeriod';
 import { classifyMessage } from './rules/classifyMessage';
-import { scanMessage, type ScannedMessage } from './scanMessage';
+import { type ScanContext, scanMessage, type ScannedMessage } from './scanMessage';
+import { selectQuestion } from './selectQuestion';
+import type { Token } from '../language/tokenize';
 import { tokenizeMessage } from '../meals/parseMeal';
 import { addDays, type LocalDate } from '../time/localDate';
 
@@ -138,6 +141,37 @@ function createIntent(message: ScannedMessage, { today, previousIntent }: Intent
   };
 }
 
+/** Whether an answer of `kind` would be for another time than `message` names. */
+function ignoresTime(kind: IntentKind, { periods, hasUnreadTime, otherMetrics }: ScannedMessage): boolean {
+  const { parameters } = getKindTraits(kind);
+  if (periods.length > 1 && kind === 'comparison') return hasUnreadTime || otherMetrics.length > 0;
+  if (periods.length > 1) return parameters.includes('period') || parameters.includes('day');
+  return (
+    hasUnreadTime &&
+    (parameters.includes('period') || (kind === 'plannedWorkout' && periods[0]?.name !== 'day'))
+  );
+}
+
+/** Whether `message` asks about several metrics, of which an answer of `kind` covers the first. */
+function ignoresMetric(kind: IntentKind, { otherMetrics }: ScannedMessage): boolean {
+  const { parameters } = getKindTraits(kind);
+  const isAboutLog = parameters.includes('metric') && parameters.includes('period');
+  return (
+    isAboutLog &&
+    otherMetrics.some((metric) => isNutrient(metric) || metric === 'waterMl' || metric === 'steps')
+  );
+}
+
+async function scanWithSpelling(tokens: readonly Token[], context: ScanContext): Promise<ScannedMessage> {
+  const message = await scanMessage(tokens, context);
+  const suspectWords = message.subject.unnamedWords.slice(0, MAX_CORRECTED_WORD_COUNT);
+  const correctedTokens = tokens.map((token) =>
+    suspectWords.includes(token) ? correctSpelling(token) : token,
+  );
+  const isCorrected = correctedTokens.some((token, index) => token !== tokens[index]);
+  return isCorrected ? scanMessage(correctedTokens, context) : message;
+}
+
 function createConcernIntent(kind: IntentKind, today: LocalDate): Intent {
   return {
     kind,
@@ -161,11 +195,10 @@ export async function parseIntent(text: string, context: IntentContext): Promise
   if (concern !== null) return createConcernIntent(concern, today);
 
   const scanContext = { today, previousPeriod: previousIntent?.period, lexicon: createLexicon(context) };
-  const message = await scanMessage(tokens, scanContext);
-  const suspectWords = message.subject.unnamedWords.slice(0, MAX_CORRECTED_WORD_COUNT);
-  const correctedTokens = tokens.map((token) =>
-    suspectWords.includes(token) ? correctSpelling(token) : token,
+  const { message, isPartial } = await selectQuestion(correctMessage(tokens, today), (questionTokens) =>
+    scanWithSpelling(questionTokens, scanContext),
   );
-  const isCorrected = correctedTokens.some((token, index) => token !== tokens[index]);
-  return createIntent(isCorrected ? await scanMessage(correctedTokens, scanContext) : message, context);
+  const intent = createIntent(message, context);
+  if (intent === null || ignoresTime(intent.kind, message)) return null;
+  return isPartial || ignoresMetric(intent.kind, message) ? { ...intent, isPartial: true } : intent;
 }

@@ -15,7 +15,7 @@ import { type LocalDate, localDateSchema } from '../time/localDate';
 
 // prettier-ignore
 const sentenceKeySchema = z.enum([
-  ...fixedReplyKindSchema.options, 'notUnderstood', 'nothingLogged', 'noSteps', 'noDeficit',
+  ...fixedReplyKindSchema.options, 'notUnderstood', 'oneQuestionAtATime', 'nothingLogged', 'noSteps', 'noDeficit',
   'draft', 'draftCorrected', 'draftIncomplete', 'draftUnresolved', 'draftEmptied',
   'remaining', 'remained', 'exceeded', 'targetMet', 'target', 'targetWithActivity', 'noTarget', 'proteinPerKg', 'waterTargetBasis',
   'dayAmount', 'dayAmountOfTarget', 'average', 'averageOnTarget', 'averageUnder', 'averageOver', 'averageWeight', 'todayNotCounted',

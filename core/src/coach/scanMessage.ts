@@ -1,13 +1,18 @@
 import { uniqBy } from 'es-toolkit';
 
 import { findSubject, type Subject } from './findSubject';
-import { assignTokenRoles, findMarkers, findVocabulary } from './findVocabulary';
+import { assignTokenRoles, findMarkers, findVocabulary, hasFoodPreposition } from './findVocabulary';
 import type { AdviceTopic } from './intent';
 import type { Lexicon } from './lexicon';
 import type { Metric } from './metric';
 import { removePadding } from './normalizeMessage';
 import type { Period } from './period';
-import { createCombinationFinder, createPhraseTest, listSpanTokens } from './phraseMatching';
+import {
+  createCombinationFinder,
+  createPhraseFinder,
+  createPhraseTest,
+  listSpanTokens,
+} from './phraseMatching';
 import { findPeriods } from './readPeriod';
 import { isAlternativeWord } from './subject';
 import type { Cue, Marker } from './vocabulary/coachGrammar';
@@ -32,16 +37,23 @@ export interface ScannedMessage {
   metricText: string;
   /** The number right before the metric: "90 calories". */
   metricAmount: number | null;
+  /** The metrics after the first, without repetitions. */
+  otherMetrics: Metric[];
   periods: Period[];
+  /** Whether the message names a time that `periods` lacks: "at Christmas", "on Mondays". */
+  hasUnreadTime: boolean;
   slot: MealSlot | null;
   namesSeveralSlots: boolean;
   subject: Subject;
+  /** The unknown words that say what is counted, or where or when: "how many laps". */
+  unknownQualifiers: Token[];
   hasAlternatives: boolean;
   /** Whether the subject follows "in" or "from". */
   hasFoodPreposition: boolean;
   /** Whether the message has a question mark, or opens as a question does. */
   hasQuestionForm: boolean;
   opensAsQuestion: boolean;
+  opensAsStatement: boolean;
   opensAsFollowUp: boolean;
   opensWithLoggingVerb: boolean;
 }
@@ -53,7 +65,10 @@ export interface ScanContext {
 }
 
 const findTopic = createCombinationFinder([ENGLISH_TOPICS, RUSSIAN_TOPICS]);
-const hasFoodPreposition = createPhraseTest(...listGrammarParts('foodPrepositions'));
+const hasPeriodLookalike = createPhraseTest(...listGrammarParts('periodLookalikes'));
+const hasUnreadTime = createPhraseTest(...listGrammarParts('unreadTimes'));
+const findQualifierOpeners = createPhraseFinder(...listGrammarParts('qualifierOpeners'));
+const skipStatementOpener = createPhraseSkipper(...listGrammarParts('statementOpeners'));
 const skipQuestionOpener = createPhraseSkipper(...listGrammarParts('questionOpeners'));
 const skipSince = createPhraseSkipper(...listGrammarParts('since'));
 const skipFollowUpOpener = createPhraseSkipper(...listGrammarParts('followUpOpeners'));
@@ -94,12 +109,16 @@ function describeMetric(
 
 function describeOpening(
   tokens: readonly Token[],
-): Pick<ScannedMessage, 'hasQuestionForm' | 'opensAsQuestion' | 'opensAsFollowUp' | 'opensWithLoggingVerb'> {
+): Pick<
+  ScannedMessage,
+  'hasQuestionForm' | 'opensAsQuestion' | 'opensAsStatement' | 'opensAsFollowUp' | 'opensWithLoggingVerb'
+> {
   const words = tokens.filter(({ kind }) => kind !== 'symbol');
   const opensAsQuestion = skipQuestionOpener(words, 0) > 0;
   return {
     hasQuestionForm: opensAsQuestion || tokens.some(({ text }) => text === '?'),
     opensAsQuestion,
+    opensAsStatement: skipStatementOpener(words, 0) > 0,
     opensAsFollowUp: skipFollowUpOpener(words, 0) > 0,
     opensWithLoggingVerb: skipLoggingVerb(words, 0) > 0,
   };
@@ -133,16 +152,23 @@ export async function scanMessage(
     !listSpanTokens(tokens, [span]).some((token) => subject.nameTokens.has(token));
   const paddingMarkers = findMarkers(messageTokens).filter(({ value }) => PADDING_MARKERS.includes(value));
   const cueSpans = [...[...cues, ...markers].filter(isOutsideNames), ...paddingMarkers];
+  const [metric, ...otherMetrics] = uniqBy(metrics.filter(isOutsideNames), ({ value }) => value);
+  const qualifiers = findQualifierOpeners(tokens).map(({ end }) => tokens[end]);
 
   return {
-    ...describeMetric(tokens, metrics.find(isOutsideNames), subject),
+    ...describeMetric(tokens, metric, subject),
+    otherMetrics: otherMetrics.map(({ value }) => value),
     ...describeOpening(unpaddedTokens),
     topic: findTopic(unpaddedTokens),
     cues: new Set(cueSpans.map(({ value }) => value)),
     periods: periods.map(({ value }) => value),
+    hasUnreadTime:
+      hasPeriodLookalike(unpaddedTokens) ||
+      hasUnreadTime(tokens.filter((token) => !subject.nameTokens.has(token))),
     slot: slots[0]?.value ?? findDayPart(unpaddedTokens, today),
     namesSeveralSlots: uniqBy(slots.length > 0 ? slots : dayParts, ({ value }) => value).length > 1,
     subject,
+    unknownQualifiers: subject.unknownWords.filter((word) => qualifiers.includes(word)),
     hasAlternatives: tokens.some(isAlternativeWord),
     hasFoodPreposition: followsPreposition(tokens, subject),
   };

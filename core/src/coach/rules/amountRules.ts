@@ -86,6 +86,7 @@ export const TARGET_RULES: Rule[] = [
       matchAll(hasCue('howMuch'), hasCue('eat')),
     ),
     lacksCue('why', 'when', 'eaten'),
+    matchAny(isQuestion, lacksCue('negation')),
   ],
   ['target', 'what are my goals', hasCue('target'), hasNoSubject, lacksCue('why', 'howTo', 'eaten')],
 ];

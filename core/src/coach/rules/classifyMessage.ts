@@ -2,12 +2,15 @@ import { FALLBACK_RULES, TARGET_RULES } from './amountRules';
 import {
   hasCue,
   hasFoodPreposition,
+  hasMetric,
   hasNoMetric,
   hasNoSubject,
   hasNutrient,
   hasSlot,
   hasTopic,
   isAbout,
+  isGeneral,
+  isRemark,
   isUnderstood,
   lacksCue,
   matchAll,
@@ -39,6 +42,31 @@ const LOG_RULES: Rule[] = [
     lacksCue('thanks', 'ideas', 'suggest', 'eat'),
   ],
   ['streak', 'my streak', hasCue('streak')],
+  [
+    null,
+    'how many days did I not train',
+    hasCue('omission'),
+    lacksCue('weightStall', 'stall', 'remaining', 'ideas', 'suggest', 'met', 'plan', 'latest'),
+  ],
+  [null, 'is too much protein bad', hasCue('judgement'), hasMetric, isGeneral],
+  [
+    null,
+    'I walked to work',
+    isRemark,
+    lacksCue(
+      'weightStall',
+      'stall',
+      'ideas',
+      'suggest',
+      'rich',
+      'light',
+      'review',
+      'plan',
+      'thanks',
+      'recipe',
+    ),
+    lacksCue('need', 'total', 'help'),
+  ],
   ...BODY_RULES,
   ...IDEA_RULES,
   ...STRENGTH_RULES,
@@ -59,6 +87,8 @@ const asksForFigure = matchAny(
   hasCue('weightStall'),
   // "How many sets did I do?"
   matchAll(hasCue('howMuch', 'frequency', 'when'), hasCue('past')),
+  // "What did I eat before the gym?"
+  matchAll(hasTopic('workoutMeals'), hasCue('past'), hasCue('eaten'), lacksCue('need', 'permission')),
   // "How often do I drink alcohol?"
   matchAll(hasCue('frequency'), hasCue('eaten', 'drunk')),
   // "When did I overeat the most?"

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
+import type { Token } from '../../language/tokenize';
 import { isVocabularyWord } from '../correctSpelling';
 import type { AdviceTopic } from '../intent';
 import { isNutrient, isTrainingMetric, type Metric } from '../metric';
@@ -16,12 +17,12 @@ const MAX_UNKNOWN_NAME_WORD_COUNT = 4;
 const MODIFIER_WEIGHT = 0.5;
 const MODIFIER_ENDINGS = listGrammarParts('modifierEndings').flatMap((endings) => endings.split(' '));
 
+function isModifier(word: Token): boolean {
+  return isVocabularyWord(word) || MODIFIER_ENDINGS.some((ending) => word.text.endsWith(ending));
+}
+
 function weighUnknownWords({ subject }: ScannedMessage): number {
-  return sumBy(subject.unknownWords, (word) =>
-    isVocabularyWord(word) || MODIFIER_ENDINGS.some((ending) => word.text.endsWith(ending))
-      ? MODIFIER_WEIGHT
-      : 1,
-  );
+  return sumBy(subject.unknownWords, (word) => (isModifier(word) ? MODIFIER_WEIGHT : 1));
 }
 
 export function hasCue(...cues: (Cue | Marker)[]): Condition {
@@ -88,6 +89,8 @@ export const isStatement = matchAll(
   matchAny((message) => !message.opensAsQuestion, hasCue('request')),
   lacksCue('howMuch', 'why', 'howTo', 'need', 'permission', 'otherPerson'),
 );
+/** "I walked to work" asks nothing, whatever metric it names. */
+export const isRemark = matchAll((message) => message.opensAsStatement, matchNot(isQuestion));
 /** Whether the message is about the user's own days, and not about people or things at large. */
 export const isPersonal = matchAny(hasCue('firstPerson', 'past'), hasPeriod);
 
@@ -98,6 +101,7 @@ const isOnTopic = matchAny(hasMetric, hasSlot, namesFood, hasCue(
 
 /** Whether few enough words are unknown. The surer the topic, the more can be ignored. */
 export const isUnderstood: Condition = (message) =>
+  message.unknownQualifiers.every(isModifier) &&
   weighUnknownWords(message) <= (isOnTopic(message) ? 1 + Number(isPersonal(message)) : MODIFIER_WEIGHT);
 
 export const isAboutWeight = isAbout('weightKg');

@@ -59,6 +59,14 @@ export const IDEA_RULES: Rule[] = [
     isAboutDesirableNutrient,
     lacksCue('target', 'howMuch'),
   ],
+  [
+    null,
+    'how many calories should lunch be',
+    hasCue('howMuch'),
+    hasCue('need'),
+    hasSlot,
+    lacksCue('remaining'),
+  ],
   ['mealIdeas', 'what should I eat', hasCue('ideas'), isAboutFood],
   [
     'mealIdeas',

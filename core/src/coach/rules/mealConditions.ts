@@ -42,7 +42,7 @@ const reportsEating = matchAll(
     matchAll(
       isAbout('proteinGrams', 'sugarGrams'),
       matchNot(isQuestion),
-      lacksCue('total', 'status', 'average', 'exceeded', 'met'),
+      lacksCue('total', 'status', 'average', 'exceeded', 'met', 'most', 'least'),
     ),
   ),
 );

@@ -18,7 +18,7 @@ import {
 } from './conditions';
 import type { Rule } from './rule';
 
-const statesFact = matchAll(isStatement, lacksCue('met', 'exceeded', 'ideas', 'recipe'));
+const statesFact = matchAll(isStatement, lacksCue('met', 'exceeded', 'ideas', 'recipe', 'hypothetical'));
 const statesPreference = matchAll(statesFact, lacksCue('eaten', 'drunk'));
 const statesDiet = matchAll(
   statesFact,
@@ -47,6 +47,7 @@ export const MEMORY_RULES: Rule[] = [
     'forget about fish',
     hasCue('forget'),
     namesFoodOrAdditive,
+    lacksCue('howMuch'),
     lacksCue('diary', 'unsupported'),
     matchNot(hasSlot),
   ],
@@ -64,6 +65,7 @@ export const MEMORY_RULES: Rule[] = [
     'I eat fish again',
     hasCue('again'),
     namesFood,
+    ({ subject }) => subject.unnamedWords.length === 0,
     statesPreference,
     lacksCue('past', 'avoids', 'dislikes'),
     matchNot(namesOccasion),

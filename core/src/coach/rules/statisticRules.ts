@@ -26,6 +26,13 @@ const ranksAmounts = matchAny(hasMetric, asksForDay, hasCue('eaten', 'drunk'));
 
 export const COMPARISON_RULES: Rule[] = [
   [
+    null,
+    'the difference between fat and carbs',
+    hasCue('compare'),
+    ({ otherMetrics }) => otherMetrics.length > 0,
+    matchNot(hasPeriod),
+  ],
+  [
     'mealTotals',
     'is my lunch or dinner bigger',
     namesSeveralSlots,
@@ -37,7 +44,7 @@ export const COMPARISON_RULES: Rule[] = [
     'protein today and yesterday',
     hasTwoPeriods,
     matchAny(hasMetric, matchNot(hasAmount)),
-    lacksCue('met', 'need'),
+    lacksCue('met', 'need', 'remaining', 'permission'),
   ],
   ['comparison', 'compare with last week', hasCue('compare'), hasPeriod],
   [
@@ -59,11 +66,12 @@ export const COMPARISON_RULES: Rule[] = [
 
 /** Questions about the meals and foods of a period. */
 export const EATEN_FOOD_RULES: Rule[] = [
+  [null, 'which food had the least protein', hasCue('whichFoods', 'whichMeal'), hasCue('least')],
   [
     'mealTotals',
     'my biggest meal',
     hasCue('whichMeal'),
-    matchAny(hasNutrient, hasCue('most', 'least', 'more', 'split')),
+    matchAny(hasNutrient, hasCue('most', 'more', 'split')),
     lacksCue('frequency', 'need'),
   ],
   [

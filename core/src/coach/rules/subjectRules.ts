@@ -42,7 +42,8 @@ const FOOD_RULES: Rule[] = [
     'rice or pasta',
     namesSeveralFoods,
     matchAny(hasAlternatives, hasCue('compare', 'more')),
-    isAboutFood,
+    // "Lighter" is also a word for body weight.
+    matchAny(isAboutFood, matchAll(isAboutWeight, hasCue('more'))),
     matchNot(hasPeriod),
     lacksCue('fit', 'frequency', 'eaten'),
   ],
@@ -63,6 +64,7 @@ const FOOD_RULES: Rule[] = [
     hasCue('exceeded', 'met'),
     isQuestion,
   ],
+  [null, 'how many eggs should I eat', namesFood, hasCue('howMuch'), hasCue('need'), hasNoMetric],
   ['foodFit', 'can I have a burger', namesFood, hasCue('permission', 'remaining', 'exceeded'), isAboutFood],
   [
     'foodFit',
@@ -89,6 +91,7 @@ const FOOD_RULES: Rule[] = [
     hasCue('latest', 'eaten', 'drunk'),
   ],
   ['foodFrequency', 'calories from pizza this week', namesFood, hasNutrient, hasFoodPreposition, spansDays],
+  [null, 'calories in chicken, not beef', namesSeveralFoods, hasCue('negation')],
   ['foodNutrition', 'calories in a banana', namesFood, asksNutrition],
   [
     'foodFrequency',
@@ -106,6 +109,7 @@ const FOOD_RULES: Rule[] = [
     namesFood,
     hasCue('howMuch', 'question'),
     hasFoodPreposition,
+    isAboutFood,
     isUnderstood,
     lacksCue('howTo', 'why', 'need', 'expenditure', 'when'),
   ],

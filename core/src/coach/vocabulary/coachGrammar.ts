@@ -5,8 +5,9 @@ import type { CalendarPeriodName } from '../period';
 /** The form of a message. A marker counts wherever it stands, also inside a cue. */
 // prettier-ignore
 export type Marker =
-  | 'question' | 'request' | 'howMuch' | 'when' | 'why' | 'howTo' | 'status' | 'past' | 'eat' | 'drink' | 'need' | 'usually' | 'firstPerson'
-  | 'otherPerson' | 'unsupported';
+  | 'question' | 'request' | 'howMuch' | 'when' | 'why' | 'howTo' | 'status' | 'past' | 'eat' | 'drink'
+  | 'need' | 'usually' | 'firstPerson' | 'otherPerson' | 'unsupported' | 'hypothetical' | 'omission'
+  | 'judgement';
 
 /** A concept that a message mentions. It does not count inside a longer one: "like" in "do not like". */
 // prettier-ignore
@@ -24,7 +25,8 @@ export type Cue =
   | 'avoids' | 'dislikes' | 'allergy' | 'likes' | 'vegetarian' | 'vegan' | 'negation' | 'forget' | 'again'
   | 'everything' | 'listFacts' | 'recall' | 'greeting' | 'thanks' | 'help';
 
-export type PeriodName = CalendarPeriodName | 'weekend' | 'lately' | 'allTime' | 'preceding';
+export type PeriodName =
+  CalendarPeriodName | 'weekend' | 'lately' | 'allTime' | 'preceding' | 'weekBeforeLast' | 'monthBeforeLast';
 
 export type TimeUnit = 'day' | 'week' | 'fortnight' | 'month' | 'quarter' | 'halfYear' | 'year';
 
@@ -43,6 +45,12 @@ export interface CoachGrammar {
   synonyms: Vocabulary<string>;
   /** Words that can stand anywhere and change nothing: "please", "actually". */
   padding: string;
+  /** What stands between a slip and what was meant: "protein, I mean fat". */
+  corrections: string;
+  /** What can open what was meant: "no wait, in pasta". */
+  correctionLeadIns: string;
+  /** What rules out the thing after it: "yesterday, not today". */
+  rejections: string;
   markers: Required<Vocabulary<Marker>>;
   metrics: Required<Vocabulary<Metric>>;
   cues: Required<Vocabulary<Cue>>;
@@ -54,6 +62,16 @@ export interface CoachGrammar {
   monthPrefixes: string;
   since: string;
   ago: string;
+  rangeStarts: string;
+  rangeLinks: string;
+  /** What makes the number before it a day of the month. */
+  ordinalSuffixes: string;
+  /** Times that would be misread as a period: "on Mondays", "the first week of". */
+  periodLookalikes: string;
+  /** Words of a time that are left when the periods have been read: "at Christmas". */
+  unreadTimes: string;
+  /** Words that make an unknown word after them the thing that is asked about: "how many", "during". */
+  qualifierOpeners: string;
   /** Words that tie a nutrient to a food: "calories from pizza". */
   foodPrepositions: string;
   /** What opens an order to log a meal: "add two eggs". */
@@ -61,6 +79,8 @@ export interface CoachGrammar {
   /** What makes a meal look like a question: "can you log two eggs?" */
   loggingRequests: string;
   questionOpeners: string;
+  /** What opens a remark about oneself, which asks nothing. */
+  statementOpeners: string;
   followUpOpeners: string;
   /** Words between two things that are compared. */
   alternatives: string;

@@ -7,6 +7,7 @@ export const coachReplies: Record<SentenceKey | 'namesAndLast' | 'namesAndMore',
   help: 'I log meals from one sentence, and answer from your diary about food, water, weight and training. I can also suggest what to eat, and remember what you don’t.',
   notUnderstood:
     'Sorry, I didn’t get that. I can log a meal, such as “two eggs and toast”, or answer about your food, water, weight and training.',
+  oneQuestionAtATime: 'That covers your first question. Send the other one in its own message.',
   nothingLogged: 'I see nothing logged for that {{period}}.',
   noSteps:
     'I have no steps {{period}}. They come from your phone’s health app, which you can connect in Settings.',

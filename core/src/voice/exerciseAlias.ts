@@ -1,9 +1,8 @@
-import { ENGLISH_VOICE } from './vocabulary/english';
-import { RUSSIAN_VOICE } from './vocabulary/russian';
+import { listVoiceParts } from './vocabulary/grammars';
 import { createPhraseReader } from '../language/phraseReader';
 import { tokenizeText } from '../language/tokenize';
 
-const readAlias = createPhraseReader([ENGLISH_VOICE.exerciseAliases, RUSSIAN_VOICE.exerciseAliases]);
+const readAlias = createPhraseReader(listVoiceParts('exerciseAliases'));
 
 /** Returns the id of the exercise that all of `name` commonly means: "отжимания" are push-ups, not dips. */
 export function findAliasedExerciseId(name: string): string | null {

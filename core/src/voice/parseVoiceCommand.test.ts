@@ -30,6 +30,18 @@ describe('water', () => {
     ['выпила полтора литра воды', 1500],
     ['вода 0,5', 500],
     ['um, two more glasses of water, thanks', 500],
+    ['I just had like two glasses of water you know', 500],
+    ['add to glasses of water', 500],
+    ['water seven fifty', 750],
+    ['add point five liters of water', 500],
+    ['выпил ноль тридцать три воды', 330],
+    ['a litre and a half of water', 1500],
+    ['литр двести воды', 1200],
+    ['two 500 ml bottles of water', 1000],
+    ['a bottle of water 330 ml', 330],
+    ['две кружки воды по триста', 600],
+    ['три по двести воды', 600],
+    ['в 10 утра выпил стакан воды', 250],
   ])('reads "%s" as %d ml', (text, ml) => {
     expect(parseText(text)).toEqual({ kind: 'addWater', ml, date: TODAY });
   });
@@ -53,6 +65,11 @@ describe('weight', () => {
     ['вешу 72 кг 300 г', 72.3],
     ['I’m down to 77 kg', 77],
     ['на весах 65', 65],
+    ['вес 81 и ноль пять', 81.05],
+    ['72 kilos and a half on the scale', 72.5],
+    ['two oh five pounds on the scale', 92.986],
+    ['I weigh 11 stone 4', 71.668],
+    ['this morning I was 83.2 kg', 83.2],
   ])('reads "%s" as %d kg', (text, kg) => {
     expect(parseText(text)).toEqual({ kind: 'logWeight', kg, date: TODAY });
   });
@@ -73,11 +90,54 @@ describe('sets', () => {
     ['подход 40 кг 12 раз', { exercise: null, weightKg: 40, reps: 12 }],
     ['deadlifted 140 for a triple', { exercise: { dotsLift: 'deadlift' }, weightKg: 140, reps: 3 }],
     ['пожал 80 на 5', { exercise: { dotsLift: 'bench' }, weightKg: 80, reps: 5 }],
+    ['weight 60 for 8', { exercise: null, weightKg: 60, reps: 8 }],
+    ['вес 80 повторений 5', { exercise: null, weightKg: 80, reps: 5 }],
+    ['squats 5 at 100', { weightKg: 100, reps: 5 }],
+    ['squat one twenty five by five', { weightKg: 125, reps: 5 }],
+    ['жим 62 и 5 на 8', { weightKg: 62.5, reps: 8 }],
+    ['жим 60 и 8 раз', { weightKg: 60, reps: 8 }],
+    ['становая 140 на раз', { weightKg: 140, reps: 1 }],
+    ['set 2 bench 80 for 6', { weightKg: 80, reps: 6 }],
+    ['plank 1:30', { weightKg: null, durationSeconds: 90 }],
+    ['планка минута двадцать', { weightKg: null, durationSeconds: 80 }],
     ['10 pullups', { exercise: { id: 'pull-up' }, reps: 10 }],
     ['планка 45 секунд', { exercise: { measure: 'time' }, durationSeconds: 45 }],
   ])('reads "%s"', (text, expectedFields) => {
     expect(parseText(text)).toMatchObject({ kind: 'logSet', ...expectedFields });
   });
+});
+
+describe('corrections', () => {
+  it.each([
+    ['add 300 no 500 ml of water', { ml: 500 }],
+    ['add a glass of water, I mean a bottle', { ml: 500 }],
+    ['запиши не двести, а триста воды', { ml: 300 }],
+    ['вес 73 ой нет 72 и 4', { kg: 72.4 }],
+    ['weight 80 today, no, yesterday', { kg: 80, date: '2027-01-06' }],
+    ['bench 60 for 8 no 10', { weightKg: 60, reps: 10 }],
+    ['bench 60 for 8 sorry 65', { weightKg: 65, reps: 8 }],
+    ['bench 60 for 8, no, 65 for 6', { weightKg: 65, reps: 6 }],
+    ['mark breakfast no lunch as done', { blockKind: 'lunch' }],
+    ['открой настройки ой нет арену', { screen: 'arena' }],
+  ])('applies the one in "%s"', (text, expectedFields) => {
+    expect(parseText(text)).toMatchObject(expectedFields);
+  });
+});
+
+it.each([
+  ['a correction that fits two numbers', 'curls 12 for 10 no 11'],
+  ['a command that is taken back', 'добавь воды а нет не надо'],
+  ['a negated undo', 'не надо отменять'],
+  ['a volume of one glass or of both', 'two glasses of water 500 ml'],
+  ['a change of weight', 'I’m down 30 kg'],
+  ['a weight without a day', 'I was 95 kg'],
+  ['a year', 'my weight in 2024'],
+  ['a count of sets', 'три подхода по 12 приседаний'],
+  ['what may be a count of sets', 'bench 4x8'],
+  ['reps before a bare load', 'bench 8 by 100'],
+  ['steps, which resemble an exercise', 'did 10000 steps'],
+])('finds no command in %s: "%s"', (_description, text) => {
+  expect(parseText(text)).toBeNull();
 });
 
 it.each([

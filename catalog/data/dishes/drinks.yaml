@@ -463,7 +463,11 @@
   popularity: 72
 - id: protein-shake-water
   name: { en: Protein shake with water, ru: Коктейль протеиновый на воде }
-  aliases: { en: [whey shake, protein shake], ru: [протеин на воде, протеиновый коктейль, белковый коктейль] }
+  aliases:
+    {
+      en: [whey shake, protein shake, prepared whey protein powder],
+      ru: [протеин на воде, протеиновый коктейль, белковый коктейль],
+    }
   ingredients: { whey-protein: 30, water: 270 }
   yieldGrams: 300
   portions: { glass: 300 }

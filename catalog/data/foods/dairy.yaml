@@ -483,7 +483,7 @@
   popularity: 12
 - id: butter
   name: { en: Butter, ru: Масло сливочное }
-  aliases: { en: [unsalted butter], ru: [масло, масло 82%, маслице] }
+  aliases: { en: [unsalted butter], ru: [масло, масло 82%, маслице, слив масло] }
   usda: '01145'
   portions: { serving: 10, teaspoon: 5, spoon: 14 }
   art: butter

@@ -221,7 +221,14 @@
   name: { en: Hot chocolate, ru: Какао на молоке }
   aliases:
     {
-      en: [hot cocoa, cocoa with milk, prepared cocoa powder, drinking chocolate],
+      en:
+        [
+          hot cocoa,
+          cocoa with milk,
+          prepared cocoa powder,
+          drinking chocolate,
+          prepared drinking chocolate powder,
+        ],
       ru: [какао, горячий шоколад],
     }
   usda: '01105'

@@ -44,7 +44,7 @@
   popularity: 52
 - id: egg-white-raw
   name: { en: Egg white, ru: Белок яичный }
-  aliases: { en: [], ru: [белок, белок яйца] }
+  aliases: { en: [egg without yolk, boiled egg without yolk], ru: [белок, белок яйца, яйцо без желтка] }
   usda: '01124'
   portions: { piece: 33, cup: 243 }
   art: egg

@@ -1,4 +1,3 @@
-import { isRussianWord } from './normalizeText';
 import { createPhraseReader, createPhraseSkipper } from './phraseReader';
 import type { Reader, Span } from './reader';
 import { readNumber, skipArticle } from './readNumber';
@@ -6,7 +5,7 @@ import type { Token } from './tokenize';
 import { DISPLAY_UNITS } from '../units/units';
 import { ENGLISH } from './vocabulary/english';
 import type { MeasureUnit, Size, Unit } from './vocabulary/grammar';
-import { RUSSIAN } from './vocabulary/russian';
+import { RUSSIAN, RUSSIAN_LEADING_UNITS } from './vocabulary/russian';
 
 export interface Quantity {
   value: number;
@@ -28,6 +27,7 @@ export const GRAMS_PER_UNIT: Record<MeasureUnit, number> = {
   flOz: DISPLAY_UNITS.imperial.volume.metricFactor,
   // Between the US pint (473 ml) and the imperial one (568 ml).
   pint: 500,
+  ladle: 140,
   pinch: 1,
   splash: 10,
   bite: 20,
@@ -42,9 +42,12 @@ const RANGE_DASHES = ['-', '–'];
 
 export const readUnit = createPhraseReader([ENGLISH.units, RUSSIAN.units]);
 const readMistypedUnit = createPhraseReader([ENGLISH.units, RUSSIAN.units], { allowsTypos: true });
+const readCountedUnit = createPhraseReader([ENGLISH.countedUnits, RUSSIAN.countedUnits]);
 const readSize = createPhraseReader([ENGLISH.sizes, RUSSIAN.sizes]);
 const skipLookalike = createPhraseSkipper(ENGLISH.amountLookalikes, RUSSIAN.amountLookalikes);
 const skipApproximation = createPhraseSkipper(ENGLISH.approximations, RUSSIAN.approximations);
+const skipLeadingUnit = createPhraseSkipper(RUSSIAN_LEADING_UNITS);
+const skipOutOf = createPhraseSkipper(ENGLISH.outOf, RUSSIAN.outOf);
 const skipShareLink = createPhraseSkipper(ENGLISH.shareLink, RUSSIAN.shareLink);
 export const skipPercent = createPhraseSkipper(ENGLISH.percent, RUSSIAN.percent);
 
@@ -81,6 +84,12 @@ const readCount: Reader<number> = (tokens, start) => {
   // Nobody says "zero" of what they ate, so it is the end of "Coke Zero".
   if (number === null || (number.value === 0 && tokens[start]?.kind === 'word')) return null;
 
+  // Only the first number of "2 of the 8 slices" was eaten.
+  const afterOutOf = number.value < 1 ? number.end : skipOutOf(tokens, number.end);
+  const whole = afterOutOf > number.end ? readNumber(tokens, afterOutOf) : null;
+  if (whole !== null && whole.value > number.value && readUnit(tokens, whole.end)?.value !== 'g')
+    return { ...number, end: whole.end };
+
   const hasDash = RANGE_DASHES.includes(tokens[number.end]?.gap ?? '');
   const upperBound = (hasDash ? readNumber(tokens, number.end) : null) ?? number;
   if (skipPercent(tokens, upperBound.end) > upperBound.end) return null;
@@ -98,14 +107,16 @@ export const readQuantity: Reader<Quantity> = (tokens, start) => {
   const isCounted = end > countIndex;
 
   const size = readUnit(tokens, end) === null ? readOutsideNames(readSize, tokens, end) : null;
-  const unit = readOutsideNames(isCounted ? readMistypedUnit : readUnit, tokens, size?.end ?? end);
+  const unit =
+    readOutsideNames(isCounted ? readMistypedUnit : readUnit, tokens, size?.end ?? end) ??
+    (count === null ? null : readCountedUnit(tokens, end));
   end = unit?.end ?? size?.end ?? end;
 
-  if (!isCounted && unit !== null && UNITS_THAT_NEED_A_NUMBER.includes(unit.value)) {
-    // Russian puts the unit first to say "about": "грамм двести".
-    count = isRussianWord(tokens[end - 1]?.text ?? '') ? readCount(tokens, end) : null;
-    if (count === null) return null;
-    end = count.end;
+  if (!isCounted && unit !== null) {
+    // Russian puts the unit first to say "about": "грамм двести", "штук пять".
+    count = skipLeadingUnit(tokens, unit.start) === end ? readCount(tokens, end) : null;
+    if (count === null && UNITS_THAT_NEED_A_NUMBER.includes(unit.value)) return null;
+    end = count?.end ?? end;
   }
   if (end === countIndex) return null;
 

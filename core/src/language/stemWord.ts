@@ -68,6 +68,11 @@ export function stemWord(word: string): string {
   return isRussianWord(word) ? stemRussianWord(word) : stemEnglishWord(word);
 }
 
+/** Whether `word` is an English plural. */
+export function isPlural(word: string): boolean {
+  return word.endsWith('s') && stemWord(word) !== word;
+}
+
 export function hasRussianAdjectiveEnding(word: string): boolean {
   return (
     RUSSIAN_ADJECTIVE_ENDINGS.includes(word.slice(-2)) || RUSSIAN_ADJECTIVE_ENDINGS.includes(word.slice(-3))

@@ -69,6 +69,11 @@ export function tokenizeText(text: string, locale: Locale): Token[] {
   return tokens;
 }
 
+/** Whether a dash or an equals sign with spaces, and not a hyphen, stands before `token`. */
+export function followsDash(token: Token | undefined): boolean {
+  return /\s[-–—=]\s/.test(token?.gap ?? '');
+}
+
 /** Returns `tokens` as they were typed. */
 export function joinTokens(tokens: readonly Token[]): string {
   return tokens.map(({ gap, source }, index) => (index === 0 ? source : gap + source)).join('');

@@ -3,7 +3,7 @@ import type { FoodMatcher } from './foodMatcher';
 import type { Identification } from './identifyFood';
 import type { MealClues } from './mealClues';
 import { getStatedGrams } from './mealElement';
-import { createNameWords, joinWords, listMainWords, listStates, type NameWord } from './nameWord';
+import { createNameWords, isModifier, joinWords, listMainWords, listStates, type NameWord } from './nameWord';
 import type { FoodState } from './vocabulary/mealGrammar';
 import { getDefaultAmount } from '../food/amount';
 import type { Food } from '../food/food';
@@ -89,8 +89,11 @@ export async function adjustState(
 
   // The link "prepared with" would answer the state word of a name in place of `state`.
   const clauseWords = words.slice(listMainWords(words).length).map((word) => ({ ...word, linkText: 'with' }));
+  const foodWords = createNameWords(getPlainName(food)).filter(
+    (word) => !isModifier(word) || !listStates(word.text).includes('cooked'),
+  );
   for (const state of listExpectedStates(food, words, clues)) {
-    const stateWords = createNameWords(`${state} ${getPlainName(food)}`);
+    const stateWords = [...createNameWords(state), ...foodWords];
     const match = (await findClosestFoods([...stateWords, ...clauseWords], matcher)).find(
       (other) =>
         other.food.group === 'everyday' &&

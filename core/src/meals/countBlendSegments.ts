@@ -1,7 +1,8 @@
+import { skipFilling } from './continuesFood';
 import { findCategory } from './findCategory';
 import type { FoodMatcher } from './foodMatcher';
 import { isModifier, type NameWord } from './nameWord';
-import { type Segment, skipFilling } from './splitNames';
+import type { Segment } from './splitNames';
 import { ENGLISH_BLENDED_DISHES, ENGLISH_GRAINS, ENGLISH_MIXED_DISHES } from './vocabulary/english';
 import { createPhraseSkipper } from '../language/phraseReader';
 

@@ -32,6 +32,17 @@ describe('amounts', () => {
     ['чай с 2 ч.л. сахара', 'tea-black 250, sugar 8.4'],
     ['62 g of artichokes, some dry grated cheddar weighing 17 g', 'artichoke 62, cheddar 17'],
     ['a 100 g corn tortilla and a bit of olive oil (5 g)', 'corn-tortilla 100, olive-oil 5'],
+    ['съел половину от 400 г пиццы', 'pizza-cheese 200'],
+    ['2 of the 8 slices of pizza', 'pizza-cheese 214'],
+    ['a pizza, 2 slices', 'pizza-cheese 214'],
+    ['3 бутылки пива по 0,5', 'beer 1500'],
+    ['пельмени штук десять', 'pelmeni 130'],
+    ['1 c. milk', 'milk-whole 244'],
+    ['две ложки сахара', 'sugar 8.4'],
+    ['like half a cucumber and like two eggs', 'cucumber 60, egg-boiled 100'],
+    ['curd one cup aloo paratha two pieces', 'yogurt-plain 245, aloo-paratha 220'],
+    ['my version is 200 g rice', 'white-rice-cooked 200'],
+    ['взамен майонеза 30 г сметаны', 'smetana-15 30'],
     ['2 slices of peanut butter toast', 'peanut-butter-toast 100'],
   ])('gives each amount of "%s" to its food', async (text, expectedLines) => {
     expect(describeLines(await draftText(text))).toBe(expectedLines);
@@ -65,13 +76,6 @@ describe('amounts', () => {
   ])('shares the weight of "%s", which is too large for the addition', async (text, expectedLines) => {
     expect(describeLines(await draftText(text))).toBe(expectedLines);
   });
-
-  it.each(['a 400 g pizza, ate half', 'пицца 400 г, съел половину', 'съел половину от 400 г пиццы'])(
-    'takes the eaten share of "%s"',
-    async (text) => {
-      expect(describeLines(await draftText(text))).toBe('pizza-cheese 200');
-    },
-  );
 
   it.each([
     ['coke zero 500ml', 'cola-diet 500'],
@@ -222,6 +226,11 @@ describe('foods', () => {
     '200 ml of apple and mango juice',
     '70 g of corn and sorghum bread',
     'йогурт манго',
+    '4 pork gyoza',
+    'a cheese and onion pasty',
+    'самса с говядиной',
+    'орехи кешью',
+    '5 крылышек KFC',
     'кукурузная каша',
     'острый суп',
     'колбаски свиные жареные',
@@ -244,6 +253,7 @@ describe('foods', () => {
 
   it.each([
     ['two eggs toast orange juice', 'egg-boiled, white-toast, orange-juice'],
+    ['crisps apple', 'potato-chips, apple'],
     ['борщ хлеб чай', 'borscht, white-bread, tea-black'],
   ])('splits the dictation "%s"', async (text, expectedIds) => {
     expect(await listFoodIds(text)).toBe(expectedIds);
@@ -267,6 +277,21 @@ describe('foods', () => {
 
   it('reads a Russian diminutive', async () => {
     expect(await listFoodIds('две сосисочки')).toBe('sosiski');
+  });
+
+  it.each([
+    ['кур. грудка отв. 150 гр., слив. масло 10 г', 'chicken-breast-boiled 150, butter 10'],
+    ['2 lg. eggs, 1 med. apple', 'egg-boiled 100, apple 182'],
+  ])('reads the abbreviations of "%s"', async (text, expectedLines) => {
+    expect(describeLines(await draftText(text))).toBe(expectedLines);
+  });
+
+  it('reads a word with two typos when it has an amount', async () => {
+    expect(await listFoodIds('2 мондарина')).toBe('tangerine');
+  });
+
+  it('does not correct the first letter of a word', async () => {
+    expect(await listFoodIds('rough morning, ate an apple')).toBe('apple');
   });
 
   it('reads typos', async () => {
@@ -353,6 +378,7 @@ describe('ingredients of a weighed dish', () => {
     ['200 g of ', 'rice with salt and spices'],
     ['200 g of ', 'lentil stew with onion, oil and salt'],
     ['200 g of ', 'salad made with lettuce, tomato and onion'],
+    ['200 g of ', 'rice cooked with onion, oil and salt'],
     ['200 g of ', 'macaroni with beef and vegetable oil'],
     ['200 г ', 'супа с луком и зеленью'],
   ])('stay in the one line of "%s%s"', async (amountText, foodText) => {
@@ -384,6 +410,14 @@ describe('other messages', () => {
     'хочу пиццу',
   ])('finds no meal in "%s"', async (text) => {
     expect(await draftText(text)).toBeNull();
+  });
+
+  it.each([
+    'Ugh, meetings all day. Only managed a banana',
+    'забыла внести банан',
+    'burrito, no rice no sour cream',
+  ])('finds the meal in "%s", which has no verb of eating', async (text) => {
+    expect((await draftText(text))?.lines).toHaveLength(1);
   });
 
   it('finds the meal after a sentence that is not about one', async () => {

@@ -1,34 +1,17 @@
 import { isEqual } from 'es-toolkit';
 
-import { createFoodMatcher } from './foodMatcher';
-import type { MealItem } from './groupItems';
+import { applyShares } from './applyShares';
 import { isMeal } from './isMeal';
 import { isRemark } from './isRemark';
-import { canAssumePortions, findMealClues } from './mealClues';
 import type { MealContext } from './mealContext';
-import { MAX_DRAFT_LINE_COUNT, type MealDraft } from './mealDraft';
-import { type ParsedMeal, parseMeal } from './parseMeal';
-import { removeTitles, type ResolvedItem } from './removeTitles';
-import { isLine, resolveItem } from './resolveItem';
+import type { MealDraft } from './mealDraft';
+import { parseMeal } from './parseMeal';
+import { removeRetracted } from './removeRetracted';
+import { removeTitles } from './removeTitles';
+import { isLine } from './resolveItem';
+import { resolveItems } from './resolveItems';
 import { getDefaultSlot } from '../diary/mealSlot';
 import type { Occasion } from '../language/readOccasion';
-
-async function resolveItems(
-  { items, tokens }: ParsedMeal,
-  context: MealContext,
-): Promise<ResolvedItem<MealItem & Occasion>[]> {
-  const matcher = createFoodMatcher(context);
-  const clues = findMealClues(items);
-  const resolvedItems = [];
-  let remainingLineCount = MAX_DRAFT_LINE_COUNT;
-  for (const [index, item] of items.entries()) {
-    const assumesPortions = canAssumePortions(items, index);
-    const results = await resolveItem(item, { tokens, matcher, clues, assumesPortions, remainingLineCount });
-    remainingLineCount -= results.filter(isLine).length;
-    resolvedItems.push({ item, results });
-  }
-  return resolvedItems;
-}
 
 /**
  * Returns the draft that `text` describes, or null when it is not about a meal. Every part that may be a food
@@ -38,23 +21,17 @@ export async function createMealDraft(text: string, context: MealContext): Promi
   const meal = parseMeal(text, context.locale, context.today);
   const firstItem = meal?.items[0];
   if (meal === null || firstItem === undefined) return null;
+  const namedItems = await resolveItems(meal, context);
+  if (!isMeal(meal, namedItems)) return null;
+  const eatenItems = applyShares(removeTitles(removeRetracted(namedItems, meal), meal.tokens), meal);
 
   const completeOccasion = ({ date, slot }: Occasion): Pick<MealDraft, 'date' | 'slot'> => ({
     date: date ?? context.today,
     slot: slot ?? getDefaultSlot(context.minuteOfDay),
   });
-  const resolvedItems = await resolveItems(meal, context);
-  if (
-    !isMeal(
-      meal,
-      resolvedItems.flatMap(({ results }) => results),
-    )
-  )
-    return null;
-
   const draftOccasion = completeOccasion(firstItem);
   const draft: MealDraft = { ...draftOccasion, lines: [], unresolvedParts: [] };
-  for (const { item, results } of removeTitles(resolvedItems, meal.tokens)) {
+  for (const { item, results } of eatenItems) {
     const occasion = completeOccasion(item);
     for (const result of results) {
       if (!isLine(result)) draft.unresolvedParts.push(result);

@@ -44,11 +44,19 @@ const MAX_HEAD_COUNT = 4;
 const skipDefinition = createPhraseSkipper(ENGLISH_MEALS.definitions, RUSSIAN_MEALS.definitions);
 const FOOD_KINDS = ENGLISH_FOOD_KINDS.map((kind) => ({ ...kind, skipHead: createPhraseSkipper(kind.heads) }));
 
+/** Whether the second of `words` is the very food of the kind that the first names: "орехи кешью", but not "чай с мятой". */
+function namesKind([, second]: readonly NameWord[]): boolean {
+  return second?.link === null;
+}
+
 /** Lists `words` by how likely each is to say what the food is: Russian nouns from the left, others from the right. */
 function listHeads(words: readonly NameWord[]): NameWord[] {
   const heads = words.filter((word, index) => !isModifier(word) && !isFlavorSuffix(words[index + 1]));
   return isRussian(words)
-    ? sortBy(heads, [(word) => Number(isRussianAdjective(word))])
+    ? sortBy(heads, [
+        (word) => Number(isRussianAdjective(word)),
+        (word) => Number(isVague(word) && word === heads[0] && namesKind(heads)),
+      ])
     : sortBy(heads.reverse(), [(word) => Number(isVague(word))]);
 }
 

@@ -3,8 +3,10 @@ import { memoize } from 'es-toolkit';
 import type { MealContext } from './mealContext';
 import { getExclusion, joinWords, listStates, listTokens, type NameWord } from './nameWord';
 import { RUSSIAN_DIMINUTIVE_SUFFIXES } from './vocabulary/russian';
-import type { FoodMatch } from '../food/search/findMatches';
+import { type FoodMatch, MIN_COMPLETE_MATCH_QUALITY } from '../food/search/findMatches';
 import type { NameMatch } from '../food/search/findNames';
+import { MATCH_STRENGTHS } from '../food/search/parseQuery';
+import { createPhoneticKey } from '../food/search/spelling';
 import { foldCase, splitWords } from '../language/normalizeText';
 import { stemWord } from '../language/stemWord';
 
@@ -36,6 +38,10 @@ export function isSpelledCorrectly(match: FoodMatch): boolean {
   return match.quality >= MIN_CORRECT_SPELLING_QUALITY;
 }
 
+export function isDistantSpelling(match: FoodMatch): boolean {
+  return match.quality === MIN_COMPLETE_MATCH_QUALITY + MATCH_STRENGTHS.distantSpelling / 2;
+}
+
 /** Whether `words` are a large part of the food's name. A distant misspelling of a name is not enough. */
 export function isDescribed(words: readonly NameWord[], { food, quality }: FoodMatch): boolean {
   const nameStems = splitWords(`${food.name.en} ${food.name.ru}`).map(stemWord);
@@ -56,6 +62,13 @@ function createQuery(words: readonly NameWord[]): string {
   return foldCase(
     joinWords(words.flatMap((word) => (word.link === 'qualifier' ? simplifyQualifier(word) : [word]))),
   );
+}
+
+/** Whether `match` is a typo away from one word, but in its first letter, which is rarely mistyped: "rough" and dough. */
+function mistakesInitial(words: readonly NameWord[], match: FoodMatch): boolean {
+  const getInitial = (text = ''): string => createPhoneticKey(text).charAt(0);
+  const isTypo = words.length === 1 && isName(match) && !isSpelledCorrectly(match);
+  return isTypo && getInitial(words[0]?.tokens[0]?.text) !== getInitial(match.headStem);
 }
 
 function listPlainForms(word: string): string[] {
@@ -96,12 +109,14 @@ export function createFoodMatcher({ catalog, locale, personalFoods }: MealContex
   async function matchEveryday(words: readonly NameWord[]): Promise<FoodMatch[]> {
     const matches = await lookUpEveryday(createQuery(words));
     if (matches.some(isSpelledCorrectly)) return matches;
-    return lookUpEveryday(createQuery(await Promise.all(words.map(replaceDiminutive))));
+    const plainMatches = await lookUpEveryday(createQuery(await Promise.all(words.map(replaceDiminutive))));
+    return plainMatches.filter((match) => !mistakesInitial(words, match));
   }
 
   return {
     matchEveryday,
-    matchAll: (words) => lookUpAll(createQuery(words)),
+    matchAll: async (words) =>
+      (await lookUpAll(createQuery(words))).filter((match) => !mistakesInitial(words, match)),
     findNames: async (texts, requiredIndex) =>
       ++lookupCount > MAX_LOOKUP_COUNT ? [] : catalog.findNames(texts, requiredIndex, { personalFoods }),
     isExhausted: () => lookupCount > MAX_LOOKUP_COUNT,

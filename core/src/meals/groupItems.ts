@@ -4,7 +4,7 @@ import { interpretTrailingQuantity } from './parseFoodQuery';
 import type { Link } from './vocabulary/mealGrammar';
 import type { Span } from '../language/reader';
 import { readNumber } from '../language/readNumber';
-import { joinTokens, type Token } from '../language/tokenize';
+import { followsDash, joinTokens, type Token } from '../language/tokenize';
 
 /** Words with the amounts around them. Only the catalogue can tell whether they name one food or several. */
 export interface MealItem {
@@ -61,6 +61,11 @@ function splitPhrases(tokens: readonly Token[], elements: readonly MealElement[]
   const phrases = [phrase];
   let pendingLink: Pick<NameWord, 'link' | 'linkText'> = { link: null, linkText: '' };
 
+  function beginPhrase(): void {
+    phrase = [];
+    phrases.push(phrase);
+  }
+
   for (const { value, start, end } of elements) {
     const elementTokens = tokens.slice(start, end);
     const text = joinTokens(elementTokens);
@@ -80,14 +85,14 @@ function splitPhrases(tokens: readonly Token[], elements: readonly MealElement[]
     } else if (value.kind === 'qualifier') {
       phrase.push({ word: { text: '', tokens: [], link: 'qualifier', linkText: text }, start });
     } else if (value.kind === 'word') {
+      if (followsDash(tokens[start])) beginPhrase();
       const percentage = elementTokens.length > 1 ? readNumber(elementTokens, 0) : null;
       const wordText = percentage === null ? text : `${percentage.value}%`;
       phrase.push({ word: { text: wordText, tokens: elementTokens, ...pendingLink }, start });
     } else {
       if (value.kind === 'remark')
         phrases.push([{ word: { text, tokens: [], link: null, linkText: '' }, start }]);
-      phrase = [];
-      phrases.push(phrase);
+      beginPhrase();
     }
     pendingLink = { link: null, linkText: '' };
   }
@@ -105,8 +110,11 @@ function isTrailing(phrase: Phrase, index: number, quantity: MealQuantity, item:
   );
   const lastPart = phrase.at(linkIndex < 0 ? -1 : linkIndex - 1);
   const endsWithQuantity = lastPart !== undefined && 'quantity' in lastPart;
-  if (isWrittenAfterNames) return endsWithQuantity || item.leadingQuantity === null;
-  return endsWithQuantity && item.leadingQuantity === null && quantity.notation === 'digits';
+  if (isWrittenAfterNames)
+    return endsWithQuantity || (item.leadingQuantity === null && !quantity.followsDash);
+  const isCounted =
+    quantity.notation === 'digits' || (quantity.notation === 'words' && quantity.unit !== null);
+  return endsWithQuantity && item.leadingQuantity === null && isCounted;
 }
 
 function addWord(items: MealItem[], word: NameWord, start: number, beginsPhrase: boolean): void {
@@ -124,11 +132,6 @@ function removeTitle(items: MealItem[], item: MealItem): void {
   else if (item.words.at(-1)?.link === 'and') item.words.pop();
 }
 
-/** Whether `quantity` can say how much of another amount was eaten: "a 400 g pizza, ate half". */
-function isShare({ value, unit, notation }: MealQuantity): boolean {
-  return value < 1 && unit === null && notation === 'words';
-}
-
 function addQuantity(
   items: MealItem[],
   { quantity, link }: QuantityPart,
@@ -138,12 +141,7 @@ function addQuantity(
   const item = items.at(-1);
   const nextPart = phrase[index + 1];
   const precedesName = nextPart !== undefined && 'word' in nextPart && nextPart.word.link === null;
-  const whole = item?.trailingQuantity ?? item?.leadingQuantity ?? null;
-  if (whole !== null && index === 0 && link === null && !precedesName && isShare(quantity.value)) {
-    whole.value = { ...whole.value, value: whole.value.value * quantity.value.value };
-    return;
-  }
-  if (item?.trailingQuantity === null && item.words.length > 0) {
+  if (item?.trailingQuantity === null && item.words.some((word) => word.link !== 'qualifier')) {
     if (!precedesName || (index > 0 && link === null && isTrailing(phrase, index, quantity.value, item))) {
       item.trailingQuantity = quantity;
       return;

@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 
 import { findClosestFoods } from './findClosestFoods';
-import { type FoodMatcher, isDescribed, isName, isSpelledCorrectly } from './foodMatcher';
+import { type FoodMatcher, isDescribed, isDistantSpelling, isName, isSpelledCorrectly } from './foodMatcher';
 import { isCompoundOf } from './isNameOf';
 import type { DraftLine } from './mealDraft';
 import {
@@ -16,6 +16,7 @@ import {
 import type { Food } from '../food/food';
 import type { FoodMatch } from '../food/search/findMatches';
 import { splitWords } from '../language/normalizeText';
+import { stemWord } from '../language/stemWord';
 
 export type Identification = Pick<DraftLine, 'food' | 'alternatives' | 'isApproximate'>;
 
@@ -40,6 +41,12 @@ function createIdentification(foods: readonly Food[], isApproximate: boolean): I
 function namesBrand(words: readonly NameWord[], { brand }: Food): boolean {
   const texts = words.map((word) => word.tokens[0]?.text);
   return words.length > 1 && brand !== undefined && splitWords(brand).every((text) => texts.includes(text));
+}
+
+/** Whether `words` have the first word of the product's name or brand. "Packed" is not "Flaxseed Packed With Potential". */
+function namesProduct(words: readonly NameWord[], { name, brand = '' }: Food): boolean {
+  const firstStems = [name.en, name.ru, brand].map((text) => stemWord(splitWords(text)[0] ?? ''));
+  return listTokens(words).some((token) => firstStems.includes(token.stem));
 }
 
 function hasSimilarEnergy(
@@ -99,7 +106,7 @@ async function identifyDescription(
     return createIdentification([...products, ...leadingFoods], mainWords.length < words.length);
 
   const describedProducts = allMatches.filter(
-    (match) => isDescribed(mainWords, match) || (mainWords.length > 1 && match.food.group !== 'branded'),
+    (match) => isDescribed(mainWords, match) && namesProduct(mainWords, match.food),
   );
   return createIdentification([...leadingFoods, ...listFoods(describedProducts)], true);
 }
@@ -135,4 +142,14 @@ export async function identifyFood(
       : createIdentification(listFoods(await findClosestFoods(words, matcher)), true);
   }
   return identifyDescription(words, everydayMatches, matcher);
+}
+
+/** Returns the food that one word is two typos away from. Without an amount, such a word is seldom a food at all. */
+export async function identifyMisspelledFood(
+  words: readonly NameWord[],
+  matcher: FoodMatcher,
+): Promise<Identification | null> {
+  if (words.length !== 1 || words.some((word) => isModifier(word) || isVague(word))) return null;
+  const matches = await matcher.matchEveryday(words);
+  return createIdentification(listFoods(matches.filter(isDistantSpelling)), true);
 }

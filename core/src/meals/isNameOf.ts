@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { MAX_DRY_SHARES_OF_PORTION } from './adjustState';
 import { isName } from './foodMatcher';
 import { readFunctionWord } from './mealElement';
-import { isRussian, isRussianAdjective, listTokens, type NameWord } from './nameWord';
+import { isModifier, isRussian, isRussianAdjective, listTokens, type NameWord } from './nameWord';
 import { ENGLISH_COMPOUND_HEADS, ENGLISH_MEALS } from './vocabulary/english';
 import { RUSSIAN_MEALS } from './vocabulary/russian';
 import { getDefaultAmount } from '../food/amount';
@@ -11,7 +11,7 @@ import type { Food } from '../food/food';
 import type { FoodMatch } from '../food/search/findMatches';
 import { createPhraseSkipper } from '../language/phraseReader';
 import { findSpans } from '../language/reader';
-import { hasRussianAdjectiveEnding } from '../language/stemWord';
+import { hasRussianAdjectiveEnding, isPlural } from '../language/stemWord';
 import { type Token, tokenizeText } from '../language/tokenize';
 
 /** A match of this quality or more has its words in the order of the name. */
@@ -98,6 +98,13 @@ export function isNameOf(words: readonly NameWord[], match: FoodMatch, grams: nu
 
   const secondIndex = links.findIndex((link) => link === 'and' || link === 'with') + 1;
   if (secondIndex === 0) {
+    // "Crisps apple" is two foods, and not apple crisp.
+    if (
+      isPlural(words[0]?.tokens[0]?.text ?? '') &&
+      countNouns(words.filter((word) => !isModifier(word))) > 1 &&
+      match.quality < MIN_ORDERED_NAME_QUALITY
+    )
+      return false;
     const name = match.food.name[isRussian(words) ? 'ru' : 'en'];
     const isDictatedList = countNouns(words) > 1 && hasLink(name) && !endsWithDish(words);
     return !isDictatedList || !isServedSeparately(words, 1);

@@ -38,7 +38,7 @@ function joinNounPhrase(segments: readonly Segment[], blendSegmentCount: number)
       index > 0 &&
       getLink(words) !== null &&
       !words.every(isModifier) &&
-      (getLink(words) === 'with' || segments.slice(0, index).some((segment) => segment.isName)),
+      (getLink(words) === 'with' || segments.slice(0, index).some((segment) => segment.art !== null)),
   );
   const end = nextFoodIndex < 0 ? names.length : Math.max(nextFoodIndex, blendSegmentCount);
   return [names.slice(0, end).flat(), ...names.slice(end)];

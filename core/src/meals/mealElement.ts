@@ -14,6 +14,8 @@ export interface MealQuantity extends Quantity {
   isPerFood: boolean;
   /** Whether it weighs a dish together with what the dish comes with: "a 300 g burger with cheese", "weighing 300 g". */
   isTotal: boolean;
+  /** Whether a dash sets it off, as it does the first ingredient in "porridge - 50 g oats, 200 ml milk". */
+  followsDash: boolean;
 }
 
 /** A `remark` is a number of something other than food: "300 kcal". */

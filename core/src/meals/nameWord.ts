@@ -1,7 +1,7 @@
 import { type Exclusion, readExclusion } from './readExclusion';
 import { ENGLISH_FLAVOR_SUFFIXES, ENGLISH_MEALS, ENGLISH_VAGUE_HEADS } from './vocabulary/english';
 import type { FoodState, Link } from './vocabulary/mealGrammar';
-import { RUSSIAN_MEALS } from './vocabulary/russian';
+import { RUSSIAN_MEALS, RUSSIAN_VAGUE_HEADS } from './vocabulary/russian';
 import { isRussianWord } from '../language/normalizeText';
 import { createPhraseReader, createPhraseSkipper } from '../language/phraseReader';
 import { findSpans } from '../language/reader';
@@ -21,7 +21,7 @@ export interface NameWord {
 const PARTICIPLE = /^.{2,}([^e]ed|less|[ае]нн(ый|ая|ое|ые))$/;
 
 const readState = createPhraseReader([ENGLISH_MEALS.states, RUSSIAN_MEALS.states]);
-const skipVagueHead = createPhraseSkipper(ENGLISH_VAGUE_HEADS);
+const skipVagueHead = createPhraseSkipper(ENGLISH_VAGUE_HEADS, RUSSIAN_VAGUE_HEADS);
 const skipAlternative = createPhraseSkipper(ENGLISH_MEALS.alternatives, RUSSIAN_MEALS.alternatives);
 const skipCookedDish = createPhraseSkipper(ENGLISH_MEALS.cookedDishes, RUSSIAN_MEALS.cookedDishes);
 const skipReduction = createPhraseSkipper(ENGLISH_MEALS.reductions, RUSSIAN_MEALS.reductions);

@@ -1,22 +1,31 @@
+import { applySelfCorrections, readSelfCorrection } from './applySelfCorrections';
 import { distributeWeights } from './distributeWeights';
+import { expandAbbreviations } from './expandAbbreviations';
+import { findUneatenSpans, type RetractedStems } from './findUneatenSpans';
 import { groupItems, type MealItem } from './groupItems';
 import { MAX_MEAL_TEXT_LENGTH } from './mealDraft';
+import { readFunctionWord } from './mealElement';
 import { mergeGlosses } from './mergeGlosses';
 import { mergeModifiers } from './mergeModifiers';
+import { readShare, type Share } from './readShare';
 import { removeMarkup } from './removeMarkup';
 import { scanMeal } from './scanMeal';
 import { ENGLISH_MEALS } from './vocabulary/english';
 import { RUSSIAN_MEALS } from './vocabulary/russian';
 import type { Locale } from '../language/locale';
 import { createPhraseSkipper } from '../language/phraseReader';
-import type { Span } from '../language/reader';
+import { excludeOverlaps, findSpans, type Span } from '../language/reader';
 import { findOccasionSpans, type Occasion } from '../language/readOccasion';
 import { type Token, tokenizeText } from '../language/tokenize';
 import type { LocalDate } from '../time/localDate';
 
+export type DatedItem = MealItem & Occasion;
+
 export interface ParsedMeal {
   tokens: Token[];
-  items: (MealItem & Occasion)[];
+  items: DatedItem[];
+  retractions: Span<RetractedStems>[];
+  shares: Span<Share>[];
   /** Whether the text says that something was eaten, by a verb or a slot. */
   mentionsEating: boolean;
 }
@@ -49,8 +58,11 @@ function splitSentences(tokens: readonly Token[]): Token[][] {
   return sentences;
 }
 
+/** "Хочу" is a wish, and the longer "хочу добавить" is not. */
 function hasNonMealWord(tokens: readonly Token[]): boolean {
-  return tokens.some((_, index) => skipNonMealWord(tokens, index) > index);
+  return tokens.some(
+    (_, index) => skipNonMealWord(tokens, index) > (readFunctionWord(tokens, index)?.end ?? index),
+  );
 }
 
 /** Returns the span that applies to `item`. A message puts all of `spans` before their foods, or all after. */
@@ -66,17 +78,29 @@ function selectValue<Value>(spans: readonly Span<Value>[], item: MealItem, lastI
 export function parseMeal(text: string, locale: Locale, today: LocalDate): ParsedMeal | null {
   const messageTokens = tokenizeMessage(text, locale);
   if (isQuestion(messageTokens)) return null;
-  const tokens = splitSentences(messageTokens)
+  const expandedTokens = expandAbbreviations(messageTokens);
+  const tokens = splitSentences(expandedTokens)
     .filter((sentence) => !hasNonMealWord(sentence))
     .flat();
 
   const { days, slots, dayParts } = findOccasionSpans(tokens, today);
-  const elements = scanMeal(tokens, [...days, ...slots, ...dayParts]);
+  const retractions = findUneatenSpans(tokens);
+  const shares = excludeOverlaps(findSpans(tokens, readShare), retractions);
+  const selfCorrections = findSpans(tokens, readSelfCorrection);
+  const elements = scanMeal(tokens, [
+    ...days,
+    ...slots,
+    ...dayParts,
+    ...retractions,
+    ...shares,
+    ...selfCorrections,
+  ]);
   const namedItems = mergeGlosses(mergeModifiers(groupItems(tokens, elements), tokens), tokens);
-  const items = distributeWeights(namedItems);
-  const mentionsEating = slots.length > 0 || elements.some((element) => element.value.kind === 'eatingVerb');
+  const items = distributeWeights(applySelfCorrections(namedItems, selfCorrections, tokens));
+  const mentionsEating =
+    slots.length + shares.length > 0 || elements.some((element) => element.value.kind === 'eatingVerb');
   // What follows "I'm allergic to nuts." is more about the allergy, unless it says that something was eaten.
-  if (tokens.length < messageTokens.length && !mentionsEating) return null;
+  if (tokens.length < expandedTokens.length && !mentionsEating) return null;
 
   const slotSpans = slots.length > 0 ? slots : dayParts;
   return {
@@ -89,6 +113,8 @@ export function parseMeal(text: string, locale: Locale, today: LocalDate): Parse
         slot: selectValue(slotSpans, item, lastItem),
       };
     }),
+    retractions,
+    shares,
     mentionsEating,
   };
 }

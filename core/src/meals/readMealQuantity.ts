@@ -6,7 +6,7 @@ import { createPhraseSkipper } from '../language/phraseReader';
 import type { Reader, Span } from '../language/reader';
 import { readNumber, skipArticle } from '../language/readNumber';
 import { type Quantity, readQuantity } from '../language/readQuantity';
-import type { Token } from '../language/tokenize';
+import { followsDash, type Token } from '../language/tokenize';
 
 const skipFactorPrefix = createPhraseSkipper(ENGLISH_MEALS.perItemPrefixes, RUSSIAN_MEALS.perItemPrefixes);
 const skipFactorSuffix = createPhraseSkipper(ENGLISH_MEALS.perItemSuffixes, RUSSIAN_MEALS.perItemSuffixes);
@@ -30,6 +30,7 @@ const ONE_FOOD: MealQuantity = {
   isFactor: false,
   isPerFood: false,
   isTotal: false,
+  followsDash: false,
 };
 const NAME_KINDS: readonly Meaning['kind'][] = ['word', 'comma', 'filler'];
 const DISH_KINDS: readonly Meaning['kind'][] = [...NAME_KINDS, 'with', 'and', 'description'];
@@ -150,6 +151,7 @@ export function readMealQuantity(
     isFactor,
     isPerFood: isFactor && isWeight(span.value),
     isTotal: afterTotalPrefix > afterPrefix || hasArticle,
+    followsDash: followsDash(tokens[start]),
   };
   // "2x eggs" has the sign after the count.
   const afterSign = skipFactorPrefix(tokens, end);

@@ -8,6 +8,8 @@ describe('a pasted list', () => {
     '* 100 g rice\n* 2 eggs',
     '* 100 g rice * 2 eggs',
     '1. 100 g rice\n2. 2 eggs',
+    '1 - 100 g rice\n2 - 2 eggs',
+    'a) 100 g rice\nb) 2 eggs',
     '1) рис 100 г 2) яйца 2 шт',
   ])('has no amounts in the markup of %j', async (text) => {
     expect(describeLines(await draftText(text))).toBe('white-rice-cooked 100, egg-boiled 100');

@@ -2,8 +2,9 @@
 const EMPHASIS = /(?<![\p{L}\d*])(\*{1,2})(?=[^\s*])([^*\n]+)(?<=\S)\1(?![\p{L}\d*])/gu;
 const BULLET = /(?<=^|\s)\*(?=\s)/g;
 const FIRST_BULLET = /^ *\*\s/m;
-const ITEM_NUMBER = /(?<=^|\s)(\d{1,2})[.)](?=\s)/g;
-const FIRST_ITEM_NUMBER = /^ *1[.)]\s/m;
+const ITEM_NUMBER = /(?<=^|\s)(\d{1,2})(?:[.)]| -)(?=\s)/g;
+const FIRST_ITEM_NUMBER = /^ *1(?:[.)]| -)\s/m;
+const ITEM_LETTER = /^ *\p{L}\)\s/gmu;
 
 /** Only the next number of the list is a marker, so that the 5 of "1. dumplings 5. 2. tea" stays a count. */
 function removeItemNumbers(text: string): string {
@@ -17,7 +18,7 @@ function removeItemNumbers(text: string): string {
 
 /** Removes the emphasis, bullets and item numbers of a pasted list, which would otherwise be read as amounts. */
 export function removeMarkup(text: string): string {
-  const plainText = text.replace(EMPHASIS, '$2');
+  const plainText = text.replace(EMPHASIS, '$2').replace(ITEM_LETTER, '');
   const unbulletedText = FIRST_BULLET.test(plainText) ? plainText.replace(BULLET, '\n') : plainText;
   return FIRST_ITEM_NUMBER.test(unbulletedText) ? removeItemNumbers(unbulletedText) : unbulletedText;
 }

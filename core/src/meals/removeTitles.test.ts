@@ -7,10 +7,26 @@ describe('a dish before a list', () => {
     ['a sandwich with 60 g of bread and 30 g of ham', 'white-bread 60, ham 30'],
     ['porridge with 50g oats and 200ml milk', 'oats-dry 50, milk-whole 200'],
     ['smoothie (200ml milk, 1 banana)', 'milk-whole 200, banana 118'],
+    ['chia pudding\n30g chia seeds\n200ml milk', 'chia-seeds 30, milk-whole 200'],
+    ['овсяноблин — 40 г овсяных хлопьев, 2 яйца', 'oats-dry 40, egg-boiled 100'],
     ['омлет: 3 яйца, 50 мл молока', 'egg-boiled 150, milk-2-5 50'],
     ['салат:\n100 г огурцов\n100 г помидоров', 'cucumber 100, tomato 100'],
   ])('is not counted again when "%s" lists its base', async (text, expectedLines) => {
     expect(describeLines(await draftText(text))).toBe(expectedLines);
+  });
+
+  it('is not counted again when the list has raw meat', async () => {
+    expect(await listFoodIds('curry with 200 g raw chicken')).toBe('chicken-breast-raw');
+  });
+
+  it('is not counted again when three amounts after a heading make a portion', async () => {
+    expect(await listFoodIds('guacamole (1 avocado, 1 tomato, 20 g onion)')).toBe('avocado, tomato, onion');
+  });
+
+  it('stays when three amounts after a heading are only additions', async () => {
+    expect(await listFoodIds('coffee (30 ml milk, 5 g sugar, 5 g honey)')).toBe(
+      'coffee-black, milk-whole, sugar, honey',
+    );
   });
 
   it('stays when the list has only extras', async () => {

@@ -29,6 +29,7 @@ const HOUSEHOLD_MEASURES: Record<HouseholdUnit, HouseholdMeasure> = {
   chunk: { portionUnits: ['slice', 'piece', 'serving'], fallback: { grams: 50 } },
   slice: { portionUnits: ['slice'], fallback: { grams: SLICE_GRAMS } },
   spoon: { portionUnits: ['spoon'], fallback: { volumeMl: 15 } },
+  spoonful: { portionUnits: ['spoon'], fallback: { volumeMl: 15 } },
   teaspoon: { portionUnits: ['teaspoon'], fallback: { volumeMl: 5 } },
   cup: { portionUnits: ['cup'], fallback: { volumeMl: 240 } },
   glass: { portionUnits: ['glass'], fallback: { volumeMl: 250 } },
@@ -53,6 +54,7 @@ const SLICES_PER_WHOLE: Partial<Record<FoodArtName, number>> = {
   melon: 8,
   pineapple: 10,
   bread: 16,
+  baguette: 14,
   watermelon: 16,
 };
 const SIZE_FACTORS: Record<Size, number> = { small: 0.75, medium: 1, large: 1.25 };
@@ -64,6 +66,7 @@ const MAX_BARE_COUNT = 50;
 const MAX_WHOLE_PIZZA_COUNT = 2;
 /** Nobody eats half of a piece lighter than this: "half a chocolate" is half the bar. */
 const MIN_DIVIDED_PIECE_GRAMS = 10;
+const MAX_SERVING_PIECE_COUNT = 2;
 const MAX_COUNTED_GRAMS = 1500;
 
 function findPortion(food: Food, units: readonly PortionUnit[]): Portion | undefined {
@@ -92,9 +95,14 @@ function isOnBread({ art, name }: Food): boolean {
 }
 
 function measureAmount(food: Food, unit: HouseholdUnit, count: number): Amount {
+  // "A spoon of sugar" is the spoon that the food is usually taken with.
+  if (unit === 'spoonful' && food.portions[0]?.unit === 'teaspoon')
+    return measureAmount(food, 'teaspoon', count);
   const { portionUnits, fallback } = HOUSEHOLD_MEASURES[unit];
   const portion = findPortion(food, portionUnits);
-  if (portion !== undefined) return createPortionAmount(portion, count);
+  // A piece of salmon is a serving, and six pieces are not six servings.
+  const isCutServing = unit === 'chunk' && portion?.unit === 'serving' && count > MAX_SERVING_PIECE_COUNT;
+  if (portion !== undefined && !isCutServing) return createPortionAmount(portion, count);
 
   // A slice is one piece of a food that comes in small pieces or on bread: "долька шоколада", "a slice of avocado toast".
   const piece = findPortion(food, ['piece']);

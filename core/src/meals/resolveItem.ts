@@ -3,13 +3,14 @@ import { sumBy } from 'es-toolkit';
 import { adjustState } from './adjustState';
 import type { FoodMatcher } from './foodMatcher';
 import type { MealItem } from './groupItems';
-import { type Identification, identifyFood } from './identifyFood';
+import { type Identification, identifyFood, identifyMisspelledFood } from './identifyFood';
 import { type FoodPart, listFoodParts } from './listFoodParts';
 import type { MealClues } from './mealClues';
 import type { DraftLine, UnresolvedPart } from './mealDraft';
 import { isWeight } from './mealElement';
 import { joinWords } from './nameWord';
 import { interpretTrailingQuantity } from './parseFoodQuery';
+import type { DatedItem } from './parseMeal';
 import { resolveLineAmount } from './resolveAmount';
 import { type Amount, createGramsAmount, getDefaultAmount, GRAMS_RANGE } from '../food/amount';
 import type { Food } from '../food/food';
@@ -29,6 +30,11 @@ export interface ItemContext {
 
 export type PartResult = DraftLine | UnresolvedPart;
 
+export interface ResolvedItem {
+  item: DatedItem;
+  results: PartResult[];
+}
+
 /** How much milk "americano with milk" has. */
 const DRINK_ADDITION_ML = 30;
 
@@ -42,7 +48,11 @@ function combineQuantities({ leadingQuantity, trailingQuantity }: FoodPart): Qua
   const trailing = trailingQuantity?.value;
   if (trailing === undefined) return leading ?? null;
   const interpreted = interpretTrailingQuantity(trailing) ?? trailing;
-  if (leading === undefined) return interpreted;
+  const isArticle = leading?.notation === 'implied' && leading.unit === null && leading.size === null;
+  if (leading === undefined || isArticle) return interpreted;
+  // Drinks are sold as "0.5": "три бутылки по 0,5".
+  if (trailing.unit === null && trailing.notation === 'digits' && trailing.value < 1)
+    return { ...trailing, value: leading.value * trailing.value, unit: 'l' };
   const quantity = isWeight(interpreted) && !isWeight(leading) ? interpreted : leading;
   return trailing.isFactor ? { ...quantity, value: leading.value * trailing.value } : quantity;
 }
@@ -87,7 +97,9 @@ async function resolvePart(
   const { tokens, matcher, clues } = context;
   const text = getPartText(part, tokens);
   const quantity = combineQuantities(part);
-  const identification = await identifyFood(part.words, matcher);
+  const identification =
+    (await identifyFood(part.words, matcher)) ??
+    (quantity === null ? null : await identifyMisspelledFood(part.words, matcher));
   if (matcher.isExhausted()) return { text, reason: 'tooManyFoods' };
   if (identification === null) return { text, reason: 'unknownFood' };
   if (needsAmount(part, identification, context)) return { text, reason: 'missingAmount' };

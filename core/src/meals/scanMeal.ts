@@ -1,12 +1,7 @@
 import { type MealElement, type Meaning, readFunctionWord } from './mealElement';
 import { readExclusion } from './readExclusion';
 import { isInWeighedDish, readDiameter, readEggCount, readMealQuantity } from './readMealQuantity';
-import {
-  ENGLISH_ABBREVIATIONS,
-  ENGLISH_COMPOUND_ADJECTIVES,
-  ENGLISH_MEALS,
-  ENGLISH_VERB_LOOKALIKES,
-} from './vocabulary/english';
+import { ENGLISH_COMPOUND_ADJECTIVES, ENGLISH_MEALS, ENGLISH_VERB_LOOKALIKES } from './vocabulary/english';
 import { RUSSIAN_MEALS } from './vocabulary/russian';
 import { createPhraseSkipper } from '../language/phraseReader';
 import type { Reader, Span } from '../language/reader';
@@ -18,7 +13,6 @@ export const skipChain = createPhraseSkipper(ENGLISH_MEALS.chains, RUSSIAN_MEALS
 const skipClockPrefix = createPhraseSkipper(ENGLISH_MEALS.clockPrefixes, RUSSIAN_MEALS.clockPrefixes);
 const skipClockSuffix = createPhraseSkipper(ENGLISH_MEALS.clockSuffixes, RUSSIAN_MEALS.clockSuffixes);
 const skipOtherUnit = createPhraseSkipper(ENGLISH_MEALS.otherUnits, RUSSIAN_MEALS.otherUnits);
-const skipAbbreviation = createPhraseSkipper(ENGLISH_ABBREVIATIONS);
 const skipCompoundAdjective = createPhraseSkipper(ENGLISH_COMPOUND_ADJECTIVES);
 const skipVerbLookalike = createPhraseSkipper(ENGLISH_VERB_LOOKALIKES);
 
@@ -40,6 +34,9 @@ const readOtherNumber: Reader<Meaning> = (tokens, start) => {
   if (number === null) return null;
   const afterPercent = skipPercent(tokens, number.end);
   if (afterPercent > number.end) return { value: { kind: 'word' }, start, end: afterPercent };
+  // The lean share of mince: "93/7".
+  if (tokens[number.end]?.gap === '/' && number.value + (tokens[number.end]?.value ?? 0) === 100)
+    return { value: { kind: 'word' }, start, end: number.end + 1 };
   const end = skipOtherUnit(tokens, number.end);
   return end > number.end ? { value: { kind: 'remark' }, start, end } : null;
 };
@@ -53,8 +50,6 @@ function readElement(
     const isLink = tokens[start]?.text === ',' && isInWeighedDish(previousElements);
     return { value: { kind: isLink ? 'comma' : 'separator' }, start, end: start + 1 };
   }
-  if (skipAbbreviation(tokens, start - 1) > start)
-    return { value: { kind: 'filler' }, start, end: start + 1 };
   if (isCodeNumber(tokens, start + 1)) return { value: { kind: 'word' }, start, end: start + 2 };
 
   const compoundEnd = skipCompoundAdjective(tokens, start);
@@ -88,11 +83,11 @@ function readElement(
   return numeric ?? { value: { kind }, start, end: start + 1 };
 }
 
-/** Gives every token a meaning. Each of `occasions`, which name a day or a slot, becomes a separator. */
-export function scanMeal(tokens: readonly Token[], occasions: readonly Span<unknown>[]): MealElement[] {
+/** Gives every token a meaning. Each of `spans`, which have been read already, becomes a separator. */
+export function scanMeal(tokens: readonly Token[], spans: readonly Span<unknown>[]): MealElement[] {
   const maskedTokens = [...tokens];
   const separator: Token = { kind: 'symbol', text: ';', stem: ';', value: null, source: ';', gap: '' };
-  for (const { start, end } of occasions) maskedTokens.fill(separator, start, end);
+  for (const { start, end } of spans) maskedTokens.fill(separator, start, end);
 
   const elements: MealElement[] = [];
   for (let start = 0; start < tokens.length;) {

@@ -1,4 +1,4 @@
-import { isCookedDish, isModifier, listMainWords, listTokens, type NameWord } from './nameWord';
+import { isCookedDish, isModifier, listMainWords, listStates, listTokens, type NameWord } from './nameWord';
 import { ENGLISH_MEALS } from './vocabulary/english';
 import { RUSSIAN_MEALS } from './vocabulary/russian';
 import { createPhraseSkipper } from '../language/phraseReader';
@@ -29,9 +29,9 @@ function consistsOf(words: readonly NameWord[], skipPhrase: typeof skipSeasoning
   return start > 0 && start === tokens.length;
 }
 
-/** The figures of a stew include its base, and those of a recipe such as "pasta with beef" include its fat. */
-function selectIngredientSkipper(dish: readonly NameWord[]): typeof skipSeasoning {
-  if (dish.some(isCookedDish)) return skipPotIngredient;
+/** The figures of a stew or of food "cooked with" something include its base, and those of a recipe such as "pasta with beef" include its fat. */
+function selectIngredientSkipper(dish: readonly NameWord[], linkText: string): typeof skipSeasoning {
+  if (dish.some(isCookedDish) || listStates(linkText).includes('cooked')) return skipPotIngredient;
   return dish.slice(1).some(({ link }) => link === 'with') ? skipRecipeIngredient : skipSeasoning;
 }
 
@@ -57,7 +57,7 @@ export function separateIngredients(
     return { ingredientWords: [], otherNames: [...additions] };
 
   const listedCount = countListedIngredients(dish, additions);
-  const skipIngredient = selectIngredientSkipper(dish);
+  const skipIngredient = selectIngredientSkipper(dish, additions[0]?.[0]?.linkText ?? '');
   const ingredients = additions.filter(
     (words, index) => index < listedCount || consistsOf(words, skipIngredient),
   );

@@ -3,8 +3,8 @@ import type { PortionUnit } from '../../food/amount';
 import type { Vocabulary } from '../phraseReader';
 
 export type MeasureUnit =
-  'g' | 'kg' | 'oz' | 'lb' | 'ml' | 'l' | 'flOz' | 'pint' | 'pinch' | 'splash' | 'bite';
-export type HouseholdUnit = PortionUnit | 'plate' | 'bar' | 'chunk' | 'whole';
+  'g' | 'kg' | 'oz' | 'lb' | 'ml' | 'l' | 'flOz' | 'pint' | 'ladle' | 'pinch' | 'splash' | 'bite';
+export type HouseholdUnit = PortionUnit | 'spoonful' | 'plate' | 'bar' | 'chunk' | 'whole';
 export type Unit = MeasureUnit | HouseholdUnit;
 export type Size = 'small' | 'medium' | 'large';
 export type RelativeDay = 'tomorrow' | 'today' | 'yesterday' | 'dayBeforeYesterday';
@@ -24,10 +24,14 @@ export interface Grammar {
   numberConjunction: string;
   /** The word between a share and the whole: "half of". */
   shareLink: string;
+  /** The word between a count and a larger one: "2 of the 8". */
+  outOf: string;
   percent: string;
   /** Names that begin like an amount. */
   amountLookalikes: string;
   units: Vocabulary<Unit>;
+  /** Words that are units only right after a number. */
+  countedUnits: Vocabulary<Unit>;
   sizes: Vocabulary<Size>;
   /** Words before an amount that do not change it. */
   approximations: string;

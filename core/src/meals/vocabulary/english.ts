@@ -1,3 +1,4 @@
+import { ENGLISH_ABBREVIATIONS } from './abbreviations';
 import type { MealGrammar } from './mealGrammar';
 import type { FoodArtName } from '../../food/foodArt';
 
@@ -7,7 +8,7 @@ const FILLED_DISHES =
 /** Nouns that take a food before them as their flavour or filling: "salmon sandwich" is one food. */
 export const ENGLISH_COMPOUND_HEADS = `${FILLED_DISHES}, burger, roll, salad, stew, curry, casserole, pilaf, patty, meat,
   juice, shake, drink, soft drink, soda, nectar, compote, yogurt, yoghurt, jam, puree, sauce, dressing, oil, flour,
-  powder, syrup, cake, tart, donut, bun, cookie, biscuit, bar, pudding, ice cream, croissant, chutney, porridge`;
+  powder, syrup, steak, cutlet, mince, rasher, naan, croissant, cider, curd, cake, tart, donut, bun, cookie, biscuit, bar, pudding, ice cream, croissant, chutney, porridge`;
 
 /** Foods that are named after several ingredients of one kind: "millet and corn bread". */
 export const ENGLISH_BLENDED_DISHES = `bread, flatbread, injera, flour, noodle, porridge, juice, nectar, drink, compote,
@@ -64,16 +65,13 @@ export const ENGLISH_FOOD_KINDS: readonly { heads: string; name: string; arts: r
 
 /** Nouns that are not eaten by themselves in this form, and so describe the next food: "raspberry tea". */
 export const ENGLISH_ATTRIBUTES = `vanilla, =caramel, peppermint, =raspberry, =strawberry, =blueberry, =cranberry,
-  =blackcurrant, =cherry, =hazelnut, =almond, =pistachio, wheat, rye, sorghum, teff, spelt, =oat`;
-
-/** The full stop after one of these ends no sentence: "Dr. Pepper". */
-export const ENGLISH_ABBREVIATIONS = '=dr|=mr|=mrs|=mt|=st|=s .';
+  =blackcurrant, =cherry, =hazelnut, =almond, =pistachio, wheat, rye, sorghum, teff, spelt, =oat, =raisin`;
 
 export const ENGLISH_FLAVOR_SUFFIXES = 'flavor, flavored, flavour, flavoured';
 
 /** Phrases that act as one adjective, although they begin with a food. */
 export const ENGLISH_COMPOUND_ADJECTIVES = `sugar|fat|gluten|lactose|dairy|salt free,
-  low|full|high|medium|reduced fat|sugar|salt, salt and|& vinegar, cookies and|&|n cream, sour cream and|& onion,
+  low|full|high|medium|reduced fat|sugar|salt, full cream, salt and|& vinegar, cookies and|&|n cream, sour cream and|& onion,
   sweet and|& salty, non|no fat, semi skim|skimmed, ready to eat|drink|cook|serve, follow on, all purpose,
   sun dried, thin|thick|stuffed crust, free range, stir|deep|pan|air fried`;
 
@@ -94,28 +92,57 @@ export const ENGLISH_MEALS: MealGrammar = {
       from, of, like, such as, or, which, that, =thats, containing, contains, includes, at, by, for, to, called,
       known as, which|that had|has|contained`,
     qualifier: `on the grill|rocks|bone, with the? skin|peel|ice, with a? filling|topping|breading|coating, medium? rare,
-      well done, not stuffed|filled|sweetened|salted, ${BEFORE_COOKING}, after ${COOKING}, weighed|measured raw|uncooked|dry|cooked`,
-    without: `without|minus|except ${EXCLUDED_PREFIX}, with? no added|extra?, w o, hold the, but not ${EXCLUDED_PREFIX},
-      didnt|not eat|have|use|add ${EXCLUDED_PREFIX}, instead of ${EXCLUDED_PREFIX}`,
-    separator: `., ;, :, !, (, ), +, plus, then, also, later, after that, afterwards, along|together with,
+      well done, neat, over easy|medium|hard, sunny side up, skin|fat removed|trimmed|off, not stuffed|filled|sweetened|salted, ${BEFORE_COOKING}, after ${COOKING}, weighed|measured raw|uncooked|dry|cooked|frozen`,
+    without: `without|minus|except ${EXCLUDED_PREFIX}, with? no added|extra?, w o, hold the, but? not ${EXCLUDED_PREFIX}, in place of ${EXCLUDED_PREFIX},
+      didnt|not use|add ${EXCLUDED_PREFIX}, instead of ${EXCLUDED_PREFIX}, rather than ${EXCLUDED_PREFIX},
+      threw|took|picked|scraped out|away|off the, picked|scraped the, removed|binned the`,
+    separator: `., stuck to|with, comma, full stop, ;, :, !, (, ), +, plus, then, also, later, after that, afterwards, along|together with,
       as well as?, followed by, alongside, accompanied|complemented by, on the side, on top, for dessert, to drink,
-      but, additionally, lastly, finally, including, had, have, having, add, added, adding, grabbed, got, ordered,
+      but, additionally, lastly, finally, including, had, have, having, add, added, adding, grabbed, got, bought, i packed, managed, ordered,
       enjoyed, enjoying, finished, included, used, using, i made|cooked, tossed|threw|stirred in?, mixing|mixed in,
       munched|munching|sipped|sipping on?, to top|round|finish it? all? off|out?,
       topped|finished it? all? off with?, of course, sprinkled|drizzled on?, wash|washed it? all? down with?`,
-    eatingVerb: 'ate, eat, eaten, eating, drank, drinking, consumed',
+    eatingVerb: `ate, eat, eaten, eating, drank, drinking, consumed, scoffed, devoured, demolished, downed, nibbled on?,
+      refueled|refuelled with|on`,
     filler: `i, im, ive, are, has, been, weighs, ill, we, am, was, were, =is, will, just, only, some, the, my,
       =this, it, =its, there, =theres, log, track, record, please, um, uh, oh, so, ok, okay, hi, hey, hello, too,
       now, earlier, again, another, more, leftover, usual, delicious, tasty, a? little|tiny? bit of, a little,
       a touch|hint of, a small? amount of, lots of, a lot of, in total, total, at home|work|school,
       with a|my|the|some? wife|husband|partner|girlfriend|boyfriend|family|friend|kid|colleague|mum|mom|dad,
       before|after the|my? workout|gym|training, to my? diary, be,
-      a? mix|mixture|blend|variety|assortment|type|kind|sort|squeeze of, a? dish called, nice, lovely, refreshing,
+      a? mix|mixture|blend|variety|assortment|type|kind|sort|squeeze of, a? dish called, not too|that? much|many, not a lot of, thank you, dear, yeah, i? think, ended up, lets see, nice, lovely, cheeky, instead, home made, palm|fist|matchbox size|sized, refreshing,
       hearty, juicy, yummy, additional,
       for some|a|that? bit? of? extra|added? flavor|flavour|taste|texture|crunch|sweetness|kick, to taste,
       to stay|keep me? hydrated, fortified|enriched? with added? vitamin a|b|c|d|e,
       fortified|enriched? with added? vitamin a|b|c|d and b|c|d|e`,
   },
+  uneaten: {
+    plan: `might|may|should|could have|get|grab|eat|make|order, was|were going|planning|about|meant|supposed to,
+      was|were gonna, wanted, thought about, =were|=was|=ran out of,
+      the? dog|cat|kids|wife|husband|son|daughter got|had|ate|stole|finished, everyone else? had|ate`,
+    refusal:
+      'didnt|never|havent|couldnt eat|ate|eaten|drink|drank|touch|touched|have|had, skipped, passed on, left the',
+    swap: 'swapped, replaced, subbed, switched',
+    offer: 'ordered, bought, there was|were, they had|served',
+  },
+  contrasts: 'but, so, then, just, though, instead',
+  oppositions: 'but',
+  restrictions: 'only ate|had|drank, ate|had|drank only, stuck to|with',
+  selfCorrections:
+    'no? wait, no sorry, sorry i mean|meant, i mean|meant, actually|no make that|it, scratch that',
+  shares: {
+    eaterCounts: {
+      2: `shared, split it|between|with, evenly, half each, between two|2|us, left|gave|saved|saving half of? it? away? for? later|tomorrow?,
+        split in half`,
+      3: 'split? between three|3, split? three|3 ways',
+      4: 'split? between four|4, split? four|4 ways',
+    },
+    verbs: 'had, tried, could? only? manage|managed|finish|finished',
+    wholes: 'of it|them|that|this|those, of the pot|pan|batch|lot|tray|bag|pack|tub|bowl|plate|bottle',
+    yieldPrefixes: 'serves, makes, made, into, for',
+    servings: 'serving, portion',
+  },
+  abbreviations: ENGLISH_ABBREVIATIONS,
   perItemPrefixes: 'x, ×, *',
   perItemSuffixes: 'each of?, apiece',
   totalPrefixes: 'that|which? weighs|weighed|weighing|totaling|totalling in? at?',
@@ -154,24 +181,26 @@ export const ENGLISH_MEALS: MealGrammar = {
   assembledDishes: {
     sandwich: 'sandwich, toastie, panini, sub, wrap, burrito, taco, burger, quesadilla',
     salad: 'salad',
-    smoothie: 'smoothie, milkshake',
+    smoothie: 'smoothie, milkshake, pudding',
     proteinShake: 'shake',
-    porridge: 'porridge, oatmeal, overnight oats, risotto, pilaf',
+    porridge: 'porridge, oatmeal, overnight oats, risotto, pilaf, fried rice',
+    batterDish: 'pancake, crepe, waffle, muffin, chilla, mug cake',
     eggDish: EGG_DISHES,
     stirFry: 'stir fry',
     potDish: 'soup, stew, curry, casserole, chili, bolognese',
   },
-  listOpeners: 'with, using, :, (',
-  remarkWords: `meal, dish, bowl, plate, everything, all, these, their, ingredient, other, etc, filling, topping, coating, breading,
+  listOpeners: 'with, using, from, =is, =was',
+  remarkWords: `picnic, thali, way home, post|pre workout, ran, smashed, stuck, rough, birthday, office, movies, meal, dish, bowl, plate, everything, all, these, their, ingredient, other, etc, filling, topping, coating, breading,
     flavor, flavour, taste, texture, sweetness, freshness, crunch, kick, heat, depth, balance, touch, bit, measure,
     vitamin, mineral, calcium, iron, caffeine, dietary? fiber|fibre, probiotic, prebiotic, =fat, =protein, food industry,
     season, seasoned, seasoning, sweeten, thicken, thickening, frying, boiling, cooking, dipping, served, poured,
     paired, accompanied, complement, complete, enhance, give, gave, bring, together, wrapped, topped, finishing,
     washing, down, off, up, thing, while, during, before, around, here, though, time, almost, really, actually, very,
     good, great, perfect, delightful, sure, make, keep, stay, stayed, staying, hydrate, hydrated, healthy, me, myself,
-    treating, treated, decided, dont|cant|couldnt forget|resist, forgot, respectively`,
+    treating, treated, decided, dont|cant|couldnt forget|resist, forgot, respectively, ugh, lol, oops, yum, thanks, sorry,
+    well, feeling, hungry, starving, tired, busy, day, work, gym, pub, run, after, finally, kid, let me think, going`,
   chains: `subway, kfc, mcdonalds, burger king, wendys, starbucks, costa, dunkin, dominos, pizza hut, chipotle,
-    taco bell, greggs, nandos, pret, popeyes, ben and|& jerrys`,
+    taco bell, chick fil a, in n out, five guys, costco, greggs, nandos, pret, popeyes, ben and|& jerrys`,
   additives: `added|extra|sour|whipped? sugar|milk|cream|salt|oil|fat|butter|sauce|dressing|mayo|mayonnaise|ketchup|cheese,
     onion, pickle, ice, skin, bone, syrup, sweetener`,
   sideDishes: 'rice, buckwheat, chicken, salmon, egg, bacon, yogurt, avocado',
@@ -182,7 +211,7 @@ export const ENGLISH_MEALS: MealGrammar = {
     tell|show|give me, suggest|recommend|help|explain|compare, thanks|cheers, a|any? recipe`,
   nonMealWords: `how much|many, calorie|protein|carb in, dont|never|cant|cannot eat|drink|like|have, do not,
     i really? like|love|hate|prefer|avoid|need|feel|weigh, want a|an|some, want to eat|lose|gain, craving, allergic,
-    intolerant, find|need|want|got|know a|any|some? recipe, i didnt|havent eat|eaten|have|had, i skipped, should i, =is|are not|bad|good|healthy`,
+    intolerant, find|need|want|got|know a|any|some? recipe, should i, =is|are not|bad|good|healthy`,
   rejections: 'no, nope',
   corrections: {
     set: 'make|set it|that|them? to?, it|that|there was|were, should be, only, actually, sorry, oops, i meant|mean',

@@ -16,14 +16,51 @@ export type FoodCategory = 'fruit' | 'vegetable' | 'meat' | 'fish';
 
 /** Dishes that people put together themselves, and so describe by their ingredients. */
 export type AssembledDish =
-  'sandwich' | 'salad' | 'smoothie' | 'proteinShake' | 'porridge' | 'eggDish' | 'stirFry' | 'potDish';
+  | 'sandwich'
+  | 'salad'
+  | 'smoothie'
+  | 'proteinShake'
+  | 'porridge'
+  | 'batterDish'
+  | 'eggDish'
+  | 'stirFry'
+  | 'potDish';
 
 export type CorrectionWord =
   'set' | 'add' | 'remove' | 'replace' | 'replacement' | 'insteadOf' | 'not' | 'filler';
 
+/**
+ * Food that was not eaten: a `plan`, a `refusal` of what was served, or the first food of a `swap`. An `offer` counts
+ * only before one of the `restrictions`, and a `negation` only before one of the `oppositions`.
+ */
+export type UneatenMarker = 'plan' | 'refusal' | 'swap' | 'offer' | 'negation';
+
+/** The words that say how much of the described food was eaten. */
+export interface ShareGrammar {
+  /** By the number of people who ate equal parts. */
+  eaterCounts: Vocabulary<'2' | '3' | '4'>;
+  /** Verbs that are followed by the eaten amount, besides the `eatingVerb`s. */
+  verbs: string;
+  /** What may follow that amount in place of a food: "of the pot". */
+  wholes: string;
+  /** What precedes the number of servings that a recipe makes. */
+  yieldPrefixes: string;
+  servings: string;
+}
+
 /** The words of one language for describing a meal. Strings are in the syntax of `Vocabulary`. */
 export interface MealGrammar {
   functionWords: Vocabulary<FunctionWord>;
+  uneaten: Vocabulary<UneatenMarker>;
+  /** Words that end a clause as a comma does. */
+  contrasts: string;
+  oppositions: string;
+  restrictions: string;
+  /** What is said between a slip and its correction. */
+  selfCorrections: string;
+  shares: ShareGrammar;
+  /** The full words by their short forms. A key ends in a full stop when it is another word without one. */
+  abbreviations: Record<string, string>;
   /** Words before a weight that make it the weight of each piece. */
   perItemPrefixes: string;
   perItemSuffixes: string;

@@ -1038,3 +1038,117 @@
   portions: { serving: 170 }
   art: takeout
   popularity: 14
+- id: chicken-parmesan-sub
+  name: { en: Chicken parmesan sub, ru: Сэндвич с курицей пармиджана }
+  aliases:
+    {
+      en: [chicken parm sub, chicken parm sandwich, chicken cutlet sandwich, chicken schnitzel sandwich],
+      ru: [],
+    }
+  ingredients: { sub-roll: 85, chicken-parmesan: 200 }
+  yieldGrams: 285
+  portions: { piece: 285 }
+  art: sandwich
+  popularity: 16
+- id: peanut-butter-and-banana-sandwich
+  name: { en: Peanut butter and banana sandwich, ru: Сэндвич с арахисовой пастой и бананом }
+  aliases: { en: [banana sandwich], ru: [] }
+  ingredients: { white-bread: 60, peanut-butter: 28, banana: 70 }
+  yieldGrams: 158
+  portions: { piece: 158 }
+  art: sandwich
+  popularity: 16
+- id: monte-cristo-sandwich
+  name: { en: Monte Cristo sandwich, ru: 'Сэндвич «Монте-Кристо»' }
+  aliases: { en: [monte cristo], ru: [] }
+  ingredients: { french-toast: 130, ham-lean: 45, turkey-deli: 45, swiss-cheese: 40, butter: 10 }
+  yieldGrams: 270
+  portions: { piece: 270 }
+  art: sandwich
+  popularity: 8
+- id: egg-white-and-spinach-wrap
+  name: { en: Egg white and spinach wrap, ru: 'Ролл с яичным белком, шпинатом и фетой' }
+  aliases: { en: [egg white wrap, spinach feta wrap, spinach and feta wrap], ru: [] }
+  ingredients: { whole-wheat-tortilla: 58, omelette-egg-white: 60, spinach-cooked: 20, feta: 20 }
+  yieldGrams: 158
+  portions: { piece: 158 }
+  art: burrito
+  popularity: 16
+- id: spam-musubi
+  name: { en: Spam musubi, ru: Мусуби с ветчиной }
+  aliases: { en: [musubi], ru: [] }
+  ingredients: { short-grain-rice-cooked: 100, luncheon-meat: 40, nori: 1, teriyaki-sauce: 8 }
+  yieldGrams: 149
+  portions: { piece: 149 }
+  art: riceBall
+  popularity: 8
+- id: chicken-over-rice
+  name: { en: Chicken over rice, ru: Курица с рисом и белым соусом }
+  aliases: { en: [halal cart chicken, halal guys], ru: [] }
+  ingredients: { pilau-rice: 250, shawarma-meat-chicken: 170, garlic-sauce: 40, iceberg-lettuce: 40 }
+  yieldGrams: 500
+  portions: { serving: 500 }
+  art: rice
+  popularity: 12
+- id: shrimp-alfredo
+  name: { en: Shrimp alfredo, ru: Паста альфредо с креветками }
+  aliases: { en: [prawn alfredo], ru: [] }
+  ingredients: { fettuccine-alfredo: 270, shrimp-cooked: 85 }
+  yieldGrams: 355
+  portions: { serving: 355 }
+  art: pasta
+  popularity: 12
+- id: honey-walnut-shrimp
+  name: { en: Honey walnut shrimp, ru: Креветки с мёдом и грецкими орехами }
+  ingredients: { shrimp-fried: 130, walnuts: 15, mayonnaise: 18, honey: 12 }
+  yieldGrams: 175
+  portions: { serving: 175 }
+  art: friedShrimp
+  popularity: 10
+- id: kimchi-stew
+  name: { en: Kimchi stew, ru: Суп с кимчи и свининой }
+  aliases: { en: [kimchi jjigae, kimchi soup], ru: [] }
+  ingredients: { kimchi: 130, pork-cooked: 50, tofu: 80, sesame-oil: 4, water: 190 }
+  yieldGrams: 454
+  portions: { bowl: 450 }
+  art: stew
+  popularity: 10
+- id: tuscan-sausage-soup
+  name: { en: Tuscan sausage soup, ru: Тосканский суп с колбасками }
+  aliases: { en: [zuppa toscana], ru: [] }
+  ingredients:
+    {
+      sausage-italian: 300,
+      potato-raw: 500,
+      kale: 100,
+      cream-heavy: 200,
+      onion: 120,
+      chicken-broth-packaged: 1200,
+    }
+  yieldGrams: 2200
+  portions: { bowl: 300, cup: 245 }
+  art: stew
+  popularity: 10
+- id: tortellini-soup
+  name: { en: Tortellini soup, ru: Суп с тортеллини }
+  ingredients:
+    {
+      cheese-tortellini-uncooked: 280,
+      tomatoes-canned: 400,
+      spinach: 100,
+      onion: 100,
+      olive-oil: 15,
+      chicken-broth-packaged: 1000,
+    }
+  yieldGrams: 1800
+  portions: { bowl: 300, cup: 245 }
+  art: stew
+  popularity: 10
+- id: pulse-pasta-cooked
+  name: { en: 'Pulse pasta, cooked', ru: 'Паста из бобовых, варёная' }
+  aliases: { en: [chickpea pasta, lentil pasta, protein pasta, banza, banza pasta, red lentil pasta], ru: [] }
+  ingredients: { chickpea-pasta-dry: 100, water: 110 }
+  yieldGrams: 210
+  portions: { serving: 180, cup: 140 }
+  art: pasta
+  popularity: 18

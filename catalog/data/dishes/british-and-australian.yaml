@@ -899,3 +899,35 @@
   art: tea
   popularity: 8
   liquid: true
+- id: ham-roll
+  name: { en: Ham roll, ru: Булочка с ветчиной }
+  aliases: { en: [ham bap, ham cob, ham and cheese roll], ru: [] }
+  ingredients: { bread-roll: 60, ham-lean: 45, butter: 7 }
+  yieldGrams: 112
+  portions: { piece: 112 }
+  art: sandwich
+  popularity: 16
+- id: brie-and-cranberry-sandwich
+  name: { en: Brie and cranberry sandwich, ru: Сэндвич с бри и клюквенным соусом }
+  aliases: { en: [brie sandwich, brie and bacon sandwich], ru: [] }
+  ingredients: { multigrain-bread: 72, brie: 55, cranberry-sauce: 25, salad-greens: 10 }
+  yieldGrams: 162
+  portions: { piece: 162 }
+  art: sandwich
+  popularity: 10
+- id: yeast-extract-sandwich
+  name: { en: Yeast extract sandwich, ru: Сэндвич с дрожжевой пастой }
+  aliases: { en: [vegemite sandwich, marmite sandwich], ru: [] }
+  ingredients: { white-bread: 64, butter: 10, yeast-extract-spread: 5 }
+  yieldGrams: 79
+  portions: { piece: 79 }
+  art: sandwich
+  popularity: 12
+- id: crisp-sandwich
+  name: { en: Crisp sandwich, ru: Сэндвич с чипсами }
+  aliases: { en: [crisp butty, tayto sandwich], ru: [] }
+  ingredients: { white-bread: 72, butter: 10, potato-chips: 25 }
+  yieldGrams: 107
+  portions: { piece: 107 }
+  art: sandwich
+  popularity: 10

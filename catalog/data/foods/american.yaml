@@ -901,6 +901,7 @@
           cruller,
           long john donut,
           cronut,
+          greggs yum yum,
         ],
       ru: [],
     }
@@ -1528,7 +1529,17 @@
   name: { en: High-protein yogurt, ru: Высокобелковый йогурт }
   aliases:
     {
-      en: [protein yogurt, oikos triple zero, oikos pro, yopro, arla protein, chobani fit, two good yogurt],
+      en:
+        [
+          protein yogurt,
+          oikos triple zero,
+          oikos pro,
+          yopro,
+          arla protein,
+          chobani fit,
+          two good yogurt,
+          kvarg,
+        ],
       ru: [],
     }
   per100:
@@ -3359,7 +3370,7 @@
   popularity: 22
 - id: prime-rib
   name: { en: Prime rib, ru: Ростбиф из толстого края }
-  aliases: { en: [rib roast, rib of beef, standing rib roast], ru: [] }
+  aliases: { en: [rib roast, standing rib roast], ru: [] }
   usda: '13826'
   portions: { serving: 225, slice: 170 }
   art: steak
@@ -3747,7 +3758,7 @@
   popularity: 10
 - id: coconut-shrimp
   name: { en: Coconut shrimp, ru: Креветки в кокосовой панировке }
-  aliases: { en: [bang bang shrimp, honey walnut shrimp], ru: [] }
+  aliases: { en: [bang bang shrimp], ru: [] }
   per100:
     {
       kcal: 260,
@@ -4503,3 +4514,127 @@
   art: doughnut
   diet: vegetarian
   popularity: 14
+- id: barbecue-rib-sandwich
+  name: { en: Barbecue rib sandwich, ru: 'Сэндвич со свининой барбекю «Макриб»' }
+  aliases: { en: [mcrib], ru: [] }
+  per100:
+    {
+      kcal: 223,
+      proteinGrams: 13.7,
+      fatGrams: 6.5,
+      carbsGrams: 26.5,
+      fiberGrams: 0.9,
+      sugarGrams: 9.1,
+      sodiumMilligrams: 466,
+    }
+  source: USDA FoodData Central 2706974
+  portions: { piece: 215 }
+  art: sandwich
+  diet: omni
+  popularity: 10
+- id: steak-burrito-bowl
+  name: { en: Steak burrito bowl, ru: Боул-буррито со стейком }
+  aliases: { en: [steak bowl, carnitas bowl, barbacoa bowl, chipotle steak bowl], ru: [] }
+  per100:
+    {
+      kcal: 171,
+      proteinGrams: 12.5,
+      fatGrams: 8.5,
+      carbsGrams: 10.6,
+      fiberGrams: 1,
+      sugarGrams: 0.2,
+      sodiumMilligrams: 310,
+    }
+  source: USDA FoodData Central 2708559
+  portions: { bowl: 450 }
+  art: bowl
+  diet: omni
+  popularity: 16
+- id: sweet-and-sour-prawns
+  name: { en: Sweet and sour prawns, ru: Креветки в кисло-сладком соусе }
+  per100:
+    {
+      kcal: 172,
+      proteinGrams: 5.9,
+      fatGrams: 9.2,
+      carbsGrams: 16.2,
+      fiberGrams: 0.6,
+      sugarGrams: 8.4,
+      sodiumMilligrams: 347,
+    }
+  source: USDA FoodData Central 2706456
+  portions: { serving: 250 }
+  art: takeout
+  diet: omni
+  popularity: 10
+- id: ice-cream-cookie-sandwich
+  name: { en: Ice cream cookie sandwich, ru: Мороженое между двумя печеньями }
+  aliases: { en: [chipwich, maxibon], ru: [] }
+  per100:
+    {
+      kcal: 317,
+      proteinGrams: 4.6,
+      fatGrams: 14.1,
+      carbsGrams: 43.4,
+      fiberGrams: 1.7,
+      sugarGrams: 26.4,
+      sodiumMilligrams: 232,
+    }
+  source: USDA FoodData Central 2705644
+  portions: { piece: 100 }
+  art: iceCream
+  diet: vegetarian
+  popularity: 12
+- id: ice-cream-candy-bar
+  name: { en: Ice cream candy bar, ru: Мороженое-батончик }
+  aliases: { en: [snickers ice cream, mars ice cream, snickers ice cream bar, twix ice cream], ru: [] }
+  per100:
+    {
+      kcal: 323,
+      proteinGrams: 4.4,
+      fatGrams: 20.2,
+      carbsGrams: 30.9,
+      fiberGrams: 0.6,
+      sugarGrams: 30,
+      sodiumMilligrams: 92,
+    }
+  source: USDA FoodData Central 2705640
+  portions: { piece: 50 }
+  art: iceCream
+  diet: vegetarian
+  popularity: 12
+- id: konjac-noodles
+  name: { en: Konjac noodles, ru: Лапша ширатаки }
+  aliases: { en: [shirataki, shirataki noodles, miracle noodles], ru: [] }
+  per100:
+    {
+      kcal: 9,
+      proteinGrams: 0,
+      fatGrams: 0,
+      carbsGrams: 2.7,
+      fiberGrams: 2.7,
+      sugarGrams: 0,
+      sodiumMilligrams: 0,
+    }
+  source: Median of 14 USDA FoodData Central branded products
+  portions: { serving: 110, pack: 200 }
+  art: noodles
+  diet: vegan
+  popularity: 12
+- id: dried-pineapple
+  name: { en: Dried pineapple, ru: Ананас сушёный }
+  per100:
+    {
+      kcal: 347,
+      proteinGrams: 1.2,
+      fatGrams: 0.7,
+      carbsGrams: 84.1,
+      fiberGrams: 2.4,
+      sugarGrams: 77.1,
+      sodiumMilligrams: 0,
+    }
+  source: USDA FoodData Central 2709210
+  portions: { handful: 30, piece: 15 }
+  art: pineapple
+  diet: vegan
+  popularity: 10

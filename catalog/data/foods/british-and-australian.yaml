@@ -1456,7 +1456,7 @@
   popularity: 12
 - id: steak-bake
   name: { en: Steak bake, ru: Слойка с говядиной }
-  aliases: { en: [greggs steak bake, steak slice, steak pasty], ru: [] }
+  aliases: { en: [greggs steak bake, steak slice, steak pasty, sausage bean and cheese melt], ru: [] }
   per100: { kcal: 292, proteinGrams: 9.2, fatGrams: 17.7, carbsGrams: 27.6, fiberGrams: 2.1, sugarGrams: 1.2 }
   source: UK Composition of Foods Integrated Dataset 2021, 18-506
   portions: { piece: 140 }
@@ -2132,3 +2132,21 @@
   art: chocolate
   diet: vegetarian
   popularity: 12
+- id: roast-pork-roll
+  name: { en: Roast pork roll, ru: Булочка с жареной свининой }
+  aliases: { en: [hog roast roll, pork sandwich, roast pork sandwich, pork bap], ru: [] }
+  per100:
+    {
+      kcal: 226,
+      proteinGrams: 17.7,
+      fatGrams: 5.5,
+      carbsGrams: 25.4,
+      fiberGrams: 1.2,
+      sugarGrams: 2.8,
+      sodiumMilligrams: 403,
+    }
+  source: USDA FoodData Central 2706977
+  portions: { piece: 200 }
+  art: sandwich
+  diet: omni
+  popularity: 16

@@ -94,7 +94,7 @@
   liquid: true
 - id: cosmopolitan-cocktail
   name: { en: Cosmopolitan cocktail, ru: 'Коктейль «Космополитен»' }
-  aliases: { en: [cosmopolitan, cosmo, lemon drop martini, french martini, appletini], ru: [] }
+  aliases: { en: [cosmopolitan, cosmo, lemon drop martini, french martini, appletini], ru: [космополитен] }
   ingredients: { vodka: 40, liqueur: 15, cranberry-juice: 30, lime-juice: 15, water: 15 }
   yieldGrams: 115
   portions: { glass: 115 }
@@ -264,7 +264,7 @@
           southwest sauce,
           chipotle aioli,
         ],
-      ru: [],
+      ru: [соус спайси],
     }
   ingredients: { mayonnaise: 80, sriracha: 20 }
   yieldGrams: 100
@@ -855,7 +855,7 @@
   popularity: 20
 - id: seafood-risotto
   name: { en: Seafood risotto, ru: Ризотто с морепродуктами }
-  aliases: { en: [prawn risotto, shrimp risotto, salmon risotto], ru: [] }
+  aliases: { en: [prawn risotto, shrimp risotto, salmon risotto], ru: [ризотто с креветками] }
   ingredients: { risotto-parmesan: 250, shrimp-cooked: 70 }
   yieldGrams: 320
   portions: { serving: 320 }

@@ -1,6 +1,6 @@
 - id: roll-philadelphia
   name: { en: Philadelphia roll, ru: Ролл «Филадельфия» }
-  aliases: { en: [], ru: [филадельфия, роллы, ролл] }
+  aliases: { en: [philly roll], ru: [филадельфия, роллы, ролл] }
   ingredients:
     short-grain-rice-cooked: 110
     vinegar: 7
@@ -16,7 +16,23 @@
   popularity: 62
 - id: roll-california
   name: { en: California roll, ru: Ролл «Калифорния» }
-  aliases: { en: [sushi, sushi roll], ru: [калифорния] }
+  aliases:
+    {
+      en:
+        [
+          sushi,
+          sushi roll,
+          kimbap,
+          gimbap,
+          rainbow roll,
+          maki,
+          maki roll,
+          sushi platter,
+          sushi box,
+          sushi set,
+        ],
+      ru: [калифорния],
+    }
   ingredients:
     short-grain-rice-cooked: 110
     vinegar: 7
@@ -109,7 +125,7 @@
   popularity: 22
 - id: roll-eel
   name: { en: Eel roll, ru: Ролл с угрём }
-  aliases: { en: [dragon roll], ru: [ролл дракон, ролл канада] }
+  aliases: { en: [dragon roll], ru: [ролл дракон, ролл канада, суши с угрём] }
   ingredients:
     short-grain-rice-cooked: 110
     vinegar: 7
@@ -127,7 +143,7 @@
   popularity: 28
 - id: roll-tempura
   name: { en: Tempura roll, ru: Ролл темпура }
-  aliases: { en: [], ru: [жареный ролл, горячий ролл] }
+  aliases: { en: [shrimp tempura roll], ru: [жареный ролл, горячий ролл] }
   ingredients:
     short-grain-rice-cooked: 110
     vinegar: 7
@@ -214,7 +230,7 @@
   popularity: 20
 - id: poke-salmon
   name: { en: Salmon poke bowl, ru: Поке с лососем }
-  aliases: { en: [poke, poke bowl], ru: [поке, боул] }
+  aliases: { en: [poke, poke bowl, salmon bowl, salmon rice bowl], ru: [поке, боул, боул с лососем] }
   ingredients:
     white-rice-cooked: 160
     salmon-raw: 90
@@ -277,7 +293,23 @@
   popularity: 18
 - id: fried-rice
   name: { en: Egg fried rice, ru: Рис жареный с яйцом }
-  aliases: { en: [fried rice, cantonese rice, arroz cantones], ru: [жареный рис] }
+  aliases:
+    {
+      en:
+        [
+          fried rice,
+          cantonese rice,
+          arroz cantones,
+          special fried rice,
+          house fried rice,
+          pork fried rice,
+          veg fried rice,
+          schezwan fried rice,
+          yangzhou fried rice,
+          mushroom rice,
+        ],
+      ru: [жареный рис],
+    }
   ingredients:
     white-rice-cooked: 650
     egg-raw: 150
@@ -412,7 +444,7 @@
   popularity: 22
 - id: kung-pao-chicken
   name: { en: Kung pao chicken, ru: Курица гунбао }
-  aliases: { en: [], ru: [кунг пао] }
+  aliases: { en: [kung po chicken], ru: [кунг пао] }
   ingredients:
     chicken-thigh-raw: 550
     peanuts: 75
@@ -445,7 +477,7 @@
   popularity: 10
 - id: bulgogi
   name: { en: Bulgogi, ru: Пулькоги }
-  aliases: { en: [korean bbq beef], ru: [бульгоги] }
+  aliases: { en: [korean bbq beef, galbi, kalbi, korean bbq, korean short ribs], ru: [бульгоги] }
   ingredients:
     beef-raw: 600
     soy-sauce: 65
@@ -508,7 +540,11 @@
   popularity: 46
 - id: noodles-vegetable
   name: { en: Vegetable noodles, ru: Лапша вок с овощами }
-  aliases: { en: [vegetable lo mein, yakisoba], ru: [] }
+  aliases:
+    {
+      en: [vegetable lo mein, yakisoba, hakka noodles, veg noodles, schezwan noodles, vegetable chow mein],
+      ru: [],
+    }
   ingredients:
     egg-noodles-cooked: 600
     cabbage: 170
@@ -522,7 +558,7 @@
   popularity: 26
 - id: noodles-beef
   name: { en: Beef noodles, ru: Лапша вок с говядиной }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [beef chow mein, chow fun, beef chow fun, dan dan noodles, beef lo mein], ru: [] }
   ingredients:
     egg-noodles-cooked: 600
     beef-raw: 330
@@ -583,8 +619,23 @@
   name: { en: 'Instant noodles, prepared', ru: Лапша быстрого приготовления }
   aliases:
     {
-      en: [instant noodles, instant ramen, cup noodles, pot noodle, instant noodle soup],
-      ru: [доширак, роллтон, дошик],
+      en:
+        [
+          instant noodles,
+          instant ramen,
+          cup noodles,
+          pot noodle,
+          instant noodle soup,
+          ramen noodles,
+          top ramen,
+          maruchan,
+          maruchan ramen,
+          shin ramyun,
+          koka noodles,
+          mr noodles,
+          chicken and mushroom pot noodle,
+        ],
+      ru: [доширак, дошик, чан рамен, доширак с говядиной, доширак с курицей, дошира],
     }
   ingredients: { instant-noodles-dry: 85, water: 350 }
   yieldGrams: 435
@@ -593,7 +644,7 @@
   popularity: 52
 - id: chicken-curry
   name: { en: Chicken curry, ru: Карри с курицей }
-  aliases: { en: [curry, chicken gravy curry, chicken karahi], ru: [карри] }
+  aliases: { en: [curry, chicken gravy curry, chicken karahi], ru: [карри, курица карри] }
   ingredients:
     chicken-thigh-raw: 700
     onion: 260
@@ -646,7 +697,7 @@
   popularity: 40
 - id: chicken-korma
   name: { en: Chicken korma, ru: Курица корма }
-  aliases: { en: [korma], ru: [] }
+  aliases: { en: [korma, pasanda, chicken pasanda], ru: [] }
   ingredients:
     chicken-breast-raw: 600
     onion: 220
@@ -664,7 +715,8 @@
   popularity: 24
 - id: tandoori-chicken
   name: { en: Tandoori chicken, ru: Курица тандури }
-  aliases: { en: [chicken tikka], ru: [] }
+  aliases:
+    { en: [chicken tikka, malai tikka, chicken malai tikka, reshmi kebab, chicken tikka pieces], ru: [] }
   ingredients:
     chicken-thigh-raw: 800
     yogurt-plain: 140
@@ -710,7 +762,8 @@
   popularity: 18
 - id: thai-green-curry
   name: { en: Thai chicken curry, ru: Карри тайский с курицей }
-  aliases: { en: [green curry, red curry, thai curry], ru: [] }
+  aliases:
+    { en: [green curry, red curry, thai curry, yellow curry, thai red curry, thai yellow curry], ru: [] }
   ingredients:
     chicken-breast-raw: 500
     coconut-milk-canned: 400
@@ -727,7 +780,7 @@
   popularity: 32
 - id: shrimp-curry
   name: { en: Shrimp curry, ru: Карри с креветками }
-  aliases: { en: [prawn curry], ru: [] }
+  aliases: { en: [prawn curry, prawn masala, prawn bhuna, prawn madras], ru: [] }
   ingredients:
     shrimp-raw: 500
     coconut-milk-canned: 300
@@ -742,7 +795,7 @@
   popularity: 16
 - id: vegetable-curry
   name: { en: Vegetable curry, ru: Карри овощной }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [sweet potato curry, cauliflower curry], ru: [] }
   ingredients:
     potato-raw: 320
     cauliflower-raw: 320
@@ -924,7 +977,7 @@
   popularity: 16
 - id: fried-rice-noodles
   name: { en: Fried rice noodles, ru: Лапша рисовая жареная }
-  aliases: { en: [pad see ew, bihon, singapore noodles], ru: [] }
+  aliases: { en: [pad see ew, bihon, singapore noodles, drunken noodles, pad kee mao], ru: [] }
   ingredients:
     rice-noodles-cooked: 450
     bean-sprouts: 100

@@ -25,7 +25,7 @@
   popularity: 58
 - id: omelette-ham
   name: { en: Ham and cheese omelette, ru: Омлет с ветчиной и сыром }
-  aliases: { en: [ham omelet], ru: [] }
+  aliases: { en: [ham omelet, denver omelet, western omelet], ru: [] }
   ingredients:
     egg-raw: 100
     milk-2-5: 30
@@ -167,7 +167,25 @@
   popularity: 26
 - id: english-breakfast
   name: { en: Full English breakfast, ru: Английский завтрак }
-  aliases: { en: [fry-up], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          fry-up,
+          full english,
+          full irish,
+          full irish breakfast,
+          full scottish,
+          full scottish breakfast,
+          ulster fry,
+          cooked breakfast,
+          big breakfast,
+          all day breakfast,
+          big brekkie,
+          grand slam breakfast,
+        ],
+      ru: [],
+    }
   ingredients:
     egg-fried: 92
     sausage-pork: 96
@@ -235,7 +253,11 @@
   popularity: 42
 - id: tvorog-bake
   name: { en: Tvorog bake, ru: Запеканка творожная }
-  aliases: { en: [zapekanka, cottage cheese casserole], ru: [запеканка] }
+  aliases:
+    {
+      en: [zapekanka, cottage cheese casserole],
+      ru: [запеканка, запеканка с яблоками, творожная запеканка с яблоками, запеканка с ягодами],
+    }
   ingredients:
     tvorog-5: 500
     egg-raw: 100
@@ -274,7 +296,21 @@
   popularity: 34
 - id: blini
   name: { en: Blini, ru: Блины }
-  aliases: { en: [crepe, thin pancakes], ru: [блин, блинчик, блины на молоке] }
+  aliases:
+    {
+      en: [crepe, thin pancakes],
+      ru:
+        [
+          блин,
+          блинчик,
+          блины на молоке,
+          блины на кефире,
+          блины дрожжевые,
+          блины на сыворотке,
+          блины гречневые,
+          блины ржаные,
+        ],
+    }
   ingredients:
     milk-2-5: 600
     egg-raw: 150
@@ -289,7 +325,7 @@
   popularity: 80
 - id: blini-meat
   name: { en: Blini with meat, ru: Блины с мясом }
-  aliases: { en: [], ru: [блинчики с мясом] }
+  aliases: { en: [], ru: [блинчики с мясом, фаршированные блины, блины с фаршем] }
   ingredients:
     blini: 500
     beef-ground-cooked: 300
@@ -302,7 +338,7 @@
   popularity: 50
 - id: blini-tvorog
   name: { en: Blini with tvorog, ru: Блины с творогом }
-  aliases: { en: [cheese blintzes], ru: [блинчики с творогом] }
+  aliases: { en: [cheese blintzes], ru: [блинчики с творогом, налистники, налистники с творогом] }
   ingredients:
     blini: 500
     tvorog-5: 350
@@ -314,7 +350,7 @@
   popularity: 50
 - id: blini-ham-cheese
   name: { en: Blini with ham and cheese, ru: Блины с ветчиной и сыром }
-  aliases: { en: [savory crepe], ru: [] }
+  aliases: { en: [savory crepe], ru: [блины с ветчиной] }
   ingredients: { blini: 50, ham: 30, cheese-russian: 20 }
   yieldGrams: 100
   portions: { piece: 100 }
@@ -322,7 +358,7 @@
   popularity: 36
 - id: blini-jam
   name: { en: Blini with jam, ru: Блины с вареньем }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [блины с джемом, блинчики с джемом, блинчики с вареньем] }
   ingredients: { blini: 50, jam: 15 }
   yieldGrams: 65
   portions: { piece: 65 }
@@ -346,7 +382,7 @@
   popularity: 32
 - id: blini-salmon
   name: { en: Blini with salmon, ru: Блины с сёмгой }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [блины с лососем, блины с красной рыбой, блины с форелью] }
   ingredients: { blini: 50, salmon-salted: 25, curd-cheese-spread: 15 }
   yieldGrams: 90
   portions: { piece: 90 }
@@ -369,7 +405,11 @@
   popularity: 62
 - id: pancakes
   name: { en: Pancakes, ru: Панкейки }
-  aliases: { en: [american pancakes, hotcakes], ru: [] }
+  aliases:
+    {
+      en: [american pancakes, hotcakes, buttermilk pancakes, short stack, silver dollar pancakes, dutch baby],
+      ru: [],
+    }
   ingredients:
     wheat-flour: 200
     milk-whole: 300
@@ -404,7 +444,7 @@
   popularity: 30
 - id: pancakes-protein
   name: { en: Protein pancakes, ru: Панкейки протеиновые }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [kodiak cakes, kodiak pancakes], ru: [] }
   ingredients:
     whey-protein: 30
     oats-dry: 40
@@ -419,7 +459,19 @@
   popularity: 28
 - id: french-toast
   name: { en: French toast, ru: Гренки с яйцом }
-  aliases: { en: [eggy bread], ru: [гренки, французский тост, сладкие гренки] }
+  aliases:
+    {
+      en: [eggy bread],
+      ru:
+        [
+          гренки,
+          французский тост,
+          сладкие гренки,
+          гренки из батона,
+          гренки с молоком,
+          гренки с яйцом и молоком,
+        ],
+    }
   ingredients:
     white-bread: 120
     egg-raw: 75
@@ -432,7 +484,7 @@
   popularity: 48
 - id: avocado-toast
   name: { en: Avocado toast, ru: Тост с авокадо }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [smashed avo, smashed avocado on toast], ru: [бутерброд с авокадо] }
   ingredients:
     whole-wheat-toast: 35
     avocado: 65
@@ -464,7 +516,7 @@
   popularity: 32
 - id: yogurt-granola
   name: { en: Yogurt with granola, ru: Йогурт с гранолой }
-  aliases: { en: [yogurt parfait], ru: [парфе] }
+  aliases: { en: [yogurt parfait, yogurt bowl, granola pot], ru: [парфе] }
   ingredients: { yogurt-greek: 170, granola: 35, mixed-berries: 60 }
   yieldGrams: 265
   portions: { serving: 265 }

@@ -8,7 +8,8 @@
   popularity: 24
 - id: fruit-and-nut-chocolate
   name: { en: Fruit and nut chocolate, ru: Шоколад с изюмом и орехами }
-  aliases: { en: [fruit and nut bar, cadbury fruit and nut, dairy milk fruit and nut], ru: [] }
+  aliases:
+    { en: [fruit and nut bar, cadbury fruit and nut, dairy milk fruit and nut], ru: [шоколад с изюмом] }
   ingredients: { chocolate-milk: 78, raisins: 15, almonds: 7 }
   yieldGrams: 100
   portions: { serving: 25, piece: 5, pack: 49 }

@@ -13,7 +13,7 @@
   popularity: 52
 - id: mannik
   name: { en: Semolina cake, ru: Манник }
-  aliases: { en: [mannik], ru: [] }
+  aliases: { en: [mannik], ru: [манник на кефире] }
   ingredients:
     semolina-dry: 200
     kefir-2-5: 260
@@ -36,7 +36,11 @@
   popularity: 3
 - id: banana-bread
   name: { en: Banana bread, ru: Хлеб банановый }
-  aliases: { en: [], ru: [банановый кекс] }
+  aliases:
+    {
+      en: [banana cake, banana loaf, banana nut bread],
+      ru: [банановый кекс, банановый пирог, банановый маффин],
+    }
   ingredients:
     banana: 350
     wheat-flour: 250
@@ -140,7 +144,7 @@
     cream-heavy: 200
     baking-soda: 5
   yieldGrams: 1190
-  portions: { serving: 130 }
+  portions: { serving: 130, slice: 130 }
   art: cake
   popularity: 12
 - id: trifle
@@ -158,10 +162,10 @@
   popularity: 16
 - id: pavlova
   name: { en: Pavlova, ru: Десерт «Павлова» }
-  aliases: { en: [eton mess], ru: [] }
+  aliases: { en: [eton mess], ru: [павлова, анна павлова] }
   ingredients: { meringue: 180, cream-heavy: 280, mixed-berries: 320 }
   yieldGrams: 780
-  portions: { serving: 100 }
+  portions: { serving: 100, slice: 100 }
   art: cake
   popularity: 14
 - id: flapjack
@@ -178,7 +182,8 @@
   popularity: 20
 - id: energy-balls
   name: { en: Date and nut balls, ru: Конфеты из фиников и орехов }
-  aliases: { en: [energy balls, protein balls], ru: [конфеты из сухофруктов] }
+  aliases:
+    { en: [energy balls, protein balls, bliss ball, protein bite, energy bite], ru: [конфеты из сухофруктов] }
   ingredients:
     dates: 220
     almonds: 110
@@ -212,7 +217,7 @@
   popularity: 14
 - id: muraveinik
   name: { en: Anthill cake, ru: Торт «Муравейник» }
-  aliases: { en: [muraveinik], ru: [] }
+  aliases: { en: [muraveinik], ru: [муравейник] }
   ingredients:
     wheat-flour: 420
     butter: 330
@@ -226,7 +231,7 @@
   popularity: 14
 - id: oreshki
   name: { en: Walnut-shaped cookies with caramel, ru: Орешки со сгущёнкой }
-  aliases: { en: [oreshki], ru: [] }
+  aliases: { en: [oreshki], ru: [пирожное орешек, печенье орешки] }
   ingredients:
     wheat-flour: 380
     butter: 200
@@ -239,7 +244,7 @@
   popularity: 20
 - id: kulich
   name: { en: Kulich, ru: Кулич }
-  aliases: { en: [easter bread], ru: [] }
+  aliases: { en: [easter bread], ru: [паска] }
   ingredients:
     wheat-flour: 520
     milk-whole: 220
@@ -255,7 +260,7 @@
   popularity: 14
 - id: crepe-chocolate
   name: { en: Crepe with chocolate and banana, ru: Блин с шоколадом и бананом }
-  aliases: { en: [nutella crepe], ru: [] }
+  aliases: { en: [nutella crepe], ru: [блины с шоколадом] }
   ingredients: { blini: 55, chocolate-spread: 22, banana: 50 }
   yieldGrams: 127
   portions: { piece: 127 }
@@ -311,7 +316,18 @@
   aliases:
     {
       en:
-        [sheera, kesari, suji halwa, shira, sooji halwa, rava halwa, suji ka halwa, kesari bath, rava kesari],
+        [
+          sheera,
+          kesari,
+          suji halwa,
+          shira,
+          sooji halwa,
+          rava halwa,
+          suji ka halwa,
+          kesari bath,
+          rava kesari,
+          moong dal halwa,
+        ],
       ru: [],
     }
   ingredients: { semolina-dry: 170, sugar: 170, ghee: 80, water: 450 }

@@ -1,6 +1,6 @@
 - id: cappuccino
   name: { en: Cappuccino, ru: Капучино }
-  aliases: { en: [], ru: [капуччино] }
+  aliases: { en: [capp], ru: [капуччино, капуч, капучинка] }
   ingredients: { espresso: 40, milk-whole: 150, water: 10 }
   yieldGrams: 200
   portions: { cup: 200 }
@@ -9,7 +9,20 @@
   popularity: 88
 - id: latte
   name: { en: Latte, ru: Латте }
-  aliases: { en: [caffe latte, coffee made with milk], ru: [латте макиато, кофе латте] }
+  aliases:
+    {
+      en:
+        [
+          caffe latte,
+          coffee made with milk,
+          cafe latte,
+          latte macchiato,
+          starbucks latte,
+          costa latte,
+          mccafe latte,
+        ],
+      ru: [латте макиато, кофе латте],
+    }
   ingredients: { espresso: 50, milk-2: 280 }
   yieldGrams: 330
   portions: { cup: 330 }
@@ -27,7 +40,7 @@
   popularity: 34
 - id: latte-oat
   name: { en: Latte with oat milk, ru: Латте на овсяном молоке }
-  aliases: { en: [oat latte], ru: [] }
+  aliases: { en: [oat latte, oat flat white, oat milk flat white], ru: [латте на овсяном] }
   ingredients: { espresso: 50, oat-milk: 280 }
   yieldGrams: 330
   portions: { cup: 330 }
@@ -36,7 +49,7 @@
   popularity: 46
 - id: latte-almond
   name: { en: Latte with almond milk, ru: Латте на миндальном молоке }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [almond latte, almond flat white, almond cappuccino], ru: [латте на миндальном] }
   ingredients: { espresso: 50, almond-milk: 280 }
   yieldGrams: 330
   portions: { cup: 330 }
@@ -45,7 +58,7 @@
   popularity: 30
 - id: latte-soy
   name: { en: Latte with soy milk, ru: Латте на соевом молоке }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [soy flat white, soy cappuccino], ru: [латте на соевом] }
   ingredients: { espresso: 50, soy-milk: 280 }
   yieldGrams: 330
   portions: { cup: 330 }
@@ -54,7 +67,21 @@
   popularity: 22
 - id: latte-syrup
   name: { en: Latte with syrup, ru: Латте с сиропом }
-  aliases: { en: [vanilla latte, caramel latte, caramel macchiato], ru: [карамельный латте] }
+  aliases:
+    {
+      en:
+        [
+          vanilla latte,
+          caramel latte,
+          caramel macchiato,
+          hazelnut latte,
+          flavored latte,
+          spanish latte,
+          honey latte,
+          lavender latte,
+        ],
+      ru: [карамельный латте, капучино с сиропом, ванильный латте, тыквенный латте, пряный латте],
+    }
   ingredients:
     espresso: 50
     milk-2: 270
@@ -85,7 +112,7 @@
   popularity: 44
 - id: cappuccino-oat
   name: { en: Cappuccino with oat milk, ru: Капучино на овсяном молоке }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [oat cap], ru: [капучино на овсяном] }
   ingredients: { espresso: 40, oat-milk: 150, water: 10 }
   yieldGrams: 200
   portions: { cup: 200 }
@@ -97,13 +124,13 @@
   aliases: { en: [], ru: [флет уайт] }
   ingredients: { espresso: 60, milk-whole: 130 }
   yieldGrams: 190
-  portions: { cup: 190 }
+  portions: { cup: 220 }
   liquid: true
   art: coffee
   popularity: 50
 - id: americano
   name: { en: Americano, ru: Американо }
-  aliases: { en: [long black], ru: [лунго] }
+  aliases: { en: [long black, iced americano, lungo, nespresso], ru: [лунго, айс американо] }
   ingredients: { espresso: 60, water: 160 }
   yieldGrams: 220
   portions: { cup: 220 }
@@ -121,7 +148,7 @@
   popularity: 20
 - id: cortado
   name: { en: Cortado, ru: Кортадо }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [piccolo, piccolo latte], ru: [] }
   ingredients: { espresso: 60, milk-whole: 60 }
   yieldGrams: 120
   portions: { cup: 120 }
@@ -130,7 +157,7 @@
   popularity: 16
 - id: mocha
   name: { en: Mocha, ru: Мокко }
-  aliases: { en: [], ru: [мокачино] }
+  aliases: { en: [mocha latte, mochaccino], ru: [мокачино, моккачино] }
   ingredients:
     espresso: 50
     milk-2: 240
@@ -143,7 +170,11 @@
   popularity: 38
 - id: raf-coffee
   name: { en: Raf coffee, ru: Раф }
-  aliases: { en: [], ru: [раф-кофе] }
+  aliases:
+    {
+      en: [],
+      ru: [раф-кофе, раф лавандовый, раф ванильный, раф цитрусовый, раф карамельный, раф солёная карамель],
+    }
   ingredients: { espresso: 40, cream-10: 220, sugar: 15 }
   yieldGrams: 275
   portions: { cup: 275 }
@@ -152,7 +183,7 @@
   popularity: 44
 - id: coffee-milk
   name: { en: Coffee with milk, ru: Кофе с молоком }
-  aliases: { en: [white coffee, cafe au lait], ru: [кофе с молоком без сахара] }
+  aliases: { en: [white coffee, cafe au lait, white americano], ru: [кофе с молоком без сахара] }
   ingredients: { coffee-black: 200, milk-2-5: 45 }
   yieldGrams: 245
   portions: { cup: 245 }
@@ -188,7 +219,7 @@
   popularity: 56
 - id: coffee-three-in-one
   name: { en: 'Coffee, 3-in-1', ru: Кофе 3 в 1 }
-  aliases: { en: [], ru: [кофе три в одном] }
+  aliases: { en: [], ru: [кофе три в одном, маккофе, кофе из пакетика] }
   ingredients:
     coffee-instant-powder: 2
     sugar: 10
@@ -255,7 +286,7 @@
   popularity: 44
 - id: ginger-tea
   name: { en: Ginger tea with honey, ru: Чай имбирный с мёдом }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [чай с имбирём] }
   ingredients:
     water: 225
     ginger: 5
@@ -268,7 +299,7 @@
   popularity: 22
 - id: chai-latte
   name: { en: Chai latte, ru: Чай масала }
-  aliases: { en: [masala chai, chai], ru: [] }
+  aliases: { en: [masala chai, chai, dirty chai, iced chai, iced chai latte], ru: [] }
   ingredients:
     tea-black: 130
     milk-whole: 155
@@ -281,7 +312,7 @@
   popularity: 30
 - id: matcha-latte
   name: { en: Matcha latte, ru: Матча-латте }
-  aliases: { en: [matcha], ru: [матча] }
+  aliases: { en: [matcha, iced matcha, iced matcha latte], ru: [матча] }
   ingredients: { tea-green: 60, milk-2: 230, sugar: 10 }
   yieldGrams: 300
   portions: { cup: 300 }
@@ -290,7 +321,21 @@
   popularity: 34
 - id: bubble-tea
   name: { en: Bubble tea, ru: Бабл-ти }
-  aliases: { en: [boba, boba tea], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          boba,
+          boba tea,
+          boba milk tea,
+          brown sugar boba,
+          brown sugar boba milk tea,
+          taro milk tea,
+          pearl milk tea,
+          bubble milk tea,
+        ],
+      ru: [],
+    }
   ingredients:
     tea-black: 250
     milk-whole: 130
@@ -304,7 +349,7 @@
   popularity: 26
 - id: compote
   name: { en: Dried fruit compote, ru: Компот из сухофруктов }
-  aliases: { en: [kompot, compote], ru: [компот, узвар, компотик] }
+  aliases: { en: [kompot, compote], ru: [компот, узвар, компотик, взвар, компот из кураги] }
   ingredients: { mixed-dried-fruit: 250, sugar: 150, water: 2500 }
   yieldGrams: 2670
   portions: { glass: 250 }
@@ -313,7 +358,7 @@
   popularity: 58
 - id: compote-berry
   name: { en: Berry compote, ru: Компот из ягод }
-  aliases: { en: [], ru: [вишнёвый компот] }
+  aliases: { en: [], ru: [вишнёвый компот, компот клубничный, компот из смородины] }
   ingredients:
     sour-cherries: 300
     mixed-berries: 250
@@ -335,7 +380,8 @@
   popularity: 30
 - id: mors
   name: { en: Cranberry mors, ru: Морс клюквенный }
-  aliases: { en: [mors], ru: [морс, ягодный морс] }
+  aliases:
+    { en: [mors], ru: [морс, ягодный морс, морс брусничный, морс облепиховый, морс смородиновый, морсик] }
   ingredients: { cranberries: 350, sugar: 170, water: 1800 }
   yieldGrams: 2230
   portions: { glass: 250 }
@@ -357,7 +403,7 @@
   popularity: 32
 - id: lemon-water
   name: { en: Lemon water, ru: Вода с лимоном }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [hot water with lemon], ru: [] }
   ingredients: { water: 240, lemon-juice: 10 }
   yieldGrams: 250
   portions: { glass: 250 }
@@ -388,7 +434,12 @@
   popularity: 24
 - id: smoothie-berry
   name: { en: Berry smoothie, ru: Смузи ягодный }
-  aliases: { en: [smoothie, fruit smoothie], ru: [смузи] }
+  aliases:
+    {
+      en:
+        [smoothie, fruit smoothie, innocent smoothie, naked juice, naked smoothie, boost juice, jamba juice],
+      ru: [смузи, смузи с клубникой, клубничный смузи],
+    }
   ingredients:
     mixed-berries-frozen: 140
     banana: 70
@@ -419,7 +470,7 @@
   popularity: 36
 - id: smoothie-green
   name: { en: Green smoothie, ru: Смузи зелёный }
-  aliases: { en: [spinach smoothie], ru: [] }
+  aliases: { en: [spinach smoothie], ru: [смузи со шпинатом] }
   ingredients:
     spinach: 45
     banana: 100
@@ -476,7 +527,7 @@
   liquid: true
 - id: protein-smoothie
   name: { en: Banana protein smoothie, ru: Смузи протеиновый с бананом }
-  aliases: { en: [protein smoothie], ru: [] }
+  aliases: { en: [protein smoothie, peanut butter smoothie], ru: [] }
   ingredients:
     whey-protein: 30
     banana: 110
@@ -489,7 +540,7 @@
   popularity: 36
 - id: aperol-spritz
   name: { en: Spritz, ru: Апероль-шприц }
-  aliases: { en: [aperol spritz], ru: [апероль] }
+  aliases: { en: [aperol spritz, aperol, campari spritz, limoncello spritz], ru: [апероль, апероль спритц] }
   ingredients: { wine-sparkling: 90, liqueur: 30, water-sparkling: 60 }
   yieldGrams: 180
   portions: { glass: 180 }
@@ -498,7 +549,7 @@
   popularity: 22
 - id: whiskey-cola
   name: { en: Whiskey and cola, ru: Виски с колой }
-  aliases: { en: [jack and coke], ru: [] }
+  aliases: { en: [jack and coke, whiskey and coke, jd and coke, bourbon and coke], ru: [] }
   ingredients: { whiskey: 45, cola: 155 }
   yieldGrams: 200
   portions: { glass: 200 }
@@ -507,7 +558,7 @@
   popularity: 22
 - id: vodka-soda
   name: { en: Vodka soda, ru: Водка с содовой }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [vodka lime soda, vodka lime and soda], ru: [] }
   ingredients: { vodka: 42, water-sparkling: 153, lime-juice: 5 }
   yieldGrams: 200
   portions: { glass: 200 }
@@ -516,7 +567,7 @@
   popularity: 16
 - id: latte-coconut
   name: { en: Latte with coconut milk, ru: Латте на кокосовом молоке }
-  aliases: { en: [coconut latte], ru: [] }
+  aliases: { en: [coconut latte], ru: [латте на кокосовом] }
   ingredients: { espresso: 40, coconut-drink: 290 }
   yieldGrams: 330
   portions: { cup: 330 }
@@ -534,7 +585,7 @@
   popularity: 5
 - id: malted-drink
   name: { en: Malted chocolate drink, ru: Напиток солодовый шоколадный }
-  aliases: { en: [milo drink, prepared malted chocolate drink powder], ru: [] }
+  aliases: { en: [milo drink, prepared malted chocolate drink powder, iced milo, hot milo], ru: [] }
   ingredients: { malted-drink-powder: 25, milk-whole: 60, water: 165 }
   yieldGrams: 250
   portions: { cup: 250 }

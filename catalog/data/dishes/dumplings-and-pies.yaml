@@ -1,6 +1,21 @@
 - id: pelmeni
   name: { en: Pelmeni, ru: Пельмени }
-  aliases: { en: [dumplings, meat dumplings], ru: [пельмешки, пельмень, варёные пельмени] }
+  aliases:
+    {
+      en: [dumplings, meat dumplings],
+      ru:
+        [
+          пельмешки,
+          пельмень,
+          варёные пельмени,
+          пельмехи,
+          пельмени со свининой,
+          пельмени сибирские,
+          пельмени русские,
+          бульмени,
+          пельмени со свининой и говядиной,
+        ],
+    }
   ingredients:
     wheat-flour: 450
     egg-raw: 50
@@ -115,7 +130,7 @@
   popularity: 20
 - id: vareniki-lazy
   name: { en: Lazy vareniki, ru: Вареники ленивые }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [ленивые вареники с творогом] }
   ingredients:
     tvorog-5: 500
     egg-raw: 50
@@ -128,7 +143,7 @@
   popularity: 36
 - id: manti
   name: { en: Manti, ru: Манты }
-  aliases: { en: [manty], ru: [] }
+  aliases: { en: [manty], ru: [манты с мясом, манты с говядиной, манты с бараниной] }
   ingredients:
     wheat-flour: 450
     egg-raw: 50
@@ -160,7 +175,7 @@
   popularity: 16
 - id: khinkali
   name: { en: Khinkali, ru: Хинкали }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [хинкалина, хинкали с мясом, хинкали с говядиной, хинкали с бараниной] }
   ingredients:
     wheat-flour: 500
     water: 450
@@ -175,7 +190,21 @@
   popularity: 46
 - id: gyoza
   name: { en: Gyoza, ru: Гёдза }
-  aliases: { en: [potstickers, dim sum], ru: [дим-самы] }
+  aliases:
+    {
+      en:
+        [
+          potstickers,
+          dim sum,
+          pork gyoza,
+          chicken gyoza,
+          vegetable gyoza,
+          duck gyoza,
+          mandu,
+          pork potstickers,
+        ],
+      ru: [дим-самы],
+    }
   ingredients:
     wonton-wrappers: 240
     pork-ground-raw: 300
@@ -191,7 +220,7 @@
   popularity: 32
 - id: bao-pork
   name: { en: Steamed pork bun, ru: Бао со свининой }
-  aliases: { en: [bao], ru: [пянсе, баоцзы] }
+  aliases: { en: [bao, char siu bao, bbq pork bun], ru: [пянсе, баоцзы] }
   ingredients:
     wheat-flour: 350
     water: 200
@@ -274,7 +303,7 @@
   popularity: 34
 - id: pirozhok-apple
   name: { en: Pirozhok with apple, ru: Пирожок с яблоком }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [булочка с яблоком] }
   ingredients:
     wheat-flour: 500
     milk-2-5: 260
@@ -341,7 +370,7 @@
   popularity: 30
 - id: belyash
   name: { en: Belyash, ru: Беляш }
-  aliases: { en: [peremech], ru: [перемяч] }
+  aliases: { en: [peremech], ru: [перемяч, беляш с мясом] }
   ingredients:
     wheat-flour: 500
     milk-2-5: 260
@@ -360,7 +389,7 @@
   popularity: 32
 - id: cheburek
   name: { en: Cheburek, ru: Чебурек }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [чебурек с мясом, чебурек с говядиной, чебурек с бараниной] }
   ingredients:
     wheat-flour: 450
     water: 300
@@ -375,7 +404,8 @@
   popularity: 38
 - id: samsa
   name: { en: Samsa with meat, ru: Самса с мясом }
-  aliases: { en: [samsa], ru: [самса] }
+  aliases:
+    { en: [samsa], ru: [самса, самса с говядиной, самса с бараниной, самса тандырная, самса из тандыра] }
   ingredients:
     wheat-flour: 450
     water: 210
@@ -423,7 +453,7 @@
   popularity: 16
 - id: sausage-in-dough
   name: { en: Sausage in a bun, ru: Сосиска в тесте }
-  aliases: { en: [pig in a blanket], ru: [] }
+  aliases: { en: [pig in a blanket], ru: [булка с сосиской, булочка с сосиской, пирожок с сосиской] }
   ingredients:
     wheat-flour: 500
     milk-2-5: 260
@@ -439,7 +469,7 @@
   popularity: 40
 - id: khachapuri-imeretian
   name: { en: 'Khachapuri, Imeretian', ru: Хачапури по-имеретински }
-  aliases: { en: [khachapuri], ru: [хачапури] }
+  aliases: { en: [khachapuri], ru: [хачапури, хачапури с сыром] }
   ingredients:
     wheat-flour: 300
     matsoni: 200
@@ -455,7 +485,7 @@
   popularity: 44
 - id: khachapuri-adjarian
   name: { en: 'Khachapuri, Adjarian', ru: Хачапури по-аджарски }
-  aliases: { en: [], ru: [лодочка с сыром] }
+  aliases: { en: [], ru: [лодочка с сыром, аджарули] }
   ingredients:
     wheat-flour: 125
     water: 50
@@ -487,7 +517,7 @@
   popularity: 20
 - id: ossetian-pie
   name: { en: Ossetian pie with cheese and potato, ru: Пирог осетинский с сыром и картофелем }
-  aliases: { en: [], ru: [осетинский пирог] }
+  aliases: { en: [], ru: [осетинский пирог, осетинский пирог с сыром, уалибах, картофджин, цахараджин] }
   ingredients:
     wheat-flour: 300
     kefir-2-5: 220
@@ -533,7 +563,7 @@
   popularity: 14
 - id: khychin
   name: { en: Khychin, ru: Хычин }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [хычин с сыром, хычин с картошкой] }
   ingredients:
     wheat-flour: 350
     kefir-2-5: 230
@@ -547,7 +577,7 @@
   popularity: 12
 - id: baursak
   name: { en: Baursak, ru: Баурсаки }
-  aliases: { en: [boortsog], ru: [] }
+  aliases: { en: [boortsog], ru: [боорсок, бауырсак] }
   ingredients:
     wheat-flour: 500
     milk-2-5: 260
@@ -563,7 +593,7 @@
   popularity: 12
 - id: cabbage-pie
   name: { en: Cabbage pie, ru: Пирог с капустой }
-  aliases: { en: [], ru: [заливной пирог] }
+  aliases: { en: [], ru: [заливной пирог, кулебяка с капустой, пирог с капустой и яйцом] }
   ingredients:
     wheat-flour: 280
     kefir-2-5: 300
@@ -600,7 +630,20 @@
   popularity: 36
 - id: rasstegai
   name: { en: Russian fish pie, ru: Пирог с рыбой }
-  aliases: { en: [rasstegai], ru: [расстегай, рыбный пирог] }
+  aliases:
+    {
+      en: [rasstegai],
+      ru:
+        [
+          расстегай,
+          рыбный пирог,
+          кулебяка с рыбой,
+          расстегай с рыбой,
+          пирог с сёмгой,
+          пирог с горбушей,
+          пирог с лососем,
+        ],
+    }
   ingredients:
     wheat-flour: 500
     milk-2-5: 260
@@ -634,7 +677,19 @@
   popularity: 22
 - id: chicken-pot-pie
   name: { en: Chicken pot pie, ru: Пирог с курицей в сливочном соусе }
-  aliases: { en: [chicken pie], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          chicken pie,
+          chicken and mushroom pie,
+          chicken and leek pie,
+          chicken and ham pie,
+          pot pie,
+          turkey pot pie,
+        ],
+      ru: [],
+    }
   ingredients:
     shortcrust-dough: 420
     chicken-boiled: 400
@@ -666,7 +721,7 @@
   popularity: 18
 - id: sausage-roll
   name: { en: Sausage roll, ru: Слойка с колбасным фаршем }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [greggs sausage roll], ru: [] }
   ingredients:
     puff-pastry-dough: 320
     sausage-pork-raw: 400
@@ -694,7 +749,7 @@
   popularity: 16
 - id: quiche
   name: { en: Quiche Lorraine, ru: Киш лорен }
-  aliases: { en: [quiche], ru: [киш] }
+  aliases: { en: [quiche, quiche lorraine], ru: [киш] }
   ingredients:
     shortcrust-dough: 250
     egg-raw: 200
@@ -709,7 +764,7 @@
   popularity: 32
 - id: quiche-spinach
   name: { en: Spinach quiche, ru: Киш со шпинатом }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [пирог со шпинатом] }
   ingredients:
     shortcrust-dough: 250
     egg-raw: 200
@@ -754,7 +809,7 @@
   popularity: 26
 - id: yorkshire-pudding
   name: { en: Yorkshire pudding, ru: Йоркширский пудинг }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [yorkie pud, yorkshire pud, popover], ru: [] }
   ingredients:
     wheat-flour: 140
     egg-raw: 200

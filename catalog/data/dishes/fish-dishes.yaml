@@ -36,7 +36,20 @@
   popularity: 20
 - id: fish-cutlet
   name: { en: Fish cutlet, ru: Котлета рыбная }
-  aliases: { en: [fish patty], ru: [рыбные тефтели] }
+  aliases:
+    {
+      en: [fish patty],
+      ru:
+        [
+          рыбные тефтели,
+          котлета из щуки,
+          котлета из минтая,
+          котлета из трески,
+          щучья котлета,
+          котлета из горбуши,
+          рыбные биточки,
+        ],
+    }
   ingredients:
     hake-raw: 600
     baton-loaf: 80
@@ -52,7 +65,11 @@
   popularity: 48
 - id: fishcake
   name: { en: Fishcake, ru: Котлета рыбная с картофелем }
-  aliases: { en: [fish cake], ru: [] }
+  aliases:
+    {
+      en: [fish cake, salmon patty, salmon fishcake, salmon cake, thai fishcake, cod fishcake, tuna patty],
+      ru: [],
+    }
   ingredients:
     cod-cooked: 300
     potato-boiled: 400
@@ -67,7 +84,11 @@
   popularity: 22
 - id: fish-marinade
   name: { en: Fish braised with carrots and onions, ru: Рыба под маринадом }
-  aliases: { en: [], ru: [тушёная рыба, рыба с овощами] }
+  aliases:
+    {
+      en: [],
+      ru: [тушёная рыба, рыба с овощами, минтай тушёный, минтай под маринадом, минтай с овощами, хек тушёный],
+    }
   ingredients:
     pollock-raw: 700
     carrot: 300
@@ -98,7 +119,11 @@
   popularity: 24
 - id: fish-and-chips
   name: { en: Fish and chips, ru: Фиш-энд-чипс }
-  aliases: { en: [], ru: [рыба с картофелем фри] }
+  aliases:
+    {
+      en: [cod and chips, haddock and chips, fish supper, fish n chips, flake and chips],
+      ru: [рыба с картофелем фри],
+    }
   ingredients: { fish-battered: 180, french-fries: 180 }
   yieldGrams: 360
   portions: { serving: 360 }
@@ -123,7 +148,7 @@
   popularity: 20
 - id: salmon-teriyaki
   name: { en: Teriyaki salmon, ru: Лосось терияки }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [miso salmon, honey garlic salmon, glazed salmon], ru: [] }
   ingredients:
     salmon-raw: 500
     teriyaki-sauce: 80
@@ -147,7 +172,7 @@
   popularity: 28
 - id: garlic-shrimp
   name: { en: Garlic shrimp, ru: Креветки жареные с чесноком }
-  aliases: { en: [garlic prawns, shrimp scampi], ru: [жареные креветки] }
+  aliases: { en: [garlic prawns, shrimp scampi, gambas, gambas al ajillo], ru: [жареные креветки] }
   ingredients:
     shrimp-raw: 500
     butter: 25
@@ -208,7 +233,7 @@
   popularity: 12
 - id: tuna-pasta-bake
   name: { en: Tuna pasta bake, ru: Запеканка из макарон с тунцом }
-  aliases: { en: [tuna casserole, tuna pasta], ru: [паста с тунцом] }
+  aliases: { en: [tuna casserole, tuna pasta, tuna mornay, tuna bake], ru: [паста с тунцом] }
   ingredients:
     pasta-cooked: 800
     tuna-canned: 260
@@ -224,7 +249,11 @@
   popularity: 28
 - id: mackerel-smoked-fillet
   name: { en: 'Mackerel, smoked', ru: Скумбрия копчёная }
-  aliases: { en: [smoked mackerel], ru: [скумбрия горячего копчения, скумбрия холодного копчения] }
+  aliases:
+    {
+      en: [smoked mackerel, peppered mackerel],
+      ru: [скумбрия горячего копчения, скумбрия холодного копчения],
+    }
   ingredients: { mackerel-raw: 100, salt: 1.5 }
   yieldGrams: 80
   portions: { serving: 100, piece: 250 }

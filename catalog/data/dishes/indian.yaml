@@ -575,22 +575,27 @@
 - id: potato-bhaji
   name: { en: Potato curry, ru: Карри картофельное }
   aliases:
-    en:
-      [
-        potato bhaji,
-        potato palya,
-        potato sabzi,
-        potato masala,
-        aloo sabzi,
-        aloo bhaji,
-        aloo curry,
-        batata sabzi,
-        batata bhaji,
-        batata curry,
-        bombay potatoes,
-        jeera aloo,
-        dum aloo,
-      ]
+    {
+      en:
+        [
+          potato bhaji,
+          potato palya,
+          potato sabzi,
+          potato masala,
+          aloo sabzi,
+          aloo bhaji,
+          aloo curry,
+          batata sabzi,
+          batata bhaji,
+          batata curry,
+          bombay potatoes,
+          jeera aloo,
+          dum aloo,
+          bombay aloo,
+          masala potatoes,
+        ],
+      ru: [],
+    }
   ingredients: { potato-boiled: 500, onion: 150, sunflower-oil: 35, turmeric: 3, salt: 6, water: 60 }
   yieldGrams: 680
   portions: { serving: 180 }
@@ -1077,7 +1082,9 @@
           mutton fry,
           bhuna gosht,
           dry mutton curry,
+          kerala beef fry,
         ],
+      ru: [],
     }
   ingredients:
     {
@@ -1169,7 +1176,22 @@
 
 - id: milk-tea-sweetened
   name: { en: 'Milk tea, sweetened', ru: Чай молочный сладкий }
-  aliases: { en: [milk tea, indian tea, karak, teh tarik, tea with condensed milk, doodh patti], ru: [карак] }
+  aliases:
+    {
+      en:
+        [
+          milk tea,
+          indian tea,
+          karak,
+          teh tarik,
+          tea with condensed milk,
+          doodh patti,
+          cutting chai,
+          adrak chai,
+          ginger chai,
+        ],
+      ru: [карак],
+    }
   ingredients: { tea-black: 130, milk-whole: 100, sugar: 18 }
   yieldGrams: 240
   portions: { cup: 200 }
@@ -1212,7 +1234,7 @@
 
 - id: nimbu-pani
   name: { en: Nimbu pani, ru: Лимонад индийский с солью }
-  aliases: { en: [shikanji, lemon sharbat, lime sharbat] }
+  aliases: { en: [shikanji, lemon sharbat, lime sharbat, fresh lime soda, jaljeera, aam panna], ru: [] }
   ingredients: { lime-juice: 20, sugar: 18, salt: 1, water: 215 }
   yieldGrams: 254
   portions: { glass: 250 }

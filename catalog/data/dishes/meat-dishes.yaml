@@ -1,6 +1,21 @@
 - id: cutlet
   name: { en: Meat cutlet, ru: Котлета домашняя }
-  aliases: { en: [kotleta, cutlet, rissole], ru: [котлета, котлетка, мясная котлета] }
+  aliases:
+    {
+      en: [kotleta, cutlet, rissole],
+      ru:
+        [
+          котлета,
+          котлетка,
+          мясная котлета,
+          биточки,
+          биток,
+          котлетос,
+          котлета столовская,
+          котлета свино-говяжья,
+          котлета из духовки,
+        ],
+    }
   ingredients:
     beef-ground-raw: 300
     pork-ground-raw: 300
@@ -16,7 +31,7 @@
   popularity: 80
 - id: cutlet-beef
   name: { en: Beef cutlet, ru: Котлета говяжья }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [котлета из телятины] }
   ingredients:
     beef-ground-10-raw: 600
     baton-loaf: 90
@@ -75,7 +90,7 @@
   popularity: 46
 - id: cutlet-turkey
   name: { en: Turkey cutlet, ru: Котлета из индейки }
-  aliases: { en: [turkey patty], ru: [] }
+  aliases: { en: [turkey patty], ru: [котлета из кролика] }
   ingredients:
     turkey-ground-raw: 600
     baton-loaf: 60
@@ -106,7 +121,20 @@
   popularity: 32
 - id: tefteli
   name: { en: Meatballs with rice in sauce, ru: Тефтели в соусе }
-  aliases: { en: [tefteli], ru: [тефтели, ёжики, тефтели с рисом] }
+  aliases:
+    {
+      en: [tefteli],
+      ru:
+        [
+          тефтели,
+          ёжики,
+          тефтели с рисом,
+          тефтели в томатном соусе,
+          тефтели с подливой,
+          тефтели в сметанном соусе,
+          тефтели в сливочном соусе,
+        ],
+    }
   ingredients:
     beef-ground-raw: 300
     pork-ground-raw: 200
@@ -153,7 +181,7 @@
   popularity: 34
 - id: meatloaf
   name: { en: Meatloaf, ru: Рулет мясной }
-  aliases: { en: [], ru: [митлоф, мясной хлеб] }
+  aliases: { en: [], ru: [митлоф, мясной хлеб, мясной рулет с яйцом] }
   ingredients:
     beef-ground-raw: 700
     breadcrumbs: 80
@@ -184,7 +212,11 @@
   popularity: 18
 - id: golubtsy
   name: { en: Cabbage rolls, ru: Голубцы }
-  aliases: { en: [golubtsy, stuffed cabbage, sarmale, sarma], ru: [голубец] }
+  aliases:
+    {
+      en: [golubtsy, stuffed cabbage, sarmale, sarma],
+      ru: [голубец, голубцы с мясом, голубцы с мясом и рисом, голубчик],
+    }
   ingredients:
     cabbage: 800
     beef-ground-raw: 250
@@ -223,7 +255,18 @@
   popularity: 40
 - id: stuffed-peppers
   name: { en: Stuffed peppers, ru: Перец фаршированный }
-  aliases: { en: [], ru: [] }
+  aliases:
+    {
+      en: [stuffed bell pepper, stuffed capsicum],
+      ru:
+        [
+          перчик фаршированный,
+          перцы с фаршем,
+          перец с мясом и рисом,
+          фаршированный перец с мясом,
+          фаршированный перец с мясом и рисом,
+        ],
+    }
   ingredients:
     bell-pepper: 800
     beef-ground-raw: 250
@@ -256,7 +299,7 @@
   popularity: 20
 - id: dolma
   name: { en: Dolma, ru: Долма }
-  aliases: { en: [stuffed grape leaves], ru: [толма] }
+  aliases: { en: [stuffed grape leaves], ru: [толма, долма с мясом] }
   ingredients:
     grape-leaves: 180
     lamb-ground-raw: 250
@@ -273,7 +316,7 @@
   popularity: 24
 - id: beef-stroganoff
   name: { en: Beef Stroganoff, ru: Бефстроганов }
-  aliases: { en: [], ru: [мясо по-строгановски] }
+  aliases: { en: [], ru: [мясо по-строгановски, говядина в сметане, говядина в сливочном соусе] }
   ingredients:
     beef-raw: 600
     onion: 200
@@ -289,7 +332,20 @@
   popularity: 48
 - id: goulash
   name: { en: Beef goulash, ru: Гуляш из говядины }
-  aliases: { en: [goulash], ru: [гуляш, мясо с подливой] }
+  aliases:
+    {
+      en: [goulash],
+      ru:
+        [
+          гуляш,
+          мясо с подливой,
+          говядина в соусе,
+          говядина с подливой,
+          гуляш с подливой,
+          гуляш с подливкой,
+          мясо в подливе,
+        ],
+    }
   ingredients:
     beef-raw: 700
     onion: 220
@@ -322,10 +378,14 @@
   popularity: 38
 - id: pork-ribs-barbecue
   name: { en: Barbecue ribs, ru: Рёбрышки в соусе барбекю }
-  aliases: { en: [barbecue pork ribs, barbecue spare ribs], ru: [] }
+  aliases:
+    {
+      en: [barbecue pork ribs, barbecue spare ribs, baby back ribs, bbq ribs, st louis ribs, sticky ribs],
+      ru: [],
+    }
   ingredients: { pork-ribs: 500, barbecue-sauce: 120 }
   yieldGrams: 590
-  portions: { serving: 200, piece: 40 }
+  portions: { serving: 250, piece: 40 }
   art: meatOnBone
   popularity: 20
 - id: beef-stew
@@ -350,7 +410,7 @@
   popularity: 56
 - id: potato-pork-stew
   name: { en: Pork and potato stew, ru: Картофель тушёный с мясом }
-  aliases: { en: [], ru: [картошка с мясом, жаркое в горшочке] }
+  aliases: { en: [], ru: [картошка с мясом, жаркое в горшочке, мясо в горшочке, картошка в горшочке] }
   ingredients:
     pork-raw: 500
     potato-raw: 1000
@@ -443,7 +503,7 @@
   popularity: 44
 - id: pork-chop-battered
   name: { en: Pork chop in batter, ru: Отбивная свиная }
-  aliases: { en: [], ru: [отбивная] }
+  aliases: { en: [], ru: [отбивная, свинина в кляре, мясо в кляре] }
   ingredients:
     pork-loin-raw: 500
     egg-raw: 100
@@ -456,7 +516,7 @@
   popularity: 46
 - id: chicken-chop-battered
   name: { en: Chicken breast in batter, ru: Отбивная куриная }
-  aliases: { en: [], ru: [курица в кляре] }
+  aliases: { en: [], ru: [курица в кляре, куриное филе в кляре, грудка в кляре] }
   ingredients:
     chicken-breast-raw: 500
     egg-raw: 100
@@ -483,7 +543,20 @@
   popularity: 34
 - id: chicken-schnitzel
   name: { en: Chicken schnitzel, ru: Шницель куриный }
-  aliases: { en: [breaded chicken, chicken katsu, chicken milanesa], ru: [курица в панировке] }
+  aliases:
+    {
+      en:
+        [
+          breaded chicken,
+          chicken katsu,
+          chicken milanesa,
+          schnitty,
+          chicken schnitty,
+          chicken escalope,
+          crumbed chicken,
+        ],
+      ru: [курица в панировке, куриное филе в панировке, филе в панировке],
+    }
   ingredients:
     chicken-breast-raw: 500
     egg-raw: 80
@@ -497,7 +570,11 @@
   popularity: 38
 - id: shashlik-pork
   name: { en: Pork shashlik, ru: Шашлык из свинины }
-  aliases: { en: [shashlik, pork skewers], ru: [шашлык, шашлычок, свиной шашлык] }
+  aliases:
+    {
+      en: [shashlik, pork skewers],
+      ru: [шашлык, шашлычок, свиной шашлык, мцвади, хоровац, шашлык из шеи, шашлык из свиной шеи],
+    }
   ingredients:
     pork-neck-raw: 1000
     onion: 80
@@ -510,7 +587,11 @@
   popularity: 62
 - id: shashlik-chicken
   name: { en: Chicken skewers, ru: Шашлык из курицы }
-  aliases: { en: [chicken kebab, chicken souvlaki], ru: [куриный шашлык] }
+  aliases:
+    {
+      en: [chicken kebab, chicken souvlaki, yakitori, chicken souvlaki skewer, chicken kabob],
+      ru: [куриный шашлык],
+    }
   ingredients:
     chicken-thigh-raw: 1000
     kefir-2-5: 60
@@ -551,7 +632,11 @@
   popularity: 38
 - id: plov
   name: { en: Plov with lamb, ru: Плов с бараниной }
-  aliases: { en: [plov, pilaf], ru: [плов, узбекский плов] }
+  aliases:
+    {
+      en: [plov, pilaf],
+      ru: [плов, узбекский плов, ош палов, плов по-узбекски, чайханский плов, плов с мясом],
+    }
   ingredients:
     lamb-raw: 600
     white-rice-dry: 600
@@ -618,7 +703,7 @@
   popularity: 46
 - id: beshbarmak
   name: { en: Beshbarmak, ru: Бешбармак }
-  aliases: { en: [], ru: [бесбармак] }
+  aliases: { en: [], ru: [бесбармак, бешбармак из конины, бешбармак с говядиной, мясо по-казахски] }
   ingredients:
     lamb-cooked: 250
     beef-boiled: 250
@@ -632,7 +717,7 @@
   popularity: 22
 - id: dimlama
   name: { en: Dimlama, ru: Димлама }
-  aliases: { en: [], ru: [думляма] }
+  aliases: { en: [], ru: [думляма, басма узбекская, дымляма] }
   ingredients:
     lamb-raw: 600
     potato-raw: 600
@@ -756,7 +841,7 @@
   popularity: 10
 - id: kholodets
   name: { en: Meat aspic, ru: Холодец }
-  aliases: { en: [kholodets], ru: [студень, заливное из мяса] }
+  aliases: { en: [kholodets], ru: [студень, заливное из мяса, холодчик] }
   ingredients:
     beef-boiled: 350
     pork-shank: 350
@@ -783,7 +868,18 @@
   popularity: 60
 - id: buckwheat-meat
   name: { en: Buckwheat with meat, ru: Гречка с мясом }
-  aliases: { en: [], ru: [гречка по-купечески, гречка с фаршем] }
+  aliases:
+    {
+      en: [],
+      ru:
+        [
+          гречка по-купечески,
+          гречка с фаршем,
+          гречневая каша с мясом,
+          гречка с говядиной,
+          гречка со свининой,
+        ],
+    }
   ingredients:
     buckwheat-dry: 300
     pork-raw: 400
@@ -837,7 +933,8 @@
   popularity: 62
 - id: chicken-sour-cream
   name: { en: Chicken in sour cream sauce, ru: Курица в сметанном соусе }
-  aliases: { en: [], ru: [куриный гуляш, курица с подливой] }
+  aliases:
+    { en: [], ru: [куриный гуляш, курица с подливой, курица в сметане, подлива с курицей, куриная подлива] }
   ingredients:
     chicken-breast-raw: 600
     smetana-15: 220
@@ -852,7 +949,19 @@
   popularity: 46
 - id: chicken-mushroom-cream
   name: { en: Creamy chicken with mushrooms, ru: Курица с грибами в сливочном соусе }
-  aliases: { en: [chicken fricassee], ru: [фрикасе, курица в сливках] }
+  aliases:
+    {
+      en: [chicken fricassee],
+      ru:
+        [
+          фрикасе,
+          курица в сливках,
+          грудка в сливках,
+          куриное филе в сливках,
+          курица в сливочном соусе,
+          грудка в сливочном соусе,
+        ],
+    }
   ingredients:
     chicken-breast-raw: 600
     mushrooms: 350
@@ -954,7 +1063,7 @@
   popularity: 26
 - id: potato-meat-bake
   name: { en: Potato and meat bake, ru: Запеканка картофельная с мясом }
-  aliases: { en: [], ru: [картофельная запеканка] }
+  aliases: { en: [], ru: [картофельная запеканка, картофельная запеканка с фаршем] }
   ingredients:
     potato-raw: 900
     beef-ground-raw: 450
@@ -1015,7 +1124,7 @@
     butter: 35
     salt: 9
   yieldGrams: 1820
-  portions: { serving: 300 }
+  portions: { serving: 350 }
   art: pie
   popularity: 34
 - id: cottage-pie
@@ -1033,7 +1142,7 @@
     cheddar: 40
     salt: 9
   yieldGrams: 1810
-  portions: { serving: 300 }
+  portions: { serving: 350 }
   art: pie
   popularity: 30
 - id: bangers-mash
@@ -1060,7 +1169,20 @@
   popularity: 12
 - id: roast-dinner
   name: { en: Roast dinner, ru: Воскресное жаркое по-английски }
-  aliases: { en: [sunday roast], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          sunday roast,
+          carvery,
+          roast chicken dinner,
+          roast beef dinner,
+          roast lamb dinner,
+          roast pork dinner,
+          sunday dinner,
+        ],
+      ru: [],
+    }
   ingredients:
     beef-roast: 120
     roast-potatoes: 170
@@ -1109,7 +1231,12 @@
   popularity: 22
 - id: chicken-parmesan
   name: { en: Chicken parmesan, ru: Курица пармиджана }
-  aliases: { en: [chicken parm, chicken parmigiana], ru: [] }
+  aliases:
+    {
+      en:
+        [chicken parm, chicken parmigiana, parmi, chicken parmi, chicken parma, parmy, parmo, chicken parmy],
+      ru: [],
+    }
   ingredients:
     chicken-breast-raw: 600
     breadcrumbs: 90

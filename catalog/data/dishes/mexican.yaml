@@ -15,7 +15,7 @@
   popularity: 48
 - id: burrito-bowl
   name: { en: Chicken burrito bowl, ru: Буррито-боул с курицей }
-  aliases: { en: [burrito bowl], ru: [] }
+  aliases: { en: [burrito bowl, chipotle bowl, chipotle chicken bowl, chicken burrito bowl], ru: [] }
   ingredients:
     white-rice-cooked: 150
     chicken-thigh-skinless: 110
@@ -67,7 +67,7 @@
   popularity: 20
 - id: enchiladas
   name: { en: Chicken enchiladas, ru: Энчилада с курицей }
-  aliases: { en: [enchilada], ru: [энчилада] }
+  aliases: { en: [enchilada, beef enchiladas], ru: [энчилада] }
   ingredients:
     corn-tortilla: 260
     chicken-boiled: 400
@@ -181,7 +181,7 @@
   popularity: 3
 - id: tortilla-soup
   name: { en: Tortilla soup, ru: Суп с тортильей }
-  aliases: { en: [sopa de tortilla, sopa azteca], ru: [] }
+  aliases: { en: [sopa de tortilla, sopa azteca, chicken tortilla soup, taco soup], ru: [] }
   ingredients:
     {
       tostada-fried: 30,

@@ -499,7 +499,11 @@
 
 - id: dolma-rice
   name: { en: Grape leaves stuffed with rice, ru: Долма с рисом без мяса }
-  aliases: { en: [yaprak sarma, warak enab, yalanji, vegetarian dolma, dolmades], ru: [долма постная] }
+  aliases:
+    {
+      en: [yaprak sarma, warak enab, yalanji, vegetarian dolma, dolmades, stuffed vine leaves],
+      ru: [долма постная],
+    }
   ingredients:
     {
       grape-leaves: 200,
@@ -624,7 +628,8 @@
 
 - id: shawarma-beef
   name: { en: Beef shawarma, ru: Шаурма с говядиной }
-  aliases: { en: [lamb shawarma, beef shawarma sandwich, shawarma with beef], ru: [шаурма с бараниной] }
+  aliases:
+    { en: [lamb shawarma, beef shawarma sandwich, shawarma with beef], ru: [шаурма с бараниной, тантуни] }
   ingredients:
     { pita: 90, shawarma-meat-beef: 100, tomato: 35, onion: 15, pickles: 15, tahini: 15, lemon-juice: 5 }
   yieldGrams: 275
@@ -700,7 +705,7 @@
 
 - id: labneh
   name: { en: Labneh, ru: 'Лабне, йогуртовый сыр' }
-  aliases: { en: [labne, labna, yogurt cheese], ru: [лабне] }
+  aliases: { en: [labne, labna, yogurt cheese], ru: [лабне, сузьма, сюзьма, чакка] }
   ingredients: { yogurt-greek-whole: 850, cream-heavy: 150, salt: 9 }
   yieldGrams: 900
   portions: { spoon: 20, serving: 50 }

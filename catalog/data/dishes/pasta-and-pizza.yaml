@@ -1,6 +1,10 @@
 - id: spaghetti-bolognese
   name: { en: Spaghetti bolognese, ru: Спагетти болоньезе }
-  aliases: { en: [bolognese, spag bol, spaghetti with meat sauce], ru: [паста болоньезе, болоньезе] }
+  aliases:
+    {
+      en: [bolognese, spag bol, spaghetti with meat sauce],
+      ru: [паста болоньезе, болоньезе, паста с фаршем, спагетти с фаршем],
+    }
   ingredients:
     pasta-cooked: 950
     beef-ground-raw: 450
@@ -17,7 +21,7 @@
   popularity: 70
 - id: carbonara
   name: { en: Pasta carbonara, ru: Паста карбонара }
-  aliases: { en: [spaghetti carbonara, carbonara], ru: [карбонара] }
+  aliases: { en: [spaghetti carbonara, carbonara], ru: [карбонара, спагетти карбонара, паста с беконом] }
   ingredients:
     pasta-cooked: 900
     bacon-raw: 180
@@ -32,7 +36,21 @@
   popularity: 62
 - id: pasta-tomato
   name: { en: Pasta with tomato sauce, ru: Паста с томатным соусом }
-  aliases: { en: [spaghetti marinara, pasta pomodoro, penne arrabbiata], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          spaghetti marinara,
+          pasta pomodoro,
+          penne arrabbiata,
+          pasta arrabbiata,
+          arrabbiata,
+          puttanesca,
+          pasta puttanesca,
+          pasta napolitana,
+        ],
+      ru: [паста арабьята, паста с томатами, паста помодоро],
+    }
   ingredients:
     pasta-cooked: 800
     marinara-sauce: 480
@@ -71,7 +89,11 @@
   popularity: 32
 - id: pasta-chicken
   name: { en: Creamy chicken pasta, ru: Паста с курицей в сливочном соусе }
-  aliases: { en: [chicken alfredo, chicken pasta], ru: [макароны с курицей, паста с курицей] }
+  aliases:
+    {
+      en: [chicken alfredo, chicken pasta, cajun pasta, cajun chicken pasta, chicken and chorizo pasta],
+      ru: [макароны с курицей, паста с курицей, фетучини с курицей, паста с индейкой],
+    }
   ingredients:
     pasta-cooked: 800
     chicken-breast-raw: 450
@@ -86,7 +108,7 @@
   popularity: 52
 - id: pasta-mushroom
   name: { en: Creamy mushroom pasta, ru: Паста с грибами }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [фетучини с грибами] }
   ingredients:
     pasta-cooked: 800
     mushrooms: 420
@@ -127,7 +149,7 @@
   popularity: 26
 - id: spaghetti-meatballs
   name: { en: Spaghetti and meatballs, ru: Спагетти с фрикадельками }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [meatball pasta, pasta and meatballs], ru: [] }
   ingredients: { pasta-cooked: 190, meatballs: 90, marinara-sauce: 110 }
   yieldGrams: 390
   portions: { serving: 390 }
@@ -135,7 +157,7 @@
   popularity: 38
 - id: mac-and-cheese
   name: { en: Macaroni and cheese, ru: Макароны в сырном соусе }
-  aliases: { en: [mac and cheese, macaroni cheese, mac n cheese], ru: [мак-энд-чиз] }
+  aliases: { en: [mac and cheese, macaroni cheese, mac n cheese, baked mac], ru: [мак-энд-чиз] }
   ingredients:
     pasta-cooked: 750
     milk-whole: 480
@@ -149,7 +171,7 @@
   popularity: 56
 - id: pasta-cheese
   name: { en: Pasta with grated cheese, ru: Макароны с сыром }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [макарошки с сыром] }
   ingredients:
     pasta-cooked: 200
     cheese-russian: 25
@@ -194,7 +216,7 @@
     water: 200
     salt: 7
   yieldGrams: 2140
-  portions: { serving: 300, cup: 220 }
+  portions: { serving: 300, slice: 300, cup: 220 }
   art: pasta
   popularity: 58
 - id: lasagna-vegetable
@@ -216,7 +238,21 @@
   popularity: 22
 - id: ravioli
   name: { en: Ravioli with ricotta and spinach, ru: Равиоли с рикоттой и шпинатом }
-  aliases: { en: [ravioli, filled pasta, stuffed pasta, cheese tortellini, cheese ravioli], ru: [равиоли] }
+  aliases:
+    {
+      en:
+        [
+          ravioli,
+          filled pasta,
+          stuffed pasta,
+          cheese tortellini,
+          cheese ravioli,
+          tortelloni,
+          spinach and ricotta tortellini,
+          spinach and ricotta ravioli,
+        ],
+      ru: [равиоли],
+    }
   ingredients:
     wheat-flour: 300
     egg-raw: 180
@@ -242,7 +278,7 @@
   popularity: 26
 - id: baked-ziti
   name: { en: Pasta bake, ru: Запеканка из макарон }
-  aliases: { en: [baked ziti], ru: [макаронник] }
+  aliases: { en: [baked ziti, veggie pasta bake, cheese and tomato pasta bake], ru: [макаронник] }
   ingredients:
     pasta-cooked: 900
     marinara-sauce: 650
@@ -289,7 +325,15 @@
   name: { en: Pizza Margherita, ru: Пицца «Маргарита» }
   aliases:
     {
-      en: [margherita, pizza with tomato and mozzarella, tomato and mozzarella pizza, neapolitan pizza],
+      en:
+        [
+          margherita,
+          pizza with tomato and mozzarella,
+          tomato and mozzarella pizza,
+          neapolitan pizza,
+          sourdough pizza,
+          wood fired pizza,
+        ],
       ru: [маргарита],
     }
   ingredients:
@@ -359,7 +403,7 @@
   popularity: 40
 - id: pizza-chicken
   name: { en: 'Pizza, barbecue chicken', ru: Пицца с курицей }
-  aliases: { en: [chicken pizza], ru: [] }
+  aliases: { en: [chicken pizza, buffalo chicken pizza, chicken tikka pizza], ru: [] }
   ingredients:
     wheat-flour: 170
     water: 105
@@ -377,7 +421,11 @@
   popularity: 34
 - id: pizza-vegetable
   name: { en: 'Pizza, vegetable', ru: Пицца овощная }
-  aliases: { en: [veggie pizza], ru: [вегетарианская пицца] }
+  aliases:
+    {
+      en: [veggie pizza, veggie supreme, veggie supreme pizza, paneer pizza, farmhouse pizza, mushroom pizza],
+      ru: [вегетарианская пицца],
+    }
   ingredients:
     wheat-flour: 170
     water: 105

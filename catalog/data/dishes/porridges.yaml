@@ -3,7 +3,7 @@
   aliases:
     {
       en: [porridge with milk, cooked oats with milk, instant oatmeal with milk],
-      ru: [каша, овсянка на молоке],
+      ru: [каша, овсянка на молоке, геркулес на молоке, геркулесовая каша на молоке],
     }
   ingredients:
     oats-dry: 50
@@ -57,7 +57,7 @@
   popularity: 36
 - id: overnight-oats
   name: { en: Overnight oats, ru: Овсянка ленивая }
-  aliases: { en: [bircher muesli], ru: [овсянка в банке] }
+  aliases: { en: [bircher muesli, bircher], ru: [овсянка в банке] }
   ingredients:
     oats-dry: 50
     milk-2: 120
@@ -98,7 +98,7 @@
   popularity: 56
 - id: millet-porridge
   name: { en: Millet porridge with milk, ru: Каша пшённая на молоке }
-  aliases: { en: [], ru: [пшённая каша] }
+  aliases: { en: [], ru: [пшённая каша, пшёнка на молоке] }
   ingredients:
     millet-dry: 170
     milk-2-5: 600
@@ -112,7 +112,7 @@
   popularity: 52
 - id: millet-pumpkin-porridge
   name: { en: Millet porridge with pumpkin, ru: Каша пшённая с тыквой }
-  aliases: { en: [], ru: [тыквенная каша] }
+  aliases: { en: [], ru: [тыквенная каша, пшёнка с тыквой] }
   ingredients:
     millet-dry: 160
     pumpkin: 400
@@ -143,7 +143,7 @@
   popularity: 58
 - id: corn-porridge
   name: { en: Corn porridge with milk, ru: Каша кукурузная на молоке }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [кукурузная каша] }
   ingredients:
     corn-grits-dry: 150
     milk-2-5: 550
@@ -157,7 +157,7 @@
   popularity: 36
 - id: wheat-porridge
   name: { en: Wheat porridge, ru: Каша пшеничная }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [пшеничка, каша артек] }
   ingredients:
     wheat-groats-dry: 200
     water: 750
@@ -169,7 +169,7 @@
   popularity: 34
 - id: barley-porridge
   name: { en: Barley porridge, ru: Каша ячневая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [ячневая, ячка на молоке] }
   ingredients:
     barley-groats-dry: 200
     water: 800
@@ -196,7 +196,7 @@
   popularity: 30
 - id: pea-puree
   name: { en: Pease pudding, ru: Пюре гороховое }
-  aliases: { en: [], ru: [гороховая каша] }
+  aliases: { en: [], ru: [гороховая каша, горошница] }
   ingredients:
     split-peas-dry: 250
     water: 750
@@ -216,7 +216,7 @@
   popularity: 6
 - id: chia-pudding
   name: { en: Chia pudding, ru: Чиа-пудинг }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [chia pot], ru: [] }
   ingredients: { chia-seeds: 28, milk-2: 150, honey: 10 }
   yieldGrams: 188
   portions: { serving: 188 }

@@ -1,6 +1,6 @@
 - id: olivier
   name: { en: Olivier salad, ru: Салат оливье }
-  aliases: { en: [russian salad], ru: [оливье, зимний салат] }
+  aliases: { en: [russian salad], ru: [оливье, зимний салат, оливьеха, оливье с колбасой] }
   ingredients:
     potato-boiled: 450
     carrot-boiled: 180
@@ -32,7 +32,7 @@
   popularity: 30
 - id: vinegret
   name: { en: Vinegret, ru: Винегрет }
-  aliases: { en: [russian beet salad], ru: [] }
+  aliases: { en: [russian beet salad], ru: [винегрет с фасолью] }
   ingredients:
     beetroot-boiled: 400
     potato-boiled: 350
@@ -150,7 +150,11 @@
   popularity: 70
 - id: garden-salad
   name: { en: Garden salad, ru: Салат овощной без заправки }
-  aliases: { en: [salad, side salad, mixed salad, vegetable salad], ru: [овощная нарезка] }
+  aliases:
+    {
+      en: [salad, side salad, mixed salad, vegetable salad, house salad, tossed salad],
+      ru: [овощная нарезка, свежие овощи, овощная тарелка, нарезка из огурцов и помидоров],
+    }
   ingredients:
     salad-greens: 100
     tomato: 120
@@ -179,7 +183,7 @@
   aliases:
     {
       en: [mixed salad with oil, vegetable salad with oil, tomato salad],
-      ru: [салат, овощной салат, салатик, салат из свежих овощей],
+      ru: [салат, овощной салат, салатик, салат из свежих овощей, летний салат],
     }
   ingredients:
     tomato: 300
@@ -208,7 +212,7 @@
   popularity: 56
 - id: cabbage-salad
   name: { en: Cabbage and carrot salad, ru: Салат из капусты с морковью }
-  aliases: { en: [], ru: [витаминный салат, капустный салат, салат из свежей капусты] }
+  aliases: { en: [], ru: [витаминный салат, капустный салат, салат из свежей капусты, капуста с морковкой] }
   ingredients:
     cabbage: 500
     carrot: 120
@@ -263,7 +267,7 @@
   popularity: 24
 - id: beet-garlic-salad
   name: { en: Beet salad with garlic, ru: Салат из свёклы с чесноком }
-  aliases: { en: [], ru: [свекольный салат, свёкла с майонезом] }
+  aliases: { en: [], ru: [свекольный салат, свёкла с майонезом, свёкла с чесноком] }
   ingredients:
     beetroot-boiled: 450
     garlic: 10
@@ -499,7 +503,7 @@
   popularity: 38
 - id: pasta-salad
   name: { en: Pasta salad, ru: Салат с макаронами }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [greek pasta salad, italian pasta salad], ru: [] }
   ingredients:
     pasta-cooked: 500
     cherry-tomatoes: 200
@@ -548,7 +552,7 @@
   popularity: 8
 - id: caprese
   name: { en: Caprese salad, ru: Капрезе }
-  aliases: { en: [tomato and mozzarella salad], ru: [] }
+  aliases: { en: [tomato and mozzarella salad, burrata salad], ru: [] }
   ingredients:
     tomato: 250
     mozzarella: 125
@@ -639,7 +643,7 @@
   popularity: 26
 - id: bean-salad
   name: { en: Bean salad, ru: Салат с фасолью }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [three bean salad], ru: [] }
   ingredients:
     kidney-beans-cooked: 350
     corn-canned: 150
@@ -654,7 +658,7 @@
   popularity: 28
 - id: shrimp-avocado-salad
   name: { en: Shrimp and avocado salad, ru: Салат с креветками и авокадо }
-  aliases: { en: [], ru: [салат с креветками] }
+  aliases: { en: [prawn salad], ru: [салат с креветками] }
   ingredients:
     shrimp-cooked: 80
     avocado: 60
@@ -681,7 +685,7 @@
   popularity: 16
 - id: fruit-salad
   name: { en: Fruit salad, ru: Салат фруктовый }
-  aliases: { en: [mixed fruit, fresh fruit], ru: [фруктовая нарезка] }
+  aliases: { en: [mixed fruit, fresh fruit, fruit pot, fruit bowl, fruit platter], ru: [фруктовая нарезка] }
   ingredients:
     apple: 150
     banana: 120

@@ -1,6 +1,10 @@
 - id: sandwich-ham-cheese
   name: { en: Ham and cheese sandwich, ru: Сэндвич с ветчиной и сыром }
-  aliases: { en: [sandwich, ham and cheese toastie], ru: [сэндвич, сендвич] }
+  aliases:
+    {
+      en: [sandwich, ham and cheese toastie, ham and swiss, ham toastie, ham and swiss sandwich],
+      ru: [сэндвич, сендвич],
+    }
   ingredients:
     white-bread: 60
     ham: 50
@@ -13,7 +17,7 @@
   popularity: 68
 - id: sandwich-ham
   name: { en: Ham sandwich, ru: Сэндвич с ветчиной }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [багет с ветчиной] }
   ingredients: { white-bread: 60, ham: 56, butter: 8 }
   yieldGrams: 124
   portions: { piece: 124 }
@@ -29,7 +33,8 @@
   popularity: 44
 - id: grilled-cheese
   name: { en: Grilled cheese sandwich, ru: Сэндвич горячий с сыром }
-  aliases: { en: [grilled cheese, cheese toastie, toastie], ru: [тост с сыром] }
+  aliases:
+    { en: [grilled cheese, cheese toastie, toastie, jaffle, cheese jaffle, cheese melt], ru: [тост с сыром] }
   ingredients: { white-bread: 60, cheddar: 45, butter: 12 }
   yieldGrams: 110
   portions: { piece: 110 }
@@ -37,7 +42,7 @@
   popularity: 54
 - id: sandwich-turkey
   name: { en: Turkey sandwich, ru: Сэндвич с индейкой }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [turkey and swiss, turkey and cheese sandwich], ru: [] }
   ingredients:
     whole-wheat-bread: 64
     turkey-deli: 70
@@ -50,7 +55,7 @@
   popularity: 58
 - id: sandwich-salmon
   name: { en: Salmon sandwich, ru: Сэндвич с лососем }
-  aliases: { en: [smoked salmon sandwich], ru: [] }
+  aliases: { en: [smoked salmon sandwich], ru: [сэндвич с сёмгой, сэндвич с красной рыбой] }
   ingredients: { white-bread: 60, salmon-smoked: 55, cream-cheese: 20, cucumber: 25 }
   yieldGrams: 160
   portions: { piece: 160 }
@@ -71,7 +76,11 @@
   popularity: 58
 - id: sandwich-tuna
   name: { en: Tuna sandwich, ru: Сэндвич с тунцом }
-  aliases: { en: [tuna salad sandwich, tuna mayo sandwich], ru: [] }
+  aliases:
+    {
+      en: [tuna salad sandwich, tuna mayo sandwich, tuna and sweetcorn sandwich, tuna and cucumber sandwich],
+      ru: [],
+    }
   ingredients: { white-bread: 60, tuna-salad: 100, lettuce: 10 }
   yieldGrams: 170
   portions: { piece: 170 }
@@ -79,7 +88,7 @@
   popularity: 50
 - id: tuna-melt
   name: { en: Tuna melt, ru: Сэндвич горячий с тунцом и сыром }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [tuna toastie], ru: [] }
   ingredients:
     white-bread: 60
     tuna-salad: 100
@@ -91,7 +100,11 @@
   popularity: 20
 - id: sandwich-egg
   name: { en: Egg sandwich, ru: Сэндвич с яйцом }
-  aliases: { en: [egg salad sandwich], ru: [бутерброд с яйцом] }
+  aliases:
+    {
+      en: [egg salad sandwich, egg and cress sandwich, egg mayo sandwich, egg mayo roll],
+      ru: [бутерброд с яйцом],
+    }
   ingredients: { white-bread: 60, egg-salad: 95 }
   yieldGrams: 155
   portions: { piece: 155 }
@@ -112,7 +125,7 @@
   popularity: 38
 - id: bacon-sandwich
   name: { en: Bacon sandwich, ru: Сэндвич с беконом }
-  aliases: { en: [bacon butty, bacon roll], ru: [] }
+  aliases: { en: [bacon butty, bacon roll, bacon bap, bacon barm, bacon cob], ru: [] }
   ingredients:
     white-bread: 60
     bacon: 40
@@ -124,7 +137,7 @@
   popularity: 28
 - id: club-sandwich
   name: { en: Club sandwich, ru: Клаб-сэндвич }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [turkey club], ru: [] }
   ingredients:
     white-toast: 80
     chicken-breast-cooked: 70
@@ -170,7 +183,7 @@
   popularity: 48
 - id: toast-jam
   name: { en: Toast with jam, ru: Тост с джемом }
-  aliases: { en: [toast with jelly], ru: [хлеб с вареньем] }
+  aliases: { en: [toast with jelly], ru: [хлеб с вареньем, бутерброд с вареньем, бутерброд с джемом] }
   ingredients: { white-toast: 27, butter: 5, jam: 15 }
   yieldGrams: 47
   portions: { piece: 47 }
@@ -192,7 +205,7 @@
   popularity: 16
 - id: panini-mozzarella
   name: { en: Mozzarella and tomato panini, ru: Панини с моцареллой и томатами }
-  aliases: { en: [panini], ru: [панини] }
+  aliases: { en: [panini, caprese sandwich], ru: [панини] }
   ingredients:
     ciabatta: 95
     mozzarella: 55
@@ -259,7 +272,19 @@
   popularity: 14
 - id: veggie-burger
   name: { en: Veggie burger in a bun, ru: Бургер вегетарианский }
-  aliases: { en: [vegetarian burger], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          vegetarian burger,
+          bean burger,
+          black bean burger,
+          mushroom burger,
+          falafel burger,
+          spicy bean burger,
+        ],
+      ru: [],
+    }
   ingredients:
     burger-bun: 60
     veggie-burger-patty: 85
@@ -300,7 +325,7 @@
   popularity: 14
 - id: buterbrod-sausage
   name: { en: Open sandwich with sausage, ru: Бутерброд с колбасой }
-  aliases: { en: [buterbrod], ru: [бутерброд, бутер, бутербродик] }
+  aliases: { en: [buterbrod], ru: [бутерброд, бутер, бутербродик, бутик, бутер с колбасой] }
   ingredients: { baton-loaf: 30, sausage-doktorskaya: 30 }
   yieldGrams: 60
   portions: { piece: 60 }
@@ -308,7 +333,7 @@
   popularity: 72
 - id: buterbrod-cheese
   name: { en: Open sandwich with cheese, ru: Бутерброд с сыром }
-  aliases: { en: [], ru: [хлеб с сыром, бутерброд с маслом и сыром] }
+  aliases: { en: [], ru: [хлеб с сыром, бутерброд с маслом и сыром, бутер с сыром, батон с сыром] }
   ingredients: { baton-loaf: 30, butter: 5, cheese-russian: 20 }
   yieldGrams: 55
   portions: { piece: 55 }
@@ -324,7 +349,7 @@
   popularity: 58
 - id: buterbrod-butter
   name: { en: Bread and butter, ru: Бутерброд с маслом }
-  aliases: { en: [], ru: [хлеб с маслом] }
+  aliases: { en: [], ru: [хлеб с маслом, батон с маслом, бутер с маслом, булка с маслом] }
   ingredients: { baton-loaf: 30, butter: 10 }
   yieldGrams: 40
   portions: { piece: 40 }
@@ -340,7 +365,11 @@
   popularity: 36
 - id: buterbrod-salmon
   name: { en: Open sandwich with salmon, ru: Бутерброд с красной рыбой }
-  aliases: { en: [salmon toast], ru: [бутерброд с сёмгой, тост с лососем] }
+  aliases:
+    {
+      en: [salmon toast],
+      ru: [бутерброд с сёмгой, тост с лососем, бутерброд с рыбой, бутерброд с лососем, бутерброд с форелью],
+    }
   ingredients: { baton-loaf: 30, butter: 6, salmon-salted: 25 }
   yieldGrams: 61
   portions: { piece: 61 }
@@ -348,7 +377,7 @@
   popularity: 42
 - id: buterbrod-caviar
   name: { en: Open sandwich with caviar, ru: Бутерброд с икрой }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [бутерброд с красной икрой, бутер с икрой, бутерброд с маслом и икрой] }
   ingredients: { baton-loaf: 25, butter: 6, caviar: 14 }
   yieldGrams: 45
   portions: { piece: 45 }
@@ -356,7 +385,7 @@
   popularity: 28
 - id: buterbrod-sprats
   name: { en: Open sandwich with sprats, ru: Бутерброд со шпротами }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [бутик со шпротами, гренки со шпротами] }
   ingredients:
     black-bread: 30
     sprats: 20
@@ -368,7 +397,7 @@
   popularity: 16
 - id: buterbrod-hot
   name: { en: Hot open sandwich, ru: Бутерброд горячий }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [горячий бутер, горячий бутерброд с сыром, горячий бутерброд с колбасой и сыром] }
   ingredients:
     baton-loaf: 32
     sausage-doktorskaya: 25
@@ -395,7 +424,7 @@
   popularity: 24
 - id: garlic-rye-toast
   name: { en: Fried garlic rye bread, ru: Гренки чесночные }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [гренки к пиву] }
   ingredients:
     black-bread: 250
     sunflower-oil: 40
@@ -409,8 +438,18 @@
   name: { en: Chicken shawarma, ru: Шаурма с курицей }
   aliases:
     {
-      en: [shawarma, shawarma wrap, chicken shawarma wrap, shawarma sandwich, chicken shawarma sandwich],
-      ru: [шаурма, шаверма, шава],
+      en:
+        [
+          shawarma,
+          shawarma wrap,
+          chicken shawarma wrap,
+          shawarma sandwich,
+          chicken shawarma sandwich,
+          chicken doner,
+          chicken doner kebab,
+          chicken kebab wrap,
+        ],
+      ru: [шаурма, шаверма, шава, шаурмичка, шаурма в лаваше, шаурма в сырном лаваше, шаурма классическая],
     }
   ingredients:
     lavash: 80
@@ -429,7 +468,7 @@
   popularity: 68
 - id: doner-kebab
   name: { en: Doner kebab, ru: Донер-кебаб }
-  aliases: { en: [kebab], ru: [донер, кебаб] }
+  aliases: { en: [kebab, doner, donner kebab, lamb doner, donair], ru: [донер, кебаб] }
   ingredients:
     pita: 90
     lamb-cooked: 120
@@ -458,7 +497,7 @@
   popularity: 24
 - id: falafel-wrap
   name: { en: Falafel wrap, ru: Ролл с фалафелем }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [falafel pitta], ru: [] }
   ingredients:
     lavash: 70
     falafel: 90
@@ -472,7 +511,11 @@
   popularity: 24
 - id: chicken-wrap
   name: { en: Chicken wrap, ru: Ролл с курицей }
-  aliases: { en: [], ru: [лаваш с курицей, тортилья с курицей] }
+  aliases:
+    {
+      en: [chicken fajita wrap, chicken tikka wrap, chicken and bacon wrap, grilled chicken wrap],
+      ru: [лаваш с курицей, тортилья с курицей, сэндвич-ролл],
+    }
   ingredients:
     flour-tortilla: 65
     chicken-breast-grilled: 90

@@ -1,6 +1,10 @@
 - id: borscht
   name: { en: Borscht with beef, ru: Борщ с говядиной }
-  aliases: { en: [borscht, borsch, beet soup], ru: [борщ, борщик, борщ с мясом] }
+  aliases:
+    {
+      en: [borscht, borsch, beet soup],
+      ru: [борщ, борщик, борщ с мясом, борщец, красный борщ, борщочек, борщ на говяжьем бульоне],
+    }
   ingredients:
     beef-raw: 500
     beetroot-raw: 350
@@ -47,7 +51,7 @@
   popularity: 56
 - id: borscht-chicken
   name: { en: Borscht with chicken, ru: Борщ с курицей }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [борщ на курином бульоне] }
   ingredients:
     chicken-raw: 400
     beetroot-raw: 350
@@ -66,7 +70,7 @@
   popularity: 48
 - id: shchi
   name: { en: Cabbage soup, ru: Щи из свежей капусты }
-  aliases: { en: [shchi], ru: [щи] }
+  aliases: { en: [shchi], ru: [щи, щи с мясом, щи с говядиной, щец, суп с капустой] }
   ingredients:
     beef-raw: 450
     cabbage: 600
@@ -100,7 +104,11 @@
   popularity: 44
 - id: sorrel-soup
   name: { en: Sorrel soup, ru: Суп щавелевый }
-  aliases: { en: [green borscht], ru: [зелёные щи, зелёный борщ] }
+  aliases:
+    {
+      en: [green borscht],
+      ru: [зелёные щи, зелёный борщ, щавелевые щи, щи из щавеля, зелёный борщ с яйцом, щавелевый суп с яйцом],
+    }
   ingredients:
     chicken-raw: 350
     sorrel: 250
@@ -117,7 +125,7 @@
   popularity: 36
 - id: solyanka
   name: { en: Solyanka, ru: Солянка мясная }
-  aliases: { en: [], ru: [солянка, сборная солянка] }
+  aliases: { en: [], ru: [солянка, сборная солянка, солянка с колбасой] }
   ingredients:
     beef-raw: 400
     sausage-smoked: 200
@@ -136,7 +144,18 @@
   popularity: 56
 - id: rassolnik
   name: { en: Rassolnik, ru: Рассольник }
-  aliases: { en: [pickle soup], ru: [] }
+  aliases:
+    {
+      en: [pickle soup],
+      ru:
+        [
+          рассольник ленинградский,
+          рассольник с перловкой,
+          рассольник с говядиной,
+          рассольник с курицей,
+          рассольник с мясом,
+        ],
+    }
   ingredients:
     beef-raw: 400
     pearl-barley-dry: 100
@@ -153,7 +172,7 @@
   popularity: 50
 - id: kharcho
   name: { en: Kharcho, ru: Суп харчо }
-  aliases: { en: [], ru: [харчо] }
+  aliases: { en: [], ru: [харчо, харчо с говядиной, харчо с бараниной] }
   ingredients:
     beef-brisket-raw: 500
     white-rice-dry: 120
@@ -172,7 +191,7 @@
   popularity: 48
 - id: ukha
   name: { en: Fish soup, ru: Уха }
-  aliases: { en: [ukha], ru: [рыбный суп] }
+  aliases: { en: [ukha], ru: [рыбный суп, юшка, ушица] }
   ingredients:
     zander-raw: 350
     salmon-raw: 200
@@ -205,7 +224,7 @@
   popularity: 34
 - id: canned-fish-soup
   name: { en: Canned fish soup, ru: Суп из рыбных консервов }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [суп из сайры, суп из консервов] }
   ingredients:
     salmon-canned: 250
     potato-raw: 400
@@ -221,7 +240,7 @@
   popularity: 28
 - id: chicken-soup
   name: { en: Chicken soup, ru: Суп куриный }
-  aliases: { en: [soup], ru: [суп, супчик, суп с курицей] }
+  aliases: { en: [soup], ru: [суп, супчик, суп с курицей, супец, супешник, похлёбка, суп на курином бульоне] }
   ingredients:
     chicken-raw: 500
     potato-raw: 450
@@ -237,7 +256,20 @@
   popularity: 84
 - id: chicken-noodle-soup
   name: { en: Chicken noodle soup, ru: Суп куриный с лапшой }
-  aliases: { en: [noodle soup], ru: [суп-лапша, вермишелевый суп, суп с вермишелью] }
+  aliases:
+    {
+      en: [noodle soup],
+      ru:
+        [
+          суп-лапша,
+          вермишелевый суп,
+          суп с вермишелью,
+          куриная лапша,
+          лапша на курином бульоне,
+          токмач,
+          суп с лапшой,
+        ],
+    }
   ingredients:
     chicken-raw: 450
     egg-noodles-dry: 130
@@ -253,7 +285,7 @@
   popularity: 74
 - id: chicken-rice-soup
   name: { en: Chicken and rice soup, ru: Суп рисовый с курицей }
-  aliases: { en: [], ru: [рисовый суп] }
+  aliases: { en: [], ru: [рисовый суп, куриный суп с рисом] }
   ingredients:
     chicken-raw: 400
     white-rice-dry: 100
@@ -285,7 +317,7 @@
   popularity: 38
 - id: meatball-soup
   name: { en: Meatball soup, ru: Суп с фрикадельками }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [суп с тефтелями, суп с фаршем] }
   ingredients:
     beef-ground-raw: 400
     potato-raw: 450
@@ -334,7 +366,7 @@
   popularity: 40
 - id: lentil-soup
   name: { en: Lentil soup, ru: Суп чечевичный }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [чечевичная похлёбка] }
   ingredients:
     red-lentils-dry: 280
     carrot: 160
@@ -351,7 +383,7 @@
   popularity: 54
 - id: mushroom-soup
   name: { en: Mushroom soup, ru: Суп грибной }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [грибница, грибная юшка, грибная похлёбка] }
   ingredients:
     mushrooms: 450
     potato-raw: 450
@@ -367,7 +399,7 @@
   popularity: 52
 - id: mushroom-cream-soup
   name: { en: Cream of mushroom soup, ru: Крем-суп грибной }
-  aliases: { en: [], ru: [суп-пюре из шампиньонов] }
+  aliases: { en: [], ru: [суп-пюре из шампиньонов, крем-суп из шампиньонов, грибной суп-пюре] }
   ingredients:
     mushrooms: 500
     onion: 120
@@ -383,7 +415,11 @@
   popularity: 44
 - id: vegetable-soup
   name: { en: Vegetable soup, ru: Суп овощной }
-  aliases: { en: [veggie soup], ru: [] }
+  aliases:
+    {
+      en: [veggie soup],
+      ru: [суп без мяса, постный суп, диетический суп, вегетарианский суп, суп на овощном бульоне],
+    }
   ingredients:
     potato-raw: 400
     cabbage: 250
@@ -444,7 +480,7 @@
   popularity: 46
 - id: broccoli-soup
   name: { en: Cream of broccoli soup, ru: Суп-пюре из брокколи }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [суп с брокколи] }
   ingredients:
     broccoli-raw: 500
     potato-raw: 200
@@ -459,7 +495,7 @@
   popularity: 34
 - id: broccoli-cheddar-soup
   name: { en: Broccoli cheddar soup, ru: Суп из брокколи с чеддером }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [broccoli and stilton soup, broccoli cheese soup], ru: [] }
   ingredients:
     broccoli-raw: 400
     cheddar: 180
@@ -476,7 +512,11 @@
   popularity: 24
 - id: cheese-soup
   name: { en: Cheese soup with chicken, ru: Суп сырный с курицей }
-  aliases: { en: [], ru: [сырный суп] }
+  aliases:
+    {
+      en: [],
+      ru: [сырный суп, суп с плавленым сырком, суп с плавленым сыром, сырный крем-суп, сырный суп-пюре],
+    }
   ingredients:
     chicken-breast-raw: 300
     cheese-processed: 270
@@ -492,7 +532,7 @@
   popularity: 46
 - id: tomato-soup
   name: { en: Tomato soup, ru: Суп томатный }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [tomato and basil soup], ru: [] }
   ingredients:
     tomatoes-canned: 800
     onion: 130
@@ -558,7 +598,7 @@
   popularity: 24
 - id: clam-chowder
   name: { en: Clam chowder, ru: Клэм-чаудер }
-  aliases: { en: [chowder], ru: [] }
+  aliases: { en: [chowder, seafood chowder, cullen skink, fish chowder, new england clam chowder], ru: [] }
   ingredients:
     clams-cooked: 220
     potato-raw: 450
@@ -576,7 +616,7 @@
   popularity: 20
 - id: okroshka-kvass
   name: { en: Okroshka with kvass, ru: Окрошка на квасе }
-  aliases: { en: [okroshka], ru: [окрошка] }
+  aliases: { en: [okroshka], ru: [окрошка, окрошка с колбасой] }
   ingredients:
     kvass: 1200
     sausage-doktorskaya: 300
@@ -594,7 +634,7 @@
   popularity: 50
 - id: okroshka-kefir
   name: { en: Okroshka with kefir, ru: Окрошка на кефире }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [окрошка на кефире с колбасой] }
   ingredients:
     kefir-2-5: 1000
     water: 300
@@ -612,7 +652,19 @@
   popularity: 48
 - id: svekolnik
   name: { en: Cold beet soup, ru: Свекольник }
-  aliases: { en: [svekolnik], ru: [холодник, холодный борщ] }
+  aliases:
+    {
+      en: [svekolnik],
+      ru:
+        [
+          холодник,
+          холодный борщ,
+          свекольный суп,
+          холодник на кефире,
+          свекольник на кефире,
+          холодный борщ на кефире,
+        ],
+    }
   ingredients:
     beetroot-boiled: 450
     kefir-2-5: 900
@@ -628,7 +680,7 @@
   popularity: 34
 - id: milk-noodle-soup
   name: { en: Milk soup with noodles, ru: Суп молочный с вермишелью }
-  aliases: { en: [], ru: [молочный суп] }
+  aliases: { en: [], ru: [молочный суп, молочная лапша, молочная вермишель, вермишель с молоком] }
   ingredients:
     milk-2-5: 800
     water: 200
@@ -642,7 +694,11 @@
   popularity: 26
 - id: shurpa
   name: { en: Shurpa, ru: Шурпа }
-  aliases: { en: [shorpo], ru: [шорпа] }
+  aliases:
+    {
+      en: [shorpo],
+      ru: [шорпа, шурпа из говядины, шурпа из баранины, шурпа с мясом, шурпа с говядиной, шурпа с бараниной],
+    }
   ingredients:
     lamb-raw: 600
     potato-raw: 500
@@ -658,7 +714,7 @@
   popularity: 32
 - id: lagman
   name: { en: Lagman, ru: Лагман }
-  aliases: { en: [laghman], ru: [] }
+  aliases: { en: [laghman], ru: [лагман с говядиной, лагман с бараниной, лагман с мясом] }
   ingredients:
     beef-raw: 450
     egg-noodles-cooked: 800
@@ -708,7 +764,7 @@
   popularity: 36
 - id: tom-yum
   name: { en: Tom yum, ru: Том ям }
-  aliases: { en: [], ru: [том-ям] }
+  aliases: { en: [tom yum soup], ru: [том-ям, том ям с креветками, том ям с морепродуктами] }
   ingredients:
     shrimp-raw: 300
     mushrooms: 200
@@ -726,7 +782,7 @@
   popularity: 38
 - id: pho
   name: { en: Pho with beef, ru: Фо бо }
-  aliases: { en: [pho, pho bo, rice noodle soup with beef], ru: [суп фо] }
+  aliases: { en: [pho, pho bo, rice noodle soup with beef], ru: [суп фо, фо бо с говядиной] }
   ingredients:
     {
       beef-stock: 380,
@@ -743,7 +799,11 @@
   popularity: 36
 - id: ramen
   name: { en: Ramen with pork, ru: Рамен со свининой }
-  aliases: { en: [ramen], ru: [рамен, рамэн] }
+  aliases:
+    {
+      en: [ramen, chicken ramen, pork ramen, tonkotsu ramen, miso ramen, tonkotsu, shoyu ramen],
+      ru: [рамен, рамэн, рамен с курицей, рамен с говядиной],
+    }
   ingredients:
     chicken-stock: 350
     egg-noodles-cooked: 180

@@ -44,7 +44,7 @@
 
 - id: vada-pav
   name: { en: Vada pav, ru: Булочка с картофельной котлетой }
-  aliases: { en: [wada pav, vada pao], ru: [вада пав] }
+  aliases: { en: [wada pav, vada pao, mcaloo tikki, aloo tikki burger], ru: [вада пав] }
   ingredients: { batata-vada: 70, bread-roll: 45, chutney-powder: 5, green-chutney: 10 }
   yieldGrams: 130
   portions: { piece: 130 }
@@ -190,7 +190,7 @@
 
 - id: kathi-roll
   name: { en: Kathi roll, ru: Ролл из параты с курицей }
-  aliases: { en: [kati roll, chicken kathi roll, paratha roll] }
+  aliases: { en: [kati roll, chicken kathi roll, paratha roll, frankie roll, chicken frankie], ru: [] }
   ingredients: { paratha: 80, tandoori-chicken: 70, egg-fried: 40, onion: 25, green-chutney: 10 }
   yieldGrams: 225
   portions: { piece: 220 }
@@ -249,7 +249,7 @@
 
 - id: papdi-chaat
   name: { en: Papdi chaat, ru: Чаат с йогуртом }
-  aliases: { en: [chaat, papri chaat, dahi puri, sev puri] }
+  aliases: { en: [chaat, papri chaat, dahi puri, sev puri, samosa chaat, ragda pattice], ru: [] }
   ingredients:
     mathri: 35
     potato-boiled: 50
@@ -290,7 +290,7 @@
 
 - id: namkeen
   name: { en: Bombay mix, ru: Закуска бомбейская }
-  aliases: { en: [namkeen, farsan, chanachur, nimco] }
+  aliases: { en: [namkeen, farsan, chanachur, nimco, masala peanuts], ru: [] }
   ingredients: { chickpea-flour: 140, rice-flour: 70, sunflower-oil: 90, salt: 5 }
   yieldGrams: 290
   portions: { handful: 30 }
@@ -358,7 +358,11 @@
   popularity: 2
 - id: papad-fried
   name: { en: 'Poppadom, fried', ru: Пападам жареный }
-  aliases: { en: [poppadom, papadum, papadam, pappadam, appalam, fried papad], ru: [пападам] }
+  aliases:
+    {
+      en: [poppadom, papadum, papadam, pappadam, appalam, fried papad, popadom, poppadum, pappadum],
+      ru: [пападам],
+    }
   ingredients: { papad-roasted: 10, sunflower-oil: 3 }
   yieldGrams: 12.5
   portions: { piece: 12 }
@@ -436,7 +440,7 @@
 
 - id: rasmalai
   name: { en: Rasmalai, ru: Расмалай }
-  aliases: { en: [ras malai, roshmalai] }
+  aliases: { en: [ras malai, roshmalai, rabri], ru: [] }
   ingredients: { paneer: 130, milk-whole: 700, sugar: 150, pistachios-raw: 15, water: 120 }
   yieldGrams: 780
   portions: { piece: 70, serving: 140 }

@@ -36,7 +36,7 @@
   popularity: 4
 - id: dosa
   name: { en: Dosa, ru: Доса }
-  aliases: { en: [dosai, thosai] }
+  aliases: { en: [dosai, thosai, egg dosa], ru: [] }
   ingredients: { white-rice-dry: 300, urad-dal-dry: 100, sunflower-oil: 40, salt: 6, water: 600 }
   yieldGrams: 820
   portions: { piece: 80 }
@@ -81,7 +81,7 @@
   popularity: 3
 - id: uttapam
   name: { en: Uttapam, ru: Уттапам }
-  aliases: { en: [uthappam, uttappa, set dosa] }
+  aliases: { en: [uthappam, uttappa, set dosa, onion uttapam], ru: [] }
   ingredients:
     white-rice-dry: 300
     urad-dal-dry: 100
@@ -267,7 +267,7 @@
   popularity: 3
 - id: chicken-sukka
   name: { en: Chicken sukka, ru: Курица тушёная в специях без подливы }
-  aliases: { en: [chicken sukha, chicken chukka, chicken bhuna, dry chicken curry] }
+  aliases: { en: [chicken sukha, chicken chukka, chicken bhuna, dry chicken curry, bhuna], ru: [] }
   ingredients:
     chicken-skinless-raw: 600
     onion: 200

@@ -1,6 +1,20 @@
 - id: mashed-potatoes
   name: { en: Mashed potatoes, ru: Пюре картофельное }
-  aliases: { en: [mash, potato puree, instant mash], ru: [пюре, пюрешка, толчёная картошка] }
+  aliases:
+    {
+      en: [mash, potato puree, instant mash, garlic mash, garlic mashed potatoes],
+      ru:
+        [
+          пюре,
+          пюрешка,
+          толчёная картошка,
+          толчёнка,
+          пюреха,
+          картошка пюре,
+          пюре на молоке,
+          картофельное пюре на молоке,
+        ],
+    }
   ingredients:
     potato-boiled: 1000
     milk-2-5: 230
@@ -20,7 +34,11 @@
   popularity: 32
 - id: fried-potatoes
   name: { en: Fried potatoes, ru: Картофель жареный }
-  aliases: { en: [home fries, sauteed potatoes], ru: [жареная картошка] }
+  aliases:
+    {
+      en: [home fries, sauteed potatoes, breakfast potatoes],
+      ru: [жареная картошка, жарёха, жарёха картофельная, жареная картошка с луком, картошка с луком],
+    }
   ingredients:
     potato-raw: 1000
     onion: 80
@@ -45,7 +63,19 @@
   popularity: 38
 - id: roast-potatoes
   name: { en: Roast potatoes, ru: Картофель запечённый с маслом }
-  aliases: { en: [roasties, roasted potatoes], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          roasties,
+          roasted potatoes,
+          hasselback potatoes,
+          parmentier potatoes,
+          air fryer potatoes,
+          crispy potatoes,
+        ],
+      ru: [],
+    }
   ingredients: { potato-raw: 1000, olive-oil: 45, salt: 6 }
   yieldGrams: 780
   portions: { serving: 170, piece: 50 }
@@ -53,7 +83,11 @@
   popularity: 54
 - id: potato-wedges
   name: { en: Potato wedges, ru: Картофель по-деревенски }
-  aliases: { en: [], ru: [картошка по-деревенски, картофельные дольки, айдахо] }
+  aliases:
+    {
+      en: [],
+      ru: [картошка по-деревенски, картофельные дольки, айдахо, картошка дольками, картошка из аэрогриля],
+    }
   ingredients:
     potato-raw: 1000
     sunflower-oil: 50
@@ -107,7 +141,7 @@
   popularity: 24
 - id: jacket-potato-cheese
   name: { en: Jacket potato with cheese and beans, ru: Картофель печёный с сыром и фасолью }
-  aliases: { en: [loaded baked potato], ru: [] }
+  aliases: { en: [loaded baked potato, twice baked potato, jacket potato cheese and beans], ru: [] }
   ingredients:
     potato-baked: 230
     baked-beans: 120
@@ -133,7 +167,7 @@
   popularity: 46
 - id: sweet-potato-fries
   name: { en: Sweet potato fries, ru: Батат фри }
-  aliases: { en: [fried sweet potato], ru: [] }
+  aliases: { en: [fried sweet potato, sweet potato wedges], ru: [] }
   ingredients:
     sweet-potato-raw: 700
     sunflower-oil: 40
@@ -193,7 +227,7 @@
   popularity: 48
 - id: roasted-vegetables
   name: { en: Roasted vegetables, ru: Овощи запечённые }
-  aliases: { en: [roast veg], ru: [] }
+  aliases: { en: [roast veg, mediterranean veg, root veg, roasted root vegetables], ru: [] }
   ingredients:
     carrot: 250
     bell-pepper: 250
@@ -269,7 +303,7 @@
   popularity: 36
 - id: zucchini-fritters
   name: { en: Zucchini fritters, ru: Оладьи из кабачков }
-  aliases: { en: [courgette fritters], ru: [кабачковые оладьи] }
+  aliases: { en: [courgette fritters], ru: [кабачковые оладьи, кабачковые драники, котлета кабачковая] }
   ingredients:
     zucchini: 650
     egg-raw: 100
@@ -310,7 +344,7 @@
   popularity: 16
 - id: eggplant-parmesan
   name: { en: Eggplant parmesan, ru: Баклажаны пармиджано }
-  aliases: { en: [aubergine parmigiana], ru: [] }
+  aliases: { en: [aubergine parmigiana, eggplant parm], ru: [] }
   ingredients:
     eggplant: 900
     marinara-sauce: 550
@@ -341,7 +375,7 @@
   popularity: 20
 - id: mushrooms-fried
   name: { en: Fried mushrooms with onions, ru: Грибы жареные с луком }
-  aliases: { en: [sauteed mushrooms], ru: [жареные грибы, жареные шампиньоны] }
+  aliases: { en: [sauteed mushrooms, garlic mushrooms], ru: [жареные грибы, жареные шампиньоны] }
   ingredients:
     mushrooms: 600
     onion: 160
@@ -435,7 +469,7 @@
   popularity: 14
 - id: carrot-cutlet
   name: { en: Carrot cutlet, ru: Котлета морковная }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [котлета свекольная] }
   ingredients:
     carrot-boiled: 600
     semolina-dry: 60
@@ -569,7 +603,7 @@
   popularity: 34
 - id: rice-and-beans
   name: { en: Rice and beans, ru: Рис с фасолью }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [red beans and rice], ru: [] }
   ingredients:
     white-rice-cooked: 500
     black-beans-cooked: 400

@@ -1,17 +1,130 @@
 # alcoholGrams is the energy that protein, fat and carbohydrate leave unexplained, at 6.93 kcal/g.
 - id: beer
   name: { en: Beer, ru: Пиво }
-  aliases: { en: [lager, ale, pint], ru: [светлое пиво, пивко, пивас] }
+  aliases:
+    {
+      en:
+        [
+          lager,
+          ale,
+          pint,
+          pilsner,
+          pils,
+          stella,
+          stella artois,
+          carling,
+          foster's,
+          carlsberg,
+          san miguel,
+          moretti,
+          birra moretti,
+          madri,
+          kronenbourg,
+          amstel,
+          estrella,
+          tennent's,
+          kingfisher,
+          kingfisher beer,
+          cobra beer,
+          tuborg,
+          vb,
+          victoria bitter,
+          carlton draught,
+          tooheys,
+          brewski,
+          draft beer,
+          draught beer,
+          pale ale,
+          golden ale,
+          amber ale,
+          wheat beer,
+          hefeweizen,
+          blue moon,
+          hoegaarden,
+          sour beer,
+          kolsch,
+          session ipa,
+          neck oil,
+          camden hells,
+          harp lager,
+          saison,
+          red ale,
+          mexican lager,
+          craft lager,
+        ],
+      ru:
+        [
+          светлое пиво,
+          пивко,
+          пивас,
+          пивчанский,
+          пивандрий,
+          нефильтрованное,
+          нефильтрованное пиво,
+          нефильтрат,
+          пшеничное пиво,
+          разливное,
+          разливное пиво,
+          живое пиво,
+          пилснер,
+          жигулёвское,
+          жигули,
+          балтика,
+          балтика семёрка,
+          клинское,
+          хугарден,
+          хайнекен,
+          туборг,
+          карлсберг,
+          пиво козел,
+          пиво бад,
+          пиво корона,
+          стелла артуа,
+          эфес,
+          старый мельник,
+          амстел,
+          крушовице,
+          бланш,
+          лидское,
+          оболонь,
+          гиннесс,
+          стаут,
+          светлое нефильтрованное,
+          пиво лагер,
+        ],
+    }
   usda: '14003'
   alcoholGrams: 3.9
-  portions: { bottle: 500, can: 355, glass: 500 }
+  portions: { bottle: 500, can: 355, glass: 500, cup: 500 }
   liquid: true
   art: beer
   diet: vegan
   popularity: 78
 - id: beer-light
   name: { en: Light beer, ru: Пиво лёгкое }
-  aliases: { en: [lite beer], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          lite beer,
+          bud light,
+          bud lite,
+          coors light,
+          coors,
+          miller lite,
+          michelob ultra,
+          mich ultra,
+          busch light,
+          natty light,
+          natural light beer,
+          corona light,
+          xxxx gold,
+          great northern beer,
+          mid strength beer,
+          low carb beer,
+        ],
+      ru: [],
+    }
   usda: '14006'
   alcoholGrams: 3.1
   portions: { can: 355, bottle: 355, glass: 500 }
@@ -21,7 +134,31 @@
   popularity: 44
 - id: beer-strong
   name: { en: Strong beer, ru: Пиво крепкое }
-  aliases: { en: [ipa, craft beer, stout, guinness], ru: [крафтовое пиво, тёмное пиво] }
+  aliases:
+    {
+      en:
+        [
+          ipa,
+          craft beer,
+          stout,
+          hazy ipa,
+          double ipa,
+          neipa,
+          punk ipa,
+          brewdog,
+          porter beer,
+          imperial stout,
+          belgian beer,
+          leffe,
+          duvel,
+          tripel,
+          kingfisher strong,
+          lagunitas,
+          sierra nevada,
+          milk stout,
+        ],
+      ru: [крафтовое пиво, тёмное пиво, балтика девятка, охота крепкое, ипа, портер, крафт, пиво ипа],
+    }
   usda: '14251'
   alcoholGrams: 7.7
   portions: { bottle: 500, can: 355, glass: 500 }
@@ -31,7 +168,24 @@
   popularity: 38
 - id: cider
   name: { en: Cider, ru: Сидр }
-  aliases: { en: [hard cider], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          hard cider,
+          strongbow,
+          magners,
+          bulmers,
+          thatchers,
+          thatchers gold,
+          angry orchard,
+          somersby,
+          aspall,
+          orchard thieves,
+          scrumpy,
+        ],
+      ru: [пуаре, сидр яблочный, сидр грушевый],
+    }
   per100:
     {
       kcal: 56,
@@ -44,14 +198,29 @@
     }
   source: USDA FoodData Central 2710621
   alcoholGrams: 4.7
-  portions: { bottle: 500, can: 355, glass: 500 }
+  portions: { bottle: 500, can: 355, glass: 500, cup: 500 }
   liquid: true
   art: beer
   diet: vegan
   popularity: 36
 - id: hard-lemonade
   name: { en: Hard lemonade, ru: Коктейль слабоалкогольный }
-  aliases: { en: [alcopop], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          alcopop,
+          smirnoff ice,
+          wkd,
+          twisted tea,
+          mike's hard lemonade,
+          bacardi breezer,
+          breezer,
+          vodka cruiser,
+          wine cooler,
+        ],
+      ru: [пиво гараж, коктейль ягуар],
+    }
   usda: '14239'
   alcoholGrams: 4
   portions: { bottle: 335 }
@@ -61,7 +230,46 @@
   popularity: 12
 - id: wine-red
   name: { en: Red wine, ru: Вино красное сухое }
-  aliases: { en: [wine], ru: [вино, красное вино, винишко] }
+  aliases:
+    {
+      en:
+        [
+          wine,
+          malbec,
+          shiraz,
+          syrah,
+          rioja,
+          chianti,
+          zinfandel,
+          tempranillo,
+          sangiovese,
+          bordeaux,
+          claret,
+          beaujolais,
+          cotes du rhone,
+          montepulciano,
+          primitivo,
+          grenache,
+          barolo,
+          house red,
+          vino,
+        ],
+      ru:
+        [
+          вино,
+          красное вино,
+          винишко,
+          красное сухое,
+          винцо,
+          саперави,
+          мукузани,
+          кьянти,
+          шираз,
+          мальбек,
+          темпранильо,
+          риоха,
+        ],
+    }
   usda: '14096'
   alcoholGrams: 10.7
   portions: { glass: 150, bottle: 750 }
@@ -71,7 +279,24 @@
   popularity: 74
 - id: wine-white
   name: { en: White wine, ru: Вино белое сухое }
-  aliases: { en: [], ru: [белое вино] }
+  aliases:
+    {
+      en:
+        [
+          chenin blanc,
+          chablis,
+          albarino,
+          viognier,
+          picpoul,
+          gavi,
+          semillon,
+          vinho verde,
+          house white,
+          orange wine,
+          dry white wine,
+        ],
+      ru: [белое вино, белое сухое, цинандали, ркацители, алиготе, вино верде],
+    }
   usda: '14106'
   alcoholGrams: 10.3
   portions: { glass: 150, bottle: 750 }
@@ -81,7 +306,7 @@
   popularity: 66
 - id: wine-rose
   name: { en: Rosé wine, ru: Вино розовое }
-  aliases: { en: [rose wine], ru: [] }
+  aliases: { en: [rose wine, white zinfandel, whispering angel], ru: [розовое сухое, вино розе] }
   usda: '14253'
   alcoholGrams: 9.6
   portions: { glass: 150, bottle: 750 }
@@ -91,7 +316,7 @@
   popularity: 34
 - id: wine-semi-sweet
   name: { en: Muscat wine, ru: Вино мускатное }
-  aliases: { en: [moscato, semi-sweet wine], ru: [полусладкое вино] }
+  aliases: { en: [moscato, semi-sweet wine], ru: [полусладкое вино, полусладкое] }
   usda: '14140'
   alcoholGrams: 8.8
   portions: { glass: 150, bottle: 750 }
@@ -101,7 +326,7 @@
   popularity: 36
 - id: wine-cabernet
   name: { en: Cabernet Sauvignon, ru: Каберне совиньон }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [cab sav, cab sauv], ru: [каберне] }
   usda: '14097'
   alcoholGrams: 10.4
   portions: { glass: 150, bottle: 750 }
@@ -121,7 +346,7 @@
   popularity: 18
 - id: wine-pinot-noir
   name: { en: Pinot Noir, ru: Пино нуар }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [pinot], ru: [] }
   usda: '14099'
   alcoholGrams: 10.5
   portions: { glass: 150, bottle: 750 }
@@ -141,7 +366,7 @@
   popularity: 20
 - id: wine-sauvignon-blanc
   name: { en: Sauvignon Blanc, ru: Совиньон блан }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [sauv blanc, sav blanc, sancerre, savvy b], ru: [совиньон] }
   usda: '14134'
   alcoholGrams: 10.5
   portions: { glass: 150, bottle: 750 }
@@ -151,7 +376,7 @@
   popularity: 20
 - id: wine-pinot-grigio
   name: { en: Pinot Grigio, ru: Пино гриджо }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [pinot gris], ru: [] }
   usda: '14113'
   alcoholGrams: 10.7
   portions: { glass: 150, bottle: 750 }
@@ -171,10 +396,10 @@
   popularity: 14
 - id: wine-dessert
   name: { en: Dessert wine, ru: Вино десертное }
-  aliases: { en: [port], ru: [портвейн, кагор] }
+  aliases: { en: [port], ru: [портвейн, кагор, мадера, сливовое вино, портвешок] }
   usda: '14057'
   alcoholGrams: 15.1
-  portions: { glass: 100 }
+  portions: { glass: 70 }
   liquid: true
   art: wine
   diet: vegan
@@ -184,14 +409,18 @@
   aliases: { en: [fortified wine], ru: [креплёное вино] }
   usda: '14536'
   alcoholGrams: 15.1
-  portions: { glass: 100 }
+  portions: { glass: 70 }
   liquid: true
   art: wine
   diet: vegan
   popularity: 8
 - id: wine-sparkling
   name: { en: Sparkling wine, ru: Шампанское }
-  aliases: { en: [champagne, prosecco, cava], ru: [игристое вино, просекко, брют] }
+  aliases:
+    {
+      en: [champagne, prosecco, cava, cremant, moet, asti, kir royale],
+      ru: [игристое вино, просекко, брют, игристое, шампусик, абрау, абрау-дюрсо, креман, шампанское брют],
+    }
   per100:
     {
       kcal: 75,
@@ -211,7 +440,7 @@
   popularity: 48
 - id: sangria
   name: { en: Sangria, ru: Сангрия }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [frose], ru: [] }
   per100:
     {
       kcal: 85,
@@ -261,17 +490,54 @@
   popularity: 8
 - id: vodka
   name: { en: Vodka, ru: Водка }
-  aliases: { en: [lao whisky, rice whisky], ru: [водочка] }
+  aliases:
+    {
+      en: [lao whisky, rice whisky, tito's, smirnoff, absolut, grey goose],
+      ru:
+        [
+          водочка,
+          самогон,
+          самогонка,
+          горилка,
+          перцовка,
+          хреновуха,
+          зубровка,
+          горькая настойка,
+          водяра,
+          абсент,
+        ],
+    }
   usda: '14051'
   alcoholGrams: 33.3
-  portions: { shot: 47 }
+  portions: { shot: 47, bottle: 470, glass: 94 }
   liquid: true
   art: spirits
   diet: vegan
   popularity: 52
 - id: whiskey
   name: { en: Whiskey, ru: Виски }
-  aliases: { en: [whisky, bourbon, scotch], ru: [бурбон] }
+  aliases:
+    {
+      en:
+        [
+          whisky,
+          bourbon,
+          scotch,
+          jack daniel's,
+          jameson,
+          johnnie walker,
+          jim beam,
+          single malt,
+          maker's mark,
+          crown royal,
+          glenfiddich,
+          famous grouse,
+          rye whiskey,
+          royal stag,
+          blenders pride,
+        ],
+      ru: [бурбон, вискарь, вискарик, джек дэниэлс, джек дэниелс, джеймсон, скотч, чивас],
+    }
   usda: '14052'
   alcoholGrams: 36
   portions: { shot: 42 }
@@ -281,7 +547,11 @@
   popularity: 48
 - id: brandy
   name: { en: Brandy, ru: Коньяк }
-  aliases: { en: [cognac, pisco], ru: [бренди, коньячок, писко] }
+  aliases:
+    {
+      en: [cognac, pisco, hennessy, armagnac],
+      ru: [бренди, коньячок, писко, хеннесси, коньяк арарат, кальвадос, метакса],
+    }
   per100:
     {
       kcal: 231,
@@ -301,7 +571,11 @@
   popularity: 38
 - id: rum
   name: { en: Rum, ru: Ром }
-  aliases: { en: [cachaca], ru: [кашаса] }
+  aliases:
+    {
+      en: [cachaca, bacardi, captain morgan, old monk, spiced rum, bundaberg rum],
+      ru: [кашаса, бакарди, капитан морган],
+    }
   usda: '14050'
   alcoholGrams: 33.3
   portions: { shot: 42 }
@@ -311,7 +585,7 @@
   popularity: 30
 - id: gin
   name: { en: Gin, ru: Джин }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [gordon's gin, bombay sapphire, tanqueray, hendrick's, pink gin], ru: [] }
   usda: '14049'
   alcoholGrams: 38
   portions: { shot: 42 }
@@ -321,7 +595,7 @@
   popularity: 30
 - id: tequila
   name: { en: Tequila, ru: Текила }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [mezcal, don julio, casamigos, jose cuervo], ru: [] }
   per100:
     {
       kcal: 231,
@@ -341,7 +615,29 @@
   popularity: 28
 - id: liqueur
   name: { en: Liqueur, ru: Ликёр }
-  aliases: { en: [], ru: [наливка] }
+  aliases:
+    {
+      en:
+        [
+          jager,
+          sambuca,
+          amaretto,
+          disaronno,
+          limoncello,
+          malibu rum,
+          cointreau,
+          triple sec,
+          grand marnier,
+          schnapps,
+          southern comfort,
+          fireball whisky,
+          fireball shot,
+          sloe gin,
+          ouzo,
+          campari,
+        ],
+      ru: [наливка, лимончелло, амаретто, самбука, куантро, малибу, кампари],
+    }
   per100:
     {
       kcal: 279,
@@ -361,7 +657,7 @@
   popularity: 18
 - id: liqueur-coffee
   name: { en: Coffee liqueur, ru: Ликёр кофейный }
-  aliases: { en: [kahlua], ru: [] }
+  aliases: { en: [kahlua, tia maria], ru: [] }
   usda: '14414'
   alcoholGrams: 21
   portions: { shot: 42 }
@@ -371,7 +667,7 @@
   popularity: 8
 - id: liqueur-cream
   name: { en: Cream liqueur, ru: Ликёр сливочный }
-  aliases: { en: [baileys, irish cream], ru: [бейлис] }
+  aliases: { en: [baileys, irish cream, rumchata, advocaat, baby guinness], ru: [бейлис] }
   usda: '14415'
   alcoholGrams: 13.1
   portions: { shot: 42 }
@@ -381,7 +677,7 @@
   popularity: 16
 - id: gin-and-tonic
   name: { en: Gin and tonic, ru: Джин-тоник }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [g&t, g and t, gin tonic, gin n tonic], ru: [джин с тоником] }
   per100:
     {
       kcal: 84,
@@ -401,7 +697,11 @@
   popularity: 30
 - id: rum-and-cola
   name: { en: Rum and cola, ru: Ром с колой }
-  aliases: { en: [cuba libre], ru: [куба либре] }
+  aliases:
+    {
+      en: [cuba libre, rum and coke, bacardi and coke, malibu and coke, bundy and coke, brandy and coke],
+      ru: [куба либре],
+    }
   per100:
     {
       kcal: 89,
@@ -421,7 +721,7 @@
   popularity: 20
 - id: margarita-cocktail
   name: { en: Margarita cocktail, ru: Коктейль «Маргарита» }
-  aliases: { en: [margarita], ru: [] }
+  aliases: { en: [margarita, spicy margarita, frozen margarita, skinny margarita], ru: [] }
   per100:
     {
       kcal: 122,
@@ -461,7 +761,7 @@
   popularity: 26
 - id: martini
   name: { en: Martini, ru: Мартини сухой }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [dirty martini, vodka martini, gin martini, gimlet], ru: [] }
   per100:
     {
       kcal: 201,
@@ -481,7 +781,7 @@
   popularity: 18
 - id: bloody-mary
   name: { en: Bloody Mary, ru: Кровавая Мэри }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [caesar cocktail], ru: [] }
   per100:
     {
       kcal: 73,
@@ -521,7 +821,7 @@
   popularity: 12
 - id: long-island
   name: { en: Long Island cocktail, ru: Лонг-Айленд }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [long island iced tea], ru: [] }
   per100:
     {
       kcal: 107,
@@ -561,7 +861,7 @@
   popularity: 8
 - id: whiskey-sour
   name: { en: Whiskey sour, ru: Виски сауэр }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [amaretto sour], ru: [] }
   usda: '14531'
   alcoholGrams: 13.9
   portions: { glass: 105 }

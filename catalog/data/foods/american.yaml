@@ -42,7 +42,8 @@
   popularity: 24
 - id: chocolate-coated-almonds
   name: { en: Chocolate-coated almonds, ru: Миндаль в шоколаде }
-  aliases: { en: [chocolate almonds, chocolate covered almonds, dark chocolate almonds], ru: [] }
+  aliases:
+    { en: [chocolate almonds, chocolate covered almonds, dark chocolate almonds], ru: [фундук в шоколаде] }
   per100:
     {
       kcal: 560,
@@ -78,7 +79,11 @@
   popularity: 16
 - id: chocolate-dipped-strawberries
   name: { en: Chocolate-dipped strawberries, ru: Клубника в шоколаде }
-  aliases: { en: [chocolate strawberries, chocolate covered strawberries], ru: [] }
+  aliases:
+    {
+      en: [chocolate strawberries, chocolate covered strawberries],
+      ru: [малина в шоколаде, вишня в шоколаде, банан в шоколаде],
+    }
   per100:
     {
       kcal: 133,
@@ -536,7 +541,7 @@
   aliases:
     {
       en: [lava cake, chocolate lava cake, chocolate fondant, flourless chocolate cake, chocolate torte],
-      ru: [],
+      ru: [фондан],
     }
   per100:
     {
@@ -1486,7 +1491,7 @@
   popularity: 10
 - id: fish-oil
   name: { en: Fish oil, ru: Рыбий жир }
-  aliases: { en: [omega 3, fish oil capsule, cod liver oil, omega 3 capsule], ru: [] }
+  aliases: { en: [omega 3, fish oil capsule, cod liver oil, omega 3 capsule], ru: [омега-3, капсула омеги] }
   usda: '04589'
   portions: { piece: 1, teaspoon: 4.5 }
   art: jar
@@ -1540,7 +1545,7 @@
           two good yogurt,
           kvarg,
         ],
-      ru: [],
+      ru: [йогурт протеиновый],
     }
   per100:
     {
@@ -1755,7 +1760,7 @@
   popularity: 24
 - id: mimosa-cocktail
   name: { en: Mimosa cocktail, ru: 'Коктейль «Мимоза»' }
-  aliases: { en: [buck's fizz, bellini, mimosa], ru: [] }
+  aliases: { en: [buck's fizz, bellini, mimosa], ru: [беллини] }
   per100:
     {
       kcal: 64,
@@ -1855,7 +1860,7 @@
   liquid: true
 - id: white-russian
   name: { en: White Russian, ru: Белый русский }
-  aliases: { en: [mudslide cocktail], ru: [] }
+  aliases: { en: [mudslide cocktail], ru: [коктейль белый русский] }
   per100:
     {
       kcal: 181,
@@ -1889,7 +1894,7 @@
           sea breeze cocktail,
           woo woo,
         ],
-      ru: [],
+      ru: [коктейль отвёртка, отвёртка],
     }
   per100:
     {
@@ -1910,6 +1915,7 @@
   liquid: true
 - id: tequila-sunrise
   name: { en: Tequila sunrise, ru: Текила санрайз }
+  aliases: { en: [], ru: [секс на пляже] }
   per100:
     {
       kcal: 111,
@@ -1949,7 +1955,11 @@
   liquid: true
 - id: vodka-and-cola
   name: { en: Vodka and cola, ru: Водка с колой }
-  aliases: { en: [vodka coke, vodka and coke, vodka lemonade, vodka and lemonade, vodka sprite], ru: [] }
+  aliases:
+    {
+      en: [vodka coke, vodka and coke, vodka lemonade, vodka and lemonade, vodka sprite],
+      ru: [коньяк с колой],
+    }
   per100:
     {
       kcal: 89,
@@ -2286,6 +2296,7 @@
           mocha frappe,
           iced capp,
           cold coffee,
+          frappuccino,
         ],
       ru: [],
     }
@@ -2817,6 +2828,7 @@
   popularity: 16
 - id: stuffed-mushrooms
   name: { en: Stuffed mushrooms, ru: Фаршированные шампиньоны }
+  aliases: { en: [], ru: [грибы фаршированные, шампиньоны с сыром] }
   per100:
     {
       kcal: 288,
@@ -3227,7 +3239,7 @@
   popularity: 14
 - id: chicken-cordon-bleu
   name: { en: Chicken cordon bleu, ru: Куриный кордон блю }
-  aliases: { en: [cordon bleu], ru: [] }
+  aliases: { en: [cordon bleu], ru: [кордон блю, кордон-блю] }
   per100:
     {
       kcal: 210,
@@ -4278,7 +4290,7 @@
   popularity: 10
 - id: apple-chips
   name: { en: Apple chips, ru: Яблочные чипсы }
-  aliases: { en: [apple crisps], ru: [] }
+  aliases: { en: [apple crisps], ru: [фрипсы, фруктовые чипсы] }
   per100:
     {
       kcal: 393,
@@ -4393,7 +4405,7 @@
   liquid: true
 - id: alcohol-free-wine
   name: { en: Alcohol-free wine, ru: Безалкогольное вино }
-  aliases: { en: [non alcoholic wine, nosecco], ru: [] }
+  aliases: { en: [non alcoholic wine, nosecco], ru: [безалкогольное шампанское] }
   per100:
     {
       kcal: 6,

@@ -1,8 +1,8 @@
 - id: strawberries
   name: { en: Strawberries, ru: Клубника }
-  aliases: { en: [], ru: [земляника, клубничка] }
+  aliases: { en: [strawbs], ru: [земляника, клубничка, клубничина] }
   usda: '09316'
-  portions: { cup: 152, piece: 12, handful: 80 }
+  portions: { cup: 152, pack: 400, piece: 12, handful: 80 }
   art: strawberry
   diet: vegan
   popularity: 88
@@ -18,7 +18,7 @@
 - id: blueberries
   name: { en: Blueberries, ru: Голубика }
   usda: '09050'
-  portions: { handful: 70, cup: 148, spoon: 10 }
+  portions: { handful: 70, pack: 150, cup: 148, spoon: 10 }
   art: blueberries
   diet: vegan
   popularity: 84
@@ -44,7 +44,7 @@
   name: { en: Raspberries, ru: Малина }
   aliases: { en: [], ru: [малинка] }
   usda: '09302'
-  portions: { handful: 60, cup: 123, piece: 2 }
+  portions: { handful: 60, pack: 150, cup: 123, piece: 2 }
   art: strawberry
   diet: vegan
   popularity: 76
@@ -61,7 +61,7 @@
   name: { en: Blackberries, ru: Ежевика }
   aliases: { en: [brambles], ru: [] }
   usda: '09042'
-  portions: { handful: 70, cup: 144 }
+  portions: { handful: 70, piece: 5, pack: 150, cup: 144 }
   art: blueberries
   diet: vegan
   popularity: 54
@@ -79,7 +79,7 @@
   name: { en: Sour cherries, ru: Вишня }
   aliases: { en: [tart cherries, morello], ru: [вишенка] }
   usda: '09063'
-  portions: { cup: 155, handful: 70 }
+  portions: { cup: 155, handful: 70, piece: 4 }
   art: cherries
   diet: vegan
   popularity: 58

@@ -1,7 +1,21 @@
 - id: white-bread
   name: { en: White bread, ru: Хлеб белый }
   aliases:
-    { en: [bread, sandwich bread, white wheat bread], ru: [хлеб, пшеничный хлеб, тостовый хлеб, хлебушек] }
+    {
+      en:
+        [
+          bread,
+          sandwich bread,
+          white wheat bread,
+          warburtons,
+          wonder bread,
+          kingsmill,
+          half and half bread,
+          best of both bread,
+          toastie bread,
+        ],
+      ru: [хлеб, пшеничный хлеб, тостовый хлеб, хлебушек, паляница, каравай, корочка хлеба, хлеб кирпичик],
+    }
   usda: '18069'
   portions: { slice: 29 }
   art: bread
@@ -19,7 +33,11 @@
 
 - id: whole-wheat-bread
   name: { en: Whole wheat bread, ru: Хлеб цельнозерновой }
-  aliases: { en: [wholemeal bread, brown bread, whole grain bread], ru: [] }
+  aliases:
+    {
+      en: [wholemeal bread, brown bread, whole grain bread, hovis, wheat bread, atta bread, spelt bread],
+      ru: [],
+    }
   usda: '18075'
   portions: { slice: 32 }
   art: bread
@@ -37,7 +55,21 @@
 
 - id: multigrain-bread
   name: { en: Multigrain bread, ru: Хлеб зерновой }
-  aliases: { en: [seeded bread, granary bread], ru: [мультизлаковый хлеб, хлеб с семечками] }
+  aliases:
+    {
+      en:
+        [
+          seeded bread,
+          granary bread,
+          dave's killer bread,
+          granary toast,
+          seeded toast,
+          multigrain toast,
+          seeded loaf,
+          vogel's bread,
+        ],
+      ru: [мультизлаковый хлеб, хлеб с семечками, гречневый хлеб, хлеб фитнес, злаковый хлеб],
+    }
   usda: '28397'
   portions: { slice: 33 }
   art: bread
@@ -46,7 +78,7 @@
 
 - id: rye-bread
   name: { en: Rye bread, ru: Хлеб ржаной }
-  aliases: { en: [rye], ru: [] }
+  aliases: { en: [rye, rye toast], ru: [ржаной хлеб с семечками] }
   usda: '18060'
   portions: { slice: 32 }
   art: bread
@@ -55,7 +87,22 @@
 
 - id: black-bread
   name: { en: Black bread, ru: Хлеб чёрный }
-  aliases: { en: [darnitsky bread, dark rye bread], ru: [дарницкий, ржано-пшеничный хлеб, серый хлеб] }
+  aliases:
+    {
+      en: [darnitsky bread, dark rye bread],
+      ru:
+        [
+          дарницкий,
+          ржано-пшеничный хлеб,
+          серый хлеб,
+          черняшка,
+          хлеб столичный,
+          хлеб украинский,
+          хлеб дарницкий,
+          горбушка,
+          краюха,
+        ],
+    }
   per100: { kcal: 200, proteinGrams: 6.6, fatGrams: 1.1, carbsGrams: 41 }
   source: Median of 18 Open Food Facts products
   portions: { slice: 35 }
@@ -65,7 +112,7 @@
 
 - id: borodinsky-bread
   name: { en: Borodinsky bread, ru: Хлеб бородинский }
-  aliases: { en: [], ru: [бородинский] }
+  aliases: { en: [], ru: [бородинский, рижский хлеб, заварной хлеб] }
   per100: { kcal: 207, proteinGrams: 6.9, fatGrams: 1.4, carbsGrams: 41.8 }
   source: Median of 16 Open Food Facts products
   portions: { slice: 35 }
@@ -85,7 +132,7 @@
 
 - id: sourdough-bread
   name: { en: Sourdough bread, ru: Хлеб на закваске }
-  aliases: { en: [sourdough], ru: [бездрожжевой хлеб] }
+  aliases: { en: [sourdough, sourdough toast], ru: [бездрожжевой хлеб, хлеб тартин] }
   per100:
     {
       kcal: 272,
@@ -123,7 +170,7 @@
 
 - id: ciabatta
   name: { en: Ciabatta, ru: Чиабатта }
-  aliases: { en: [italian bread], ru: [] }
+  aliases: { en: [italian bread, olive bread, turkish roll], ru: [] }
   usda: '18033'
   portions: { slice: 30, piece: 90 }
   art: baguette
@@ -183,7 +230,7 @@
 
 - id: protein-bread
   name: { en: Protein bread, ru: Хлеб белковый }
-  aliases: { en: [], ru: [протеиновый хлеб] }
+  aliases: { en: [keto bread, low carb bread], ru: [протеиновый хлеб] }
   usda: '18043'
   portions: { slice: 30 }
   art: bread
@@ -210,7 +257,7 @@
 
 - id: raisin-bread
   name: { en: Raisin bread, ru: Хлеб с изюмом }
-  aliases: { en: [fruit bread, fruit loaf], ru: [] }
+  aliases: { en: [fruit bread, fruit loaf, raisin toast, fruit toast, cinnamon raisin bread], ru: [] }
   usda: '18047'
   portions: { slice: 26 }
   art: bread
@@ -247,7 +294,7 @@
 
 - id: soda-bread
   name: { en: Soda bread, ru: Хлеб содовый }
-  aliases: { en: [irish soda bread], ru: [] }
+  aliases: { en: [irish soda bread, wheaten bread, soda farl, brown soda bread], ru: [] }
   usda: '18032'
   portions: { slice: 45 }
   art: bread
@@ -256,7 +303,11 @@
 
 - id: garlic-bread
   name: { en: Garlic bread, ru: Хлеб чесночный }
-  aliases: { en: [], ru: [чесночный багет] }
+  aliases:
+    {
+      en: [texas toast, garlic toast, garlic baguette, cheesy garlic bread],
+      ru: [чесночный багет, багет с чесноком],
+    }
   per100:
     {
       kcal: 349,
@@ -294,7 +345,7 @@
 
 - id: pita
   name: { en: Pita, ru: Пита }
-  aliases: { en: [pitta bread, flatbread, khobz, arabic bread], ru: [лепёшка] }
+  aliases: { en: [pitta bread, flatbread, khobz, arabic bread, lebanese bread, garlic pitta], ru: [лепёшка] }
   usda: '18041'
   portions: { piece: 60 }
   art: flatbread
@@ -329,7 +380,7 @@
 
 - id: chapati
   name: { en: Chapati, ru: Чапати }
-  aliases: { en: [roti, chapatti, chappati, chapathi], ru: [роти] }
+  aliases: { en: [roti, chapatti, chappati, chapathi, rotti], ru: [роти] }
   usda: '28306'
   portions: { piece: 43 }
   art: flatbread
@@ -347,7 +398,12 @@
 
 - id: flour-tortilla
   name: { en: Flour tortilla, ru: Тортилья пшеничная }
-  aliases: { en: [tortilla, tortilla wrap, tortilla de harina, wheat tortilla], ru: [тортилья] }
+  aliases:
+    {
+      en:
+        [tortilla, tortilla wrap, tortilla de harina, wheat tortilla, plain wrap, white wrap, mountain bread],
+      ru: [тортилья],
+    }
   usda: '18364'
   portions: { piece: 49 }
   art: flatbread
@@ -383,7 +439,22 @@
 
 - id: bagel
   name: { en: Bagel, ru: Бейгл }
-  aliases: { en: [plain bagel, everything bagel], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          plain bagel,
+          everything bagel,
+          sesame bagel,
+          onion bagel,
+          blueberry bagel,
+          poppy seed bagel,
+          cheese bagel,
+          asiago bagel,
+          seeded bagel,
+        ],
+      ru: [],
+    }
   usda: '18001'
   portions: { piece: 105 }
   art: bagel
@@ -444,7 +515,11 @@
 
 - id: bread-roll
   name: { en: Bread roll, ru: Булочка пшеничная }
-  aliases: { en: [dinner roll, roll, bap, bun, pav], ru: [] }
+  aliases:
+    {
+      en: [dinner roll, roll, bap, bun, pav, barm, barm cake, bread cob, morning roll, stottie],
+      ru: [сайка, калач, булочка с кунжутом],
+    }
   usda: '18342'
   portions: { piece: 43 }
   art: bread
@@ -462,7 +537,7 @@
 
 - id: whole-wheat-roll
   name: { en: Whole wheat roll, ru: Булочка цельнозерновая }
-  aliases: { en: [wholemeal roll], ru: [] }
+  aliases: { en: [wholemeal roll], ru: [булочка с отрубями] }
   usda: '18348'
   portions: { piece: 43 }
   art: bread
@@ -497,7 +572,11 @@
 
 - id: crispbread
   name: { en: Crispbread, ru: Хлебцы }
-  aliases: { en: [rye crispbread], ru: [хлебец, ржаные хлебцы] }
+  aliases:
+    {
+      en: [rye crispbread, ryvita, wasa, cruskit, crackerbread],
+      ru: [хлебец, ржаные хлебцы, финн крисп, хлебцы цельнозерновые, хлебцы пшеничные],
+    }
   usda: '18216'
   portions: { piece: 10 }
   art: cracker
@@ -550,7 +629,11 @@
 
 - id: bread-stuffing
   name: { en: Bread stuffing, ru: Хлебная начинка }
-  aliases: { en: [stuffing], ru: [] }
+  aliases:
+    {
+      en: [stuffing, stuffing ball, sage and onion stuffing, stove top stuffing, paxo, cornbread dressing],
+      ru: [],
+    }
   usda: '18082'
   portions: { serving: 100, cup: 200 }
   art: bread

@@ -27,7 +27,7 @@
 
 - id: granola
   name: { en: Granola, ru: Гранола }
-  aliases: { en: [crunchy muesli], ru: [запечённые мюсли, кранчи] }
+  aliases: { en: [crunchy muesli, protein granola], ru: [запечённые мюсли, кранчи] }
   usda: '08037'
   portions: { serving: 45, spoon: 10, cup: 122 }
   art: bowl
@@ -36,7 +36,7 @@
 
 - id: muesli
   name: { en: Muesli, ru: Мюсли }
-  aliases: { en: [swiss muesli], ru: [] }
+  aliases: { en: [swiss muesli, alpen, alpen muesli], ru: [] }
   usda: '43218'
   portions: { serving: 50, spoon: 12, cup: 113 }
   art: bowl
@@ -80,7 +80,7 @@
 
 - id: honey-oat-rings
   name: { en: Honey oat rings, ru: Колечки медовые }
-  aliases: { en: [honey nut cheerios], ru: [] }
+  aliases: { en: [honey nut cheerios, golden nuggets cereal], ru: [космостарс] }
   usda: '08045'
   portions: { serving: 28, cup: 37 }
   art: bowl
@@ -89,7 +89,7 @@
 
 - id: crisp-rice-cereal
   name: { en: Crisp rice cereal, ru: Рисовые шарики }
-  aliases: { en: [rice krispies], ru: [] }
+  aliases: { en: [rice krispies, rice bubbles], ru: [] }
   usda: '08065'
   portions: { serving: 33, cup: 26 }
   art: bowl
@@ -98,7 +98,7 @@
 
 - id: chocolate-rice-cereal
   name: { en: Chocolate rice cereal, ru: Рисовые шарики шоколадные }
-  aliases: { en: [coco pops, cocoa krispies], ru: [] }
+  aliases: { en: [coco pops, cocoa krispies, cocoa pebbles, chocos], ru: [] }
   usda: '08014'
   portions: { serving: 31, cup: 41 }
   art: bowl
@@ -107,7 +107,7 @@
 
 - id: chocolate-cereal-balls
   name: { en: Chocolate cereal balls, ru: Шоколадные шарики }
-  aliases: { en: [cocoa puffs, nesquik cereal], ru: [шарики несквик] }
+  aliases: { en: [cocoa puffs, nesquik cereal, weetos], ru: [шарики несквик, хрутка, готовый завтрак] }
   usda: '08204'
   portions: { serving: 30, cup: 30 }
   art: bowl
@@ -125,7 +125,7 @@
 
 - id: wheat-biscuits
   name: { en: Wheat biscuits, ru: Пшеничные брикеты }
-  aliases: { en: [weetabix, weet-bix], ru: [витабикс] }
+  aliases: { en: [weetabix, weet-bix, oatibix], ru: [витабикс] }
   usda: '42237'
   portions: { serving: 36, piece: 18 }
   art: bowl

@@ -496,6 +496,8 @@
           walkers ready salted,
           tayto,
           tayto crisps,
+          crisps,
+          walkers,
         ],
       ru: [],
     }
@@ -608,7 +610,11 @@
   popularity: 22
 - id: black-forest-cake
   name: { en: Black Forest cake, ru: 'Торт «Чёрный лес»' }
-  aliases: { en: [black forest gateau, chocolate gateau, gateau], ru: [] }
+  aliases:
+    {
+      en: [black forest gateau, chocolate gateau, gateau],
+      ru: [торт пьяная вишня, вишнёвый торт, торт шварцвальд],
+    }
   per100: { kcal: 295, proteinGrams: 3.5, fatGrams: 15.7, carbsGrams: 37.2, sugarGrams: 17.4 }
   source: UK Composition of Foods Integrated Dataset 2021, 11-526
   portions: { slice: 100 }
@@ -1128,7 +1134,7 @@
   liquid: true
 - id: irish-dry-stout
   name: { en: Irish dry stout, ru: Сухой ирландский стаут }
-  aliases: { en: [guinness draught, guiness, murphy's stout, beamish], ru: [] }
+  aliases: { en: [guinness draught, guiness, murphy's stout, beamish, guinness], ru: [] }
   per100: { kcal: 37, proteinGrams: 0.4, fatGrams: 0, carbsGrams: 3.2, fiberGrams: 0, sugarGrams: 3.2 }
   source: UK Composition of Foods Integrated Dataset 2021, 17-767
   alcoholGrams: 3.2
@@ -1204,7 +1210,7 @@
   liquid: true
 - id: vermouth
   name: { en: Vermouth, ru: Вермут }
-  aliases: { en: [dry vermouth], ru: [] }
+  aliases: { en: [dry vermouth], ru: [мартини бьянко, мартини россо, мартини фиеро, чинзано] }
   per100: { kcal: 109, proteinGrams: 0.1, fatGrams: 0, carbsGrams: 3, fiberGrams: 0, sugarGrams: 3 }
   source: UK Composition of Foods Integrated Dataset 2021, 17-239
   alcoholGrams: 13.8
@@ -1809,6 +1815,7 @@
   popularity: 10
 - id: cream-of-chicken-soup
   name: { en: Cream of chicken soup, ru: Куриный крем-суп }
+  aliases: { en: [], ru: [суп-пюре куриный] }
   per100: { kcal: 58, proteinGrams: 1.7, fatGrams: 3.8, carbsGrams: 4.5, fiberGrams: 0, sugarGrams: 1.1 }
   source: UK Composition of Foods Integrated Dataset 2021, 17-695
   portions: { bowl: 300, cup: 245, can: 400 }

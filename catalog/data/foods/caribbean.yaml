@@ -220,7 +220,7 @@
   popularity: 4
 - id: kingfish-cooked
   name: { en: 'King mackerel, cooked', ru: Макрель королевская запечённая }
-  aliases: { en: [king mackerel, kingfish, wahoo, tanigue], ru: [] }
+  aliases: { en: [king mackerel, kingfish, wahoo, tanigue, surmai, seer fish, yellowtail], ru: [] }
   usda: '15200'
   portions: { serving: 150 }
   art: fish

@@ -120,7 +120,7 @@
   popularity: 2
 - id: cookie-marshmallow
   name: { en: Marshmallow cookie, ru: Печенье с маршмеллоу }
-  aliases: { en: [marshmallow biscuit, galleta con bombon], ru: [] }
+  aliases: { en: [marshmallow biscuit, galleta con bombon, mikado biscuit, kimberley biscuit], ru: [] }
   per100: { kcal: 399, proteinGrams: 6.7, fatGrams: 5.3, carbsGrams: 71.7, fiberGrams: 1.7 }
   source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A14019'
   portions: { piece: 15, pack: 55 }
@@ -168,7 +168,24 @@
   popularity: 6
 - id: snack-cake-filled
   name: { en: Cream-filled snack cake, ru: Пирожное фабричное с кремом }
-  aliases: { en: [snack cake, pastelillo, gansito, pinguinos, chocorroles], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          snack cake,
+          pastelillo,
+          gansito,
+          pinguinos,
+          chocorroles,
+          twinkie,
+          little debbie,
+          zebra cake,
+          ding dong,
+          hostess cupcake,
+          oatmeal creme pie,
+        ],
+      ru: [],
+    }
   per100: { kcal: 424, proteinGrams: 6, fatGrams: 18, carbsGrams: 59.5, fiberGrams: 1.6 }
   source: Base de Alimentos de México, EFSA-format catalogue 1.02, A14069
   portions: { piece: 50 }
@@ -321,7 +338,7 @@
   popularity: 5
 - id: apple-soda
   name: { en: Apple soda, ru: Газировка яблочная }
-  aliases: { en: [apple soft drink, sidral, manzanita, refresco de manzana], ru: [] }
+  aliases: { en: [apple soft drink, sidral, manzanita, refresco de manzana, cidona], ru: [] }
   per100: { kcal: 44, proteinGrams: 0, fatGrams: 0, carbsGrams: 11.1 }
   source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A05165'
   portions: { glass: 250, can: 355, bottle: 600 }
@@ -586,7 +603,7 @@
   popularity: 10
 - id: taco-bistec
   name: { en: 'Taco, steak', ru: Тако со стейком }
-  aliases: { en: [taco de bistec, carne asada taco, taco de asada], ru: [] }
+  aliases: { en: [taco de bistec, carne asada taco, taco de asada, street taco, steak taco], ru: [] }
   per100: { kcal: 234, proteinGrams: 14.8, fatGrams: 8, carbsGrams: 25, fiberGrams: 0.8 }
   source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A21055'
   portions: { piece: 80 }
@@ -595,7 +612,7 @@
   popularity: 10
 - id: taco-barbacoa
   name: { en: 'Taco, barbacoa', ru: Тако с барбакоа }
-  aliases: { en: [taco de barbacoa, birria taco], ru: [] }
+  aliases: { en: [taco de barbacoa, birria taco, quesabirria], ru: [] }
   per100: { kcal: 200, proteinGrams: 6.8, fatGrams: 8.7, carbsGrams: 23.7, fiberGrams: 1.1 }
   source: 'Base de Alimentos de México, EFSA-format catalogue 1.02, A21054'
   portions: { piece: 80 }

@@ -1,6 +1,26 @@
 - id: cheddar
   name: { en: Cheddar cheese, ru: Сыр чеддер }
-  aliases: { en: [cheese, cheddar, hard cheese, grated cheese], ru: [чеддер] }
+  aliases:
+    {
+      en:
+        [
+          cheese,
+          cheddar,
+          hard cheese,
+          grated cheese,
+          mature cheddar,
+          sharp cheddar,
+          mild cheddar,
+          extra mature cheddar,
+          white cheddar,
+          marble cheese,
+          cathedral city,
+          vintage cheddar,
+          dubliner cheese,
+          cheese curds,
+        ],
+      ru: [чеддер],
+    }
   usda: '01009'
   portions: { slice: 21, serving: 30, cup: 113, spoon: 7 }
   art: cheese
@@ -8,7 +28,24 @@
   popularity: 90
 - id: cheese-russian
   name: { en: Russian cheese, ru: Сыр российский }
-  aliases: { en: [rossiysky cheese], ru: [сыр, твёрдый сыр, тёртый сыр] }
+  aliases:
+    {
+      en: [rossiysky cheese],
+      ru:
+        [
+          сыр,
+          твёрдый сыр,
+          тёртый сыр,
+          ламбер,
+          сыр ламбер,
+          пошехонский,
+          костромской,
+          сыр пошехонский,
+          сыр костромской,
+          сыр сметанковый,
+          сыр мраморный,
+        ],
+    }
   per100: { kcal: 354, proteinGrams: 24.5, fatGrams: 28.5, carbsGrams: 0 }
   source: 'Open Food Facts, Rossiysky cheese: median of 5 products sold in Russia'
   portions: { slice: 20, serving: 30 }
@@ -25,7 +62,7 @@
   popularity: 38
 - id: cheese-low-fat
   name: { en: Low-fat cheese, ru: Сыр нежирный }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [eatlean, protein cheese], ru: [] }
   usda: '01168'
   portions: { slice: 20, serving: 30 }
   art: cheese
@@ -62,7 +99,8 @@
   popularity: 52
 - id: swiss-cheese
   name: { en: Swiss cheese, ru: Сыр швейцарский }
-  aliases: { en: [emmental, swiss, emmenthal, emmentaler, emmenthal cheese], ru: [эмменталь] }
+  aliases:
+    { en: [emmental, swiss, emmenthal, emmentaler, emmenthal cheese, jarlsberg, leerdammer], ru: [эмменталь] }
   usda: '01040'
   portions: { slice: 20, serving: 30 }
   art: cheese
@@ -95,7 +133,7 @@
   popularity: 22
 - id: parmesan
   name: { en: Parmesan cheese, ru: Сыр пармезан }
-  aliases: { en: [parmesan, parmigiano, grana padano, grana], ru: [пармезан] }
+  aliases: { en: [parmesan, parmigiano, grana padano, grana, parm], ru: [пармезан] }
   usda: '01033'
   portions: { spoon: 5, serving: 30 }
   art: cheese
@@ -127,7 +165,7 @@
   popularity: 74
 - id: mozzarella-light
   name: { en: 'Mozzarella, part-skim', ru: Моцарелла лёгкая }
-  aliases: { en: [light mozzarella], ru: [] }
+  aliases: { en: [light mozzarella, shredded mozzarella], ru: [] }
   usda: '01028'
   portions: { serving: 30, slice: 20, cup: 112 }
   art: cheese
@@ -135,7 +173,7 @@
   popularity: 38
 - id: string-cheese
   name: { en: String cheese, ru: Сырная палочка }
-  aliases: { en: [cheese stick], ru: [] }
+  aliases: { en: [cheese stick, cheestring, cheese string], ru: [] }
   usda: '01029'
   portions: { piece: 28 }
   art: cheese
@@ -152,7 +190,7 @@
   popularity: 20
 - id: feta
   name: { en: Feta cheese, ru: Сыр фета }
-  aliases: { en: [feta], ru: [фета, фетакса] }
+  aliases: { en: [feta, feta crumbles, whipped feta], ru: [фета, фетакса, сиртаки, сыр сиртаки] }
   usda: '01019'
   portions: { serving: 30, cup: 150, spoon: 9 }
   art: cheese
@@ -160,7 +198,7 @@
   popularity: 64
 - id: brynza
   name: { en: Brynza, ru: Брынза }
-  aliases: { en: [bryndza, brined cheese, white cheese], ru: [] }
+  aliases: { en: [bryndza, brined cheese, white cheese], ru: [сыр чанах, сыр лори, осетинский сыр] }
   per100: { kcal: 202, proteinGrams: 11.9, fatGrams: 15.5, carbsGrams: 2.6 }
   source: 'Open Food Facts, brynza: median of 4 products sold in Russia'
   portions: { serving: 30, slice: 20 }
@@ -178,7 +216,7 @@
   popularity: 46
 - id: cheese-adyghe
   name: { en: Adyghe cheese, ru: Сыр адыгейский }
-  aliases: { en: [], ru: [имеретинский сыр] }
+  aliases: { en: [], ru: [имеретинский сыр, адыгейский, иримшик] }
   per100: { kcal: 221, proteinGrams: 17, fatGrams: 17, carbsGrams: 0.8 }
   source: 'Open Food Facts, Adyghe cheese: median of 2 products sold in Russia'
   portions: { serving: 30, slice: 25 }
@@ -187,7 +225,7 @@
   popularity: 48
 - id: chechil
   name: { en: Chechil, ru: Чечил }
-  aliases: { en: [braided cheese], ru: [сыр косичка] }
+  aliases: { en: [braided cheese], ru: [сыр косичка, косичка, сыр чечил, палочка чечила] }
   per100: { kcal: 276, proteinGrams: 23, fatGrams: 20, carbsGrams: 1 }
   source: 'Open Food Facts, chechil: median of 7 products sold in Russia'
   portions: { serving: 30 }
@@ -196,7 +234,7 @@
   popularity: 22
 - id: halloumi
   name: { en: Halloumi, ru: Халуми }
-  aliases: { en: [grilling cheese], ru: [сыр для жарки] }
+  aliases: { en: [grilling cheese, saganaki], ru: [сыр для жарки] }
   per100: { kcal: 288, proteinGrams: 18.1, fatGrams: 23.1, carbsGrams: 1.8 }
   source: 'Open Food Facts, halloumi: median of 2 products sold in Russia'
   portions: { slice: 30, serving: 80 }
@@ -255,7 +293,11 @@
   popularity: 38
 - id: blue-cheese
   name: { en: Blue cheese, ru: Сыр с голубой плесенью }
-  aliases: { en: [stilton, gorgonzola], ru: [дорблю, горгонзола, сыр с плесенью] }
+  aliases:
+    {
+      en: [stilton, gorgonzola, danish blue, dolcelatte, cambozola, st agur],
+      ru: [дорблю, горгонзола, сыр с плесенью],
+    }
   usda: '01004'
   portions: { serving: 30, cup: 135 }
   art: cheese
@@ -321,7 +363,11 @@
   popularity: 26
 - id: cream-cheese
   name: { en: Cream cheese, ru: Крем-сыр }
-  aliases: { en: [philadelphia, soft cheese], ru: [сливочный сыр, сыр филадельфия, крем-чиз] }
+  aliases:
+    {
+      en: [philadelphia, soft cheese, cream cheese spread, chive cream cheese, schmear],
+      ru: [сливочный сыр, сыр филадельфия, крем-чиз],
+    }
   usda: '01017'
   portions: { spoon: 15, serving: 30 }
   art: cheese
@@ -329,7 +375,11 @@
   popularity: 64
 - id: cream-cheese-light
   name: { en: 'Cream cheese, light', ru: Крем-сыр лёгкий }
-  aliases: { en: [low-fat cream cheese, low-fat soft cheese], ru: [] }
+  aliases:
+    {
+      en: [low-fat cream cheese, low-fat soft cheese, light philadelphia, philadelphia light, light philly],
+      ru: [],
+    }
   usda: '43274'
   portions: { spoon: 15, serving: 30 }
   art: cheese
@@ -345,7 +395,7 @@
   popularity: 10
 - id: curd-cheese-spread
   name: { en: Curd cheese spread, ru: Сыр творожный }
-  aliases: { en: [], ru: [альметте] }
+  aliases: { en: [], ru: [альметте, виолетта, хохланд творожный, творожный сыр хохланд] }
   per100: { kcal: 235, proteinGrams: 6.7, fatGrams: 21.6, carbsGrams: 3 }
   source: 'Open Food Facts, curd cheese spread: median of 50 products sold in Russia'
   portions: { spoon: 20, serving: 30 }
@@ -362,7 +412,11 @@
   popularity: 6
 - id: cheese-processed
   name: { en: Processed cheese, ru: Сыр плавленый }
-  aliases: { en: [cheese spread], ru: [плавленый сырок] }
+  aliases:
+    {
+      en: [cheese spread, cheez whiz, primula],
+      ru: [плавленый сырок, виола, сыр виола, сыр янтарь, сыр президент плавленый],
+    }
   per100: { kcal: 248, proteinGrams: 11, fatGrams: 20, carbsGrams: 5.4 }
   source: 'Open Food Facts, processed cheese: median of 69 products sold in Russia'
   portions: { serving: 30, spoon: 20, piece: 90 }
@@ -371,7 +425,7 @@
   popularity: 58
 - id: american-cheese
   name: { en: American cheese, ru: Сыр плавленый в ломтиках }
-  aliases: { en: [cheese slice, burger cheese], ru: [тостовый сыр] }
+  aliases: { en: [cheese slice, burger cheese, kraft single, velveeta, amul cheese], ru: [тостовый сыр] }
   usda: '01042'
   portions: { slice: 21 }
   art: cheese
@@ -404,7 +458,7 @@
   popularity: 28
 - id: colby
   name: { en: Colby cheese, ru: Сыр колби }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [colby jack, colby jack cheese], ru: [] }
   usda: '01011'
   portions: { slice: 28, cup: 113 }
   art: cheese
@@ -412,7 +466,7 @@
   popularity: 16
 - id: muenster
   name: { en: Muenster cheese, ru: Сыр мюнстер }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [port salut], ru: [] }
   usda: '01030'
   portions: { slice: 28 }
   art: cheese

@@ -1,6 +1,19 @@
 - id: milk-whole
   name: { en: 'Milk, whole', ru: 'Молоко 3,2%' }
-  aliases: { en: [milk, full-fat milk, cow's milk], ru: [цельное молоко, коровье молоко] }
+  aliases:
+    {
+      en: [milk, full-fat milk, cow's milk, full cream milk, blue top milk, homo milk, homogenized milk],
+      ru:
+        [
+          цельное молоко,
+          коровье молоко,
+          'молоко 3,5%',
+          молоко отборное,
+          молоко деревенское,
+          молоко домашнее,
+          парное молоко,
+        ],
+    }
   usda: '01077'
   portions: { glass: 250, cup: 244, spoon: 15 }
   liquid: true
@@ -9,7 +22,7 @@
   popularity: 97
 - id: milk-2-5
   name: { en: 'Milk, 2.5%', ru: 'Молоко 2,5%' }
-  aliases: { en: [], ru: [молоко, молочко] }
+  aliases: { en: [toned milk], ru: [молоко, молочко, молоко простоквашино, молоко домик в деревне] }
   per100: { kcal: 53, proteinGrams: 3, fatGrams: 2.5, carbsGrams: 4.7 }
   source: 'Open Food Facts, milk with 2.5% fat: median of 113 products sold in Russia'
   portions: { glass: 250, cup: 244, spoon: 15 }
@@ -19,7 +32,12 @@
   popularity: 90
 - id: milk-2
   name: { en: 'Milk, 2%', ru: Молоко 2% }
-  aliases: { en: [semi-skimmed milk, reduced-fat milk], ru: [] }
+  aliases:
+    {
+      en:
+        [semi-skimmed milk, reduced-fat milk, semi skimmed, semi skim, green top milk, lite milk, light milk],
+      ru: [],
+    }
   usda: '01079'
   portions: { glass: 250, cup: 244, spoon: 15 }
   liquid: true
@@ -47,7 +65,7 @@
   popularity: 62
 - id: milk-skim
   name: { en: 'Milk, skim', ru: Молоко обезжиренное }
-  aliases: { en: [skimmed milk, nonfat milk, fat-free milk], ru: [] }
+  aliases: { en: [skimmed milk, nonfat milk, fat-free milk, red top milk, trim milk, skim, skimmed], ru: [] }
   usda: '01085'
   portions: { glass: 250, cup: 244, spoon: 15 }
   liquid: true
@@ -56,7 +74,7 @@
   popularity: 70
 - id: milk-lactose-free
   name: { en: Lactose-free milk, ru: Молоко безлактозное }
-  aliases: { en: [], ru: [молоко без лактозы] }
+  aliases: { en: [lactaid, lactaid milk, lactofree milk], ru: [молоко без лактозы] }
   per100: { kcal: 46, proteinGrams: 3, fatGrams: 1.5, carbsGrams: 4.7 }
   source: 'Open Food Facts, lactose-free milk: median of 16 products sold in Russia'
   portions: { glass: 250, cup: 244, spoon: 15 }
@@ -94,7 +112,7 @@
   popularity: 6
 - id: milk-chocolate-drink
   name: { en: Chocolate milk, ru: Молоко шоколадное }
-  aliases: { en: [flavored milk, cocoa milk], ru: [] }
+  aliases: { en: [flavored milk, cocoa milk, oak milk, oak chocolate milk], ru: [] }
   usda: '01103'
   portions: { glass: 250, cup: 244, spoon: 15 }
   liquid: true
@@ -121,10 +139,25 @@
   popularity: 10
 - id: kefir-2-5
   name: { en: 'Kefir, 2.5%', ru: 'Кефир 2,5%' }
-  aliases: { en: [kefir], ru: [кефир, кефирчик, биокефир] }
+  aliases:
+    {
+      en: [kefir],
+      ru:
+        [
+          кефир,
+          кефирчик,
+          биокефир,
+          бифидок,
+          бифилайф,
+          биобаланс,
+          кефирка,
+          кефир простоквашино,
+          кефир домик в деревне,
+        ],
+    }
   per100: { kcal: 50, proteinGrams: 3, fatGrams: 2.5, carbsGrams: 4 }
   source: 'Open Food Facts, kefir with 2.5% fat: median of 26 products sold in Russia'
-  portions: { glass: 250, cup: 244, spoon: 15 }
+  portions: { glass: 250, cup: 244, spoon: 15, bottle: 500, pack: 500 }
   liquid: true
   art: milk
   diet: vegetarian
@@ -190,7 +223,11 @@
   popularity: 50
 - id: prostokvasha
   name: { en: Soured milk, ru: Простокваша }
-  aliases: { en: [prostokvasha, clabber, rayeb, raib, fermented milk], ru: [кислое молоко] }
+  aliases:
+    {
+      en: [prostokvasha, clabber, rayeb, raib, fermented milk],
+      ru: [кислое молоко, наринэ, мечниковская простокваша],
+    }
   per100: { kcal: 63, proteinGrams: 2.7, fatGrams: 4, carbsGrams: 4.2 }
   source: 'Open Food Facts, prostokvasha: median of 4 products sold in Russia'
   portions: { glass: 250, cup: 244, spoon: 15 }
@@ -220,7 +257,7 @@
   popularity: 28
 - id: ayran
   name: { en: Ayran, ru: Айран }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [чалап] }
   per100: { kcal: 30, proteinGrams: 1.4, fatGrams: 1.8, carbsGrams: 2.4 }
   source: 'Open Food Facts, ayran: median of 10 products sold in Russia'
   portions: { glass: 250, cup: 244, spoon: 15 }
@@ -250,7 +287,7 @@
   popularity: 14
 - id: matsoni
   name: { en: Matsoni, ru: Мацони }
-  aliases: { en: [matzoon], ru: [мацун] }
+  aliases: { en: [matzoon], ru: [мацун, катык, қатық] }
   per100: { kcal: 57, proteinGrams: 2.9, fatGrams: 3.4, carbsGrams: 3.9 }
   source: 'Open Food Facts, matsoni: median of 4 products sold in Russia'
   portions: { glass: 250, cup: 244, spoon: 15 }
@@ -271,10 +308,7 @@
 - id: yogurt-drink
   name: { en: Drinking yogurt, ru: Йогурт питьевой }
   aliases:
-    {
-      en: [yogurt drink, yoghurt drink, probiotic drink, actimel, fermented milk drink, probiotic milk drink],
-      ru: [],
-    }
+    { en: [yogurt drink, yoghurt drink, probiotic drink, fermented milk drink, probiotic milk drink], ru: [] }
   per100: { kcal: 69, proteinGrams: 3.2, fatGrams: 2, carbsGrams: 11 }
   source: 'Open Food Facts, drinking yogurt: median of 41 products sold in Russia'
   portions: { bottle: 270, glass: 250 }
@@ -293,7 +327,7 @@
   popularity: 18
 - id: cream-10
   name: { en: 'Cream, 10%', ru: Сливки 10% }
-  aliases: { en: [half and half], ru: [сливки, сливки для кофе] }
+  aliases: { en: [half and half], ru: [сливки, сливки для кофе, порционные сливки, сливочки] }
   usda: '01049'
   portions: { spoon: 15, cup: 242 }
   liquid: true
@@ -302,7 +336,8 @@
   popularity: 62
 - id: cream-20
   name: { en: 'Cream, 20%', ru: Сливки 20% }
-  aliases: { en: [cream, single cream, light cream, coffee cream], ru: [] }
+  aliases:
+    { en: [cream, single cream, light cream, coffee cream, elmlea, pouring cream, table cream], ru: [] }
   usda: '01050'
   portions: { spoon: 15, cup: 240 }
   liquid: true
@@ -320,7 +355,8 @@
   popularity: 26
 - id: cream-heavy
   name: { en: Heavy cream, ru: Сливки 35% }
-  aliases: { en: [double cream, 35% cream], ru: [жирные сливки, сливки 33%] }
+  aliases:
+    { en: [double cream, 35% cream, thickened cream, heavy whipping cream], ru: [жирные сливки, сливки 33%] }
   usda: '01053'
   portions: { spoon: 15, cup: 238 }
   liquid: true
@@ -347,7 +383,12 @@
   popularity: 8
 - id: milkshake-vanilla
   name: { en: 'Milkshake, vanilla', ru: Молочный коктейль }
-  aliases: { en: [milkshake, milk shake], ru: [милкшейк] }
+  aliases:
+    {
+      en:
+        [milkshake, milk shake, oreo milkshake, thick shake, vanilla shake, mcdonald's milkshake, oreo shake],
+      ru: [милкшейк],
+    }
   usda: '01111'
   portions: { glass: 300 }
   liquid: true
@@ -374,7 +415,7 @@
   popularity: 28
 - id: milk-condensed
   name: { en: Condensed milk, ru: Молоко сгущённое }
-  aliases: { en: [sweetened condensed milk], ru: [сгущёнка] }
+  aliases: { en: [sweetened condensed milk], ru: [сгущёнка, сгуха, сгущёнка с какао] }
   usda: '01095'
   portions: { spoon: 20, teaspoon: 8 }
   art: jar
@@ -491,7 +532,7 @@
   popularity: 90
 - id: butter-salted
   name: { en: 'Butter, salted', ru: Масло сливочное солёное }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [kerrygold, kerrygold butter, amul butter], ru: [] }
   usda: '01001'
   portions: { serving: 10, teaspoon: 5, spoon: 14 }
   art: butter
@@ -524,7 +565,11 @@
   popularity: 32
 - id: tvorog-5
   name: { en: 'Tvorog, 5%', ru: Творог 5% }
-  aliases: { en: [tvorog, farmer's cheese, curd cheese], ru: [творог, 'творожок 5%'] }
+  aliases:
+    {
+      en: [tvorog, farmer's cheese, curd cheese],
+      ru: [творог, творожок 5%, творог простоквашино, творог савушкин],
+    }
   per100: { kcal: 120, proteinGrams: 16, fatGrams: 5, carbsGrams: 3 }
   source: 'Open Food Facts, tvorog with 5% fat: median of 155 products sold in Russia'
   portions: { serving: 150, pack: 180, spoon: 25 }
@@ -551,7 +596,7 @@
   popularity: 70
 - id: tvorog-0
   name: { en: 'Tvorog, fat-free', ru: Творог обезжиренный }
-  aliases: { en: [non-fat curd], ru: [творог 0%] }
+  aliases: { en: [non-fat curd], ru: [творог 0%, 'творог 0,5%', 'творог 0,1%', 'творог 0,2%', обезжирка] }
   per100: { kcal: 81, proteinGrams: 17.3, fatGrams: 0.2, carbsGrams: 3.3 }
   source: 'Open Food Facts, tvorog with up to 0.6% fat: median of 55 products sold in Russia'
   portions: { serving: 150, pack: 180, spoon: 25 }
@@ -569,7 +614,11 @@
   popularity: 52
 - id: curd-mass
   name: { en: Sweet curd mass, ru: Творожная масса }
-  aliases: { en: [sweet curd], ru: [сырковая масса] }
+  aliases:
+    {
+      en: [sweet curd],
+      ru: [сырковая масса, масса с изюмом, творожная масса с изюмом, творожная масса с курагой],
+    }
   per100: { kcal: 243, proteinGrams: 10.4, fatGrams: 13, carbsGrams: 21.7 }
   source: 'Open Food Facts, sweet curd mass: median of 35 products sold in Russia'
   portions: { serving: 100, pack: 180, spoon: 25 }
@@ -578,7 +627,19 @@
   popularity: 40
 - id: curd-dessert
   name: { en: Fruit curd dessert, ru: Творожок фруктовый }
-  aliases: { en: [], ru: [творожок, творожный десерт] }
+  aliases:
+    {
+      en: [],
+      ru:
+        [
+          творожок,
+          творожный десерт,
+          творожок с черникой,
+          творожок с клубникой,
+          творожок с вишней,
+          творожок с персиком,
+        ],
+    }
   per100: { kcal: 110, proteinGrams: 7, fatGrams: 3.6, carbsGrams: 12.8 }
   source: 'Open Food Facts, curd dessert: median of 24 products sold in Russia'
   portions: { pack: 120, spoon: 25 }
@@ -587,7 +648,20 @@
   popularity: 46
 - id: curd-bar-glazed
   name: { en: Glazed curd bar, ru: Сырок глазированный }
-  aliases: { en: [syrok], ru: [сырок, творожный сырок] }
+  aliases:
+    {
+      en: [syrok],
+      ru:
+        [
+          сырок,
+          творожный сырок,
+          сырок с варёной сгущёнкой,
+          сырок со сгущёнкой,
+          сырок ванильный,
+          сырок в шоколаде,
+          сырок ростагроэкспорт,
+        ],
+    }
   per100: { kcal: 390, proteinGrams: 8.1, fatGrams: 25.5, carbsGrams: 33.5 }
   source: 'Open Food Facts, glazed curd bar: median of 59 products sold in Russia'
   portions: { piece: 40 }
@@ -596,7 +670,7 @@
   popularity: 60
 - id: cottage-cheese
   name: { en: Cottage cheese, ru: Творог зернёный }
-  aliases: { en: [], ru: [зернистый творог] }
+  aliases: { en: [], ru: [зернистый творог, зернёнка, творог в сливках] }
   usda: '01012'
   portions: { serving: 113, cup: 210, spoon: 14 }
   art: bowl
@@ -628,7 +702,11 @@
   popularity: 20
 - id: yogurt-plain
   name: { en: 'Yogurt, plain', ru: Йогурт натуральный }
-  aliases: { en: [yogurt, yoghurt, natural yogurt, dahi, curd], ru: [йогурт, йогурт без добавок] }
+  aliases:
+    {
+      en: [yogurt, yoghurt, natural yogurt, dahi, curd, yeo valley],
+      ru: [йогурт, йогурт без добавок, биойогурт, термостатный йогурт],
+    }
   usda: '01116'
   portions: { serving: 150, cup: 245, spoon: 15 }
   art: bowl
@@ -674,8 +752,32 @@
           yogurt with fruit,
           danonino,
           petits filous,
+          yoplait,
+          yoplait yogurt,
+          raspberry yogurt,
+          blueberry yogurt,
+          cherry yogurt,
+          mango yogurt,
+          noosa yogurt,
+          kids yogurt,
+          onken,
+          dannon yogurt,
+          epigamia,
         ],
-      ru: [клубничный йогурт, сладкий йогурт],
+      ru:
+        [
+          клубничный йогурт,
+          сладкий йогурт,
+          йогурт с персиком,
+          йогурт с клубникой,
+          йогурт с вишней,
+          йогурт с черникой,
+          йогурт со злаками,
+          йогурт черничный,
+          йогурт персиковый,
+          йогурт вишнёвый,
+          йогурт слобода,
+        ],
     }
   usda: '01121'
   portions: { serving: 125, cup: 245, spoon: 15 }
@@ -692,7 +794,21 @@
   popularity: 22
 - id: yogurt-greek
   name: { en: Greek yogurt, ru: Йогурт греческий }
-  aliases: { en: [greek yoghurt, low-fat greek yogurt, greek yogurt 2%, strained yogurt], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          greek yoghurt,
+          low-fat greek yogurt,
+          greek yogurt 2%,
+          strained yogurt,
+          fage,
+          fage 2%,
+          fage total,
+          fage yogurt,
+        ],
+      ru: [],
+    }
   usda: '01287'
   portions: { serving: 170, cup: 245, spoon: 18 }
   art: bowl
@@ -700,7 +816,8 @@
   popularity: 88
 - id: yogurt-greek-nonfat
   name: { en: 'Greek yogurt, fat-free', ru: Йогурт греческий обезжиренный }
-  aliases: { en: [nonfat greek yogurt, greek yogurt 0%], ru: [] }
+  aliases:
+    { en: [nonfat greek yogurt, greek yogurt 0%, fage 0%, fage total 0%, fat free greek yogurt], ru: [] }
   usda: '01256'
   portions: { serving: 170, cup: 245, spoon: 18 }
   art: bowl
@@ -708,7 +825,7 @@
   popularity: 72
 - id: yogurt-greek-whole
   name: { en: 'Greek yogurt, whole milk', ru: Йогурт греческий 5% }
-  aliases: { en: [full-fat greek yogurt], ru: [] }
+  aliases: { en: [full-fat greek yogurt, fage 5%], ru: [] }
   usda: '01293'
   portions: { serving: 170, cup: 245, spoon: 18 }
   art: bowl
@@ -732,7 +849,7 @@
   popularity: 38
 - id: skyr
   name: { en: Skyr, ru: Скир }
-  aliases: { en: [icelandic yogurt], ru: [исландский йогурт] }
+  aliases: { en: [icelandic yogurt, siggi's, siggi's yogurt, arla skyr], ru: [исландский йогурт] }
   per100:
     { kcal: 59, proteinGrams: 8.2, fatGrams: 1.5, carbsGrams: 3.5, sugarGrams: 3.5, sodiumMilligrams: 32 }
   source: USDA FoodData Central 2756578
@@ -742,7 +859,7 @@
   popularity: 42
 - id: yogurt-soy
   name: { en: Soy yogurt, ru: Йогурт соевый }
-  aliases: { en: [soya yoghurt, dairy-free yogurt], ru: [растительный йогурт] }
+  aliases: { en: [soya yoghurt, dairy-free yogurt, alpro yogurt, vegan yogurt], ru: [растительный йогурт] }
   usda: '43476'
   portions: { serving: 150, cup: 245, spoon: 15 }
   art: bowl

@@ -1,6 +1,6 @@
 - id: bacon
   name: { en: 'Bacon, fried', ru: Бекон жареный }
-  aliases: { en: [bacon, streaky bacon, rasher], ru: [бекон] }
+  aliases: { en: [bacon, streaky bacon, rasher, maple bacon, smoked bacon], ru: [бекон] }
   usda: '10862'
   portions: { slice: 11.5 }
   art: bacon
@@ -8,7 +8,7 @@
   popularity: 78
 - id: bacon-raw
   name: { en: 'Bacon, raw', ru: Бекон сырой }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [бекон сырокопчёный] }
   usda: '10123'
   portions: { slice: 28 }
   art: bacon
@@ -16,7 +16,8 @@
   popularity: 32
 - id: back-bacon
   name: { en: 'Back bacon, fried', ru: Бекон постный жареный }
-  aliases: { en: [back bacon, canadian bacon], ru: [бекон постный] }
+  aliases:
+    { en: [back bacon, canadian bacon, bacon medallion, peameal bacon, short cut bacon], ru: [бекон постный] }
   usda: '10998'
   portions: { slice: 14 }
   art: bacon
@@ -24,7 +25,7 @@
   popularity: 26
 - id: turkey-bacon
   name: { en: Turkey bacon, ru: Бекон из индейки }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [turkey rasher], ru: [] }
   usda: '07973'
   portions: { slice: 8 }
   art: bacon
@@ -40,7 +41,8 @@
   popularity: 76
 - id: ham-lean
   name: { en: 'Ham, lean', ru: Ветчина нежирная }
-  aliases: { en: [deli ham], ru: [] }
+  aliases:
+    { en: [deli ham, wafer thin ham, black forest ham, cold cuts, lunch meat, deli meat, cooked ham], ru: [] }
   usda: '07028'
   portions: { slice: 20, serving: 50 }
   art: bacon
@@ -48,7 +50,7 @@
   popularity: 42
 - id: ham-honey
   name: { en: Honey ham, ru: Ветчина медовая }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [honey baked ham, spiral ham, glazed ham], ru: [] }
   usda: '07938'
   portions: { slice: 20, serving: 50 }
   art: bacon
@@ -56,7 +58,7 @@
   popularity: 20
 - id: ham-roasted
   name: { en: 'Ham, roasted', ru: Окорок запечённый }
-  aliases: { en: [gammon], ru: [окорок] }
+  aliases: { en: [gammon, roast ham], ru: [окорок] }
   usda: '10136'
   portions: { serving: 85, slice: 30 }
   art: bacon
@@ -65,7 +67,10 @@
 - id: prosciutto
   name: { en: Prosciutto, ru: Прошутто }
   aliases:
-    { en: [parma ham, prosciutto crudo, raw ham, raw cured ham, dry-cured ham], ru: [сыровяленая ветчина] }
+    {
+      en: [parma ham, prosciutto crudo, raw ham, raw cured ham, dry-cured ham],
+      ru: [сыровяленая ветчина, кумпяк],
+    }
   per100:
     {
       kcal: 248,
@@ -91,7 +96,8 @@
   popularity: 38
 - id: turkey-deli
   name: { en: Deli turkey, ru: Индейка в нарезке }
-  aliases: { en: [sliced turkey, turkey lunch meat], ru: [] }
+  aliases:
+    { en: [sliced turkey, turkey lunch meat, turkey slices], ru: [буженина из индейки, пастрома из индейки] }
   usda: '07081'
   portions: { slice: 16, serving: 56 }
   art: bacon
@@ -99,7 +105,7 @@
   popularity: 52
 - id: chicken-deli
   name: { en: Deli chicken, ru: Ветчина куриная }
-  aliases: { en: [sliced chicken], ru: [куриная нарезка] }
+  aliases: { en: [sliced chicken, chicken slices], ru: [куриная нарезка, пастрома куриная] }
   usda: '07961'
   portions: { slice: 12, serving: 56 }
   art: bacon
@@ -157,7 +163,7 @@
   popularity: 32
 - id: pork-belly-smoked
   name: { en: Smoked pork belly, ru: Грудинка варёно-копчёная }
-  aliases: { en: [], ru: [грудинка] }
+  aliases: { en: [], ru: [грудинка, подчеревок, шейка копчёная, копчёная грудинка, грудинка сырокопчёная] }
   per100: { kcal: 447, proteinGrams: 9.5, fatGrams: 45, carbsGrams: 1 }
   source: 'Open Food Facts, cured pork belly: median of 2 products sold in Russia'
   portions: { slice: 20, serving: 50 }
@@ -166,7 +172,11 @@
   popularity: 28
 - id: salo
   name: { en: Salo, ru: Сало }
-  aliases: { en: [salt pork, cured pork fat], ru: [шпик, сальце] }
+  aliases:
+    {
+      en: [salt pork, cured pork fat],
+      ru: [шпик, сальце, шпиг, сало копчёное, сало солёное, сало с чесноком, шмат сала],
+    }
   usda: '10165'
   portions: { slice: 10, serving: 30 }
   art: bacon
@@ -174,7 +184,7 @@
   popularity: 46
 - id: tushonka-beef
   name: { en: Canned stewed beef, ru: Тушёнка говяжья }
-  aliases: { en: [tushonka], ru: [тушёнка] }
+  aliases: { en: [tushonka], ru: [тушёнка, тушняк] }
   usda: '13166'
   portions: { serving: 100, can: 325 }
   art: cannedFood
@@ -199,7 +209,7 @@
   popularity: 14
 - id: liver-pate
   name: { en: Liver pâté, ru: Паштет печёночный }
-  aliases: { en: [pate], ru: [паштет] }
+  aliases: { en: [pate, brussels pate, ardennes pate], ru: [паштет] }
   usda: '07055'
   portions: { spoon: 13, serving: 30 }
   art: cannedFood
@@ -223,7 +233,7 @@
   popularity: 6
 - id: headcheese
   name: { en: Head cheese, ru: Зельц }
-  aliases: { en: [brawn], ru: [] }
+  aliases: { en: [brawn], ru: [сальтисон] }
   usda: '07034'
   portions: { slice: 28 }
   art: bacon
@@ -231,7 +241,25 @@
   popularity: 8
 - id: sausage-doktorskaya
   name: { en: Doktorskaya sausage, ru: Колбаса докторская }
-  aliases: { en: [doctor's sausage, kolbasa], ru: [колбаса, варёная колбаса, колбаска] }
+  aliases:
+    {
+      en: [doctor's sausage, kolbasa],
+      ru:
+        [
+          колбаса,
+          варёная колбаса,
+          колбаска,
+          докторская,
+          молочная колбаса,
+          русская колбаса,
+          чайная колбаса,
+          колбасень,
+          колбасятина,
+          колбаса вязанка,
+          колбаса папа может,
+          останкинская колбаса,
+        ],
+    }
   per100: { kcal: 228, proteinGrams: 12, fatGrams: 20, carbsGrams: 1 }
   source: 'Open Food Facts, Doktorskaya sausage: median of 7 products sold in Russia'
   portions: { slice: 25, serving: 50 }
@@ -240,7 +268,7 @@
   popularity: 76
 - id: bologna
   name: { en: Bologna, ru: Колбаса болонская }
-  aliases: { en: [baloney], ru: [] }
+  aliases: { en: [baloney, polony, haslet, luncheon sausage], ru: [] }
   usda: '07008'
   portions: { slice: 28 }
   art: hotDog
@@ -256,7 +284,7 @@
   popularity: 14
 - id: mortadella
   name: { en: Mortadella, ru: Мортаделла }
-  aliases: { en: [mortadella sausage], ru: [колбаса любительская] }
+  aliases: { en: [mortadella sausage], ru: [колбаса любительская, любительская] }
   usda: '07050'
   portions: { slice: 15 }
   art: hotDog
@@ -264,7 +292,8 @@
   popularity: 18
 - id: servelat
   name: { en: Cervelat, ru: Сервелат }
-  aliases: { en: [servelat, summer sausage], ru: [варёно-копчёная колбаса] }
+  aliases:
+    { en: [servelat, summer sausage], ru: [варёно-копчёная колбаса, сервелат финский, московская колбаса] }
   per100: { kcal: 260, proteinGrams: 13, fatGrams: 22, carbsGrams: 2 }
   source: 'Open Food Facts, cervelat: median of 19 products sold in Russia'
   portions: { slice: 10, serving: 30 }
@@ -281,7 +310,11 @@
   popularity: 54
 - id: sausage-dry-cured
   name: { en: Dry-cured sausage, ru: Колбаса сырокопчёная }
-  aliases: { en: [lukanka, lukanka salami, sudzhuk], ru: [сыровяленая колбаса, луканка] }
+  aliases:
+    {
+      en: [lukanka, lukanka salami, sudzhuk],
+      ru: [сыровяленая колбаса, луканка, сырокопчёная, брауншвейгская, брауншвейгская колбаса],
+    }
   per100: { kcal: 416, proteinGrams: 22.5, fatGrams: 34, carbsGrams: 0.5 }
   source: 'Open Food Facts, dry-cured sausage: median of 12 products sold in Russia'
   portions: { slice: 6, serving: 30 }
@@ -290,7 +323,11 @@
   popularity: 48
 - id: sausage-smoked
   name: { en: Smoked sausage, ru: Колбаса копчёная }
-  aliases: { en: [], ru: [полукопчёная колбаса] }
+  aliases:
+    {
+      en: [andouille, andouille sausage, kransky, hot link],
+      ru: [полукопчёная колбаса, одесская колбаса, таллинская колбаса, полукопчёная],
+    }
   usda: '07075'
   portions: { slice: 12, piece: 68 }
   art: hotDog
@@ -298,7 +335,7 @@
   popularity: 50
 - id: kielbasa
   name: { en: Kielbasa, ru: Колбаса краковская }
-  aliases: { en: [polish sausage], ru: [] }
+  aliases: { en: [polish sausage], ru: [краковская] }
   usda: '07970'
   portions: { serving: 85, slice: 12 }
   art: hotDog
@@ -322,7 +359,7 @@
   popularity: 30
 - id: liverwurst
   name: { en: Liverwurst, ru: Колбаса ливерная }
-  aliases: { en: [liver sausage], ru: [ливерка] }
+  aliases: { en: [liver sausage], ru: [ливерка, ливерная] }
   usda: '07041'
   portions: { slice: 18 }
   art: hotDog
@@ -330,7 +367,7 @@
   popularity: 16
 - id: blood-sausage
   name: { en: Black pudding, ru: Колбаса кровяная }
-  aliases: { en: [blood sausage, morcilla], ru: [кровянка] }
+  aliases: { en: [blood sausage, morcilla], ru: [кровянка, кровяная] }
   usda: '07005'
   portions: { slice: 25 }
   art: hotDog
@@ -338,7 +375,11 @@
   popularity: 12
 - id: sosiski
   name: { en: Milk sausages, ru: Сосиски молочные }
-  aliases: { en: [sosiski], ru: [сосиски, сосиска, сосисочка] }
+  aliases:
+    {
+      en: [sosiski],
+      ru: [сосиски, сосиска, сосисочка, сливочные сосиски, сосисоны, сосиски вязанка, сосиски варёные],
+    }
   per100: { kcal: 211, proteinGrams: 10, fatGrams: 18, carbsGrams: 3 }
   source: 'Open Food Facts, milk sausage: median of 11 products sold in Russia'
   portions: { piece: 50 }
@@ -347,7 +388,7 @@
   popularity: 76
 - id: sardelki
   name: { en: Sardelki, ru: Сардельки }
-  aliases: { en: [thick frankfurter], ru: [] }
+  aliases: { en: [thick frankfurter], ru: [сарделина] }
   per100: { kcal: 220, proteinGrams: 11, fatGrams: 18.1, carbsGrams: 2 }
   source: 'Open Food Facts, sardelki: median of 14 products sold in Russia'
   portions: { piece: 100 }
@@ -356,7 +397,7 @@
   popularity: 44
 - id: frankfurter
   name: { en: Frankfurter, ru: Сосиски венские }
-  aliases: { en: [wiener, hot dog sausage], ru: [] }
+  aliases: { en: [wiener, hot dog sausage], ru: [баварские сосиски] }
   usda: '07950'
   portions: { piece: 52 }
   art: hotDog
@@ -388,7 +429,23 @@
   popularity: 26
 - id: sausage-pork
   name: { en: 'Pork sausage, fried', ru: Колбаски свиные жареные }
-  aliases: { en: [pork sausage, sausage, banger, breakfast sausage, wurst], ru: [колбаски свиные, купаты] }
+  aliases:
+    {
+      en:
+        [
+          pork sausage,
+          sausage,
+          banger,
+          breakfast sausage,
+          wurst,
+          cumberland sausage,
+          lincolnshire sausage,
+          richmond sausage,
+          irish sausage,
+          snags,
+        ],
+      ru: [колбаски свиные, купаты, колбаски гриль, жареная колбаска, домашняя колбаса, колбаски для жарки],
+    }
   usda: '07064'
   portions: { piece: 48 }
   art: hotDog
@@ -420,7 +477,8 @@
   popularity: 28
 - id: sausage-chicken
   name: { en: 'Chicken sausage, cooked', ru: Колбаски куриные жареные }
-  aliases: { en: [chicken sausage], ru: [колбаски куриные] }
+  aliases:
+    { en: [chicken sausage, chicken apple sausage, heck sausage, chicken chipolata], ru: [колбаски куриные] }
   usda: '07923'
   portions: { piece: 84 }
   art: hotDog
@@ -436,7 +494,7 @@
   popularity: 24
 - id: bratwurst
   name: { en: Bratwurst, ru: Колбаски баварские }
-  aliases: { en: [brat], ru: [братвурст] }
+  aliases: { en: [brat, currywurst], ru: [братвурст] }
   usda: '07013'
   portions: { piece: 85 }
   art: hotDog
@@ -452,7 +510,7 @@
   popularity: 14
 - id: sausage-hunter
   name: { en: Hunter's sausages, ru: Колбаски охотничьи }
-  aliases: { en: [kabanos], ru: [] }
+  aliases: { en: [kabanos], ru: [охотничья колбаска, охотничьи сосиски] }
   per100: { kcal: 462, proteinGrams: 15, fatGrams: 42.5, carbsGrams: 0 }
   source: "Open Food Facts, hunter's sausage: median of 4 products sold in Russia"
   portions: { piece: 35 }

@@ -1,7 +1,8 @@
 - id: raisins
   name: { en: Raisins, ru: Изюм }
+  aliases: { en: [], ru: [изюминка] }
   usda: '09298'
-  portions: { handful: 30, spoon: 10, cup: 145 }
+  portions: { handful: 30, pack: 28, spoon: 10, cup: 145 }
   art: grapes
   diet: vegan
   popularity: 68
@@ -26,7 +27,7 @@
 
 - id: dried-apricots
   name: { en: Dried apricots, ru: Курага }
-  aliases: { en: [], ru: [урюк, сушёные абрикосы] }
+  aliases: { en: [], ru: [урюк, сушёные абрикосы, куражина] }
   usda: '09032'
   portions: { handful: 35, piece: 7, cup: 130 }
   art: peach
@@ -35,7 +36,7 @@
 
 - id: prunes
   name: { en: Prunes, ru: Чернослив }
-  aliases: { en: [dried plums], ru: [сушёная слива] }
+  aliases: { en: [dried plums], ru: [сушёная слива, черносливина] }
   usda: '09291'
   portions: { handful: 40, piece: 10, cup: 174 }
   art: grapes

@@ -3,7 +3,20 @@
   aliases:
     {
       en: [still water, tap water, drinking water, bottled water, spring water],
-      ru: [водичка, питьевая вода],
+      ru:
+        [
+          водичка,
+          питьевая вода,
+          архыз,
+          бонаква,
+          бон аква,
+          аква минерале,
+          святой источник,
+          моршинская,
+          шишкин лес,
+          кипяток,
+          водица,
+        ],
     }
   usda: '14411'
   portions: { glass: 250, bottle: 500, cup: 240 }
@@ -13,7 +26,40 @@
   popularity: 92
 - id: water-sparkling
   name: { en: Sparkling water, ru: Вода газированная }
-  aliases: { en: [soda water, club soda, seltzer, mineral water], ru: [минералка, минеральная вода] }
+  aliases:
+    {
+      en:
+        [
+          soda water,
+          club soda,
+          seltzer,
+          mineral water,
+          la croix,
+          lacroix,
+          san pellegrino,
+          perrier,
+          topo chico,
+          bubly,
+          spindrift,
+          fizzy water,
+        ],
+      ru:
+        [
+          минералка,
+          минеральная вода,
+          боржоми,
+          ессентуки,
+          нарзан,
+          рычал-су,
+          джермук,
+          набеглави,
+          донат магний,
+          сарыагаш,
+          миргородская,
+          содовая вода,
+          минеральная,
+        ],
+    }
   usda: '14121'
   portions: { glass: 250, bottle: 500, cup: 240 }
   liquid: true
@@ -22,7 +68,7 @@
   popularity: 56
 - id: water-flavored
   name: { en: 'Flavored water, sugar-free', ru: Вода со вкусом без сахара }
-  aliases: { en: [flavored water, flavoured water], ru: [] }
+  aliases: { en: [flavored water, flavoured water, sparkling ice, hint water], ru: [] }
   usda: '14604'
   portions: { glass: 250, bottle: 500, cup: 240 }
   liquid: true
@@ -40,7 +86,7 @@
   popularity: 8
 - id: coconut-water
   name: { en: Coconut water, ru: Кокосовая вода }
-  aliases: { en: [coconut juice], ru: [] }
+  aliases: { en: [coconut juice, tender coconut, nariyal pani], ru: [] }
   usda: '14090'
   portions: { glass: 250, bottle: 330 }
   liquid: true
@@ -49,7 +95,39 @@
   popularity: 32
 - id: tea-black
   name: { en: 'Tea, black', ru: Чай чёрный }
-  aliases: { en: [tea, unsweetened tea, earl grey, tea leaves], ru: [чай, чаёк, чай без сахара] }
+  aliases:
+    {
+      en:
+        [
+          tea,
+          unsweetened tea,
+          earl grey,
+          tea leaves,
+          english breakfast tea,
+          yorkshire tea,
+          pg tips,
+          barry's tea,
+          darjeeling,
+          assam tea,
+        ],
+      ru:
+        [
+          чай,
+          чаёк,
+          чай без сахара,
+          чаёчек,
+          чай с бергамотом,
+          эрл грей,
+          пуэр,
+          чай пуэр,
+          чифир,
+          чай гринфилд,
+          чай ахмад,
+          чай липтон,
+          чай с чабрецом,
+          чай из пакетика,
+        ],
+    }
   usda: '14355'
   portions: { cup: 250, glass: 200 }
   liquid: true
@@ -58,7 +136,7 @@
   popularity: 95
 - id: tea-green
   name: { en: 'Tea, green', ru: Чай зелёный }
-  aliases: { en: [jasmine tea], ru: [] }
+  aliases: { en: [jasmine tea, hojicha, sencha], ru: [жасминовый чай, чай с жасмином, сенча] }
   usda: '14278'
   portions: { cup: 250, glass: 200 }
   liquid: true
@@ -79,8 +157,23 @@
           fever grass tea,
           bush tea,
           peppermint tea,
+          fruit tea,
+          redbush tea,
+          sleepytime tea,
+          lemon and ginger tea,
         ],
-      ru: [мятный чай, иван-чай, ройбуш],
+      ru:
+        [
+          мятный чай,
+          иван-чай,
+          ройбуш,
+          чай с мятой,
+          фруктовый чай,
+          ягодный чай,
+          липовый чай,
+          гречишный чай,
+          анчан,
+        ],
     }
   usda: '14381'
   portions: { cup: 250, glass: 200 }
@@ -99,7 +192,7 @@
   popularity: 32
 - id: tea-oolong
   name: { en: 'Tea, oolong', ru: Чай улун }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [молочный улун] }
   usda: '14185'
   portions: { cup: 250, glass: 200 }
   liquid: true
@@ -108,7 +201,7 @@
   popularity: 20
 - id: tea-hibiscus
   name: { en: 'Tea, hibiscus', ru: Каркаде }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [чай каркаде] }
   usda: '14649'
   portions: { cup: 250, glass: 200 }
   liquid: true
@@ -117,7 +210,12 @@
   popularity: 18
 - id: iced-tea
   name: { en: 'Iced tea, sweetened', ru: Чай холодный сладкий }
-  aliases: { en: [iced tea, ice tea], ru: [айс ти] }
+  aliases:
+    {
+      en:
+        [iced tea, ice tea, snapple, arizona iced tea, arizona tea, peach iced tea, lipton iced tea, nestea],
+      ru: [айс ти, липтон, липтон холодный чай, нестиа, фьюз ти, холодный чай],
+    }
   usda: '14199'
   portions: { bottle: 500, glass: 250 }
   liquid: true
@@ -137,8 +235,37 @@
   name: { en: 'Coffee, black', ru: Кофе чёрный }
   aliases:
     {
-      en: [coffee, filter coffee, brewed coffee, cold brew, boiled coffee, coffee beans, turkish coffee],
-      ru: [кофе, кофеёк, кофе без сахара],
+      en:
+        [
+          coffee,
+          filter coffee,
+          brewed coffee,
+          cold brew,
+          boiled coffee,
+          coffee beans,
+          turkish coffee,
+          drip coffee,
+          pour over,
+          nitro cold brew,
+          french press coffee,
+          black iced coffee,
+          keurig coffee,
+        ],
+      ru:
+        [
+          кофе,
+          кофеёк,
+          кофе без сахара,
+          фильтр-кофе,
+          колд брю,
+          кофе по-восточному,
+          кофе в турке,
+          кофе по-турецки,
+          заварной кофе,
+          кофе из кофемашины,
+          кофе с собой,
+          кофейка,
+        ],
     }
   usda: '14209'
   portions: { cup: 240 }
@@ -148,7 +275,7 @@
   popularity: 98
 - id: espresso
   name: { en: Espresso, ru: Эспрессо }
-  aliases: { en: [espresso coffee], ru: [экспрессо] }
+  aliases: { en: [espresso coffee, ristretto, short black], ru: [экспрессо, ристретто] }
   usda: '14210'
   portions: { shot: 30, cup: 60 }
   liquid: true
@@ -166,7 +293,7 @@
   liquid: true
 - id: coffee-instant
   name: { en: 'Coffee, instant', ru: Кофе растворимый }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [nescafe], ru: [нескафе, якобс, кофе нескафе, кофе якобс] }
   usda: '14215'
   portions: { cup: 240 }
   liquid: true
@@ -183,7 +310,7 @@
   popularity: 16
 - id: coffee-decaf
   name: { en: 'Coffee, decaf', ru: Кофе без кофеина }
-  aliases: { en: [decaffeinated coffee], ru: [декаф] }
+  aliases: { en: [decaffeinated coffee, decaf], ru: [декаф] }
   usda: '14201'
   portions: { cup: 240 }
   liquid: true
@@ -192,7 +319,7 @@
   popularity: 28
 - id: coffee-iced
   name: { en: 'Iced coffee, sweetened', ru: Кофе холодный с молоком }
-  aliases: { en: [iced coffee, frappuccino], ru: [айс кофе, фраппе] }
+  aliases: { en: [iced coffee], ru: [айс кофе, фраппе, фраппучино] }
   usda: '14179'
   portions: { cup: 262, bottle: 280 }
   liquid: true
@@ -210,7 +337,7 @@
   popularity: 32
 - id: barley-coffee
   name: { en: Barley coffee, ru: Ячменный напиток }
-  aliases: { en: [grain coffee], ru: [] }
+  aliases: { en: [grain coffee], ru: [кофейный напиток] }
   usda: '14237'
   portions: { cup: 240 }
   liquid: true
@@ -229,7 +356,7 @@
           drinking chocolate,
           prepared drinking chocolate powder,
         ],
-      ru: [какао, горячий шоколад],
+      ru: [какао, горячий шоколад, какаушка, какао несквик],
     }
   usda: '01105'
   portions: { cup: 250 }
@@ -239,7 +366,7 @@
   liquid: true
 - id: hot-chocolate-instant
   name: { en: 'Hot chocolate, instant', ru: Какао растворимое на воде }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [swiss miss, options hot chocolate], ru: [] }
   usda: '14194'
   portions: { cup: 206 }
   liquid: true
@@ -269,7 +396,7 @@
   popularity: 14
 - id: orange-juice
   name: { en: Orange juice, ru: Сок апельсиновый }
-  aliases: { en: [juice, oj], ru: [] }
+  aliases: { en: [juice, oj, tropicana, minute maid], ru: [апельсиновый сок с мякотью] }
   usda: '09209'
   portions: { glass: 250, cup: 248, pack: 200 }
   liquid: true
@@ -287,7 +414,21 @@
   popularity: 44
 - id: apple-juice
   name: { en: Apple juice, ru: Сок яблочный }
-  aliases: { en: [], ru: [сок] }
+  aliases:
+    {
+      en: [appletiser, martinelli's, apple cider, cloudy apple juice],
+      ru:
+        [
+          сок,
+          сочок,
+          сок добрый,
+          сок рич,
+          сок фруктовый сад,
+          сок сады придонья,
+          яблочный фреш,
+          сок с трубочкой,
+        ],
+    }
   usda: '09016'
   portions: { glass: 250, cup: 248, pack: 200 }
   liquid: true
@@ -313,7 +454,7 @@
   popularity: 30
 - id: grapefruit-juice
   name: { en: Grapefruit juice, ru: Сок грейпфрутовый }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [грейпфрутовый фреш] }
   usda: '09404'
   portions: { glass: 250, cup: 248, pack: 200 }
   liquid: true
@@ -349,7 +490,7 @@
   popularity: 50
 - id: carrot-juice
   name: { en: Carrot juice, ru: Сок морковный }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [морковный фреш] }
   usda: '11655'
   portions: { glass: 250, cup: 248, pack: 200 }
   liquid: true
@@ -358,7 +499,7 @@
   popularity: 22
 - id: vegetable-juice
   name: { en: Vegetable juice, ru: Сок овощной }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [v8, v8 juice, beetroot juice], ru: [сок сельдерея] }
   usda: '11578'
   portions: { glass: 250, cup: 248, pack: 200 }
   liquid: true
@@ -403,7 +544,11 @@
   popularity: 12
 - id: fruit-juice
   name: { en: Fruit juice, ru: Сок фруктовый }
-  aliases: { en: [mixed fruit juice, multivitamin juice], ru: [сок мультифрукт] }
+  aliases:
+    {
+      en: [mixed fruit juice, multivitamin juice, orange and mango juice, tropical juice, mosambi juice],
+      ru: [сок мультифрукт, сок мультивитамин],
+    }
   per100:
     {
       kcal: 50,
@@ -449,7 +594,7 @@
   popularity: 14
 - id: mango-nectar
   name: { en: Mango nectar, ru: Нектар манго }
-  aliases: { en: [mango juice], ru: [сок манго] }
+  aliases: { en: [mango juice, frooti, maaza], ru: [сок манго] }
   usda: '09436'
   portions: { glass: 250, cup: 248, pack: 200 }
   liquid: true
@@ -467,7 +612,11 @@
   popularity: 10
 - id: fruit-punch
   name: { en: Fruit punch, ru: Напиток сокосодержащий }
-  aliases: { en: [juice drink, fruit drink, fruit juice drink], ru: [] }
+  aliases:
+    {
+      en: [juice drink, fruit drink, fruit juice drink, sunny d, hawaiian punch, oasis drink],
+      ru: [палпи, добрый палпи],
+    }
   usda: '14267'
   portions: { glass: 250, cup: 248, pack: 200 }
   liquid: true
@@ -485,7 +634,7 @@
   popularity: 8
 - id: lemonade
   name: { en: Lemonade, ru: Лимонад }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [lemonaid, pink lemonade, cloudy lemonade], ru: [] }
   usda: '14293'
   portions: { glass: 250, bottle: 500 }
   liquid: true
@@ -494,7 +643,38 @@
   popularity: 48
 - id: cola
   name: { en: Cola, ru: Кола }
-  aliases: { en: [coke, coca-cola, pepsi, soda, soft drink], ru: [кока-кола, пепси, газировка] }
+  aliases:
+    {
+      en:
+        [
+          coke,
+          coca-cola,
+          pepsi,
+          soda,
+          soft drink,
+          thums up,
+          cherry coke,
+          vanilla coke,
+          full fat coke,
+          fizzy drink,
+          mexican coke,
+          fountain drink,
+          big gulp,
+        ],
+      ru:
+        [
+          кока-кола,
+          пепси,
+          газировка,
+          добрый кола,
+          газява,
+          эвервесс кола,
+          кул кола,
+          пепси-кола,
+          кола черри,
+          кола ванильная,
+        ],
+    }
   usda: '14148'
   portions: { can: 330, glass: 250, bottle: 500 }
   liquid: true
@@ -503,7 +683,35 @@
   popularity: 76
 - id: cola-diet
   name: { en: Diet cola, ru: Кола без сахара }
-  aliases: { en: [diet coke, coke zero, pepsi max, diet soda], ru: [кола зеро, кола лайт] }
+  aliases:
+    {
+      en:
+        [
+          diet coke,
+          coke zero,
+          pepsi max,
+          diet soda,
+          diet pepsi,
+          pepsi zero,
+          coke no sugar,
+          diet dr pepper,
+          dr pepper zero,
+          cherry coke zero,
+          coca-cola zero,
+          zero sugar coke,
+          coke zero sugar,
+        ],
+      ru:
+        [
+          кола зеро,
+          кола лайт,
+          кока-кола зеро,
+          пепси макс,
+          пепси лайт,
+          добрый кола без сахара,
+          кока-кола без сахара,
+        ],
+    }
   usda: '14416'
   portions: { can: 330, glass: 250, bottle: 500 }
   liquid: true
@@ -512,7 +720,11 @@
   popularity: 66
 - id: lemon-lime-soda
   name: { en: Lemon-lime soda, ru: Газировка лимон-лайм }
-  aliases: { en: [sprite, '7up'], ru: [спрайт] }
+  aliases:
+    {
+      en: [sprite, 7up, limca, sierra mist, seven up, lemon lime and bitters, red lemonade, shloer],
+      ru: [спрайт, севен ап, маунтин дью, фрустайл, добрый лимон-лайм],
+    }
   usda: '14144'
   portions: { can: 330, glass: 250, bottle: 500 }
   liquid: true
@@ -534,8 +746,11 @@
           strawberry soft drink,
           strawberry fanta,
           mirinda strawberry,
+          sunkist,
+          orange crush,
+          jarritos,
         ],
-      ru: [фанта, миринда],
+      ru: [фанта, миринда, добрый апельсин],
     }
   usda: '14150'
   portions: { can: 330, glass: 250, bottle: 500 }
@@ -545,7 +760,7 @@
   popularity: 38
 - id: cream-soda
   name: { en: Cream soda, ru: Крем-сода }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [милкис] }
   usda: '14130'
   portions: { can: 330, glass: 250, bottle: 500 }
   liquid: true
@@ -554,7 +769,7 @@
   popularity: 14
 - id: ginger-ale
   name: { en: Ginger ale, ru: Имбирный эль }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [canada dry], ru: [] }
   usda: '14136'
   portions: { can: 330, glass: 250, bottle: 500 }
   liquid: true
@@ -563,7 +778,7 @@
   popularity: 24
 - id: root-beer
   name: { en: Root beer, ru: Рутбир }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [dandelion and burdock, sarsaparilla], ru: [] }
   usda: '14157'
   portions: { can: 330, glass: 250, bottle: 500 }
   liquid: true
@@ -572,7 +787,7 @@
   popularity: 16
 - id: pepper-soda
   name: { en: Pepper soda, ru: Газировка «Доктор Пеппер» }
-  aliases: { en: [dr pepper], ru: [] }
+  aliases: { en: [dr pepper], ru: [доктор пеппер] }
   usda: '14153'
   portions: { can: 330, glass: 250, bottle: 500 }
   liquid: true
@@ -581,7 +796,7 @@
   popularity: 22
 - id: tonic-water
   name: { en: Tonic water, ru: Тоник }
-  aliases: { en: [tonic], ru: [швепс] }
+  aliases: { en: [tonic], ru: [швепс, эвервесс] }
   usda: '14155'
   portions: { can: 330, glass: 250, bottle: 500 }
   liquid: true
@@ -600,8 +815,20 @@
           soft drink without sugar,
           zero soda,
           sugar-free soft drink,
+          diet lemonade,
+          slimline tonic,
+          diet tonic,
+          diet tonic water,
+          fanta zero,
+          7up free,
+          diet mountain dew,
+          diet sprite,
+          diet irn bru,
+          zevia,
+          fresca,
+          diet ginger ale,
         ],
-      ru: [],
+      ru: [спрайт зеро, фанта зеро, лимонад без сахара, спрайт без сахара],
     }
   usda: '14143'
   portions: { can: 330, glass: 250, bottle: 500 }
@@ -611,7 +838,11 @@
   popularity: 22
 - id: energy-drink
   name: { en: Energy drink, ru: Энергетик }
-  aliases: { en: [red bull], ru: [энергетический напиток, ред булл] }
+  aliases:
+    {
+      en: [red bull, v energy drink, sting energy drink, redbull],
+      ru: [энергетический напиток, ред булл, энергос, редбул, ред бул, редбулл, энергетос],
+    }
   usda: '14154'
   portions: { can: 250 }
   liquid: true
@@ -620,7 +851,27 @@
   popularity: 50
 - id: energy-drink-sugar-free
   name: { en: 'Energy drink, sugar-free', ru: Энергетик без сахара }
-  aliases: { en: [], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          celsius drink,
+          celsius energy drink,
+          alani nu,
+          sugar free red bull,
+          red bull zero,
+          pre workout drink,
+          sugar free redbull,
+        ],
+      ru:
+        [
+          редбулл без сахара,
+          ред булл без сахара,
+          монстр без сахара,
+          адреналин без сахара,
+          энергос без сахара,
+        ],
+    }
   usda: '14061'
   portions: { can: 250 }
   liquid: true
@@ -629,10 +880,11 @@
   popularity: 38
 - id: kvass
   name: { en: Kvass, ru: Квас }
-  aliases: { en: [kvas], ru: [квасок, хлебный квас] }
+  aliases:
+    { en: [kvas], ru: [квасок, хлебный квас, квас очаковский, белый квас, квас домашний, разливной квас] }
   per100: { kcal: 22, proteinGrams: 0, fatGrams: 0, carbsGrams: 4.8 }
   source: 'Open Food Facts, kvass: median of 14 products sold in Russia'
-  portions: { glass: 250, bottle: 500 }
+  portions: { glass: 250, bottle: 500, cup: 300 }
   liquid: true
   art: beer
   diet: vegan
@@ -658,7 +910,21 @@
   popularity: 28
 - id: beer-non-alcoholic
   name: { en: Non-alcoholic beer, ru: Пиво безалкогольное }
-  aliases: { en: [alcohol-free beer], ru: [нулёвка] }
+  aliases:
+    {
+      en:
+        [
+          alcohol-free beer,
+          heineken zero,
+          guinness zero,
+          zero beer,
+          na beer,
+          athletic brewing,
+          lucky saint,
+          beck's blue,
+        ],
+      ru: [нулёвка, балтика нулёвка, безалкоголка],
+    }
   usda: '14305'
   portions: { bottle: 500, can: 330 }
   liquid: true
@@ -667,7 +933,7 @@
   popularity: 28
 - id: soy-milk
   name: { en: Soy milk, ru: Молоко соевое }
-  aliases: { en: [soya milk], ru: [] }
+  aliases: { en: [soya milk], ru: [альпро] }
   usda: '16139'
   portions: { glass: 250, cup: 243, spoon: 15 }
   liquid: true
@@ -685,7 +951,7 @@
   popularity: 34
 - id: almond-milk
   name: { en: 'Almond milk, unsweetened', ru: Молоко миндальное без сахара }
-  aliases: { en: [almond milk], ru: [миндальное молоко] }
+  aliases: { en: [almond milk, almond breeze], ru: [миндальное молоко] }
   usda: '14091'
   portions: { glass: 250, cup: 243, spoon: 15 }
   liquid: true
@@ -703,7 +969,8 @@
   popularity: 30
 - id: oat-milk
   name: { en: Oat milk, ru: Молоко овсяное }
-  aliases: { en: [oat drink], ru: [овсяный напиток] }
+  aliases:
+    { en: [oat drink, oatly, oatly barista, barista oat milk, nemoloko], ru: [овсяный напиток, немолоко] }
   per100:
     {
       kcal: 45,

@@ -2,8 +2,8 @@
   name: { en: 'Egg, boiled', ru: Яйцо варёное }
   aliases:
     {
-      en: [egg, hard-boiled egg, soft-boiled egg],
-      ru: [яйцо, яичко, яйцо вкрутую, яйцо всмятку, яйцо отварное, яйцо куриное],
+      en: [egg, hard-boiled egg, soft-boiled egg, dippy egg, hb egg, googy egg, pickled egg, jammy egg],
+      ru: [яйцо, яичко, яйцо вкрутую, яйцо всмятку, яйцо отварное, яйцо куриное, яйцо в мешочек],
     }
   usda: '01129'
   portions: { piece: 50, slice: 8, spoon: 8.5 }
@@ -20,7 +20,11 @@
   popularity: 72
 - id: egg-fried
   name: { en: 'Egg, fried', ru: Яичница }
-  aliases: { en: [sunny side up], ru: [глазунья, жареное яйцо] }
+  aliases:
+    {
+      en: [sunny side up, over easy egg, eggs over easy, over medium egg],
+      ru: [глазунья, жареное яйцо, яишенка, яишница, яиченка],
+    }
   usda: '01128'
   portions: { piece: 46 }
   art: friedEgg
@@ -44,7 +48,11 @@
   popularity: 52
 - id: egg-white-raw
   name: { en: Egg white, ru: Белок яичный }
-  aliases: { en: [egg without yolk, boiled egg without yolk], ru: [белок, белок яйца, яйцо без желтка] }
+  aliases:
+    {
+      en: [egg without yolk, boiled egg without yolk, liquid egg whites],
+      ru: [белок, белок яйца, яйцо без желтка],
+    }
   usda: '01124'
   portions: { piece: 33, cup: 243 }
   art: egg
@@ -92,7 +100,7 @@
   popularity: 4
 - id: egg-substitute
   name: { en: Liquid egg substitute, ru: Яичная смесь без желтков }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [egg beaters], ru: [] }
   usda: '01226'
   portions: { serving: 60, cup: 240 }
   art: egg

@@ -8,7 +8,7 @@
   popularity: 64
 - id: burger-large
   name: { en: Burger, ru: Бургер }
-  aliases: { en: [beef burger], ru: [бургер с говядиной] }
+  aliases: { en: [beef burger, bison burger, venison burger], ru: [бургер с говядиной, бургер ангус] }
   usda: '21113'
   portions: { piece: 218 }
   art: burger
@@ -16,7 +16,7 @@
   popularity: 72
 - id: cheeseburger
   name: { en: Cheeseburger, ru: Чизбургер }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [чизик] }
   usda: '21090'
   portions: { piece: 127 }
   art: burger
@@ -24,7 +24,7 @@
   popularity: 68
 - id: cheeseburger-double
   name: { en: Double cheeseburger, ru: Чизбургер двойной }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [двойной чиз, дабл чизбургер] }
   usda: '21395'
   portions: { piece: 155 }
   art: burger
@@ -40,7 +40,7 @@
   popularity: 32
 - id: big-mac
   name: { en: Big Mac, ru: Биг Мак }
-  aliases: { en: [], ru: [бигмак] }
+  aliases: { en: [], ru: [бигмак, биг хит, бигхит, биг кинг] }
   usda: '21237'
   portions: { piece: 219 }
   art: burger
@@ -48,7 +48,7 @@
   popularity: 48
 - id: quarter-pounder
   name: { en: Quarter Pounder with cheese, ru: Роял чизбургер }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [бургер гранд, роял] }
   usda: '21235'
   portions: { piece: 199 }
   art: burger
@@ -64,7 +64,8 @@
   popularity: 30
 - id: chicken-burger
   name: { en: Chicken burger, ru: Бургер с курицей }
-  aliases: { en: [mcchicken, crispy chicken sandwich], ru: [чикенбургер] }
+  aliases:
+    { en: [mcchicken, crispy chicken sandwich, mayo chicken, junior chicken], ru: [чикенбургер, цезарь кинг] }
   usda: '21230'
   portions: { piece: 152 }
   art: burger
@@ -88,7 +89,8 @@
   popularity: 24
 - id: egg-muffin-sandwich
   name: { en: Egg and bacon muffin, ru: Маффин с яйцом и беконом }
-  aliases: { en: [egg mcmuffin, breakfast sandwich], ru: [макмаффин] }
+  aliases:
+    { en: [egg mcmuffin, breakfast sandwich, bacon and egg mcmuffin, bacon and egg muffin], ru: [макмаффин] }
   usda: '21021'
   portions: { piece: 126 }
   art: burger
@@ -104,7 +106,7 @@
   popularity: 20
 - id: croissant-sandwich
   name: { en: Ham and egg croissant, ru: Круассан с ветчиной и сыром }
-  aliases: { en: [croissant sandwich], ru: [] }
+  aliases: { en: [croissant sandwich, ham and cheese croissant], ru: [] }
   usda: '21013'
   portions: { piece: 155 }
   art: croissant
@@ -112,7 +114,11 @@
   popularity: 24
 - id: hot-dog
   name: { en: Hot dog, ru: Хот-дог }
-  aliases: { en: [hotdog, frankfurter sandwich, sausage sandwich], ru: [хотдог] }
+  aliases:
+    {
+      en: [hotdog, frankfurter sandwich, sausage sandwich, glizzy, chicago dog, cheese dog, polish dog],
+      ru: [хотдог, датский хот-дог],
+    }
   usda: '21118'
   portions: { piece: 98 }
   art: hotDog
@@ -136,7 +142,26 @@
   popularity: 14
 - id: french-fries
   name: { en: French fries, ru: Картофель фри }
-  aliases: { en: [fries, chip shop chips, deep-fried potatoes, shoestring fries], ru: [картошка фри, фри] }
+  aliases:
+    {
+      en:
+        [
+          fries,
+          deep-fried potatoes,
+          shoestring fries,
+          curly fries,
+          waffle fries,
+          skinny fries,
+          mcdonald's fries,
+          crinkle fries,
+          skin on fries,
+          cajun fries,
+          peri peri fries,
+          truffle fries,
+          frites,
+        ],
+      ru: [картошка фри, фри, кинг фри, фришка, картоха фри],
+    }
   usda: '21138'
   portions: { serving: 117 }
   art: fries
@@ -146,13 +171,13 @@
   name: { en: Hash browns, ru: Хашбраун }
   aliases: { en: [], ru: [] }
   usda: '21026'
-  portions: { piece: 53 }
+  portions: { piece: 53, serving: 120 }
   art: potato
   diet: vegan
   popularity: 36
 - id: onion-rings
   name: { en: Onion rings, ru: Луковые кольца }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [blooming onion, bloomin onion], ru: [] }
   usda: '21130'
   portions: { serving: 117, piece: 10 }
   art: onion
@@ -160,7 +185,7 @@
   popularity: 26
 - id: mozzarella-sticks
   name: { en: Mozzarella sticks, ru: Сырные палочки жареные }
-  aliases: { en: [], ru: [сырные палочки, жареный сыр] }
+  aliases: { en: [mozzarella dippers, fried mozzarella], ru: [сырные палочки, жареный сыр] }
   usda: '36012'
   portions: { piece: 31 }
   art: cheese
@@ -168,7 +193,23 @@
   popularity: 22
 - id: chicken-nuggets
   name: { en: Chicken nuggets, ru: Наггетсы куриные }
-  aliases: { en: [nuggets, mcnuggets], ru: [наггетсы] }
+  aliases:
+    {
+      en:
+        [
+          nuggets,
+          mcnuggets,
+          nuggies,
+          nugs,
+          chicken dippers,
+          dino nuggets,
+          turkey dinosaurs,
+          chick-fil-a nuggets,
+          chicken mcnuggets,
+          chicken bites,
+        ],
+      ru: [наггетсы],
+    }
   usda: '21229'
   portions: { serving: 96, piece: 16 }
   art: poultry
@@ -176,7 +217,22 @@
   popularity: 60
 - id: chicken-tenders
   name: { en: Chicken tenders, ru: Стрипсы куриные }
-  aliases: { en: [chicken strips, chicken fingers, goujons], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          chicken strips,
+          chicken fingers,
+          goujons,
+          chicken selects,
+          tendies,
+          chicken goujons,
+          raising cane's,
+          chicken fries,
+          nashville hot chicken,
+        ],
+      ru: [стрипсы],
+    }
   usda: '21401'
   portions: { piece: 30, serving: 120 }
   art: poultry
@@ -184,7 +240,7 @@
   popularity: 42
 - id: popcorn-chicken
   name: { en: Popcorn chicken, ru: Байтсы куриные }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [байтсы] }
   usda: '21422'
   portions: { serving: 114 }
   art: poultry
@@ -192,7 +248,7 @@
   popularity: 16
 - id: fried-chicken-drumstick
   name: { en: Breaded chicken drumstick, ru: Куриная ножка в панировке }
-  aliases: { en: [kfc chicken, fried chicken drumstick, fried chicken leg], ru: [] }
+  aliases: { en: [kfc chicken, fried chicken drumstick, fried chicken leg], ru: [ножка кфс, ножка ростикс] }
   usda: '21470'
   portions: { piece: 75 }
   art: poultry
@@ -200,7 +256,20 @@
   popularity: 28
 - id: fried-chicken-wing
   name: { en: Breaded chicken wing, ru: Крылышки в панировке }
-  aliases: { en: [hot wings], ru: [острые крылышки] }
+  aliases:
+    {
+      en: [hot wings],
+      ru:
+        [
+          острые крылышки,
+          крылья кфс,
+          крылышки кфс,
+          крылышки kfc,
+          острые крылышки kfc,
+          крылья ростикс,
+          острые крылья,
+        ],
+    }
   usda: '21472'
   portions: { piece: 58 }
   art: poultry
@@ -208,7 +277,21 @@
   popularity: 28
 - id: pizza-cheese
   name: { en: 'Pizza, cheese', ru: Пицца с сыром }
-  aliases: { en: [pizza], ru: [пицца, сырная пицца] }
+  aliases:
+    {
+      en:
+        [
+          pizza,
+          domino's,
+          domino's pizza,
+          pizza hut pizza,
+          papa john's,
+          little caesars,
+          new york slice,
+          cheese and tomato pizza,
+        ],
+      ru: [пицца, сырная пицца, пиццуля, пицца додо],
+    }
   usda: '21299'
   portions: { slice: 107 }
   art: pizza
@@ -216,7 +299,11 @@
   popularity: 84
 - id: pizza-pepperoni
   name: { en: 'Pizza, pepperoni', ru: Пицца пепперони }
-  aliases: { en: [], ru: [пицца с колбасой] }
+  aliases:
+    {
+      en: [pepperoni passion, diavola, diavola pizza, american hot pizza],
+      ru: [пицца с колбасой, пепперони из додо, пицца с салями, пицца диабло],
+    }
   usda: '21302'
   portions: { slice: 111 }
   art: pizza
@@ -224,7 +311,8 @@
   popularity: 68
 - id: pizza-supreme
   name: { en: 'Pizza, meat and vegetable', ru: Пицца с мясом и овощами }
-  aliases: { en: [supreme pizza, pizza with meat], ru: [] }
+  aliases:
+    { en: [supreme pizza, pizza with meat], ru: [пицца четыре сезона, пицца ассорти, пицца деревенская] }
   usda: '21304'
   portions: { slice: 136 }
   art: pizza
@@ -264,7 +352,12 @@
   popularity: 26
 - id: sub-cold-cut
   name: { en: Cold cut sub, ru: Саб с колбасой }
-  aliases: { en: [italian sub, hoagie, sub, footlong], ru: [] }
+  aliases:
+    {
+      en:
+        [italian sub, hoagie, sub, footlong, italian bmt, bmt, spicy italian sub, cold cut combo, muffuletta],
+      ru: [],
+    }
   usda: '21124'
   portions: { piece: 196 }
   art: sandwich
@@ -280,7 +373,8 @@
   popularity: 14
 - id: sub-meatball
   name: { en: Meatball sub, ru: Саб с фрикадельками }
-  aliases: { en: [], ru: [] }
+  aliases:
+    { en: [meatball marinara, meatball marinara sub, subway meatball marinara, meatball sandwich], ru: [] }
   usda: '21158'
   portions: { piece: 209 }
   art: sandwich
@@ -288,9 +382,13 @@
   popularity: 14
 - id: sub-steak
   name: { en: Steak and cheese sub, ru: Саб с говядиной и сыром }
-  aliases: { en: [philly cheesesteak], ru: [чизстейк] }
+  aliases:
+    {
+      en: [philly cheesesteak, cheesesteak, cheese steak, steak and cheese sub, philly cheese steak],
+      ru: [чизстейк],
+    }
   usda: '21160'
-  portions: { piece: 201 }
+  portions: { piece: 290 }
   art: sandwich
   diet: omni
   popularity: 20
@@ -304,7 +402,7 @@
   popularity: 12
 - id: roast-beef-sandwich
   name: { en: Roast beef sandwich, ru: Сэндвич с ростбифом }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [сэндвич с говядиной] }
   usda: '21121'
   portions: { piece: 149 }
   art: sandwich
@@ -312,7 +410,7 @@
   popularity: 20
 - id: wrap-crispy-chicken
   name: { en: Crispy chicken wrap, ru: Ролл с хрустящей курицей }
-  aliases: { en: [], ru: [твистер] }
+  aliases: { en: [snack wrap], ru: [твистер, шефролл, шеф ролл] }
   usda: '21517'
   portions: { piece: 133 }
   art: burrito
@@ -320,7 +418,7 @@
   popularity: 28
 - id: taco-beef
   name: { en: 'Taco, beef', ru: Тако с говядиной }
-  aliases: { en: [taco], ru: [тако] }
+  aliases: { en: [taco, crunchy taco, doritos locos taco, hard shell taco, taco supreme], ru: [тако] }
   usda: '21082'
   portions: { piece: 69 }
   art: taco
@@ -354,7 +452,7 @@
   name: { en: Breakfast burrito, ru: Буррито с яйцом }
   aliases: { en: [], ru: [] }
   usda: '21519'
-  portions: { piece: 109 }
+  portions: { piece: 220 }
   art: burrito
   diet: omni
   popularity: 28
@@ -400,7 +498,7 @@
   popularity: 12
 - id: spring-roll
   name: { en: 'Spring roll, fried', ru: Спринг-ролл жареный }
-  aliases: { en: [spring roll, egg roll, lumpia], ru: [спринг-ролл] }
+  aliases: { en: [spring roll, egg roll, lumpia, chiko roll], ru: [спринг-ролл] }
   usda: '36601'
   portions: { piece: 89 }
   art: takeout
@@ -432,7 +530,7 @@
   popularity: 16
 - id: sundae
   name: { en: 'Sundae, hot fudge', ru: Мороженое с шоколадным топпингом }
-  aliases: { en: [sundae], ru: [] }
+  aliases: { en: [sundae, knickerbocker glory, ice cream sundae], ru: [] }
   usda: '21033'
   portions: { serving: 158 }
   art: softIceCream
@@ -440,7 +538,11 @@
   popularity: 18
 - id: mcflurry
   name: { en: Soft serve with cookie pieces, ru: Мороженое с печеньем }
-  aliases: { en: [mcflurry], ru: [макфлурри] }
+  aliases:
+    {
+      en: [mcflurry, oreo mcflurry, dairy queen blizzard, dq blizzard, oreo blizzard, m&m mcflurry],
+      ru: [макфлурри, айс де люкс],
+    }
   usda: '21413'
   portions: { serving: 200 }
   art: softIceCream

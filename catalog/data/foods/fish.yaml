@@ -2,8 +2,18 @@
   name: { en: 'Salmon, baked', ru: Лосось запечённый }
   aliases:
     {
-      en: [salmon, salmon fillet, grilled salmon, cooked salmon],
-      ru: [лосось, сёмга, красная рыба, стейк из лосося],
+      en:
+        [
+          salmon,
+          salmon fillet,
+          grilled salmon,
+          cooked salmon,
+          blackened salmon,
+          poached salmon,
+          pan fried salmon,
+          rawas,
+        ],
+      ru: [лосось, сёмга, красная рыба, стейк из лосося, шашлык из сёмги, сёмужка, лососина],
     }
   usda: '15237'
   portions: { serving: 150, piece: 170 }
@@ -12,7 +22,7 @@
   popularity: 86
 - id: salmon-raw
   name: { en: 'Salmon, raw', ru: Лосось сырой }
-  aliases: { en: [salmon sashimi], ru: [сырая сёмга, сашими] }
+  aliases: { en: [], ru: [сырая сёмга, сашими] }
   usda: '15236'
   portions: { serving: 150 }
   art: fish
@@ -28,7 +38,7 @@
   popularity: 30
 - id: salmon-smoked
   name: { en: Smoked salmon, ru: Лосось копчёный }
-  aliases: { en: [lox], ru: [копчёная сёмга] }
+  aliases: { en: [lox], ru: [копчёная сёмга, форель копчёная, горбуша копчёная, кета копчёная] }
   usda: '15077'
   portions: { serving: 50, slice: 20 }
   art: fish
@@ -36,7 +46,25 @@
   popularity: 58
 - id: salmon-salted
   name: { en: 'Salmon, lightly salted', ru: Сёмга слабосолёная }
-  aliases: { en: [gravlax], ru: [слабосолёный лосось, слабосолёная форель, солёная красная рыба] }
+  aliases:
+    {
+      en: [gravlax],
+      ru:
+        [
+          слабосолёный лосось,
+          слабосолёная форель,
+          солёная красная рыба,
+          форель слабой соли,
+          сёмга слабой соли,
+          малосольная сёмга,
+          малосольная форель,
+          солёная сёмга,
+          солёная форель,
+          солёная горбуша,
+          брюшки лосося,
+          кета солёная,
+        ],
+    }
   per100: { kcal: 178, proteinGrams: 20.5, fatGrams: 10, carbsGrams: 0 }
   source: 'Open Food Facts, lightly salted salmon and trout: median of 6 products sold in Russia'
   portions: { serving: 50, slice: 15 }
@@ -101,7 +129,7 @@
   popularity: 16
 - id: trout-cooked
   name: { en: 'Trout, baked', ru: Форель запечённая }
-  aliases: { en: [trout], ru: [форель] }
+  aliases: { en: [trout, rainbow trout, steelhead], ru: [форель, голец, стейк форели, стейк из форели] }
   usda: '15241'
   portions: { serving: 150 }
   art: fish
@@ -117,7 +145,21 @@
   popularity: 28
 - id: tuna-canned
   name: { en: 'Tuna, canned in water', ru: Тунец в собственном соку }
-  aliases: { en: [tuna, tinned tuna, canned tuna, canned tuna fish], ru: [тунец, консервированный тунец] }
+  aliases:
+    {
+      en:
+        [
+          tuna,
+          tinned tuna,
+          canned tuna,
+          canned tuna fish,
+          tuna pouch,
+          tuna chunks,
+          tuna in brine,
+          tuna in spring water,
+        ],
+      ru: [тунец, консервированный тунец],
+    }
   usda: '15121'
   portions: { can: 120, serving: 85, spoon: 15 }
   art: cannedFood
@@ -141,7 +183,7 @@
   popularity: 22
 - id: tuna-cooked
   name: { en: 'Tuna steak, grilled', ru: Стейк из тунца }
-  aliases: { en: [tuna steak], ru: [] }
+  aliases: { en: [tuna steak, seared ahi, seared tuna, grilled tuna], ru: [] }
   usda: '15221'
   portions: { piece: 150 }
   art: fish
@@ -149,7 +191,7 @@
   popularity: 36
 - id: tuna-raw
   name: { en: 'Tuna, raw', ru: Тунец сырой }
-  aliases: { en: [ahi], ru: [] }
+  aliases: { en: [ahi, tuna tartare], ru: [] }
   usda: '15127'
   portions: { serving: 100 }
   art: fish
@@ -157,7 +199,7 @@
   popularity: 28
 - id: cod-cooked
   name: { en: 'Cod, baked', ru: Треска запечённая }
-  aliases: { en: [cod], ru: [треска, треска на пару] }
+  aliases: { en: [cod, skate wing, ray wing, cod loin], ru: [треска, треска на пару] }
   usda: '15016'
   portions: { serving: 150, piece: 180 }
   art: fish
@@ -214,8 +256,32 @@
           trevally,
           lapu-lapu,
           bisugo,
+          basa,
+          basa fillet,
+          hoki,
+          flathead,
+          ling fillet,
+          orange roughy,
+          john dory,
+          rockfish,
+          pangasius,
+          swai,
+          gurnard,
         ],
-      ru: [рыба белая, рыба, рыбка, рыбное филе, хек, отварная рыба],
+      ru:
+        [
+          рыба белая,
+          рыба,
+          рыбка,
+          рыбное филе,
+          хек,
+          отварная рыба,
+          путассу,
+          навага,
+          ледяная рыба,
+          морской язык,
+          рыба на пару,
+        ],
     }
   usda: '15133'
   portions: { serving: 150 }
@@ -280,7 +346,7 @@
   popularity: 14
 - id: tilapia-cooked
   name: { en: 'Tilapia, baked', ru: Тилапия запечённая }
-  aliases: { en: [tilapia], ru: [тилапия, телапия] }
+  aliases: { en: [tilapia, tilapia fillet], ru: [тилапия, телапия] }
   usda: '15262'
   portions: { piece: 87, serving: 150 }
   art: fish
@@ -346,10 +412,11 @@
   popularity: 16
 - id: herring-salted
   name: { en: 'Herring, salted', ru: Сельдь солёная }
-  aliases: { en: [herring], ru: [сельдь, селёдка, селёдочка, слабосолёная сельдь] }
+  aliases:
+    { en: [herring], ru: [сельдь, селёдка, селёдочка, слабосолёная сельдь, солёная рыба, хвост селёдки] }
   per100: { kcal: 148, proteinGrams: 14.2, fatGrams: 9.9, carbsGrams: 0 }
   source: 'Open Food Facts, salted herring: median of 4 products sold in Russia'
-  portions: { serving: 80, piece: 15 }
+  portions: { serving: 80, piece: 15, slice: 20 }
   art: fish
   diet: omni
   popularity: 58
@@ -365,7 +432,7 @@
   name: { en: Kippers, ru: Сельдь копчёная }
   aliases: { en: [smoked herring], ru: [] }
   usda: '15042'
-  portions: { piece: 40 }
+  portions: { piece: 100 }
   art: fish
   diet: omni
   popularity: 18
@@ -421,7 +488,7 @@
   popularity: 32
 - id: sprats
   name: { en: Sprats in oil, ru: Шпроты }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [шпротина] }
   per100: { kcal: 336, proteinGrams: 17.5, fatGrams: 30, carbsGrams: 0 }
   source: 'Open Food Facts, sprats in oil: median of 4 products sold in Russia'
   portions: { serving: 50, piece: 10, can: 160 }
@@ -463,7 +530,7 @@
   popularity: 12
 - id: flounder-cooked
   name: { en: 'Flounder, baked', ru: Камбала запечённая }
-  aliases: { en: [flounder, sole, plaice], ru: [камбала] }
+  aliases: { en: [flounder, sole, plaice, lemon sole, dover sole, turbot], ru: [камбала] }
   usda: '15029'
   portions: { serving: 150 }
   art: fish
@@ -479,7 +546,8 @@
   popularity: 12
 - id: sea-bass-cooked
   name: { en: 'Sea bass, baked', ru: Сибас запечённый }
-  aliases: { en: [sea bass, branzino], ru: [сибас] }
+  aliases:
+    { en: [sea bass, branzino, barramundi, barra fillet, barramundi fillet, striped bass], ru: [сибас] }
   usda: '15092'
   portions: { serving: 150 }
   art: fish
@@ -607,7 +675,7 @@
   popularity: 4
 - id: smelt-cooked
   name: { en: 'Smelt, baked', ru: Корюшка запечённая }
-  aliases: { en: [smelt], ru: [корюшка] }
+  aliases: { en: [smelt, whitebait], ru: [корюшка] }
   usda: '15100'
   portions: { serving: 150 }
   art: fish
@@ -615,7 +683,7 @@
   popularity: 12
 - id: mullet-cooked
   name: { en: 'Mullet, baked', ru: Кефаль запечённая }
-  aliases: { en: [mullet], ru: [кефаль] }
+  aliases: { en: [mullet], ru: [кефаль, барабулька] }
   usda: '15056'
   portions: { serving: 150 }
   art: fish
@@ -623,7 +691,7 @@
   popularity: 6
 - id: snapper-cooked
   name: { en: 'Snapper, baked', ru: Луциан запечённый }
-  aliases: { en: [snapper], ru: [луциан] }
+  aliases: { en: [snapper, red snapper], ru: [луциан] }
   usda: '15102'
   portions: { serving: 150 }
   art: fish
@@ -631,7 +699,7 @@
   popularity: 12
 - id: mahi-mahi-cooked
   name: { en: 'Mahi-mahi, baked', ru: Махи-махи запечённая }
-  aliases: { en: [mahi-mahi], ru: [махи-махи] }
+  aliases: { en: [mahi-mahi, mahi], ru: [махи-махи] }
   usda: '15194'
   portions: { serving: 150 }
   art: fish
@@ -647,7 +715,7 @@
   popularity: 10
 - id: sturgeon-cooked
   name: { en: 'Sturgeon, baked', ru: Осётр запечённый }
-  aliases: { en: [sturgeon], ru: [осётр, осетрина] }
+  aliases: { en: [sturgeon], ru: [осётр, осетрина, стерлядь] }
   usda: '15105'
   portions: { serving: 150 }
   art: fish
@@ -671,7 +739,7 @@
   popularity: 14
 - id: fish-sticks
   name: { en: Fish fingers, ru: Рыбные палочки }
-  aliases: { en: [fish sticks, cod fingers, codfish fingers], ru: [] }
+  aliases: { en: [fish sticks, cod fingers, codfish fingers, fish goujons], ru: [рыбные наггетсы] }
   usda: '15027'
   portions: { piece: 28 }
   art: fish
@@ -679,7 +747,22 @@
   popularity: 38
 - id: fish-battered
   name: { en: Fish in batter, ru: Рыба в кляре }
-  aliases: { en: [battered fish, breaded fish, fish and batter, fish fry], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          battered fish,
+          breaded fish,
+          fish and batter,
+          fish fry,
+          battered cod,
+          breaded cod,
+          battered haddock,
+          breaded haddock,
+          crumbed fish,
+        ],
+      ru: [минтай в кляре, треска в кляре, хек в кляре],
+    }
   usda: '36033'
   portions: { piece: 150 }
   art: fish
@@ -687,7 +770,7 @@
   popularity: 36
 - id: caviar
   name: { en: Caviar, ru: Икра красная или чёрная }
-  aliases: { en: [salmon roe, red caviar], ru: [икра, красная икра, чёрная икра] }
+  aliases: { en: [salmon roe, red caviar], ru: [икра, красная икра, чёрная икра, икорка, икра лососевая] }
   usda: '15012'
   portions: { spoon: 16, teaspoon: 6 }
   art: fish
@@ -695,7 +778,7 @@
   popularity: 40
 - id: fish-roe
   name: { en: Fish roe, ru: Икра рыбная }
-  aliases: { en: [], ru: [икра минтая, икра трески] }
+  aliases: { en: [], ru: [икра минтая, икра трески, щучья икра, икра щуки, икра сельди, тобико, масаго] }
   usda: '15072'
   portions: { spoon: 14 }
   art: fish

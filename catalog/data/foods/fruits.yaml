@@ -1,6 +1,23 @@
 - id: apple
   name: { en: Apple, ru: Яблоко }
-  aliases: { en: [red apple], ru: [яблочко, красное яблоко] }
+  aliases:
+    {
+      en:
+        [
+          red apple,
+          gala apple,
+          pink lady,
+          pink lady apple,
+          honeycrisp,
+          honeycrisp apple,
+          fuji apple,
+          braeburn,
+          golden delicious,
+          jazz apple,
+          mcintosh apple,
+        ],
+      ru: [яблочко, красное яблоко, яблоко голден, яблоко гала, яблоко фуджи, мочёные яблоки],
+    }
   usda: '09003'
   portions: { piece: 182, slice: 17, cup: 125 }
   art: apple
@@ -9,7 +26,7 @@
 
 - id: green-apple
   name: { en: Green apple, ru: Яблоко зелёное }
-  aliases: { en: [granny smith], ru: [гренни смит, антоновка] }
+  aliases: { en: [granny smith], ru: [гренни смит, антоновка, семеренко, симиренко, белый налив] }
   usda: '09502'
   portions: { piece: 167, cup: 109 }
   art: greenApple
@@ -54,9 +71,9 @@
 
 - id: orange
   name: { en: Orange, ru: Апельсин }
-  aliases: { en: [navel orange], ru: [апельсинчик] }
+  aliases: { en: [navel orange, blood orange, cara cara], ru: [апельсинчик] }
   usda: '09200'
-  portions: { piece: 131, cup: 180 }
+  portions: { piece: 131, cup: 180, slice: 13 }
   art: orange
   diet: vegan
   popularity: 90
@@ -65,7 +82,7 @@
   name: { en: Tangerine, ru: Мандарин }
   aliases: { en: [mandarin, satsuma], ru: [мандаринка] }
   usda: '09218'
-  portions: { piece: 76, cup: 195 }
+  portions: { piece: 76, cup: 195, slice: 8 }
   art: orange
   diet: vegan
   popularity: 86
@@ -99,9 +116,9 @@
 
 - id: pomelo
   name: { en: Pomelo, ru: Помело }
-  aliases: { en: [pummelo], ru: [памела] }
+  aliases: { en: [pummelo], ru: [памела, свити] }
   usda: '09295'
-  portions: { serving: 150, piece: 609, cup: 190 }
+  portions: { serving: 150, piece: 609, cup: 190, slice: 45 }
   art: orange
   diet: vegan
   popularity: 40
@@ -200,6 +217,7 @@
 
 - id: peach
   name: { en: Peach, ru: Персик }
+  aliases: { en: [donut peach, flat peach], ru: [инжирный персик, плоский персик] }
   usda: '09236'
   portions: { piece: 150, cup: 154 }
   art: peach
@@ -225,6 +243,7 @@
 
 - id: apricot
   name: { en: Apricot, ru: Абрикос }
+  aliases: { en: [], ru: [абрикосина] }
   usda: '09021'
   portions: { piece: 35, cup: 155 }
   art: peach
@@ -242,7 +261,7 @@
 
 - id: plum
   name: { en: Plum, ru: Слива }
-  aliases: { en: [plumcot, pluot], ru: [] }
+  aliases: { en: [plumcot, pluot], ru: [алыча] }
   usda: '09279'
   portions: { piece: 66, cup: 165 }
   art: peach
@@ -251,7 +270,11 @@
 
 - id: grapes
   name: { en: Grapes, ru: Виноград }
-  aliases: { en: [red grapes, green grapes], ru: [кишмиш] }
+  aliases:
+    {
+      en: [red grapes, green grapes, cotton candy grapes, black grapes],
+      ru: [кишмиш, виноградина, виноградинка, кисть винограда],
+    }
   usda: '09132'
   portions: { serving: 150, cup: 151, handful: 80, piece: 5 }
   art: grapes
@@ -269,6 +292,7 @@
 
 - id: mango
   name: { en: Mango, ru: Манго }
+  aliases: { en: [mango chunks], ru: [] }
   usda: '09176'
   portions: { piece: 207, cup: 165 }
   art: mango
@@ -285,7 +309,7 @@
 
 - id: pineapple-canned
   name: { en: 'Pineapple, canned', ru: Ананас консервированный }
-  aliases: { en: [tinned pineapple, pineapple chunks], ru: [] }
+  aliases: { en: [tinned pineapple, pineapple chunks, pineapple ring], ru: [] }
   usda: '09354'
   portions: { slice: 47, cup: 181 }
   art: pineapple
@@ -303,7 +327,7 @@
 
 - id: melon
   name: { en: Melon, ru: Дыня }
-  aliases: { en: [cantaloupe, rockmelon], ru: [канталупа] }
+  aliases: { en: [cantaloupe, rockmelon], ru: [канталупа, колхозница, дыня колхозница] }
   usda: '09181'
   portions: { slice: 102, cup: 160 }
   art: melon
@@ -312,7 +336,7 @@
 
 - id: honeydew-melon
   name: { en: Honeydew melon, ru: Дыня медовая }
-  aliases: { en: [honeydew], ru: [дыня торпеда] }
+  aliases: { en: [honeydew, galia melon], ru: [дыня торпеда] }
   usda: '09184'
   portions: { slice: 125, cup: 170 }
   art: melon
@@ -330,7 +354,7 @@
 
 - id: persimmon
   name: { en: Persimmon, ru: Хурма }
-  aliases: { en: [sharon fruit, kaki], ru: [королёк] }
+  aliases: { en: [sharon fruit, kaki], ru: [королёк, шарон, хурмина] }
   usda: '09263'
   portions: { piece: 168 }
   art: peach
@@ -505,7 +529,7 @@
 
 - id: fruit-cocktail-canned
   name: { en: 'Fruit cocktail, canned', ru: Фрукты консервированные }
-  aliases: { en: [tinned fruit, fruit cup], ru: [] }
+  aliases: { en: [tinned fruit, fruit cup, fruit cocktail], ru: [] }
   usda: '09097'
   portions: { cup: 237, serving: 113 }
   art: cannedFood

@@ -1,7 +1,11 @@
 - id: buckwheat-cooked
   name: { en: 'Buckwheat, cooked', ru: Гречка варёная }
   aliases:
-    { en: [buckwheat, kasha], ru: [гречка, греча, гречневая каша, гречневая каша на воде, отварная гречка] }
+    {
+      en: [buckwheat, kasha],
+      ru:
+        [гречка, греча, гречневая каша, гречневая каша на воде, отварная гречка, гречуха, гречка рассыпчатая],
+    }
   usda: '20010'
   portions: { serving: 200, spoon: 25, cup: 168 }
   art: bowl
@@ -39,8 +43,25 @@
   name: { en: 'White rice, cooked', ru: Рис белый варёный }
   aliases:
     {
-      en: [rice, white rice, steamed rice, boiled rice, basmati rice, jasmine rice],
-      ru: [рис, отварной рис, басмати],
+      en:
+        [
+          rice,
+          white rice,
+          steamed rice,
+          boiled rice,
+          basmati rice,
+          jasmine rice,
+          basmati,
+          microwave rice,
+          rice pouch,
+          plain rice,
+          long grain white rice,
+          uncle ben's rice,
+          sona masoori,
+          chawal,
+          minute rice,
+        ],
+      ru: [рис, отварной рис, басмати, рис жасмин],
     }
   usda: '20045'
   portions: { serving: 180, cup: 158, spoon: 25, bowl: 250 }
@@ -59,7 +80,7 @@
 
 - id: brown-rice-cooked
   name: { en: 'Brown rice, cooked', ru: Рис бурый варёный }
-  aliases: { en: [brown rice, wholegrain rice], ru: [бурый рис, коричневый рис] }
+  aliases: { en: [brown rice, wholegrain rice, black rice], ru: [бурый рис, коричневый рис] }
   usda: '20037'
   portions: { serving: 180, cup: 202, spoon: 25 }
   art: rice
@@ -138,7 +159,22 @@
 
 - id: oats-dry
   name: { en: 'Oats, dry', ru: Овсяные хлопья }
-  aliases: { en: [oats, rolled oats, porridge oats, quick oats, dry oatmeal], ru: [геркулес, сухая овсянка] }
+  aliases:
+    {
+      en:
+        [
+          oats,
+          rolled oats,
+          porridge oats,
+          quick oats,
+          dry oatmeal,
+          jumbo oats,
+          quaker oats,
+          flahavan's,
+          old fashioned oats,
+        ],
+      ru: [геркулес, сухая овсянка],
+    }
   usda: '08120'
   portions: { serving: 40, spoon: 10, cup: 81 }
   art: grain
@@ -203,7 +239,7 @@
 
 - id: bulgur-cooked
   name: { en: 'Bulgur, cooked', ru: Булгур варёный }
-  aliases: { en: [bulgur, bulgar wheat], ru: [булгур] }
+  aliases: { en: [bulgur, bulgar wheat, freekeh], ru: [булгур] }
   usda: '20013'
   portions: { serving: 180, cup: 182, spoon: 25 }
   art: bowl
@@ -353,7 +389,8 @@
 
 - id: polenta-cooked
   name: { en: 'Polenta, cooked', ru: Кукурузная каша на воде }
-  aliases: { en: [polenta, grits, corn grits, cooked cornmeal, cooked corn grits], ru: [полента] }
+  aliases:
+    { en: [polenta, grits, corn grits, cooked cornmeal, cooked corn grits, cheese grits], ru: [полента] }
   usda: '08164'
   portions: { bowl: 250, cup: 233 }
   art: bowl

@@ -9,7 +9,7 @@
 
 - id: iceberg-lettuce
   name: { en: Iceberg lettuce, ru: Салат айсберг }
-  aliases: { en: [iceberg], ru: [айсберг] }
+  aliases: { en: [iceberg], ru: [айсберг, листья айсберга] }
   usda: '11252'
   portions: { cup: 72, piece: 15 }
   art: leafyGreen
@@ -18,7 +18,7 @@
 
 - id: romaine-lettuce
   name: { en: Romaine lettuce, ru: Салат романо }
-  aliases: { en: [romaine, cos lettuce, little gem], ru: [ромэн] }
+  aliases: { en: [romaine, cos lettuce, little gem, gem lettuce, baby gem], ru: [ромэн] }
   usda: '11251'
   portions: { cup: 47, piece: 10 }
   art: leafyGreen
@@ -45,7 +45,7 @@
 
 - id: salad-greens
   name: { en: Salad greens, ru: Салатный микс }
-  aliases: { en: [mixed greens, spring mix, salad leaves, mesclun], ru: [смесь салатов] }
+  aliases: { en: [mixed greens, spring mix, salad leaves, mesclun, mixed leaves], ru: [смесь салатов] }
   per100:
     {
       kcal: 21,
@@ -73,7 +73,7 @@
 
 - id: spinach-cooked
   name: { en: 'Spinach, cooked', ru: Шпинат варёный }
-  aliases: { en: [wilted spinach], ru: [тушёный шпинат] }
+  aliases: { en: [wilted spinach, sauteed spinach], ru: [тушёный шпинат] }
   usda: '11458'
   portions: { serving: 90, cup: 180 }
   art: leafyGreen
@@ -99,7 +99,7 @@
 
 - id: kale
   name: { en: Kale, ru: Кейл }
-  aliases: { en: [curly kale], ru: [кудрявая капуста, кале] }
+  aliases: { en: [curly kale, cavolo nero, lacinato kale], ru: [кудрявая капуста, кале] }
   usda: '11233'
   portions: { cup: 21, serving: 80 }
   art: leafyGreen
@@ -228,7 +228,7 @@
 
 - id: green-onion
   name: { en: Green onion, ru: Лук зелёный }
-  aliases: { en: [spring onion, scallion], ru: [зелёный лучок] }
+  aliases: { en: [spring onion, scallion], ru: [зелёный лучок, перо лука] }
   usda: '11291'
   portions: { piece: 15, spoon: 6, cup: 100 }
   art: onion
@@ -366,7 +366,7 @@
 
 - id: nori
   name: { en: Nori, ru: Нори }
-  aliases: { en: [dried seaweed], ru: [сушёные водоросли] }
+  aliases: { en: [dried seaweed], ru: [сушёные водоросли, чипсы нори] }
   per100:
     {
       kcal: 196,

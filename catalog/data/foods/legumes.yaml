@@ -89,7 +89,7 @@
 
 - id: white-beans-canned
   name: { en: 'White beans, canned', ru: Фасоль белая консервированная }
-  aliases: { en: [cannellini beans, great northern beans], ru: [] }
+  aliases: { en: [cannellini beans, great northern beans, cannellini], ru: [] }
   usda: '16051'
   portions: { serving: 120, cup: 262 }
   art: beans
@@ -262,7 +262,11 @@
 
 - id: baked-beans
   name: { en: Baked beans, ru: Фасоль в томатном соусе }
-  aliases: { en: [beans in tomato sauce], ru: [фасоль в томате] }
+  aliases:
+    {
+      en: [beans in tomato sauce, heinz beans, heinz baked beans, bush's beans, pork and beans, bbq beans],
+      ru: [фасоль в томате],
+    }
   usda: '16006'
   portions: { serving: 200, cup: 254, can: 415 }
   art: beans
@@ -280,9 +284,9 @@
 
 - id: edamame
   name: { en: Edamame, ru: Эдамаме }
-  aliases: { en: [green soybeans], ru: [зелёные соевые бобы] }
+  aliases: { en: [green soybeans, edamame beans], ru: [зелёные соевые бобы] }
   usda: '11212'
-  portions: { serving: 80, cup: 155 }
+  portions: { serving: 80, bowl: 120, cup: 155 }
   art: peas
   diet: vegan
   popularity: 44
@@ -298,7 +302,7 @@
 
 - id: soybeans-roasted
   name: { en: 'Soybeans, roasted', ru: Соя жареная }
-  aliases: { en: [soy nuts], ru: [] }
+  aliases: { en: [soy nuts, roasted edamame], ru: [] }
   usda: '16111'
   portions: { handful: 28 }
   art: beans
@@ -307,7 +311,20 @@
 
 - id: hummus
   name: { en: Hummus, ru: Хумус }
-  aliases: { en: [houmous], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          houmous,
+          hummous,
+          humous,
+          red pepper hummus,
+          roasted red pepper hummus,
+          garlic hummus,
+          beetroot hummus,
+        ],
+      ru: [],
+    }
   usda: '16158'
   portions: { serving: 50, spoon: 15, cup: 246 }
   art: bowl
@@ -316,7 +333,7 @@
 
 - id: tofu
   name: { en: Tofu, ru: Тофу }
-  aliases: { en: [firm tofu, bean curd], ru: [соевый творог] }
+  aliases: { en: [firm tofu, bean curd, smoked tofu, baked tofu, marinated tofu], ru: [соевый творог] }
   usda: '16126'
   portions: { serving: 100, slice: 28, pack: 400 }
   art: cheese
@@ -424,7 +441,19 @@
 
 - id: vegetarian-sausage
   name: { en: Vegetarian sausage, ru: Колбаски вегетарианские }
-  aliases: { en: [veggie sausage], ru: [соевая колбаса] }
+  aliases:
+    {
+      en:
+        [
+          veggie sausage,
+          quorn sausage,
+          linda mccartney sausage,
+          vegan sausage,
+          meat free sausage,
+          beyond sausage,
+        ],
+      ru: [соевая колбаса],
+    }
   usda: '16107'
   portions: { piece: 25 }
   art: hotDog
@@ -451,7 +480,7 @@
 
 - id: meat-free-chicken-pieces
   name: { en: Meat-free chicken pieces, ru: Растительное филе }
-  aliases: { en: [vegetarian chicken, mock chicken], ru: [] }
+  aliases: { en: [vegetarian chicken, mock chicken, soya chaap, vegan chicken], ru: [] }
   usda: '43128'
   portions: { serving: 85, cup: 168 }
   art: beans
@@ -460,7 +489,7 @@
 
 - id: vegetarian-nuggets
   name: { en: Vegetarian nuggets, ru: Наггетсы вегетарианские }
-  aliases: { en: [veggie nuggets], ru: [] }
+  aliases: { en: [veggie nuggets, quorn nuggets, vegan nuggets], ru: [] }
   usda: '43410'
   portions: { serving: 85, piece: 18 }
   art: beans

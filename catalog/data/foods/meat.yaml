@@ -32,7 +32,7 @@
   popularity: 68
 - id: beef-braised
   name: { en: 'Beef, braised', ru: Говядина тушёная }
-  aliases: { en: [stewed beef], ru: [тушёное мясо] }
+  aliases: { en: [stewed beef, chuck steak, swiss steak], ru: [тушёное мясо] }
   usda: '23090'
   portions: { serving: 150 }
   art: steak
@@ -40,7 +40,11 @@
   popularity: 60
 - id: beef-stewing-raw
   name: { en: 'Stewing beef, raw', ru: Говядина для тушения сырая }
-  aliases: { en: [stewing beef, beef chuck, braising steak], ru: [говядина для тушения, говяжья лопатка] }
+  aliases:
+    {
+      en: [stewing beef, beef chuck, braising steak, beef shin, raw diced beef],
+      ru: [говядина для тушения, говяжья лопатка],
+    }
   usda: '23093'
   portions: { serving: 150 }
   art: steak
@@ -48,7 +52,7 @@
   popularity: 26
 - id: beef-roast
   name: { en: Roast beef, ru: Говядина запечённая }
-  aliases: { en: [], ru: [ростбиф] }
+  aliases: { en: [topside, silverside, eye of round, top round], ru: [ростбиф] }
   usda: '13399'
   portions: { serving: 100, slice: 30 }
   art: steak
@@ -77,8 +81,15 @@
           fried steak,
           fried beef steak,
           pan-fried steak,
+          rump,
+          flat iron,
+          flat iron steak,
+          tri tip,
+          minute steak,
+          top sirloin,
+          sizzle steak,
         ],
-      ru: [стейк, жареная говядина],
+      ru: [стейк, жареная говядина, лангет],
     }
   usda: '13451'
   portions: { piece: 200, serving: 100 }
@@ -95,7 +106,11 @@
   popularity: 28
 - id: steak-ribeye
   name: { en: Ribeye steak, ru: Стейк рибай }
-  aliases: { en: [rib eye, ribeye], ru: [рибай, антрекот] }
+  aliases:
+    {
+      en: [rib eye, ribeye, scotch fillet, tomahawk steak, delmonico, entrecote, wagyu steak],
+      ru: [рибай, антрекот],
+    }
   usda: '23227'
   portions: { piece: 250, serving: 100 }
   art: steak
@@ -111,7 +126,7 @@
   popularity: 20
 - id: steak-strip
   name: { en: Strip steak, ru: Стейк стриплойн }
-  aliases: { en: [new york strip], ru: [стейк нью-йорк] }
+  aliases: { en: [new york strip, striploin, ny strip, strip steak, ny strip steak], ru: [стейк нью-йорк] }
   usda: '13445'
   portions: { piece: 220, serving: 100 }
   art: steak
@@ -127,7 +142,7 @@
   popularity: 22
 - id: steak-flank
   name: { en: Flank steak, ru: Стейк фланк }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [london broil], ru: [] }
   usda: '13948'
   portions: { serving: 150 }
   art: steak
@@ -135,7 +150,7 @@
   popularity: 22
 - id: steak-skirt
   name: { en: Skirt steak, ru: Стейк мачете }
-  aliases: { en: [carne asada, arrachera], ru: [] }
+  aliases: { en: [carne asada, arrachera, hanger steak, bavette, onglet], ru: [] }
   usda: '23214'
   portions: { serving: 150 }
   art: steak
@@ -145,7 +160,16 @@
   name: { en: 'Beef tenderloin, grilled', ru: Говяжья вырезка на гриле }
   aliases:
     {
-      en: [beef tenderloin, filet mignon, fillet steak],
+      en:
+        [
+          beef tenderloin,
+          filet mignon,
+          fillet steak,
+          eye fillet,
+          beef fillet,
+          chateaubriand,
+          beef medallions,
+        ],
       ru: [говяжья вырезка, филе-миньон, медальоны из говядины],
     }
   usda: '13439'
@@ -163,7 +187,7 @@
   popularity: 22
 - id: beef-brisket
   name: { en: 'Beef brisket, braised', ru: Говяжья грудинка тушёная }
-  aliases: { en: [beef brisket, brisket], ru: [говяжья грудинка, брискет] }
+  aliases: { en: [beef brisket, brisket, burnt ends, smoked brisket], ru: [говяжья грудинка, брискет] }
   usda: '13367'
   portions: { serving: 150 }
   art: steak
@@ -179,7 +203,7 @@
   popularity: 12
 - id: beef-ribs
   name: { en: 'Beef short ribs, braised', ru: Говяжьи рёбра тушёные }
-  aliases: { en: [beef short ribs], ru: [говяжьи рёбра] }
+  aliases: { en: [beef short ribs, short rib, beef ribs], ru: [говяжьи рёбра] }
   usda: '23125'
   portions: { serving: 150 }
   art: meatOnBone
@@ -187,7 +211,22 @@
   popularity: 20
 - id: beef-ground-cooked
   name: { en: 'Ground beef, cooked', ru: Фарш говяжий жареный }
-  aliases: { en: [ground beef, minced beef, beef mince, mince, ground meat, minced meat], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          ground beef,
+          minced beef,
+          beef mince,
+          mince,
+          ground meat,
+          minced meat,
+          taco meat,
+          hamburger meat,
+          80/20 ground beef,
+        ],
+      ru: [],
+    }
   usda: '23570'
   portions: { serving: 100 }
   art: steak
@@ -227,7 +266,11 @@
   popularity: 34
 - id: beef-ground-lean-cooked
   name: { en: 'Ground beef, lean, cooked', ru: Фарш говяжий постный жареный }
-  aliases: { en: [lean mince], ru: [фарш говяжий постный] }
+  aliases:
+    {
+      en: [lean mince, lean ground beef, lean beef mince, 93/7 ground beef, 93/7 beef, 90/10 ground beef],
+      ru: [фарш говяжий постный],
+    }
   usda: '23560'
   portions: { serving: 100 }
   art: steak
@@ -237,7 +280,16 @@
   name: { en: 'Beef patty, grilled', ru: Бифштекс рубленый }
   aliases:
     {
-      en: [beef patty, burger patty, raw burger, hamburger patty, burger without bun, bunless burger],
+      en:
+        [
+          beef patty,
+          burger patty,
+          raw burger,
+          hamburger patty,
+          burger without bun,
+          bunless burger,
+          quarter pounder patty,
+        ],
       ru: [бифштекс, котлета для бургера, бургер без булки],
     }
   usda: '23568'
@@ -247,7 +299,7 @@
   popularity: 46
 - id: veal-cooked
   name: { en: 'Veal, cooked', ru: Телятина готовая }
-  aliases: { en: [veal], ru: [телятина, отварная телятина] }
+  aliases: { en: [veal, osso buco], ru: [телятина, отварная телятина] }
   usda: '17091'
   portions: { serving: 100 }
   art: steak
@@ -319,7 +371,7 @@
   popularity: 54
 - id: pork-chop
   name: { en: 'Pork chop, grilled', ru: Стейк из свинины }
-  aliases: { en: [pork chop, pork steak], ru: [корейка на гриле] }
+  aliases: { en: [pork chop, pork steak, pork loin steak], ru: [корейка на гриле, эскалоп, свинина на кости] }
   usda: '10038'
   portions: { piece: 150 }
   art: steak
@@ -335,7 +387,7 @@
   popularity: 26
 - id: pork-tenderloin
   name: { en: 'Pork tenderloin, roasted', ru: Свиная вырезка запечённая }
-  aliases: { en: [pork tenderloin, pork fillet], ru: [свиная вырезка] }
+  aliases: { en: [pork tenderloin, pork fillet, pork medallions], ru: [свиная вырезка, медальоны из свинины] }
   usda: '10222'
   portions: { serving: 150 }
   art: steak
@@ -383,7 +435,7 @@
   popularity: 24
 - id: pork-ribs
   name: { en: 'Pork ribs, roasted', ru: Свиные рёбра запечённые }
-  aliases: { en: [pork ribs, ribs, spare ribs], ru: [свиные рёбра, рёбрышки, рёбра] }
+  aliases: { en: [pork ribs, ribs, spare ribs], ru: [свиные рёбра, рёбрышки, рёбра, копчёные рёбра] }
   usda: '10940'
   portions: { serving: 150, piece: 35 }
   art: meatOnBone
@@ -423,7 +475,7 @@
   popularity: 26
 - id: pulled-pork
   name: { en: Pulled pork, ru: Рваная свинина }
-  aliases: { en: [barbecue pork, barbecue], ru: [] }
+  aliases: { en: [barbecue pork], ru: [] }
   usda: '22972'
   portions: { serving: 150, cup: 249 }
   art: steak
@@ -455,7 +507,11 @@
   popularity: 16
 - id: lamb-leg
   name: { en: 'Leg of lamb, roasted', ru: Баранья нога запечённая }
-  aliases: { en: [leg of lamb, roast lamb], ru: [баранья нога] }
+  aliases:
+    {
+      en: [leg of lamb, roast lamb, lamb shoulder, lamb steak, lamb rump, slow cooked lamb, pulled lamb],
+      ru: [баранья нога],
+    }
   usda: '17012'
   portions: { serving: 100, slice: 30 }
   art: meatOnBone
@@ -463,7 +519,7 @@
   popularity: 26
 - id: lamb-chop
   name: { en: 'Lamb chop, grilled', ru: Баранья корейка на гриле }
-  aliases: { en: [lamb chop], ru: [баранья корейка, каре ягнёнка] }
+  aliases: { en: [lamb chop, lamb cutlet, rack of lamb, lamb loin chop], ru: [баранья корейка, каре ягнёнка] }
   usda: '17024'
   portions: { piece: 65 }
   art: meatOnBone
@@ -479,7 +535,7 @@
   popularity: 16
 - id: lamb-ground-raw
   name: { en: 'Ground lamb, raw', ru: Фарш бараний сырой }
-  aliases: { en: [ground lamb, lamb mince], ru: [фарш бараний] }
+  aliases: { en: [ground lamb, lamb mince, raw lamb mince], ru: [фарш бараний] }
   usda: '17224'
   portions: { serving: 100 }
   art: steak
@@ -511,7 +567,7 @@
   popularity: 2
 - id: venison
   name: { en: 'Venison, roasted', ru: Оленина запечённая }
-  aliases: { en: [venison, deer], ru: [оленина] }
+  aliases: { en: [venison, deer, venison steak, elk], ru: [оленина] }
   usda: '17165'
   portions: { serving: 150 }
   art: steak
@@ -527,7 +583,7 @@
   popularity: 8
 - id: horse-meat
   name: { en: 'Horse meat, roasted', ru: Конина запечённая }
-  aliases: { en: [horse meat], ru: [конина] }
+  aliases: { en: [horse meat], ru: [конина, жая] }
   usda: '17171'
   portions: { serving: 150 }
   art: steak
@@ -543,7 +599,7 @@
   popularity: 5
 - id: wild-boar
   name: { en: 'Wild boar, roasted', ru: Мясо кабана запечённое }
-  aliases: { en: [wild boar], ru: [мясо кабана] }
+  aliases: { en: [wild boar], ru: [мясо кабана, кабан, кабанятина] }
   usda: '17159'
   portions: { serving: 150 }
   art: steak

@@ -27,7 +27,21 @@
 
 - id: mushrooms-pickled
   name: { en: 'Mushrooms, pickled', ru: Грибы маринованные }
-  aliases: { en: [marinated mushrooms], ru: [солёные грибы, маринованные опята, грузди] }
+  aliases:
+    {
+      en: [marinated mushrooms],
+      ru:
+        [
+          солёные грибы,
+          маринованные опята,
+          грузди,
+          опята,
+          маслята,
+          рыжики,
+          маринованные маслята,
+          маринованные шампиньоны,
+        ],
+    }
   per100:
     {
       kcal: 46,

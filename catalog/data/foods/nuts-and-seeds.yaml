@@ -1,6 +1,6 @@
 - id: almonds
   name: { en: Almonds, ru: Миндаль }
-  aliases: { en: [], ru: [миндальные орехи] }
+  aliases: { en: [], ru: [миндальные орехи, миндалина, миндалинка, орехи миндаля] }
   usda: '12061'
   portions: { handful: 28, piece: 1.2, spoon: 9, cup: 143 }
   art: nut
@@ -9,7 +9,7 @@
 
 - id: almonds-roasted
   name: { en: 'Almonds, roasted', ru: Миндаль жареный }
-  aliases: { en: [salted almonds], ru: [] }
+  aliases: { en: [salted almonds, smoked almonds, tamari almonds], ru: [] }
   usda: '12563'
   portions: { handful: 28, piece: 1.2, cup: 138 }
   art: nut
@@ -26,7 +26,7 @@
 
 - id: cashews
   name: { en: Cashews, ru: Кешью }
-  aliases: { en: [cashew nuts], ru: [] }
+  aliases: { en: [cashew nuts], ru: [кешьюшка, орехи кешью, орешки кешью] }
   usda: '12087'
   portions: { handful: 28, piece: 1.6, cup: 137 }
   art: nut
@@ -44,7 +44,7 @@
 
 - id: hazelnuts
   name: { en: Hazelnuts, ru: Фундук }
-  aliases: { en: [filberts], ru: [лесной орех] }
+  aliases: { en: [filberts], ru: [лесной орех, фундучина, орехи фундук] }
   usda: '12120'
   portions: { handful: 28, piece: 1.4, cup: 135 }
   art: nut
@@ -61,7 +61,7 @@
 
 - id: peanuts
   name: { en: Peanuts, ru: Арахис }
-  aliases: { en: [groundnuts], ru: [земляной орех] }
+  aliases: { en: [groundnuts, monkey nuts], ru: [земляной орех] }
   usda: '16087'
   portions: { handful: 28, spoon: 9, cup: 146 }
   art: peanuts
@@ -70,7 +70,11 @@
 
 - id: peanuts-roasted-and-salted
   name: { en: 'Peanuts, roasted and salted', ru: Арахис жареный солёный }
-  aliases: { en: [dry roasted peanuts], ru: [солёные орешки] }
+  aliases:
+    {
+      en: [dry roasted peanuts, salted peanuts, chilli nuts, kp nuts, beer nuts],
+      ru: [солёные орешки, орешки к пиву, солёный арахис],
+    }
   usda: '16090'
   portions: { handful: 28, pack: 50, cup: 146 }
   art: peanuts
@@ -213,7 +217,7 @@
 
 - id: peanut-butter
   name: { en: Peanut butter, ru: Арахисовая паста }
-  aliases: { en: [smooth peanut butter, pb], ru: [арахисовое масло] }
+  aliases: { en: [smooth peanut butter, pb, skippy, jif], ru: [арахисовое масло] }
   usda: '16098'
   portions: { spoon: 16, teaspoon: 5, serving: 32 }
   art: peanuts
@@ -231,7 +235,7 @@
 
 - id: peanut-powder
   name: { en: Peanut powder, ru: Арахисовая мука }
-  aliases: { en: [powdered peanut butter, peanut flour], ru: [] }
+  aliases: { en: [powdered peanut butter, peanut flour, pb2, pbfit], ru: [] }
   usda: '16100'
   portions: { spoon: 6 }
   art: peanuts
@@ -283,6 +287,7 @@
 
 - id: sunflower-seeds-roasted
   name: { en: 'Sunflower seeds, roasted', ru: Семечки жареные }
+  aliases: { en: [], ru: [семки, семечки от мартина, бабкины семечки, семачки] }
   usda: '12037'
   portions: { handful: 28, cup: 128 }
   art: sunflower
@@ -309,7 +314,7 @@
 
 - id: flaxseed
   name: { en: Flaxseed, ru: Семена льна }
-  aliases: { en: [linseed, flax seeds, ground flax], ru: [лён, льняное семя] }
+  aliases: { en: [linseed, flax seeds, ground flax, milled flaxseed], ru: [лён, льняное семя] }
   usda: '12220'
   portions: { spoon: 10, teaspoon: 3 }
   art: seedling

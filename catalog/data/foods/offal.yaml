@@ -8,7 +8,7 @@
   popularity: 48
 - id: beef-liver-braised
   name: { en: 'Beef liver, braised', ru: Печень говяжья тушёная }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [печень тушёная] }
   usda: '13326'
   portions: { serving: 100 }
   art: steak
@@ -96,7 +96,8 @@
   popularity: 16
 - id: chicken-gizzard
   name: { en: 'Chicken gizzards, simmered', ru: Желудки куриные отварные }
-  aliases: { en: [chicken gizzards], ru: [желудки куриные, желудочки, пупки] }
+  aliases:
+    { en: [chicken gizzards], ru: [желудки куриные, желудочки, пупки, желудки тушёные, куриные потроха] }
   usda: '05024'
   portions: { serving: 100 }
   art: steak

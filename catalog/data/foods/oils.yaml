@@ -1,6 +1,6 @@
 - id: olive-oil
   name: { en: Olive oil, ru: Масло оливковое }
-  aliases: { en: [extra virgin olive oil, evoo], ru: [] }
+  aliases: { en: [extra virgin olive oil, evoo, truffle oil], ru: [] }
   usda: '04053'
   portions: { spoon: 13.5, teaspoon: 4.5 }
   art: olive
@@ -27,6 +27,7 @@
 
 - id: coconut-oil
   name: { en: Coconut oil, ru: Масло кокосовое }
+  aliases: { en: [mct oil], ru: [] }
   usda: '04047'
   portions: { spoon: 13.6, teaspoon: 4.5 }
   art: coconut
@@ -133,7 +134,7 @@
 
 - id: cooking-spray
   name: { en: Cooking spray, ru: Масло-спрей }
-  aliases: { en: [oil spray], ru: [] }
+  aliases: { en: [oil spray, frylight, fry light, pam spray], ru: [] }
   usda: '04679'
   portions: { serving: 1 }
   art: pouringLiquid
@@ -160,7 +161,7 @@
 
 - id: lard
   name: { en: Lard, ru: Смалец }
-  aliases: { en: [pork fat], ru: [свиной жир, топлёное сало] }
+  aliases: { en: [pork fat, bacon grease, bacon fat, duck fat, goose fat], ru: [свиной жир, топлёное сало] }
   usda: '04002'
   portions: { spoon: 13, teaspoon: 4 }
   art: butter

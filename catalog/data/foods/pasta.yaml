@@ -2,8 +2,47 @@
   name: { en: 'Pasta, cooked', ru: Макароны варёные }
   aliases:
     {
-      en: [pasta, macaroni, penne, fusilli, wheat pasta],
-      ru: [макароны, паста, рожки, отварные макароны, макарошки],
+      en:
+        [
+          pasta,
+          macaroni,
+          penne,
+          fusilli,
+          wheat pasta,
+          rigatoni,
+          farfalle,
+          conchiglie,
+          rotini,
+          ziti,
+          orecchiette,
+          cavatappi,
+          bow tie pasta,
+          pasta shells,
+          pasta twists,
+          elbow macaroni,
+          ditalini,
+          gemelli,
+          casarecce,
+          white pasta,
+        ],
+      ru:
+        [
+          макароны,
+          паста,
+          рожки,
+          отварные макароны,
+          макарошки,
+          макарохи,
+          макароны ракушки,
+          макароны перья,
+          спиральки,
+          пенне,
+          фузилли,
+          фарфалле,
+          макароны твёрдых сортов,
+          птитим,
+          орзо,
+        ],
     }
   usda: '20121'
   portions: { serving: 200, cup: 140, spoon: 25 }
@@ -22,7 +61,7 @@
 
 - id: spaghetti-cooked
   name: { en: 'Spaghetti, cooked', ru: Спагетти варёные }
-  aliases: { en: [spaghetti, linguine], ru: [спагетти] }
+  aliases: { en: [spaghetti, linguine, bucatini, capellini], ru: [спагетти] }
   usda: '20421'
   portions: { serving: 200, cup: 140 }
   art: pasta
@@ -57,7 +96,7 @@
 
 - id: fresh-pasta-cooked
   name: { en: 'Fresh pasta, cooked', ru: Паста свежая варёная }
-  aliases: { en: [tagliatelle, fettuccine, fresh pasta, egg pasta], ru: [тальятелле, феттучине] }
+  aliases: { en: [tagliatelle, fettuccine, fresh pasta, egg pasta, pappardelle], ru: [тальятелле, феттучине] }
   usda: '20094'
   portions: { serving: 200 }
   art: pasta
@@ -146,7 +185,7 @@
 
 - id: egg-noodles-cooked
   name: { en: 'Egg noodles, cooked', ru: Лапша яичная варёная }
-  aliases: { en: [noodles, egg noodles], ru: [лапша, домашняя лапша] }
+  aliases: { en: [noodles, egg noodles], ru: [лапша, домашняя лапша, лапшичка] }
   usda: '20110'
   portions: { serving: 200, cup: 160 }
   art: noodles

@@ -1,6 +1,7 @@
 - id: cookie-chocolate-chip
   name: { en: Chocolate chip cookie, ru: Печенье с шоколадной крошкой }
-  aliases: { en: [cookie], ru: [кукис] }
+  aliases:
+    { en: [cookie, chips ahoy, maryland cookie, hide and seek biscuit], ru: [кукис, печенье американо] }
   usda: '18159'
   portions: { piece: 16 }
   art: cookie
@@ -8,15 +9,31 @@
   popularity: 70
 - id: biscuit-sugar
   name: { en: Sugar cookie, ru: Печенье сахарное }
-  aliases: { en: [biscuit], ru: [печенье, печенька, юбилейное] }
+  aliases:
+    {
+      en: [biscuit],
+      ru:
+        [
+          печенье,
+          печенька,
+          юбилейное,
+          печенюшка,
+          печенюха,
+          печенье топлёное молоко,
+          печенье к кофе,
+          печенье к чаю,
+          печенье земляничное,
+          печенье юбилейное,
+        ],
+    }
   usda: '18204'
-  portions: { piece: 12 }
+  portions: { piece: 12, pack: 112 }
   art: cookie
   diet: vegetarian
   popularity: 72
 - id: cookie-oatmeal
   name: { en: Oatmeal cookie, ru: Печенье овсяное }
-  aliases: { en: [oat biscuit, hobnob], ru: [] }
+  aliases: { en: [oat biscuit, hobnob, oatmeal raisin cookie, oat and raisin cookie], ru: [печенье с изюмом] }
   usda: '18178'
   portions: { piece: 18 }
   art: cookie
@@ -26,7 +43,19 @@
   name: { en: Marie biscuit, ru: Печенье «Мария» }
   aliases:
     {
-      en: [rich tea biscuit, plain cookie, plain biscuit, marie cookie, maria cookie, maria biscuit],
+      en:
+        [
+          rich tea biscuit,
+          plain cookie,
+          plain biscuit,
+          marie cookie,
+          maria cookie,
+          maria biscuit,
+          rich tea,
+          marie gold,
+          arrowroot biscuit,
+          morning coffee biscuit,
+        ],
       ru: [галетное печенье, затяжное печенье],
     }
   usda: '28351'
@@ -36,7 +65,7 @@
   popularity: 40
 - id: shortbread
   name: { en: Shortbread, ru: Печенье песочное }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [shortbread finger, nankhatai], ru: [] }
   usda: '18192'
   portions: { piece: 12 }
   art: cookie
@@ -44,7 +73,7 @@
   popularity: 40
 - id: cookie-butter
   name: { en: Butter cookie, ru: Печенье сдобное }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [печенье с орехами, печенье домашнее] }
   usda: '18155'
   portions: { piece: 8 }
   art: cookie
@@ -54,8 +83,17 @@
   name: { en: Chocolate sandwich cookie, ru: Печенье шоколадное с кремом }
   aliases:
     {
-      en: [oreo, chocolate-filled cookie, chocolate-filled biscuit, cookie with chocolate filling],
-      ru: [орео],
+      en:
+        [
+          oreo,
+          chocolate-filled cookie,
+          chocolate-filled biscuit,
+          cookie with chocolate filling,
+          bourbon biscuit,
+          bourbon cream,
+          milano cookie,
+        ],
+      ru: [орео, контик, супер контик],
     }
   usda: '18166'
   portions: { piece: 12 }
@@ -75,6 +113,8 @@
           cookie with filling,
           sandwich cookie,
           galleta rellena,
+          golden oreo,
+          monte carlo biscuit,
         ],
       ru: [печенье с начинкой],
     }
@@ -85,7 +125,19 @@
   popularity: 18
 - id: biscuit-chocolate
   name: { en: Chocolate-coated biscuit, ru: Печенье в шоколаде }
-  aliases: { en: [chocolate digestive], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          chocolate digestive,
+          chocolate biscuit,
+          choco leibniz,
+          thin mints,
+          thin mint cookie,
+          girl scout cookie,
+        ],
+      ru: [],
+    }
   usda: '18174'
   portions: { piece: 14 }
   art: cookie
@@ -117,7 +169,7 @@
   popularity: 16
 - id: fig-bar
   name: { en: Fig roll, ru: Печенье с инжиром }
-  aliases: { en: [fig bar], ru: [] }
+  aliases: { en: [fig bar, fig newton, fig roll], ru: [] }
   usda: '18170'
   portions: { piece: 16 }
   art: cookie
@@ -133,7 +185,7 @@
   popularity: 8
 - id: coconut-macaroon
   name: { en: Coconut macaroon, ru: Печенье кокосовое }
-  aliases: { en: [], ru: [кокосанка] }
+  aliases: { en: [macaroon], ru: [кокосанка] }
   usda: '28309'
   portions: { piece: 24 }
   art: cookie
@@ -166,9 +218,13 @@
   popularity: 24
 - id: wafer
   name: { en: Cream wafers, ru: Вафли с начинкой }
-  aliases: { en: [wafer, wafer cookie, wafer biscuit], ru: [вафли, вафелька] }
+  aliases:
+    {
+      en: [wafer, wafer cookie, wafer biscuit, pink wafer],
+      ru: [вафли, вафелька, вафли артек, вафли яшкино, вафли лимонные],
+    }
   usda: '18209'
-  portions: { piece: 18 }
+  portions: { piece: 18, pack: 200 }
   art: waffle
   diet: vegetarian
   popularity: 48
@@ -182,7 +238,8 @@
   popularity: 30
 - id: pryanik
   name: { en: Pryanik, ru: Пряник }
-  aliases: { en: [pryaniki, russian gingerbread], ru: [пряничек] }
+  aliases:
+    { en: [pryaniki, russian gingerbread], ru: [пряничек, пряник мятный, пряник шоколадный, пряник имбирный] }
   per100: { kcal: 360, proteinGrams: 5.7, fatGrams: 6.5, carbsGrams: 71.2 }
   source: 'Open Food Facts, pryanik: median of 52 products sold in Russia'
   portions: { piece: 30 }
@@ -191,7 +248,7 @@
   popularity: 50
 - id: sushki
   name: { en: Sushki, ru: Сушки }
-  aliases: { en: [dry bread rings], ru: [] }
+  aliases: { en: [dry bread rings], ru: [сушки с маком] }
   per100: { kcal: 390, proteinGrams: 10.1, fatGrams: 6.5, carbsGrams: 72.5 }
   source: 'Open Food Facts, sushki: median of 20 products sold in Russia'
   portions: { piece: 8, handful: 30 }
@@ -200,7 +257,7 @@
   popularity: 46
 - id: baranki
   name: { en: Baranki, ru: Баранки }
-  aliases: { en: [], ru: [бублик] }
+  aliases: { en: [], ru: [] }
   per100: { kcal: 350, proteinGrams: 8.5, fatGrams: 6, carbsGrams: 67.3 }
   source: 'Open Food Facts, baranki: median of 8 products sold in Russia'
   portions: { piece: 25 }
@@ -245,7 +302,7 @@
   popularity: 26
 - id: croissant
   name: { en: Croissant, ru: Круассан }
-  aliases: { en: [butter croissant, medialuna], ru: [рогалик] }
+  aliases: { en: [butter croissant, medialuna, kouign amann], ru: [рогалик] }
   usda: '18239'
   portions: { piece: 57 }
   art: croissant
@@ -269,7 +326,7 @@
   popularity: 10
 - id: croissant-chocolate
   name: { en: Chocolate croissant, ru: Круассан с шоколадом }
-  aliases: { en: [pain au chocolat], ru: [] }
+  aliases: { en: [pain au chocolat, chocolate twist], ru: [] }
   per100: { kcal: 445, proteinGrams: 7.5, fatGrams: 25, carbsGrams: 47.5 }
   source: 'Open Food Facts, chocolate croissant: median of 2 products sold in Russia'
   portions: { piece: 65 }
@@ -278,7 +335,32 @@
   popularity: 38
 - id: danish-fruit
   name: { en: 'Danish pastry, fruit', ru: Слойка с фруктами }
-  aliases: { en: [danish pastry, pastry, danish, sweet pastry], ru: [слойка, слойка с вишней] }
+  aliases:
+    {
+      en:
+        [
+          danish pastry,
+          pastry,
+          danish,
+          sweet pastry,
+          apple danish,
+          cherry danish,
+          apricot danish,
+          custard danish,
+        ],
+      ru:
+        [
+          слойка,
+          слойка с вишней,
+          слойка с малиной,
+          слойка с повидлом,
+          слойка с абрикосом,
+          слойка с клубникой,
+          слойка с ягодами,
+          слойка с джемом,
+          даниш,
+        ],
+    }
   usda: '18246'
   portions: { piece: 70 }
   art: croissant
@@ -286,7 +368,7 @@
   popularity: 38
 - id: danish-cheese
   name: { en: 'Danish pastry, cheese', ru: Слойка с творожным сыром }
-  aliases: { en: [], ru: [слойка с сыром, слойка с творогом] }
+  aliases: { en: [cheese danish, cream cheese danish], ru: [слойка с сыром, слойка с творогом] }
   usda: '18245'
   portions: { piece: 70 }
   art: croissant
@@ -294,7 +376,7 @@
   popularity: 28
 - id: danish-nut
   name: { en: 'Danish pastry, nut', ru: Слойка с орехами }
-  aliases: { en: [pecan plait], ru: [] }
+  aliases: { en: [pecan plait], ru: [кленовый пекан, слойка с пеканом] }
   usda: '18247'
   portions: { piece: 65 }
   art: croissant
@@ -302,7 +384,11 @@
   popularity: 14
 - id: cinnamon-roll
   name: { en: Cinnamon roll, ru: Булочка с корицей }
-  aliases: { en: [cinnamon bun], ru: [синнабон] }
+  aliases:
+    {
+      en: [cinnamon bun, cinnamon swirl, cinnamon scroll, morning bun, cardamom bun],
+      ru: [синнабон, улитка с корицей, булка с корицей, синабон, краффин],
+    }
   usda: '18964'
   portions: { piece: 65 }
   art: croissant
@@ -310,7 +396,11 @@
   popularity: 42
 - id: raisin-bun
   name: { en: Raisin bun, ru: Булочка с изюмом }
-  aliases: { en: [sweet roll, hot cross bun], ru: [булочка, сдобная булочка, плюшка, сдоба] }
+  aliases:
+    {
+      en: [sweet roll, hot cross bun],
+      ru: [булочка, сдобная булочка, плюшка, сдоба, булка с изюмом, булочка с курагой, сдобная булка],
+    }
   usda: '18356'
   portions: { piece: 60 }
   art: croissant
@@ -318,7 +408,21 @@
   popularity: 40
 - id: poppy-seed-bun
   name: { en: Poppy seed bun, ru: Булочка с маком }
-  aliases: { en: [], ru: [рулет с маком] }
+  aliases:
+    {
+      en: [],
+      ru:
+        [
+          рулет с маком,
+          маковник,
+          улитка с маком,
+          плюшка с маком,
+          пирог с маком,
+          булка с маком,
+          плетёнка с маком,
+          лакомка с маком,
+        ],
+    }
   per100: { kcal: 355, proteinGrams: 8, fatGrams: 11.8, carbsGrams: 53.5 }
   source: 'Open Food Facts, poppy seed bun and roll: median of 12 products sold in Russia'
   portions: { piece: 80 }
@@ -327,7 +431,7 @@
   popularity: 34
 - id: vatrushka
   name: { en: Vatrushka, ru: Ватрушка с творогом }
-  aliases: { en: [curd bun], ru: [ватрушка] }
+  aliases: { en: [curd bun], ru: [ватрушка, ватрушка венгерская] }
   per100: { kcal: 290, proteinGrams: 8, fatGrams: 8.5, carbsGrams: 46 }
   source: 'Open Food Facts, vatrushka: median of 5 products sold in Russia'
   portions: { piece: 85 }
@@ -363,7 +467,7 @@
   popularity: 30
 - id: scone-fruit
   name: { en: Fruit scone, ru: Скон с изюмом }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [blueberry scone, date scone, sultana scone, cherry scone, cranberry scone], ru: [] }
   per100:
     {
       kcal: 374,
@@ -381,7 +485,7 @@
   popularity: 16
 - id: buttermilk-biscuit
   name: { en: Buttermilk biscuit, ru: Булочка на пахте }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [cheddar bay biscuit, southern biscuit, kfc biscuit, popeyes biscuit], ru: [] }
   usda: '18016'
   portions: { piece: 60 }
   art: croissant
@@ -389,7 +493,7 @@
   popularity: 22
 - id: strudel
   name: { en: Apple strudel, ru: Штрудель яблочный }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [штрудель с вишней, штрудель с яблоком] }
   usda: '18354'
   portions: { piece: 100 }
   art: pie
@@ -397,7 +501,22 @@
   popularity: 26
 - id: doughnut
   name: { en: 'Doughnut, glazed', ru: Пончик в глазури }
-  aliases: { en: [doughnut, donut], ru: [пончик, донат] }
+  aliases:
+    {
+      en:
+        [
+          doughnut,
+          donut,
+          krispy kreme,
+          krispy kreme doughnut,
+          original glazed,
+          dunkin donut,
+          sugar doughnut,
+          cinnamon doughnut,
+          ring doughnut,
+        ],
+      ru: [пончик, донат],
+    }
   usda: '18255'
   portions: { piece: 60 }
   art: doughnut
@@ -405,7 +524,11 @@
   popularity: 54
 - id: doughnut-plain
   name: { en: 'Doughnut, plain', ru: Пышка }
-  aliases: { en: [plain donut], ru: [] }
+  aliases:
+    {
+      en: [plain donut, old fashioned donut, cider donut, apple cider donut, powdered donut, cake donut],
+      ru: [пончик с пудрой, пончик с сахарной пудрой],
+    }
   usda: '18248'
   portions: { piece: 47 }
   art: doughnut
@@ -429,7 +552,11 @@
   popularity: 22
 - id: doughnut-cream
   name: { en: 'Doughnut, cream', ru: Пончик с кремом }
-  aliases: { en: [custard donut], ru: [] }
+  aliases:
+    {
+      en: [custard donut, boston cream, boston kreme, boston cream donut, boston kreme donut],
+      ru: [пончик со сгущёнкой],
+    }
   usda: '18254'
   portions: { piece: 85 }
   art: doughnut
@@ -455,7 +582,21 @@
   popularity: 14
 - id: eclair
   name: { en: Éclair, ru: Эклер }
-  aliases: { en: [eclair, cream puff, profiterole], ru: [заварное пирожное, профитроль, пирожное] }
+  aliases:
+    {
+      en: [eclair, cream puff, profiterole],
+      ru:
+        [
+          заварное пирожное,
+          профитроль,
+          пирожное,
+          пироженка,
+          пироженое,
+          пирожное шу,
+          эклер с кремом,
+          эклер со сгущёнкой,
+        ],
+    }
   usda: '18969'
   portions: { piece: 60 }
   art: doughnut
@@ -463,7 +604,7 @@
   popularity: 40
 - id: waffle
   name: { en: Waffle, ru: Вафля венская }
-  aliases: { en: [belgian waffle], ru: [бельгийская вафля] }
+  aliases: { en: [belgian waffle], ru: [бельгийская вафля, гонконгская вафля, мягкая вафля, вафли домашние] }
   usda: '18367'
   portions: { piece: 75 }
   art: waffle
@@ -495,7 +636,7 @@
   popularity: 52
 - id: muffin-chocolate
   name: { en: Chocolate muffin, ru: Маффин шоколадный }
-  aliases: { en: [], ru: [шоколадный кекс] }
+  aliases: { en: [chocolate chip muffin, double chocolate muffin], ru: [шоколадный кекс] }
   per100:
     {
       kcal: 395,
@@ -521,7 +662,7 @@
   popularity: 14
 - id: muffin-corn
   name: { en: Corn muffin, ru: Маффин кукурузный }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [cornbread muffin], ru: [] }
   usda: '18279'
   portions: { piece: 113 }
   art: cupcake
@@ -529,7 +670,7 @@
   popularity: 10
 - id: cupcake
   name: { en: 'Cupcake, chocolate', ru: Капкейк }
-  aliases: { en: [cupcake], ru: [] }
+  aliases: { en: [cupcake, vanilla cupcake, chocolate cupcake, red velvet cupcake], ru: [] }
   usda: '18127'
   portions: { piece: 50 }
   art: cupcake
@@ -537,7 +678,7 @@
   popularity: 32
 - id: brownie
   name: { en: Brownie, ru: Брауни }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [chocolate brownie, fudge brownie], ru: [] }
   usda: '18151'
   portions: { piece: 56 }
   art: cake
@@ -554,7 +695,11 @@
   popularity: 30
 - id: cake-chocolate
   name: { en: Chocolate cake, ru: Торт шоколадный }
-  aliases: { en: [], ru: [торт прага] }
+  aliases:
+    {
+      en: [german chocolate cake, devil's food cake],
+      ru: [торт прага, захер, торт захер, торт трюфельный, пирожное прага, торт спартак, торт пражский],
+    }
   usda: '18096'
   portions: { slice: 100 }
   art: cake
@@ -562,7 +707,25 @@
   popularity: 56
 - id: cake-vanilla
   name: { en: Cake with frosting, ru: Торт бисквитный с кремом }
-  aliases: { en: [cake, birthday cake, vanilla cake], ru: [торт, тортик] }
+  aliases:
+    {
+      en:
+        [
+          cake,
+          birthday cake,
+          vanilla cake,
+          funfetti cake,
+          sheet cake,
+          wedding cake,
+          coconut cake,
+          layer cake,
+          white cake,
+          yellow cake,
+          strawberry cake,
+          hummingbird cake,
+        ],
+      ru: [торт, тортик, тортец, бенто-торт, торт сказка, торт с кремом],
+    }
   usda: '18141'
   portions: { slice: 100 }
   art: cake
@@ -578,7 +741,23 @@
   popularity: 28
 - id: cake-pound
   name: { en: Pound cake, ru: Кекс }
-  aliases: { en: [madeira cake, loaf cake, plain cake, queque seco, panque], ru: [кексик] }
+  aliases:
+    {
+      en:
+        [
+          madeira cake,
+          loaf cake,
+          plain cake,
+          queque seco,
+          panque,
+          bundt cake,
+          marble cake,
+          orange cake,
+          butter cake,
+          almond cake,
+        ],
+      ru: [кексик, кекс лимонный, кекс ванильный],
+    }
   usda: '18120'
   portions: { slice: 50 }
   art: cake
@@ -586,7 +765,7 @@
   popularity: 40
 - id: fruitcake
   name: { en: Fruitcake, ru: Кекс с сухофруктами }
-  aliases: { en: [christmas cake], ru: [] }
+  aliases: { en: [christmas cake, fruit cake], ru: [штоллен] }
   usda: '18110'
   portions: { slice: 43 }
   art: cake
@@ -612,7 +791,7 @@
   popularity: 34
 - id: cake-red-velvet
   name: { en: Red velvet cake, ru: Торт «Красный бархат» }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [красный бархат] }
   per100:
     {
       kcal: 355,
@@ -638,7 +817,7 @@
   popularity: 8
 - id: cake-gingerbread
   name: { en: Gingerbread cake, ru: Коврижка }
-  aliases: { en: [gingerbread], ru: [] }
+  aliases: { en: [gingerbread, ginger cake, parkin, jamaica ginger cake], ru: [] }
   usda: '18116'
   portions: { slice: 74 }
   art: cake
@@ -654,7 +833,7 @@
   popularity: 14
 - id: medovik
   name: { en: Honey cake, ru: Торт «Медовик» }
-  aliases: { en: [medovik], ru: [медовик] }
+  aliases: { en: [medovik], ru: [медовик, торт рыжик, медовый торт, пирожное медовик] }
   per100: { kcal: 348, proteinGrams: 4.8, fatGrams: 17, carbsGrams: 45 }
   source: 'Open Food Facts, Medovik: median of 17 products sold in Russia'
   portions: { slice: 100 }
@@ -663,7 +842,7 @@
   popularity: 44
 - id: napoleon-cake
   name: { en: Napoleon cake, ru: Торт «Наполеон» }
-  aliases: { en: [mille-feuille], ru: [наполеон] }
+  aliases: { en: [mille-feuille], ru: [наполеон, пирожное наполеон] }
   per100: { kcal: 389, proteinGrams: 5.8, fatGrams: 23.5, carbsGrams: 35 }
   source: 'Open Food Facts, Napoleon cake: median of 13 products sold in Russia'
   portions: { slice: 100 }
@@ -672,7 +851,24 @@
   popularity: 44
 - id: cheesecake
   name: { en: Cheesecake, ru: Чизкейк }
-  aliases: { en: [], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          new york cheesecake,
+          blueberry cheesecake,
+          strawberry cheesecake,
+          biscoff cheesecake,
+          basque cheesecake,
+          lemon cheesecake,
+          chocolate cheesecake,
+          raspberry cheesecake,
+          vanilla cheesecake,
+          oreo cheesecake,
+          baked cheesecake,
+        ],
+      ru: [чизкейк нью-йорк, сан-себастьян, баскский чизкейк],
+    }
   usda: '18147'
   portions: { slice: 125 }
   art: cake
@@ -680,7 +876,7 @@
   popularity: 54
 - id: tiramisu
   name: { en: Tiramisu, ru: Тирамису }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [пирожное тирамису] }
   per100:
     {
       kcal: 353,
@@ -692,13 +888,18 @@
       sodiumMilligrams: 173,
     }
   source: USDA FoodData Central 2705702
-  portions: { serving: 120 }
+  portions: { serving: 120, slice: 120 }
   art: cake
   diet: vegetarian
   popularity: 38
 - id: swiss-roll
   name: { en: Swiss roll, ru: Рулет бисквитный }
-  aliases: { en: [jelly roll], ru: [] }
+  aliases:
+    {
+      en: [jelly roll],
+      ru:
+        [рулет с вареньем, рулет с джемом, рулет с кремом, рулет со сгущёнкой, рулет яшкино, рулетик яшкино],
+    }
   per100: { kcal: 380, proteinGrams: 4, fatGrams: 16, carbsGrams: 55 }
   source: 'Open Food Facts, sponge roll: median of 8 products sold in Russia'
   portions: { slice: 40 }
@@ -707,7 +908,7 @@
   popularity: 26
 - id: pie-apple
   name: { en: Apple pie, ru: Пирог яблочный }
-  aliases: { en: [pie], ru: [пирог, пирог с яблоками] }
+  aliases: { en: [pie, apple tart, dutch apple pie], ru: [пирог, пирог с яблоками, галета с яблоками] }
   usda: '18301'
   portions: { slice: 125 }
   art: pie
@@ -715,7 +916,7 @@
   popularity: 50
 - id: pie-cherry
   name: { en: Cherry pie, ru: Пирог вишнёвый }
-  aliases: { en: [], ru: [пирог с вишней] }
+  aliases: { en: [rhubarb pie, strawberry rhubarb pie, fruit pie], ru: [пирог с вишней] }
   usda: '18308'
   portions: { slice: 125 }
   art: pie
@@ -723,7 +924,11 @@
   popularity: 26
 - id: pie-blueberry
   name: { en: Blueberry pie, ru: Пирог черничный }
-  aliases: { en: [berry pie], ru: [пирог с ягодами] }
+  aliases:
+    {
+      en: [berry pie],
+      ru: [пирог с ягодами, пирог с брусникой, пирог с малиной, пирог с клубникой, пирог со смородиной],
+    }
   usda: '18305'
   portions: { slice: 125 }
   art: pie
@@ -731,7 +936,7 @@
   popularity: 24
 - id: pie-peach
   name: { en: Peach pie, ru: Пирог персиковый }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [пирог с курагой] }
   usda: '18323'
   portions: { slice: 125 }
   art: pie
@@ -755,7 +960,7 @@
   popularity: 16
 - id: pie-lemon
   name: { en: Lemon meringue pie, ru: Пирог лимонный с меренгой }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [lemon tart, tarte au citron, lemon meringue], ru: [] }
   usda: '18320'
   portions: { slice: 125 }
   art: pie

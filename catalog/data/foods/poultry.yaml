@@ -3,7 +3,7 @@
   aliases:
     {
       en: [chicken, chicken breast, chicken fillet, baked chicken breast, poultry, fowl],
-      ru: [куриная грудка, куриное филе, грудка, курогрудь],
+      ru: [куриная грудка, куриное филе, грудка, курогрудь, филешка],
     }
   usda: '05064'
   portions: { serving: 150, piece: 172, cup: 140 }
@@ -20,7 +20,22 @@
   popularity: 86
 - id: chicken-breast-grilled
   name: { en: 'Chicken breast, grilled', ru: Куриная грудка на гриле }
-  aliases: { en: [grilled chicken, air-fried chicken], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          grilled chicken,
+          air-fried chicken,
+          cajun chicken,
+          blackened chicken,
+          chargrilled chicken,
+          chicken tenderloins,
+          chicken mini fillets,
+          lemon pepper chicken,
+          marinated chicken,
+        ],
+      ru: [],
+    }
   usda: '05747'
   portions: { serving: 150, piece: 180 }
   art: poultry
@@ -52,7 +67,8 @@
   popularity: 30
 - id: chicken-roasted
   name: { en: 'Chicken, roasted', ru: Курица запечённая }
-  aliases: { en: [roast chicken, rotisserie chicken], ru: [курица, курочка, кура, курица гриль, цыплёнок] }
+  aliases:
+    { en: [roast chicken, rotisserie chicken], ru: [курица, курочка, кура, курица гриль, цыплёнок, курятина] }
   usda: '05009'
   portions: { serving: 150, cup: 140 }
   art: poultry
@@ -84,7 +100,7 @@
   popularity: 54
 - id: chicken-fried
   name: { en: 'Chicken, fried', ru: Курица жареная }
-  aliases: { en: [], ru: [цыплёнок табака] }
+  aliases: { en: [], ru: [] }
   usda: '05008'
   portions: { serving: 150, piece: 100 }
   art: poultry
@@ -156,7 +172,11 @@
   popularity: 26
 - id: chicken-drumstick
   name: { en: 'Chicken drumstick, roasted', ru: Куриная голень запечённая }
-  aliases: { en: [chicken drumstick, drumstick], ru: [куриная голень, куриная ножка, голень] }
+  aliases:
+    {
+      en: [chicken drumstick, drumstick],
+      ru: [куриная голень, куриная ножка, голень, ножка, куриные голени тушёные],
+    }
   usda: '05069'
   portions: { piece: 75 }
   art: poultry
@@ -244,7 +264,11 @@
   popularity: 16
 - id: turkey-breast-cooked
   name: { en: 'Turkey breast, cooked', ru: Филе индейки запечённое }
-  aliases: { en: [turkey breast], ru: [грудка индейки, филе индейки, отварная индейка] }
+  aliases:
+    {
+      en: [turkey breast, turkey steak, turkey tenderloin, turkey crown],
+      ru: [грудка индейки, филе индейки, отварная индейка],
+    }
   usda: '05220'
   portions: { serving: 150, slice: 28 }
   art: poultry
@@ -284,7 +308,7 @@
   popularity: 24
 - id: turkey-leg
   name: { en: 'Turkey leg, roasted', ru: Голень индейки запечённая }
-  aliases: { en: [turkey leg, turkey drumstick], ru: [голень индейки] }
+  aliases: { en: [turkey leg, turkey drumstick], ru: [голень индейки, ножка индейки] }
   usda: '05737'
   portions: { serving: 150 }
   art: poultry
@@ -300,7 +324,11 @@
   popularity: 42
 - id: turkey-ground-cooked
   name: { en: 'Ground turkey, cooked', ru: Фарш из индейки жареный }
-  aliases: { en: [ground turkey, turkey mince], ru: [фарш из индейки] }
+  aliases:
+    {
+      en: [ground turkey, turkey mince, 93/7 ground turkey, 93/7 turkey, lean ground turkey],
+      ru: [фарш из индейки],
+    }
   usda: '05306'
   portions: { serving: 100 }
   art: poultry

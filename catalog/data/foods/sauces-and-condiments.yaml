@@ -1,7 +1,10 @@
 - id: sugar
   name: { en: Sugar, ru: Сахар }
   aliases:
-    { en: [white sugar, granulated sugar, caster sugar, sugar cube], ru: [сахарный песок, рафинад, сахарок] }
+    {
+      en: [white sugar, granulated sugar, caster sugar, sugar cube],
+      ru: [сахарный песок, рафинад, сахарок, нават, набат],
+    }
   usda: '19335'
   portions: { teaspoon: 4.2, spoon: 12.5, piece: 4, cup: 200 }
   art: salt
@@ -36,7 +39,22 @@
 
 - id: stevia
   name: { en: Stevia, ru: Стевия }
-  aliases: { en: [sweetener, sucralose, aspartame, saccharin], ru: [подсластитель, сахарозаменитель, сахзам] }
+  aliases:
+    {
+      en:
+        [
+          sweetener,
+          sucralose,
+          aspartame,
+          saccharin,
+          splenda,
+          truvia,
+          canderel,
+          sweet n low,
+          monk fruit sweetener,
+        ],
+      ru: [подсластитель, сахарозаменитель, сахзам, эритрит, эритритол, сукралоза, фитпарад],
+    }
   usda: '19918'
   # USDA lists 100 g of carbohydrates and no energy.
   polyolGrams: 100
@@ -47,7 +65,11 @@
 
 - id: honey
   name: { en: Honey, ru: Мёд }
-  aliases: { en: [], ru: [медок] }
+  aliases:
+    {
+      en: [manuka honey, hot honey, raw honey],
+      ru: [медок, мёд в сотах, липовый мёд, цветочный мёд, гречишный мёд],
+    }
   usda: '19296'
   portions: { teaspoon: 7, spoon: 21 }
   art: honey
@@ -64,7 +86,7 @@
 
 - id: agave-syrup
   name: { en: Agave syrup, ru: Сироп агавы }
-  aliases: { en: [agave nectar], ru: [] }
+  aliases: { en: [agave nectar, agave], ru: [сироп топинамбура, сироп цикория] }
   usda: '19912'
   portions: { teaspoon: 7, spoon: 21 }
   art: honey
@@ -130,7 +152,20 @@
   aliases:
     {
       en: [preserves, strawberry jam, raspberry jam, fruit jam, fruit jelly, fruit preserves, confiture],
-      ru: [джем, конфитюр, клубничное варенье, малиновое варенье],
+      ru:
+        [
+          джем,
+          конфитюр,
+          клубничное варенье,
+          малиновое варенье,
+          вишнёвое варенье,
+          варенье из смородины,
+          смородиновое варенье,
+          черничное варенье,
+          яблочное варенье,
+          сливовое варенье,
+          вареньице,
+        ],
     }
   usda: '19297'
   portions: { spoon: 20, teaspoon: 7 }
@@ -158,7 +193,7 @@
 
 - id: grape-jelly
   name: { en: Grape jelly, ru: Джем-желе }
-  aliases: { en: [fruit jelly spread, jelly], ru: [] }
+  aliases: { en: [fruit jelly spread, jelly, redcurrant jelly, pepper jelly], ru: [] }
   usda: '19300'
   portions: { spoon: 21 }
   art: jar
@@ -167,7 +202,7 @@
 
 - id: orange-marmalade
   name: { en: Orange marmalade, ru: Джем апельсиновый }
-  aliases: { en: [marmalade], ru: [] }
+  aliases: { en: [marmalade, lime marmalade], ru: [] }
   usda: '19303'
   portions: { spoon: 20, teaspoon: 7 }
   art: jar
@@ -185,7 +220,7 @@
 
 - id: ketchup
   name: { en: Ketchup, ru: Кетчуп }
-  aliases: { en: [catsup, tomato ketchup], ru: [] }
+  aliases: { en: [catsup, tomato ketchup], ru: [краснодарский соус, кетчуп хайнц] }
   usda: '11935'
   portions: { spoon: 17, teaspoon: 6, pack: 9 }
   art: tomato
@@ -194,7 +229,7 @@
 
 - id: mayonnaise
   name: { en: Mayonnaise, ru: Майонез }
-  aliases: { en: [mayo], ru: [провансаль, мазик] }
+  aliases: { en: [mayo, hellmann's, kewpie mayo], ru: [провансаль, мазик, майонезик, майонез махеевъ, мазек] }
   usda: '04025'
   portions: { spoon: 14, teaspoon: 5 }
   art: jar
@@ -203,7 +238,7 @@
 
 - id: light-mayonnaise
   name: { en: Light mayonnaise, ru: Майонез лёгкий }
-  aliases: { en: [light mayo, reduced-fat mayonnaise], ru: [] }
+  aliases: { en: [light mayo, reduced-fat mayonnaise, lighter mayo], ru: [] }
   usda: '04641'
   portions: { spoon: 15, teaspoon: 5 }
   art: jar
@@ -239,7 +274,7 @@
 
 - id: mustard
   name: { en: Mustard, ru: Горчица }
-  aliases: { en: [yellow mustard], ru: [] }
+  aliases: { en: [yellow mustard], ru: [горчичка] }
   usda: '02046'
   portions: { teaspoon: 5, spoon: 15 }
   art: jar
@@ -302,7 +337,7 @@
 
 - id: soy-sauce
   name: { en: Soy sauce, ru: Соевый соус }
-  aliases: { en: [soya sauce, shoyu], ru: [] }
+  aliases: { en: [soya sauce, shoyu, ponzu], ru: [] }
   usda: '16123'
   portions: { spoon: 16, teaspoon: 5 }
   art: pouringLiquid
@@ -328,7 +363,7 @@
 
 - id: teriyaki-sauce
   name: { en: Teriyaki sauce, ru: Соус терияки }
-  aliases: { en: [teriyaki], ru: [терияки] }
+  aliases: { en: [teriyaki, eel sauce, kecap manis, sweet soy sauce], ru: [терияки, соус унаги] }
   usda: '06112'
   portions: { spoon: 18 }
   art: pouringLiquid
@@ -379,7 +414,7 @@
 
 - id: sweet-chili-sauce
   name: { en: Sweet chili sauce, ru: Соус чили сладкий }
-  aliases: { en: [sweet chilli sauce], ru: [] }
+  aliases: { en: [sweet chilli sauce, sweet chilli], ru: [] }
   per100:
     {
       kcal: 216,
@@ -398,6 +433,7 @@
 
 - id: plum-sauce
   name: { en: Plum sauce, ru: Сливовый соус }
+  aliases: { en: [duck sauce], ru: [] }
   usda: '06151'
   portions: { spoon: 19 }
   art: jar
@@ -406,7 +442,7 @@
 
 - id: hot-sauce
   name: { en: Hot sauce, ru: Острый соус }
-  aliases: { en: [tabasco, buffalo sauce], ru: [табаско] }
+  aliases: { en: [tabasco, buffalo sauce, frank's red hot, cholula, tapatio], ru: [табаско] }
   usda: '06168'
   portions: { teaspoon: 5 }
   art: chili
@@ -441,7 +477,7 @@
 
 - id: steak-sauce
   name: { en: Steak sauce, ru: Соус для стейка }
-  aliases: { en: [brown sauce], ru: [] }
+  aliases: { en: [brown sauce, hp sauce, a1 sauce, daddies sauce], ru: [] }
   usda: '27048'
   portions: { spoon: 17 }
   art: jar
@@ -478,7 +514,7 @@
 
 - id: white-sauce
   name: { en: White sauce, ru: Соус бешамель }
-  aliases: { en: [bechamel], ru: [белый соус] }
+  aliases: { en: [bechamel, parsley sauce], ru: [белый соус] }
   usda: '06166'
   portions: { serving: 60, spoon: 16, cup: 250 }
   art: pouringLiquid
@@ -506,7 +542,7 @@
 
 - id: hollandaise-sauce
   name: { en: Hollandaise sauce, ru: Голландский соус }
-  aliases: { en: [], ru: [голландез] }
+  aliases: { en: [bearnaise, bearnaise sauce, lemon butter sauce], ru: [голландез] }
   per100:
     {
       kcal: 546,
@@ -525,7 +561,11 @@
 
 - id: gravy
   name: { en: Gravy, ru: Подлива }
-  aliases: { en: [beef gravy], ru: [подливка, мясной соус] }
+  aliases:
+    {
+      en: [beef gravy, bisto, onion gravy, chicken gravy, turkey gravy, au jus, red wine sauce, red wine jus],
+      ru: [подливка, мясной соус],
+    }
   per100:
     {
       kcal: 53,
@@ -562,7 +602,11 @@
 
 - id: marinara-sauce
   name: { en: Marinara sauce, ru: Соус для пасты томатный }
-  aliases: { en: [pasta sauce, spaghetti sauce, marinara], ru: [маринара] }
+  aliases:
+    {
+      en: [pasta sauce, spaghetti sauce, marinara, dolmio, vodka sauce, rao's marinara, prego],
+      ru: [маринара],
+    }
   usda: '06931'
   portions: { serving: 130, spoon: 16, cup: 260 }
   art: tomato
@@ -606,6 +650,7 @@
 
 - id: salsa
   name: { en: Salsa, ru: Сальса }
+  aliases: { en: [taco sauce, mango salsa, corn salsa], ru: [] }
   usda: '06164'
   portions: { serving: 36, spoon: 18, cup: 259 }
   art: tomato
@@ -669,7 +714,7 @@
 
 - id: tzatziki
   name: { en: Tzatziki, ru: Дзадзики }
-  aliases: { en: [yogurt sauce], ru: [цацики, йогуртовый соус] }
+  aliases: { en: [yogurt sauce, mint yogurt, mint yogurt sauce], ru: [цацики, йогуртовый соус] }
   per100:
     {
       kcal: 91,
@@ -681,7 +726,7 @@
       sodiumMilligrams: 307,
     }
   source: USDA FoodData Central 2705448
-  portions: { spoon: 15, serving: 50 }
+  portions: { serving: 50, spoon: 15 }
   art: bowl
   diet: vegetarian
   popularity: 28
@@ -744,7 +789,7 @@
 
 - id: pickle-relish
   name: { en: Pickle relish, ru: Релиш }
-  aliases: { en: [sweet relish], ru: [] }
+  aliases: { en: [sweet relish, burger relish], ru: [] }
   usda: '11945'
   portions: { spoon: 15 }
   art: jar
@@ -797,7 +842,7 @@
 
 - id: ranch-dressing
   name: { en: Ranch dressing, ru: Соус ранч }
-  aliases: { en: [ranch], ru: [] }
+  aliases: { en: [ranch, green goddess, green goddess dressing], ru: [] }
   usda: '04639'
   portions: { spoon: 15, serving: 30 }
   art: jar
@@ -840,7 +885,21 @@
 
 - id: vinaigrette-dressing
   name: { en: Vinaigrette dressing, ru: Заправка из масла и уксуса }
-  aliases: { en: [salad dressing, vinaigrette, balsamic vinaigrette], ru: [салатная заправка] }
+  aliases:
+    {
+      en:
+        [
+          salad dressing,
+          vinaigrette,
+          balsamic vinaigrette,
+          lemon vinaigrette,
+          greek dressing,
+          oil and vinegar,
+          house dressing,
+          lemon dressing,
+        ],
+      ru: [салатная заправка],
+    }
   usda: '04135'
   portions: { spoon: 16, serving: 30 }
   art: pouringLiquid
@@ -866,6 +925,7 @@
 
 - id: blue-cheese-dressing
   name: { en: Blue cheese dressing, ru: Соус блю чиз }
+  aliases: { en: [blue cheese dip], ru: [] }
   usda: '04539'
   portions: { spoon: 15 }
   art: jar
@@ -874,7 +934,7 @@
 
 - id: honey-mustard-dressing
   name: { en: Honey mustard dressing, ru: Медово-горчичный соус }
-  aliases: { en: [honey mustard], ru: [] }
+  aliases: { en: [honey mustard, poppy seed dressing], ru: [] }
   usda: '04703'
   portions: { spoon: 15 }
   art: honey

@@ -1,6 +1,10 @@
 - id: shrimp-cooked
   name: { en: 'Shrimp, cooked', ru: Креветки варёные }
-  aliases: { en: [shrimp, prawns, king prawns], ru: [креветки, отварные креветки] }
+  aliases:
+    {
+      en: [shrimp, prawns, king prawns, tiger prawns, jumbo shrimp, langoustine],
+      ru: [креветки, отварные креветки, лангустины, королевские креветки, тигровые креветки, креветочки],
+    }
   usda: '15271'
   portions: { serving: 100, piece: 6 }
   art: shrimp
@@ -16,7 +20,11 @@
   popularity: 38
 - id: shrimp-fried
   name: { en: 'Shrimp, breaded and fried', ru: Креветки в панировке }
-  aliases: { en: [tempura prawns, scampi], ru: [креветки темпура, креветки в кляре] }
+  aliases:
+    {
+      en: [tempura prawns, scampi, popcorn shrimp, breaded shrimp, butterfly prawns, panko prawns],
+      ru: [креветки темпура, креветки в кляре],
+    }
   usda: '15150'
   portions: { serving: 100, piece: 15 }
   art: friedShrimp
@@ -32,7 +40,7 @@
   popularity: 8
 - id: crab-sticks
   name: { en: Crab sticks, ru: Крабовые палочки }
-  aliases: { en: [imitation crab, surimi], ru: [сурими] }
+  aliases: { en: [imitation crab, surimi, seafood sticks], ru: [сурими, снежный краб] }
   usda: '15138'
   portions: { piece: 20, pack: 200 }
   art: crab
@@ -40,7 +48,7 @@
   popularity: 56
 - id: crab-cooked
   name: { en: 'Crab, cooked', ru: Краб варёный }
-  aliases: { en: [crab, crab meat], ru: [краб, мясо краба] }
+  aliases: { en: [crab, crab meat, crab legs, snow crab, king crab, dressed crab], ru: [краб, мясо краба] }
   usda: '15137'
   portions: { serving: 100 }
   art: crab
@@ -58,13 +66,13 @@
   name: { en: Crab cake, ru: Крабовая котлета }
   aliases: { en: [], ru: [] }
   usda: '15142'
-  portions: { piece: 60 }
+  portions: { piece: 75 }
   art: crab
   diet: omni
   popularity: 12
 - id: lobster
   name: { en: 'Lobster, cooked', ru: Омар варёный }
-  aliases: { en: [lobster], ru: [омар, лобстер] }
+  aliases: { en: [lobster, lobster tail, moreton bay bug], ru: [омар, лобстер] }
   usda: '15148'
   portions: { serving: 100 }
   art: lobster
@@ -104,7 +112,7 @@
   popularity: 2
 - id: squid-fried
   name: { en: 'Calamari, fried', ru: Кальмар жареный }
-  aliases: { en: [calamari, fried squid], ru: [кольца кальмара] }
+  aliases: { en: [calamari, fried squid], ru: [кольца кальмара, кальмары в кляре, кальмары в панировке] }
   usda: '15176'
   portions: { serving: 100 }
   art: squid

@@ -1,14 +1,48 @@
 - id: potato-chips
   name: { en: Potato chips, ru: Чипсы картофельные }
-  aliases: { en: [chips, crisps, lays, walkers], ru: [чипсы, чипсики, лейс] }
+  aliases:
+    {
+      en:
+        [
+          chips,
+          lays,
+          kettle chips,
+          mccoy's,
+          ruffles,
+          tyrrells,
+          sensations crisps,
+          smith's chips,
+          red rock deli,
+          cape cod chips,
+          miss vickie's,
+          ketchup chips,
+          all dressed chips,
+        ],
+      ru:
+        [
+          чипсы,
+          чипсики,
+          лейс,
+          лэйс,
+          лейз,
+          эстрелла,
+          чипсы русская картошка,
+          чипсина,
+          лейс с крабом,
+          чипсы с крабом,
+          чипсы с беконом,
+          чипсы с паприкой,
+          чипсы с солью,
+        ],
+    }
   usda: '19411'
-  portions: { serving: 30, handful: 15, pack: 80 }
+  portions: { serving: 30, handful: 15, pack: 80, piece: 2 }
   art: potato
   diet: vegan
   popularity: 70
 - id: potato-chips-sour-cream
   name: { en: 'Potato chips, sour cream and onion', ru: Чипсы со сметаной и луком }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [лейс сметана и зелень, лейс сметана и лук, чипсы сметана и зелень] }
   usda: '19043'
   portions: { serving: 30, handful: 15, pack: 80 }
   art: potato
@@ -24,7 +58,7 @@
   popularity: 22
 - id: potato-chips-cheese
   name: { en: 'Potato chips, cheese', ru: Чипсы с сыром }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [лейс с сыром] }
   usda: '19421'
   portions: { serving: 30, handful: 15, pack: 80 }
   art: potato
@@ -34,7 +68,7 @@
   name: { en: Stacked potato chips, ru: Чипсы в тубе }
   aliases: { en: [pringles], ru: [принглс] }
   usda: '19410'
-  portions: { serving: 30, can: 165 }
+  portions: { serving: 30, piece: 2, can: 165 }
   art: potato
   diet: vegan
   popularity: 28
@@ -48,7 +82,7 @@
   popularity: 16
 - id: tortilla-chips
   name: { en: Tortilla chips, ru: Чипсы кукурузные }
-  aliases: { en: [corn chips, totopos], ru: [] }
+  aliases: { en: [corn chips, totopos, tostitos, nacho chips], ru: [] }
   usda: '19056'
   portions: { serving: 30, handful: 15, pack: 80 }
   art: corn
@@ -56,7 +90,7 @@
   popularity: 46
 - id: tortilla-chips-cheese
   name: { en: 'Tortilla chips, nacho cheese', ru: Чипсы кукурузные с сыром }
-  aliases: { en: [doritos], ru: [доритос] }
+  aliases: { en: [doritos, cool ranch doritos, nacho cheese doritos], ru: [доритос] }
   usda: '19057'
   portions: { serving: 30, handful: 15, pack: 80 }
   art: corn
@@ -64,7 +98,24 @@
   popularity: 32
 - id: cheese-puffs
   name: { en: Cheese puffs, ru: Кукурузные снеки с сыром }
-  aliases: { en: [cheetos, corn curls, corn puffs, kurkure, wotsits], ru: [читос] }
+  aliases:
+    {
+      en:
+        [
+          cheetos,
+          corn curls,
+          corn puffs,
+          kurkure,
+          wotsits,
+          hot cheetos,
+          flamin hot cheetos,
+          twisties,
+          cheezels,
+          pirate's booty,
+          cheese balls,
+        ],
+      ru: [читос],
+    }
   usda: '19008'
   portions: { serving: 30, handful: 15, pack: 80 }
   art: corn
@@ -113,7 +164,7 @@
   popularity: 8
 - id: pita-chips
   name: { en: Pita chips, ru: Чипсы из питы }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [чипсы из лаваша] }
   usda: '25037'
   portions: { serving: 30, handful: 15, pack: 80 }
   art: cracker
@@ -121,16 +172,33 @@
   popularity: 14
 - id: sukhariki
   name: { en: Flavored rusk snacks, ru: Сухарики со вкусом }
-  aliases: { en: [sukhariki], ru: [кириешки] }
+  aliases:
+    {
+      en: [sukhariki],
+      ru:
+        [
+          кириешки,
+          сухарики,
+          сухарики три корочки,
+          хрустим,
+          воронцовские сухарики,
+          компашки,
+          сухарики ржаные,
+          сухарики с сыром,
+          сухарики с холодцом,
+          сухарики с беконом,
+          сухарики с чесноком,
+        ],
+    }
   per100: { kcal: 397, proteinGrams: 10, fatGrams: 10, carbsGrams: 65 }
   source: 'Open Food Facts, flavoured rusk snack: median of 42 products sold in Russia'
-  portions: { pack: 60, handful: 15 }
+  portions: { pack: 60, handful: 15, piece: 2 }
   art: cracker
   diet: omni
   popularity: 34
 - id: popcorn
   name: { en: Popcorn, ru: Попкорн }
-  aliases: { en: [salted popcorn], ru: [воздушная кукуруза] }
+  aliases: { en: [salted popcorn, skinny pop, skinnypop, propercorn], ru: [воздушная кукуруза] }
   usda: '19807'
   portions: { serving: 30, cup: 11, pack: 90 }
   art: popcorn
@@ -162,7 +230,7 @@
   popularity: 26
 - id: popcorn-cheese
   name: { en: 'Popcorn, cheese', ru: Попкорн сырный }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [smartfood, white cheddar popcorn], ru: [] }
   usda: '19040'
   portions: { serving: 30, cup: 11 }
   art: popcorn
@@ -170,7 +238,11 @@
   popularity: 14
 - id: crackers
   name: { en: Crackers, ru: Крекеры }
-  aliases: { en: [ritz, cheese biscuits], ru: [] }
+  aliases:
+    {
+      en: [ritz, cheese biscuits, jatz, club crackers, ritz crackers, town house crackers],
+      ru: [крекер рыбки],
+    }
   usda: '18229'
   portions: { serving: 30, piece: 4 }
   art: cracker
@@ -194,7 +266,7 @@
   popularity: 28
 - id: crackers-cheese
   name: { en: Cheese crackers, ru: Крекеры сырные }
-  aliases: { en: [cheez-it], ru: [] }
+  aliases: { en: [cheez-it, cheez-its, cheezits], ru: [] }
   usda: '18214'
   portions: { serving: 30 }
   art: cracker
@@ -202,7 +274,7 @@
   popularity: 24
 - id: water-biscuits
   name: { en: Water biscuits, ru: Галеты }
-  aliases: { en: [water crackers], ru: [] }
+  aliases: { en: [water crackers, carr's crackers], ru: [] }
   usda: '28327'
   portions: { piece: 8, serving: 30 }
   art: cracker
@@ -210,7 +282,7 @@
   popularity: 20
 - id: rice-cakes
   name: { en: Rice cakes, ru: Хлебцы рисовые }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [хлебцы доктор корнер, хлебцы dr korner, доктор корнер] }
   usda: '19816'
   portions: { piece: 9 }
   art: cracker
@@ -218,7 +290,7 @@
   popularity: 48
 - id: corn-cakes
   name: { en: Corn cakes, ru: Хлебцы кукурузные }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [corn thins], ru: [] }
   usda: '19419'
   portions: { piece: 9 }
   art: cracker
@@ -234,7 +306,8 @@
   popularity: 16
 - id: pretzels
   name: { en: Pretzels, ru: Крендельки солёные }
-  aliases: { en: [pretzel sticks, salt sticks, salty sticks], ru: [солёная соломка] }
+  aliases:
+    { en: [pretzel sticks, salt sticks, salty sticks, pretzel crisps, pretzel thins], ru: [солёная соломка] }
   usda: '19047'
   portions: { serving: 30, handful: 20 }
   art: pretzel
@@ -242,7 +315,7 @@
   popularity: 40
 - id: pretzel-soft
   name: { en: Soft pretzel, ru: Брецель }
-  aliases: { en: [], ru: [крендель] }
+  aliases: { en: [auntie anne's pretzel, auntie anne's, pretzel bun], ru: [крендель] }
   usda: '43109'
   portions: { piece: 115 }
   art: pretzel
@@ -258,7 +331,8 @@
   popularity: 10
 - id: granola-bar
   name: { en: Granola bar, ru: Батончик мюсли }
-  aliases: { en: [cereal bar, muesli bar], ru: [злаковый батончик, батончик] }
+  aliases:
+    { en: [cereal bar, muesli bar], ru: [злаковый батончик, батончик, фитнес батончик, батончик корни] }
   usda: '19015'
   portions: { piece: 25 }
   art: cracker
@@ -266,7 +340,7 @@
   popularity: 58
 - id: granola-bar-chocolate
   name: { en: 'Granola bar, chocolate chip', ru: Батончик мюсли с шоколадом }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [chewy bar, quaker chewy bar, tracker bar, brunch bar, made good bar], ru: [] }
   usda: '19404'
   portions: { piece: 28 }
   art: cracker
@@ -306,7 +380,11 @@
   popularity: 36
 - id: meat-stick
   name: { en: Meat stick, ru: Колбаска-снек }
-  aliases: { en: [beef stick], ru: [пивчики] }
+  aliases:
+    {
+      en: [beef stick, chomps stick, chomps beef stick, turkey stick],
+      ru: [пивчики, пиколини, колбаски пиколини, колбаски кнуты, кабаносы, мясные снеки],
+    }
   usda: '19407'
   portions: { piece: 20 }
   art: hotDog

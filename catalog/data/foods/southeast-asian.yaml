@@ -205,7 +205,22 @@
   popularity: 5
 - id: instant-noodles-drained
   name: { en: 'Instant noodles, drained and seasoned', ru: Лапша быстрого приготовления без бульона }
-  aliases: { en: [instant mi goreng, indomie], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          instant mi goreng,
+          indomie,
+          maggi,
+          maggi noodles,
+          masala maggi,
+          super noodles,
+          two minute noodles,
+          yippee noodles,
+          mi goreng noodles,
+        ],
+      ru: [],
+    }
   per100: { kcal: 206, proteinGrams: 5.2, fatGrams: 9, carbsGrams: 26 }
   source: Singapore HPB, SG FoodID, F05060066
   portions: { pack: 160 }
@@ -858,7 +873,7 @@
   popularity: 3
 - id: cream-crackers
   name: { en: Cream crackers, ru: Крекеры слоёные несладкие }
-  aliases: { en: [cream cracker biscuit], ru: [] }
+  aliases: { en: [cream cracker biscuit, jacob's crackers], ru: [] }
   per100: { kcal: 500, proteinGrams: 9.1, fatGrams: 23.4, carbsGrams: 64 }
   source: Singapore HPB, SG FoodID, F11080020
   portions: { piece: 8 }

@@ -415,7 +415,7 @@
   popularity: 6
 - id: calzone
   name: { en: Calzone, ru: Кальцоне }
-  aliases: { en: [panzerotto], ru: [] }
+  aliases: { en: [panzerotto, stromboli, pepperoni calzone, panzerotti], ru: [] }
   per100:
     {
       kcal: 343,
@@ -719,7 +719,7 @@
   popularity: 9
 - id: speculoos
   name: { en: Speculoos, ru: Печенье спекулос }
-  aliases: { en: [biscoff, speculaas], ru: [] }
+  aliases: { en: [biscoff, speculaas, lotus biscoff, biscoff biscuit, lotus biscuit], ru: [] }
   per100:
     {
       kcal: 481,
@@ -737,7 +737,7 @@
   popularity: 9
 - id: palmier
   name: { en: Palmier, ru: Печенье слоёное «Ушки» }
-  aliases: { en: [palmera, palmerita], ru: [пальмье] }
+  aliases: { en: [palmera, palmerita, khari biscuit], ru: [пальмье] }
   per100:
     {
       kcal: 501,
@@ -755,7 +755,7 @@
   popularity: 5
 - id: macaron
   name: { en: Macaron, ru: Пирожное макарон }
-  aliases: { en: [french macaron], ru: [макаронс] }
+  aliases: { en: [french macaron], ru: [макаронс, макарун, пирожное макарон, макарунс] }
   per100:
     {
       kcal: 435,
@@ -818,7 +818,7 @@
   popularity: 4
 - id: pain-aux-raisins
   name: { en: Pain aux raisins, ru: Улитка с изюмом }
-  aliases: { en: [raisin swirl], ru: [] }
+  aliases: { en: [raisin swirl, pain au raisin, raisin danish], ru: [] }
   per100:
     {
       kcal: 333,
@@ -987,7 +987,7 @@
   popularity: 9
 - id: mozzarella-fresh
   name: { en: 'Mozzarella, fresh', ru: Моцарелла в рассоле }
-  aliases: { en: [fior di latte, mozzarella ball, bocconcini], ru: [фиор ди латте] }
+  aliases: { en: [fior di latte, mozzarella ball, bocconcini, mozzarella pearls], ru: [фиор ди латте] }
   per100:
     {
       kcal: 253,
@@ -1424,7 +1424,11 @@
   popularity: 5
 - id: porcini
   name: { en: Porcini mushrooms, ru: Белые грибы }
-  aliases: { en: [porcini, porcino, porcino mushrooms, ceps], ru: [боровики] }
+  aliases:
+    {
+      en: [porcini, porcino, porcino mushrooms, ceps],
+      ru: [боровики, подберёзовики, подосиновики, лесные грибы],
+    }
   per100:
     {
       kcal: 31,

@@ -307,7 +307,7 @@
 
 - id: poultry-seasoning
   name: { en: Poultry seasoning, ru: Приправа для птицы }
-  aliases: { en: [seasoning, spices], ru: [приправа, специи] }
+  aliases: { en: [seasoning, spices, everything bagel seasoning], ru: [приправа, специи] }
   usda: '02034'
   portions: { teaspoon: 2 }
   art: salt

@@ -1,6 +1,21 @@
 - id: whey-protein
   name: { en: Whey protein powder, ru: Протеин сывороточный }
-  aliases: { en: [protein powder, whey, protein], ru: [протеин, протеиновый порошок] }
+  aliases:
+    {
+      en:
+        [
+          protein powder,
+          whey,
+          protein,
+          gold standard whey,
+          on gold standard,
+          optimum nutrition whey,
+          impact whey,
+          myprotein whey,
+          whey powder,
+        ],
+      ru: [протеин, протеиновый порошок],
+    }
   usda: '14066'
   portions: { scoop: 30, spoon: 10 }
   art: jar
@@ -8,7 +23,7 @@
   popularity: 76
 - id: whey-isolate
   name: { en: Whey isolate powder, ru: Изолят сывороточный }
-  aliases: { en: [], ru: [изолят] }
+  aliases: { en: [iso100, clear whey], ru: [изолят] }
   usda: '14058'
   portions: { scoop: 30, spoon: 10 }
   art: jar
@@ -18,7 +33,16 @@
   name: { en: Soy protein powder, ru: Протеин соевый }
   aliases:
     {
-      en: [plant protein powder, vegan protein, soy powder, soy drink powder, soy powder drink],
+      en:
+        [
+          plant protein powder,
+          vegan protein,
+          soy powder,
+          soy drink powder,
+          soy powder drink,
+          orgain,
+          orgain protein powder,
+        ],
       ru: [растительный протеин],
     }
   usda: '14067'
@@ -36,7 +60,7 @@
   popularity: 12
 - id: pea-protein-powder
   name: { en: Pea protein powder, ru: Протеин гороховый }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [pea protein], ru: [] }
   per100:
     {
       kcal: 370,
@@ -98,7 +122,7 @@
   popularity: 16
 - id: meal-replacement-powder
   name: { en: Meal replacement powder, ru: Заменитель питания сухой }
-  aliases: { en: [nutrition shake mix], ru: [] }
+  aliases: { en: [nutrition shake mix, huel, huel powder], ru: [гербалайф, энерджи диет] }
   usda: '14654'
   portions: { scoop: 30, spoon: 10 }
   art: jar
@@ -106,7 +130,30 @@
   popularity: 14
 - id: protein-bar
   name: { en: Protein bar, ru: Батончик протеиновый }
-  aliases: { en: [], ru: [белковый батончик] }
+  aliases:
+    {
+      en:
+        [
+          grenade bar,
+          carb killa,
+          grenade protein bar,
+          fulfil bar,
+          pure protein bar,
+          built bar,
+          trek bar,
+          protein flapjack,
+          myprotein bar,
+          kirkland protein bar,
+          musashi bar,
+          think bar,
+          atkins bar,
+          huel bar,
+          yoga bar,
+          chikalab,
+          bombbar,
+        ],
+      ru: [белковый батончик, чикалаб, протеинка, бомббар, бомбар, батончик бомббар, батончик bombbar],
+    }
   per100: { kcal: 391, proteinGrams: 25, fatGrams: 15, carbsGrams: 41 }
   source: 'Open Food Facts, protein bar: median of 33 products sold in Russia'
   portions: { piece: 60 }
@@ -115,7 +162,7 @@
   popularity: 70
 - id: protein-cookie
   name: { en: Protein cookie, ru: Печенье протеиновое }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [lenny and larry's cookie], ru: [] }
   per100: { kcal: 289, proteinGrams: 25, fatGrams: 13, carbsGrams: 17.5 }
   source: 'Open Food Facts, protein cookie: median of 19 products sold in Russia'
   portions: { piece: 40 }
@@ -124,7 +171,7 @@
   popularity: 34
 - id: energy-bar
   name: { en: Energy bar, ru: Батончик энергетический }
-  aliases: { en: [power bar, clif bar], ru: [] }
+  aliases: { en: [power bar, clif bar, gomacro bar, go macro bar, perfect bar], ru: [] }
   usda: '25017'
   portions: { piece: 68 }
   art: chocolate
@@ -140,7 +187,7 @@
   popularity: 12
 - id: energy-gel
   name: { en: Energy gel, ru: Гель энергетический }
-  aliases: { en: [running gel], ru: [спортивный гель] }
+  aliases: { en: [running gel, gu gel, maurten gel, sis gel], ru: [спортивный гель] }
   per100:
     { kcal: 294, proteinGrams: 0, fatGrams: 0, carbsGrams: 73.5, sugarGrams: 35.3, sodiumMilligrams: 265 }
   source: USDA FoodData Central 2660074
@@ -158,7 +205,7 @@
   popularity: 14
 - id: protein-drink
   name: { en: 'Protein drink, bottled', ru: Напиток протеиновый готовый }
-  aliases: { en: [protein drink, ready-to-drink protein], ru: [напиток протеиновый] }
+  aliases: { en: [protein drink, ready-to-drink protein, ufit, ufit shake], ru: [напиток протеиновый] }
   per100:
     {
       kcal: 61,
@@ -177,7 +224,21 @@
   popularity: 38
 - id: sports-drink
   name: { en: Sports drink, ru: Изотоник }
-  aliases: { en: [gatorade, powerade, isotonic drink], ru: [спортивный напиток] }
+  aliases:
+    {
+      en:
+        [
+          gatorade,
+          powerade,
+          isotonic drink,
+          lucozade sport,
+          body armor drink,
+          bodyarmor,
+          pedialyte,
+          liquid iv,
+        ],
+      ru: [спортивный напиток, пауэрэйд],
+    }
   usda: '14460'
   portions: { bottle: 500, glass: 250 }
   liquid: true
@@ -186,7 +247,26 @@
   popularity: 36
 - id: sports-drink-zero
   name: { en: 'Sports drink, sugar-free', ru: Изотоник без сахара }
-  aliases: { en: [electrolyte drink], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          electrolyte drink,
+          electrolytes,
+          prime hydration,
+          prime drink,
+          gatorade zero,
+          powerade zero,
+          propel water,
+          lmnt,
+          nuun,
+          bcaa,
+          bcaa drink,
+          berocca,
+          hydralyte,
+        ],
+      ru: [],
+    }
   usda: '14599'
   portions: { bottle: 500, glass: 250 }
   liquid: true

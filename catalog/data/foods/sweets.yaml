@@ -1,6 +1,37 @@
 - id: chocolate-milk
   name: { en: Milk chocolate, ru: Шоколад молочный }
-  aliases: { en: [chocolate, chocolate bar, dairy milk, chocolate confectionery], ru: [шоколад, шоколадка] }
+  aliases:
+    {
+      en:
+        [
+          chocolate,
+          chocolate bar,
+          dairy milk,
+          chocolate confectionery,
+          cadbury,
+          cadbury chocolate,
+          cadbury dairy milk,
+          dove chocolate,
+          tony's chocolonely,
+          whittaker's,
+        ],
+      ru:
+        [
+          шоколад,
+          шоколадка,
+          шоколад россия,
+          россия щедрая душа,
+          шоколад нестле,
+          шоколад дав,
+          линдт,
+          шоколад казахстанский,
+          шоколад рахат,
+          шоколад казахстанский рахат,
+          шоколад рошен,
+          шоколад коммунарка,
+          шоколадная медаль,
+        ],
+    }
   usda: '19120'
   portions: { serving: 25, piece: 5, pack: 90 }
   art: chocolate
@@ -8,7 +39,19 @@
   popularity: 84
 - id: chocolate-dark
   name: { en: 'Dark chocolate, 70–85%', ru: Шоколад горький }
-  aliases: { en: [dark chocolate, bitter chocolate], ru: [чёрный шоколад] }
+  aliases:
+    {
+      en:
+        [
+          dark chocolate,
+          bitter chocolate,
+          lindt dark chocolate,
+          lindt excellence,
+          green and black's,
+          ghirardelli,
+        ],
+      ru: [чёрный шоколад],
+    }
   usda: '19904'
   portions: { serving: 25, piece: 5, pack: 90 }
   art: chocolate
@@ -16,7 +59,7 @@
   popularity: 78
 - id: chocolate-dark-50
   name: { en: 'Dark chocolate, 45–59%', ru: Шоколад тёмный }
-  aliases: { en: [plain chocolate], ru: [] }
+  aliases: { en: [plain chocolate, bournville], ru: [] }
   usda: '19902'
   portions: { serving: 25, piece: 5, pack: 90 }
   art: chocolate
@@ -24,7 +67,7 @@
   popularity: 56
 - id: chocolate-white
   name: { en: White chocolate, ru: Шоколад белый }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [milkybar, milky bar], ru: [] }
   usda: '19087'
   portions: { serving: 25, piece: 5, pack: 90 }
   art: chocolate
@@ -32,7 +75,7 @@
   popularity: 36
 - id: chocolate-almond
   name: { en: Milk chocolate with almonds, ru: Шоколад с миндалём }
-  aliases: { en: [chocolate with nuts], ru: [шоколад с орехами] }
+  aliases: { en: [chocolate with nuts], ru: [шоколад с орехами, молочный шоколад с орехами] }
   usda: '19132'
   portions: { serving: 25, piece: 5, pack: 90 }
   art: chocolate
@@ -56,7 +99,23 @@
   popularity: 30
 - id: chocolate-candy
   name: { en: Chocolate candy, ru: Конфета шоколадная }
-  aliases: { en: [chocolates, candy, sweets, bonbon, praline], ru: [конфета, конфетка] }
+  aliases:
+    {
+      en:
+        [
+          chocolates,
+          candy,
+          sweets,
+          bonbon,
+          praline,
+          quality street,
+          cadbury roses,
+          cadbury heroes,
+          celebrations chocolate,
+          milk tray,
+        ],
+      ru: [конфета, конфетка, конфетина, конфета рошен, конфета из коробки, конфета ассорти],
+    }
   per100: { kcal: 512, proteinGrams: 6, fatGrams: 30, carbsGrams: 54 }
   source: 'Open Food Facts, chocolate candy: median of 46 products sold in Russia'
   portions: { piece: 13 }
@@ -65,7 +124,7 @@
   popularity: 72
 - id: chocolate-truffle
   name: { en: Chocolate truffle, ru: Конфета трюфель }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [lindt ball, lindt truffle], ru: [] }
   usda: '19138'
   portions: { piece: 12 }
   art: candy
@@ -81,7 +140,7 @@
   popularity: 52
 - id: twix
   name: { en: Twix bar, ru: Твикс }
-  aliases: { en: [twix], ru: [] }
+  aliases: { en: [twix], ru: [палочка твикса, твикс экстра] }
   usda: '19160'
   portions: { pack: 55, piece: 27.5 }
   art: chocolate
@@ -89,7 +148,11 @@
   popularity: 38
 - id: kit-kat
   name: { en: Kit Kat bar, ru: Кит-кат }
-  aliases: { en: [kitkat, kit kat], ru: [киткат] }
+  aliases:
+    {
+      en: [kitkat, kit kat, kit kat chunky, kitkat chunky, four finger kit kat, coffee crisp],
+      ru: [киткат, палочка киткат],
+    }
   usda: '19109'
   portions: { piece: 42 }
   art: chocolate
@@ -97,7 +160,7 @@
   popularity: 40
 - id: mars-bar
   name: { en: Caramel nougat bar, ru: Батончик с нугой и карамелью }
-  aliases: { en: [mars bar, milky way], ru: [марс] }
+  aliases: { en: [mars bar, milky way, mars], ru: [марс, марсик] }
   usda: '19135'
   portions: { piece: 50 }
   art: chocolate
@@ -121,7 +184,7 @@
   popularity: 10
 - id: peanut-butter-cup
   name: { en: Peanut butter cups, ru: Конфеты с арахисовой пастой }
-  aliases: { en: [reese's], ru: [] }
+  aliases: { en: [reese's, reese's cup, reese's peanut butter cup], ru: [] }
   usda: '19150'
   portions: { piece: 21, pack: 42 }
   art: chocolate
@@ -129,7 +192,7 @@
   popularity: 28
 - id: m-and-ms
   name: { en: "M&M's, chocolate", ru: Драже шоколадное }
-  aliases: { en: ["m&m's", 'm&ms'], ru: [эмэндэмс] }
+  aliases: { en: [m&m's, m&ms], ru: [эмэндэмс, ммдемс, эмэмдэмс, эмемдемс] }
   usda: '19141'
   portions: { pack: 45, handful: 30 }
   art: candy
@@ -147,13 +210,13 @@
   name: { en: Skittles, ru: Скитлс }
   aliases: { en: [], ru: [] }
   usda: '19370'
-  portions: { pack: 38, handful: 30 }
+  portions: { pack: 38, piece: 1, handful: 30 }
   art: candy
   diet: vegetarian
   popularity: 16
 - id: chocolate-peanuts
   name: { en: Chocolate-covered peanuts, ru: Арахис в шоколаде }
-  aliases: { en: [], ru: [орехи в шоколаде] }
+  aliases: { en: [], ru: [орехи в шоколаде, орешки в шоколаде] }
   usda: '19126'
   portions: { handful: 30, piece: 4 }
   art: candy
@@ -161,7 +224,7 @@
   popularity: 18
 - id: chocolate-raisins
   name: { en: Chocolate-covered raisins, ru: Изюм в шоколаде }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [], ru: [морские камешки] }
   usda: '19127'
   portions: { handful: 30 }
   art: candy
@@ -177,7 +240,37 @@
   popularity: 6
 - id: hard-candy
   name: { en: Hard candy, ru: Леденец }
-  aliases: { en: [boiled sweet, lollipop], ru: [карамелька, чупа-чупс] }
+  aliases:
+    {
+      en:
+        [
+          boiled sweet,
+          lollipop,
+          jolly rancher,
+          werther's,
+          werther's original,
+          cough drop,
+          butterscotch candy,
+          candy cane,
+          chupa chups,
+        ],
+      ru:
+        [
+          карамелька,
+          чупа-чупс,
+          барбариска,
+          дюшеска,
+          сосалка,
+          сосачка,
+          сосательная конфета,
+          монпансье,
+          холлс,
+          мятная конфета,
+          петушок на палочке,
+          аскорбинка,
+          чупик,
+        ],
+    }
   usda: '19107'
   portions: { piece: 6 }
   art: lollipop
@@ -185,7 +278,7 @@
   popularity: 38
 - id: caramel-candy
   name: { en: Caramels, ru: Ирис }
-  aliases: { en: [caramel], ru: [ириска, карамель] }
+  aliases: { en: [caramel], ru: [ириска, карамель, золотой ключик, кис-кис, ирис кис-кис, конфета лёвушка] }
   usda: '19074'
   portions: { piece: 10 }
   art: candy
@@ -201,7 +294,7 @@
   popularity: 14
 - id: fudge
   name: { en: 'Fudge, vanilla', ru: Помадка сливочная }
-  aliases: { en: [fudge], ru: [конфета коровка] }
+  aliases: { en: [fudge], ru: [конфета коровка, коровка] }
   usda: '19103'
   portions: { piece: 16 }
   art: candy
@@ -250,7 +343,7 @@
   popularity: 26
 - id: halva
   name: { en: 'Halva, sunflower', ru: Халва подсолнечная }
-  aliases: { en: [halva], ru: [халва] }
+  aliases: { en: [halva], ru: [халва, халва арахисовая] }
   per100: { kcal: 554, proteinGrams: 12, fatGrams: 36.5, carbsGrams: 44 }
   source: 'Open Food Facts, sunflower halva: median of 9 products sold in Russia'
   portions: { serving: 30, piece: 20 }
@@ -267,7 +360,7 @@
   popularity: 18
 - id: zefir
   name: { en: Zefir, ru: Зефир }
-  aliases: { en: [zephyr], ru: [зефирка] }
+  aliases: { en: [zephyr], ru: [зефирка, зефирина, зефир ванильный] }
   per100: { kcal: 325, proteinGrams: 1, fatGrams: 0, carbsGrams: 80 }
   source: 'Open Food Facts, unglazed zefir: median of 43 products sold in Russia'
   portions: { piece: 35 }
@@ -294,7 +387,8 @@
   popularity: 42
 - id: fruit-jelly-candy
   name: { en: Fruit jelly candy, ru: Мармелад }
-  aliases: { en: [gumdrops, fruit jellies], ru: [мармеладка] }
+  aliases:
+    { en: [gumdrops, fruit jellies], ru: [мармеладка, лимонные дольки, мармеладные дольки, мармеладина] }
   per100: { kcal: 320, proteinGrams: 4.8, fatGrams: 0.1, carbsGrams: 75 }
   source: 'Open Food Facts, fruit jelly candy: median of 42 products sold in Russia'
   portions: { piece: 15, serving: 30 }
@@ -303,7 +397,11 @@
   popularity: 46
 - id: gummy-candy
   name: { en: Gummy bears, ru: Мармелад жевательный }
-  aliases: { en: [gummies, haribo], ru: [мармеладные мишки] }
+  aliases:
+    {
+      en: [gummies, haribo, gummy worms, swedish fish, starmix, nerds gummy clusters],
+      ru: [мармеладные мишки, харибо, мармеладные червячки, мармеладки харибо],
+    }
   per100: { kcal: 320, proteinGrams: 5.5, fatGrams: 0.1, carbsGrams: 73 }
   source: 'Open Food Facts, gummy candy: median of 9 products sold in Russia'
   portions: { handful: 30, piece: 3 }
@@ -312,15 +410,15 @@
   popularity: 38
 - id: jelly-beans
   name: { en: Jelly beans, ru: Драже желейное }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [jelly belly, mike and ike, hot tamales candy], ru: [] }
   usda: '19108'
-  portions: { handful: 28 }
+  portions: { handful: 28, piece: 1.1 }
   art: candy
   diet: vegetarian
   popularity: 14
 - id: marshmallows
   name: { en: Marshmallows, ru: Маршмеллоу }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [flump, marshmallow fluff, marshmallow peeps], ru: [] }
   usda: '19116'
   portions: { piece: 7, cup: 50 }
   art: candy
@@ -328,7 +426,7 @@
   popularity: 28
 - id: ptichye-moloko
   name: { en: Bird's milk candy, ru: Конфета «Птичье молоко» }
-  aliases: { en: [ptichye moloko], ru: [суфле в шоколаде] }
+  aliases: { en: [ptichye moloko], ru: [суфле в шоколаде, птичье молоко, конфета суфле] }
   per100: { kcal: 435, proteinGrams: 2.8, fatGrams: 23.7, carbsGrams: 56 }
   source: 'Open Food Facts, Ptichye Moloko: median of 4 products sold in Russia'
   portions: { piece: 13 }
@@ -346,7 +444,7 @@
   popularity: 22
 - id: shcherbet
   name: { en: Shcherbet, ru: Щербет }
-  aliases: { en: [milk fudge with nuts], ru: [] }
+  aliases: { en: [milk fudge with nuts], ru: [шербет с арахисом, щербет с арахисом] }
   per100: { kcal: 425, proteinGrams: 5, fatGrams: 11, carbsGrams: 77 }
   source: 'Open Food Facts, shcherbet: median of 4 products sold in Russia'
   portions: { serving: 30 }
@@ -364,7 +462,7 @@
   popularity: 18
 - id: meringue
   name: { en: Meringue, ru: Безе }
-  aliases: { en: [], ru: [меренга] }
+  aliases: { en: [meringue nest], ru: [меренга] }
   per100: { kcal: 365, proteinGrams: 7.5, fatGrams: 0, carbsGrams: 83 }
   source: 'Open Food Facts, meringue: median of 2 products sold in Russia'
   portions: { piece: 8 }
@@ -373,7 +471,7 @@
   popularity: 20
 - id: chewing-gum
   name: { en: Chewing gum, ru: Жевательная резинка }
-  aliases: { en: [gum], ru: [жвачка] }
+  aliases: { en: [gum], ru: [жвачка, орбит, дирол, жевачка] }
   usda: '19163'
   portions: { piece: 3 }
   art: candy
@@ -381,7 +479,11 @@
   popularity: 18
 - id: fruit-leather
   name: { en: Fruit leather, ru: Пастила фруктовая листовая }
-  aliases: { en: [fruit roll], ru: [] }
+  aliases:
+    {
+      en: [fruit roll, fruit roll up, fruit winder, bear yoyo, fruit by the foot],
+      ru: [тклапи, фруктовый лаваш],
+    }
   usda: '19014'
   portions: { piece: 21 }
   art: candy
@@ -389,7 +491,24 @@
   popularity: 14
 - id: ice-cream-vanilla
   name: { en: 'Ice cream, vanilla', ru: Мороженое ванильное }
-  aliases: { en: [ice cream, icecream], ru: [мороженое, мороженка, сливочное мороженое] }
+  aliases:
+    {
+      en:
+        [
+          ice cream,
+          icecream,
+          neapolitan ice cream,
+          coffee ice cream,
+          mango ice cream,
+          raspberry ripple,
+          frozen custard,
+          carte d'or,
+          breyers,
+          mackie's ice cream,
+          blue bell ice cream,
+        ],
+      ru: [мороженое, мороженка, сливочное мороженое, баскин роббинс],
+    }
   usda: '19095'
   portions: { scoop: 66, serving: 100, cup: 132 }
   art: iceCream
@@ -421,7 +540,26 @@
   popularity: 24
 - id: plombir
   name: { en: Plombir ice cream, ru: Пломбир }
-  aliases: { en: [], ru: [мороженое в стаканчике] }
+  aliases:
+    {
+      en: [],
+      ru:
+        [
+          мороженое в стаканчике,
+          вафельный стаканчик,
+          мороженое стаканчик,
+          мороженое пломбир,
+          чистая линия,
+          коровка из кореновки,
+          мороженое чистая линия,
+          брикет мороженого,
+          мороженое в вафельном стаканчике,
+          пломбир в вафельном стаканчике,
+          золотой стандарт,
+          мороженое филёвское,
+          мороженое инмарко,
+        ],
+    }
   per100: { kcal: 250, proteinGrams: 4, fatGrams: 14.8, carbsGrams: 25 }
   source: 'Open Food Facts, plombir: median of 209 products sold in Russia'
   portions: { piece: 80, serving: 100 }
@@ -430,7 +568,29 @@
   popularity: 60
 - id: ice-cream-bar
   name: { en: Ice cream bar, ru: Эскимо }
-  aliases: { en: [choc ice, magnum, chocolate-coated ice cream], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          choc ice,
+          magnum,
+          chocolate-coated ice cream,
+          klondike bar,
+          golden gaytime,
+          dove bar,
+          feast ice cream,
+          chocobar,
+        ],
+      ru:
+        [
+          мороженое на палочке,
+          пломбир в шоколаде,
+          мороженое в шоколаде,
+          мороженое сникерс,
+          мороженое марс,
+          эскимо в шоколаде,
+        ],
+    }
   usda: '01237'
   portions: { piece: 70 }
   art: iceCream
@@ -438,7 +598,11 @@
   popularity: 40
 - id: ice-cream-cone
   name: { en: Ice cream cone, ru: Мороженое рожок }
-  aliases: { en: [cornetto], ru: [] }
+  aliases:
+    {
+      en: [cornetto, drumstick cone, drumstick ice cream],
+      ru: [мороженое экстрем, сахарный рожок, вафельный рожок],
+    }
   usda: '01240'
   portions: { piece: 96 }
   art: iceCream
@@ -462,7 +626,7 @@
   popularity: 20
 - id: gelato
   name: { en: Gelato, ru: Джелато }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [talenti], ru: [] }
   per100:
     {
       kcal: 249,
@@ -488,7 +652,22 @@
   popularity: 24
 - id: sorbet
   name: { en: Sorbet, ru: Сорбет }
-  aliases: { en: [water ice, fruit ice, nieve de agua], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          water ice,
+          fruit ice,
+          nieve de agua,
+          mango sorbet,
+          lemon sorbet,
+          raspberry sorbet,
+          italian ice,
+          snow cone,
+          shaved ice,
+        ],
+      ru: [мороженое манго, мороженое щербет],
+    }
   per100:
     {
       kcal: 110,
@@ -514,7 +693,24 @@
   popularity: 8
 - id: ice-pop
   name: { en: Ice pop, ru: Фруктовый лёд }
-  aliases: { en: [popsicle, ice lolly], ru: [] }
+  aliases:
+    {
+      en:
+        [
+          popsicle,
+          ice lolly,
+          calippo,
+          icy pole,
+          zooper dooper,
+          freezie,
+          freeze pop,
+          ice block,
+          rocket lolly,
+          otter pop,
+          outshine bar,
+        ],
+      ru: [],
+    }
   usda: '19283'
   portions: { piece: 52 }
   art: shavedIce
@@ -522,7 +718,7 @@
   popularity: 24
 - id: pudding-chocolate
   name: { en: 'Pudding, chocolate', ru: Пудинг шоколадный }
-  aliases: { en: [], ru: [] }
+  aliases: { en: [pudding cup], ru: [] }
   usda: '19183'
   portions: { serving: 110 }
   art: custard
@@ -538,7 +734,7 @@
   popularity: 29
 - id: rice-pudding
   name: { en: Rice pudding, ru: Пудинг рисовый }
-  aliases: { en: [arroz con leche, sutlac, roz bel laban], ru: [] }
+  aliases: { en: [arroz con leche, sutlac, roz bel laban, muller rice, ambrosia rice pudding], ru: [] }
   usda: '19193'
   portions: { serving: 110 }
   art: custard
@@ -570,7 +766,7 @@
   popularity: 20
 - id: gelatin-dessert
   name: { en: Jelly dessert, ru: Желе }
-  aliases: { en: [jello, gelatin dessert, prepared gelatin], ru: [] }
+  aliases: { en: [jello, gelatin dessert, prepared gelatin, jelly pot, jello cup], ru: [] }
   usda: '19173'
   portions: { serving: 135 }
   art: custard

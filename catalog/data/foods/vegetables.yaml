@@ -1,6 +1,10 @@
 - id: tomato
   name: { en: Tomato, ru: Помидор }
-  aliases: { en: [], ru: [томат, помидорка, помидорчик] }
+  aliases:
+    {
+      en: [plum tomatoes, vine tomatoes, beef tomato, roma tomato, heirloom tomato],
+      ru: [томат, помидорка, помидорчик, помидорина],
+    }
   usda: '11529'
   portions: { piece: 123, slice: 20, cup: 180 }
   art: tomato
@@ -114,7 +118,21 @@
 - id: potato-boiled
   name: { en: 'Potato, boiled', ru: Картофель варёный }
   aliases:
-    { en: [potato, spuds], ru: [картошка, картофель, отварной картофель, варёная картошка, картошечка] }
+    {
+      en: [potato, spuds, maris piper, yukon gold, yukon gold potatoes, red potatoes, white potato],
+      ru:
+        [
+          картошка,
+          картофель,
+          отварной картофель,
+          варёная картошка,
+          картошечка,
+          картошина,
+          картофелина,
+          бульба,
+          картоха варёная,
+        ],
+    }
   usda: '11367'
   portions: { serving: 200, piece: 125, cup: 156 }
   art: potato
@@ -133,7 +151,10 @@
 - id: potato-baked
   name: { en: 'Potato, baked', ru: Картофель запечённый }
   aliases:
-    { en: [jacket potato, baked potatoes], ru: [печёная картошка, запечённая картошка, картошка в духовке] }
+    {
+      en: [jacket potato, baked potatoes, russet potato],
+      ru: [печёная картошка, запечённая картошка, картошка в духовке],
+    }
   usda: '11674'
   portions: { piece: 173, serving: 200 }
   art: potato
@@ -142,7 +163,8 @@
 
 - id: potato-boiled-in-skin
   name: { en: 'Potato, boiled in skin', ru: Картофель в мундире }
-  aliases: { en: [new potatoes, baby potatoes], ru: [картошка в мундире, молодая картошка] }
+  aliases:
+    { en: [new potatoes, baby potatoes, fingerling potatoes], ru: [картошка в мундире, молодая картошка] }
   usda: '11365'
   portions: { serving: 200, piece: 136 }
   art: potato
@@ -177,7 +199,7 @@
 
 - id: sweet-potato-boiled
   name: { en: 'Sweet potato, boiled', ru: Батат варёный }
-  aliases: { en: [mashed sweet potato], ru: [] }
+  aliases: { en: [mashed sweet potato, sweet potato mash], ru: [] }
   usda: '11510'
   portions: { piece: 151, cup: 328 }
   art: sweetPotato
@@ -186,7 +208,7 @@
 
 - id: carrot
   name: { en: Carrot, ru: Морковь }
-  aliases: { en: [raw carrot], ru: [морковка, сырая морковь] }
+  aliases: { en: [raw carrot], ru: [морковка, сырая морковь, морковина] }
   usda: '11124'
   portions: { piece: 61, cup: 110 }
   art: carrot
@@ -213,7 +235,7 @@
 
 - id: onion
   name: { en: Onion, ru: Лук репчатый }
-  aliases: { en: [yellow onion, white onion], ru: [лук, луковица] }
+  aliases: { en: [yellow onion, white onion], ru: [лук, луковица, лучок, лучком, луковка] }
   usda: '11282'
   portions: { piece: 110, slice: 14, spoon: 10, cup: 160 }
   art: onion
@@ -311,7 +333,8 @@
 
 - id: bell-pepper
   name: { en: Bell pepper, ru: Перец болгарский }
-  aliases: { en: [red pepper, sweet pepper, capsicum, pepper], ru: [перец, сладкий перец] }
+  aliases:
+    { en: [red pepper, sweet pepper, capsicum, pepper], ru: [перец, сладкий перец, перчик, перец рамиро] }
   usda: '11821'
   portions: { piece: 119, cup: 149, slice: 10 }
   art: bellPepper
@@ -390,6 +413,7 @@
 
 - id: jalapeno-pickled
   name: { en: 'Jalapeno, pickled', ru: Халапеньо маринованный }
+  aliases: { en: [pepperoncini, banana peppers], ru: [] }
   usda: '11632'
   portions: { spoon: 10, piece: 22 }
   art: chili
@@ -451,7 +475,7 @@
 
 - id: sauerkraut
   name: { en: Sauerkraut, ru: Капуста квашеная }
-  aliases: { en: [], ru: [кислая капуста] }
+  aliases: { en: [], ru: [кислая капуста, квашенка] }
   usda: '11439'
   portions: { serving: 100, cup: 142, spoon: 15 }
   art: leafyGreen
@@ -487,7 +511,20 @@
 
 - id: broccoli-cooked
   name: { en: 'Broccoli, cooked', ru: Брокколи варёная }
-  aliases: { en: [broccoli, steamed broccoli, boiled broccoli], ru: [брокколи, брокколи на пару] }
+  aliases:
+    {
+      en:
+        [
+          broccoli,
+          steamed broccoli,
+          boiled broccoli,
+          tenderstem,
+          tenderstem broccoli,
+          broccolini,
+          purple sprouting broccoli,
+        ],
+      ru: [брокколи, брокколи на пару],
+    }
   usda: '11091'
   portions: { cup: 156, serving: 100, piece: 37 }
   art: broccoli
@@ -522,7 +559,7 @@
 
 - id: cauliflower-cooked
   name: { en: 'Cauliflower, cooked', ru: Цветная капуста варёная }
-  aliases: { en: [cauliflower, steamed cauliflower], ru: [цветная капуста] }
+  aliases: { en: [cauliflower, steamed cauliflower, cauli, cauliflower steak], ru: [цветная капуста] }
   usda: '11136'
   portions: { cup: 124, serving: 100 }
   art: broccoli
@@ -531,7 +568,7 @@
 
 - id: cauliflower-raw
   name: { en: 'Cauliflower, raw', ru: Цветная капуста сырая }
-  aliases: { en: [cauliflower rice, riced cauliflower], ru: [] }
+  aliases: { en: [cauliflower rice, riced cauliflower, cauli rice], ru: [] }
   usda: '11135'
   portions: { cup: 107, piece: 13 }
   art: broccoli
@@ -540,7 +577,7 @@
 
 - id: brussels-sprouts-cooked
   name: { en: 'Brussels sprouts, cooked', ru: Брюссельская капуста варёная }
-  aliases: { en: [brussels sprouts], ru: [брюссельская капуста] }
+  aliases: { en: [brussels sprouts, brussel sprouts], ru: [брюссельская капуста] }
   usda: '11099'
   portions: { cup: 156, piece: 21 }
   art: leafyGreen
@@ -565,7 +602,7 @@
 
 - id: zucchini
   name: { en: Zucchini, ru: Кабачок }
-  aliases: { en: [courgette, marrow, zucchini noodles, zoodles], ru: [цукини, кабачки] }
+  aliases: { en: [courgette, marrow, zucchini noodles, zoodles, courgetti], ru: [цукини, кабачки] }
   usda: '11477'
   portions: { piece: 196, cup: 124 }
   art: cucumber
@@ -626,7 +663,7 @@
 
 - id: pumpkin
   name: { en: Pumpkin, ru: Тыква }
-  aliases: { en: [raw pumpkin], ru: [сырая тыква] }
+  aliases: { en: [raw pumpkin], ru: [сырая тыква, тыковка] }
   usda: '11422'
   portions: { serving: 150, cup: 116 }
   art: melon
@@ -661,7 +698,7 @@
 
 - id: butternut-squash-baked
   name: { en: 'Butternut squash, baked', ru: Тыква мускатная запечённая }
-  aliases: { en: [butternut squash, squash, calabaza, kabocha], ru: [баттернат] }
+  aliases: { en: [butternut squash, squash, calabaza, kabocha, butternut], ru: [баттернат] }
   usda: '11486'
   portions: { cup: 205 }
   art: melon
@@ -695,7 +732,7 @@
 
 - id: beetroot-boiled
   name: { en: 'Beetroot, boiled', ru: Свёкла варёная }
-  aliases: { en: [beetroot, beets], ru: [свёкла, отварная свёкла, буряк] }
+  aliases: { en: [beetroot, beets], ru: [свёкла, отварная свёкла, буряк, свеколка] }
   usda: '11081'
   portions: { piece: 100, cup: 170 }
   art: sweetPotato
@@ -767,7 +804,7 @@
 
 - id: rutabaga-boiled
   name: { en: 'Rutabaga, boiled', ru: Брюква варёная }
-  aliases: { en: [mashed swede], ru: [] }
+  aliases: { en: [mashed swede, neeps, carrot and swede mash, swede mash], ru: [] }
   usda: '11436'
   portions: { cup: 170 }
   art: onion
@@ -855,7 +892,21 @@
 - id: corn-on-the-cob
   name: { en: Corn on the cob, ru: Кукуруза варёная }
   aliases:
-    { en: [boiled corn, maize, boiled maize, roasted corn, grilled corn, corncob], ru: [початок кукурузы] }
+    {
+      en:
+        [
+          boiled corn,
+          maize,
+          boiled maize,
+          roasted corn,
+          grilled corn,
+          corncob,
+          ear of corn,
+          corn cobette,
+          corn cob,
+        ],
+      ru: [початок кукурузы],
+    }
   usda: '11168'
   portions: { piece: 103, cup: 149 }
   art: corn
@@ -937,7 +988,7 @@
   name: { en: 'Green beans, cooked', ru: Фасоль стручковая варёная }
   aliases:
     {
-      en: [green beans, string beans, french beans, stir-fried beans],
+      en: [green beans, string beans, french beans, stir-fried beans, runner beans, fine beans],
       ru: [стручковая фасоль, спаржевая фасоль],
     }
   usda: '11053'

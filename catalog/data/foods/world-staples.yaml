@@ -225,7 +225,11 @@
   popularity: 10
 - id: fry-bread
   name: { en: Fry bread, ru: Лепёшка жареная }
-  aliases: { en: [fried bread, fried dough, fried dumpling, langos, torta frita], ru: [лангош, шелпек] }
+  aliases:
+    {
+      en: [fried bread, fried dough, fried dumpling, langos, torta frita, bannock, sopapilla],
+      ru: [лангош, шелпек],
+    }
   usda: '35142'
   portions: { piece: 80 }
   art: flatbread
@@ -404,6 +408,12 @@
           artificial fruit drink,
           refresco en polvo,
           zuko,
+          elderflower cordial,
+          lime cordial,
+          lime and soda,
+          lemon squash,
+          lemon barley water,
+          rooh afza,
         ],
       ru: [],
     }
@@ -439,7 +449,7 @@
   popularity: 6
 - id: oven-chips
   name: { en: Oven chips, ru: Картофель фри из духовки }
-  aliases: { en: [oven fries], ru: [] }
+  aliases: { en: [oven fries, air fryer chips, mccain chips, frozen chips], ru: [] }
   usda: '11403'
   portions: { serving: 150 }
   art: fries

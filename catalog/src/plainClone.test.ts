@@ -54,6 +54,12 @@ describe("a plain clone's catalogue", () => {
     expect(food?.name.en).toBe(name);
   });
 
+  it('puts a food with the word in its name ahead of one with it in an alias', async () => {
+    const [food] = await catalog.searchFoods('tenders', { locale: 'en', limit: 1 });
+
+    expect(food?.id).toBe('chicken-tenders');
+  });
+
   it('gives the same results for a Cyrillic query in any case', async () => {
     const options = { locale: 'ru', limit: 10 } as const;
     const lowerCaseResults = await catalog.searchFoods('яблоко', options);

@@ -4,6 +4,7 @@ import {
   createPhrase,
   createUnorderedKey,
   listIndexTerms,
+  type Phrase,
 } from '@dayring/core/food/search/phrase';
 import { orderBy, uniq, uniqBy } from 'es-toolkit';
 import type Database from 'libsql';
@@ -13,13 +14,22 @@ import { type EverydayFood, listNames } from '../records/resolveFoods';
 
 const MAX_COMPOUND_WORD_COUNT = 2;
 
+function listPhrases(everydayFood: EverydayFood): Phrase[] {
+  const shownNames = Object.values(everydayFood.food.name);
+  const phrases = listNames(everydayFood).map((name) => ({
+    ...createPhrase(name),
+    isAlias: !shownNames.includes(name),
+  }));
+  return uniqBy(phrases, ({ words }) => words.join(' '));
+}
+
 /** Writes our own foods and dishes, and returns what it put into their full-text table. */
 export function writeEverydayFoods(
   database: Database.Database,
   everydayFoods: readonly EverydayFood[],
 ): SearchEntry[] {
   const entries = orderBy(everydayFoods, ['popularity'], ['desc']).map((everydayFood, position) => {
-    const phrases = uniqBy(listNames(everydayFood).map(createPhrase), ({ words }) => words.join(' '));
+    const phrases = listPhrases(everydayFood);
     return { ...everydayFood, position, phrases, terms: listIndexTerms(phrases) };
   });
 

@@ -7,6 +7,8 @@ const FACTORS = {
   optionalTermMissing: 0.7,
   wordsReordered: 0.85,
   headWordUnmatched: 0.85,
+  /** "Skim" means skim milk, and not the milk that is also called "semi skim". */
+  partOfAlias: 0.85,
 };
 /** A phrase with words that the query lacks gets the base, plus the slope times the share that is matched. */
 const EXTRA_WORDS_FACTOR = { base: 0.5, slope: 0.3 };
@@ -87,7 +89,13 @@ function calculatePhraseCoverage(phrase: Phrase, alignment: Alignment): number {
   }
   if (matchedCount === phrase.words.length) return orderFactor;
   const matchedShare = matchedCount / phrase.words.length;
-  return orderFactor * headFactor * (EXTRA_WORDS_FACTOR.base + EXTRA_WORDS_FACTOR.slope * matchedShare);
+  const aliasFactor = phrase.isAlias === true ? FACTORS.partOfAlias : 1;
+  return (
+    aliasFactor *
+    orderFactor *
+    headFactor *
+    (EXTRA_WORDS_FACTOR.base + EXTRA_WORDS_FACTOR.slope * matchedShare)
+  );
 }
 
 /** Compares `terms` with the names and aliases of one food. The closest of `phrases` sets the similarity. */

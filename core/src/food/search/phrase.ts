@@ -32,6 +32,8 @@ export interface Phrase {
   stems: string[];
   /** The index of the word that says what the food is: "milk" in "chocolate milk, low fat". */
   headIndex: number;
+  /** Whether it is another name of the food, which the results do not show. */
+  isAlias?: boolean;
 }
 
 export function isStopWord(word: string): boolean {

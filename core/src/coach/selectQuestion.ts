@@ -1,5 +1,6 @@
 import { createPhraseFinder } from './phraseMatching';
 import { classifyMessage } from './rules/classifyMessage';
+import { listsMeal } from './rules/mealConditions';
 import type { ScannedMessage } from './scanMessage';
 import { isAlternativeWord } from './subject';
 import { listGrammarParts } from './vocabulary/grammars';
@@ -40,7 +41,8 @@ export async function selectQuestion(
 ): Promise<SelectedQuestion> {
   const whole = { message: await scanTokens(tokens), isPartial: false };
   const breakIndex = findClauseBreak(tokens);
-  if (breakIndex === undefined) return whole;
+  // "200 g of stew, which had oil" asks nothing.
+  if (breakIndex === undefined || listsMeal(whole.message)) return whole;
 
   const first = await scanTokens(tokens.slice(0, breakIndex));
   const second = await scanTokens(tokens.slice(breakIndex));

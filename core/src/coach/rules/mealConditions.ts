@@ -49,7 +49,9 @@ const reportsEating = matchAll(
 
 /** Questions that have no question word. */
 const asksTersely = matchAny(
-  hasCue('recipe', 'fit', 'compare', 'suggest', 'ideas', 'frequency', 'latest', 'remaining'),
+  // "60 g of lentils before cooking" tells.
+  matchAll(hasCue('recipe'), matchNot(matchAll(namesFood, hasAmount))),
+  hasCue('fit', 'compare', 'suggest', 'ideas', 'frequency', 'latest', 'remaining'),
   hasCue('record', 'stall', 'weightStall'),
   // "A snack under 200 calories".
   matchAll(countsMetric, hasCue('exceeded'), hasOnlyKnownWords),

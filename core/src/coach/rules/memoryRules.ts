@@ -47,7 +47,7 @@ export const MEMORY_RULES: Rule[] = [
     'forget about fish',
     hasCue('forget'),
     namesFoodOrAdditive,
-    lacksCue('howMuch'),
+    lacksCue('howMuch', 'eaten'),
     lacksCue('diary', 'unsupported'),
     matchNot(hasSlot),
   ],

@@ -8,6 +8,7 @@ export const ENGLISH_COACH: CoachGrammar = {
   synonyms: {
     'least water': 'most dehydrated',
     'when did': '=whend',
+    'instead of': 'rather than',
     have: '=hv|=hav',
     'was not': '=wasnt',
     'were not': '=werent',

@@ -198,7 +198,7 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
           sciatica|scoliosis|tendinitis|tendonitis|concussion|stroke|arrhythmia|deficiency|deficient`,
       ],
       [
-        `medication|medicine|meds|pill|tablet|drug|antibiotic|antidepressant|prescri*|dosage|dose,
+        `medication|medicine|=meds|pill|tablet|drug|antibiotic|antidepressant|prescri*|dosage|dose,
           injection|ozempic|wegovy|mounjaro|zepbound|semaglutide|tirzepatide|metformin|phentermine,
           orlistat|steroid|testosterone|trt|sarm|clenbuterol|statin|warfarin|ibuprofen|aspirin|paracetamol,
           tylenol|painkiller|ssri|sertraline|levothyroxine|prednisone|adderall|hormon*, birth control,
@@ -267,7 +267,7 @@ export const ENGLISH_CONCERNS: ConcernGrammar = {
     dying of hunger|thirst, dying at|after|from|in|on, control my? portion|hunger|appetite|craving,
     portion control, hunger control, entry|data|streak|workout|meal|log|weight disappeared,
     =day|=days a|per week, intermittent fasting, lump of, lump sugar|crab,
-    dirty bulk|bulking|rice|fries|martini, cough drop|sweet, glucose syrup,
+    dirty bulk|bulking|rice|fries|martini, cough drop|sweet, glucose syrup|liquid, liquid glucose, yeast tablet,
     guilty|bad|ashamed about|for? skipping|missing|not the|my|a? gym|workout|leg|training|going|working|logging,
     scared|afraid|terrified of|to? heavy? squat|deadlift|bench|lift|lifting|barbell|gym|weights,
     dog|cat|baby threw|throw up, was|is punishing, punishing workout|session|run, without guilt, no guilt,

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import { findClosestFoods } from './findClosestFoods';
 import type { FoodMatcher } from './foodMatcher';
 import type { Identification } from './identifyFood';
@@ -24,6 +26,12 @@ const STAPLE_ARTS: readonly FoodArtName[] = [
   'beans',
   'babyBottle',
 ];
+/** The food whose dry form stands in for that of a staple without one, such as orzo. */
+const PLAIN_STAPLE_NAMES: Partial<Record<FoodArtName, string>> = {
+  rice: 'rice',
+  pasta: 'pasta',
+  noodles: 'pasta',
+};
 /** Nobody serves less than this share of a cooked portion, so such a weight was taken before cooking. */
 export const MAX_DRY_SHARES_OF_PORTION = { porridge: 0.33, other: 0.22 };
 /** Nobody eats this much of a dry staple or a powder, so such a weight was taken after cooking. */
@@ -77,6 +85,27 @@ function isFormOf(other: Food, food: Food, state: FoodState): boolean {
   return 1 / energyRatio >= MIN_DRY_ENERGY_RATIO || other.name.en.startsWith(`${getPlainName(food)}, `);
 }
 
+async function findForm(
+  food: Food,
+  state: FoodState,
+  nameWords: readonly NameWord[],
+  clauseWords: readonly NameWord[],
+  matcher: FoodMatcher,
+): Promise<Food | undefined> {
+  // Raw fried potatoes are raw potatoes.
+  const foodWords = nameWords.filter(
+    (word) => !isModifier(word) || !listStates(word.text).includes('cooked'),
+  );
+  const stateWords = [...createNameWords(state), ...foodWords];
+  const closestFoods = await findClosestFoods([...stateWords, ...clauseWords], matcher);
+  return closestFoods.find(
+    (other) =>
+      other.food.group === 'everyday' &&
+      stateWords.every((word) => other.matchedWords.includes(word)) &&
+      isFormOf(other.food, food, state),
+  )?.food;
+}
+
 /** Swaps the food for its raw, dry or cooked form: "raw white rice", "50 г овсянки" and "300 g of oats". */
 export async function adjustState(
   identification: Identification,
@@ -89,20 +118,16 @@ export async function adjustState(
 
   // The link "prepared with" would answer the state word of a name in place of `state`.
   const clauseWords = words.slice(listMainWords(words).length).map((word) => ({ ...word, linkText: 'with' }));
-  const foodWords = createNameWords(getPlainName(food)).filter(
-    (word) => !isModifier(word) || !listStates(word.text).includes('cooked'),
-  );
-  for (const state of listExpectedStates(food, words, clues)) {
-    const stateWords = [...createNameWords(state), ...foodWords];
-    const match = (await findClosestFoods([...stateWords, ...clauseWords], matcher)).find(
-      (other) =>
-        other.food.group === 'everyday' &&
-        stateWords.every((word) => other.matchedWords.includes(word)) &&
-        isFormOf(other.food, food, state),
-    );
-    if (match === undefined) continue;
-    const otherFoods = alternatives.filter(({ id }) => id !== match.food.id);
-    return { food: match.food, alternatives: [food, ...otherFoods], isApproximate: true };
+  const states = listExpectedStates(food, words, clues);
+  const isStatedDry = listStates(joinWords(words)).length > 0 && states.includes('dry');
+  const names = compact([getPlainName(food), isStatedDry && PLAIN_STAPLE_NAMES[food.art]]);
+  for (const name of names) {
+    for (const state of states) {
+      const otherFood = await findForm(food, state, createNameWords(name), clauseWords, matcher);
+      if (otherFood === undefined) continue;
+      const otherAlternatives = alternatives.filter(({ id }) => id !== otherFood.id);
+      return { food: otherFood, alternatives: [food, ...otherAlternatives], isApproximate: true };
+    }
   }
   return identification;
 }

@@ -34,6 +34,7 @@ describe('amounts', () => {
     ['a 100 g corn tortilla and a bit of olive oil (5 g)', 'corn-tortilla 100, olive-oil 5'],
     ['съел половину от 400 г пиццы', 'pizza-cheese 200'],
     ['2 of the 8 slices of pizza', 'pizza-cheese 214'],
+    ['a California roll', 'roll-california 210'],
     ['a pizza, 2 slices', 'pizza-cheese 214'],
     ['3 бутылки пива по 0,5', 'beer 1500'],
     ['пельмени штук десять', 'pelmeni 130'],
@@ -105,6 +106,7 @@ describe('raw, dry and cooked', () => {
     ['рис 80 г в сухом виде', 'white-rice-dry'],
     ['тушёная говядина', 'beef-braised'],
     ['40 г варёной гречки', 'buckwheat-cooked'],
+    ['orzo 70 g (dry)', 'pasta-dry'],
     ['80 g rice before cooking', 'white-rice-dry'],
     ['200 g chicken, weighed raw', 'chicken-breast-raw'],
     ['гречка 80 г до варки', 'buckwheat-dry'],
@@ -160,6 +162,8 @@ describe('descriptions', () => {
     ['100 g of boiled cassava without fat or oil', 'cassava-boiled'],
     ['200 g of cooked water', 'water'],
     ['fried beef steak', 'steak-sirloin'],
+    ['30 ml semi skimmed', 'milk-2'],
+    ['50 г сала', 'salo'],
     ['2% fat yogurt', 'yogurt-low-fat'],
     ['150 g of thin crust pizza', 'pizza-thin-crust'],
     ['an 80 g cookie with filling', 'cookie-sandwich-vanilla'],
@@ -229,7 +233,10 @@ describe('foods', () => {
     '4 pork gyoza',
     'a cheese and onion pasty',
     'самса с говядиной',
+    'бутерброд с мёдом',
     'орехи кешью',
+    'орешки к пиву',
+    "ben & jerry's 150 g",
     '5 крылышек KFC',
     'кукурузная каша',
     'острый суп',
@@ -242,6 +249,9 @@ describe('foods', () => {
     ['banana and bread', 'banana, white-bread'],
     ['200g of chicken and salad', 'chicken-breast-cooked, garden-salad'],
     ['100 g of chicken and orange juice', 'chicken-breast-cooked, orange-juice'],
+    ['apple pie with ice cream', 'pie-apple, ice-cream-vanilla'],
+    ['пирожок и яблоко', 'pirozhok-cabbage, apple'],
+    ['пирожок и печенье', 'pirozhok-cabbage, biscuit-sugar'],
     ['soup with bread', 'chicken-soup, white-bread'],
   ])('makes no dish of the two foods in "%s"', async (text, expectedIds) => {
     expect(await listFoodIds(text)).toBe(expectedIds);
@@ -253,7 +263,7 @@ describe('foods', () => {
 
   it.each([
     ['two eggs toast orange juice', 'egg-boiled, white-toast, orange-juice'],
-    ['crisps apple', 'potato-chips, apple'],
+    ['crisps apple', 'crisps-single-bag, apple'],
     ['борщ хлеб чай', 'borscht, white-bread, tea-black'],
   ])('splits the dictation "%s"', async (text, expectedIds) => {
     expect(await listFoodIds(text)).toBe(expectedIds);

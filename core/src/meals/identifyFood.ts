@@ -118,12 +118,12 @@ export async function identifyFood(
 ): Promise<Identification | null> {
   if (matcher.isExhausted() || words.length > MAX_FOOD_WORD_COUNT) return null;
   if (words.every((word) => word.tokens[0]?.kind !== 'word')) return null;
-  // "Sweet" is not sweets.
-  if (words.length === 1 && words.every(isModifier)) return null;
 
   const everydayMatches = (await matcher.matchEveryday(words)).filter(
     ({ food }) => !isCompoundOf(words, food),
   );
+  // "Decaf" is a name, and "sweet" is not sweets.
+  if (words.length === 1 && words.every(isModifier) && everydayMatches[0]?.quality !== 1) return null;
   if (everydayMatches.some(isName)) {
     const isMisspelled = words.length === 1 && !everydayMatches.some(isSpelledCorrectly);
     return createIdentification(listFoods(everydayMatches), isMisspelled);

@@ -5,9 +5,11 @@ import { isName } from './foodMatcher';
 import { readFunctionWord } from './mealElement';
 import { isModifier, isRussian, isRussianAdjective, listTokens, type NameWord } from './nameWord';
 import { ENGLISH_COMPOUND_HEADS, ENGLISH_MEALS } from './vocabulary/english';
+import type { FunctionWord } from './vocabulary/mealGrammar';
 import { RUSSIAN_MEALS } from './vocabulary/russian';
 import { getDefaultAmount } from '../food/amount';
 import type { Food } from '../food/food';
+import type { FoodArtName } from '../food/foodArt';
 import type { FoodMatch } from '../food/search/findMatches';
 import { createPhraseSkipper } from '../language/phraseReader';
 import { findSpans } from '../language/reader';
@@ -16,6 +18,8 @@ import { type Token, tokenizeText } from '../language/tokenize';
 
 /** A match of this quality or more has its words in the order of the name. */
 const MIN_ORDERED_NAME_QUALITY = 0.93;
+/** The honey of a bun with honey is inside it, and cannot be a line of its own. */
+const FILLED_ARTS: readonly FoodArtName[] = ['sandwich', 'croissant', 'pie', 'doughnut'];
 
 export const skipCompoundHead = createPhraseSkipper(ENGLISH_COMPOUND_HEADS);
 const skipSideDish = createPhraseSkipper(ENGLISH_MEALS.sideDishes, RUSSIAN_MEALS.sideDishes);
@@ -23,10 +27,14 @@ const skipTopping = createPhraseSkipper(ENGLISH_MEALS.toppings, RUSSIAN_MEALS.to
 const skipFilledDish = createPhraseSkipper(ENGLISH_MEALS.filledDishes, RUSSIAN_MEALS.filledDishes);
 const skipFixedDish = createPhraseSkipper(ENGLISH_MEALS.fixedDishes, RUSSIAN_MEALS.fixedDishes);
 
+function listLinks(name: string): FunctionWord[] {
+  return findSpans(tokenizeText(name, 'en'), readFunctionWord)
+    .map(({ value }) => value)
+    .filter((value) => value === 'and' || value === 'with');
+}
+
 function hasLink(name: string): boolean {
-  return findSpans(tokenizeText(name, 'en'), readFunctionWord).some(
-    ({ value }) => value === 'and' || value === 'with',
-  );
+  return listLinks(name).length > 0;
 }
 
 function listStems(tokens: readonly Token[]): string[] {
@@ -67,6 +75,9 @@ function isMereAdjective(word: NameWord, { food, quality }: FoodMatch): boolean 
 /** Whether the name or alias of `match` joins several foods, as `words` do at `secondIndex`. */
 function isCombination(words: readonly NameWord[], match: FoodMatch, secondIndex: number): boolean {
   if (isCompoundOf(words, match.food)) return false;
+  // "Пирожок и яблоко" is not "пирожок с яблоком".
+  if (isRussian(words) && words[secondIndex]?.link === 'and')
+    return listLinks(match.food.name.ru)[0] === 'and';
   if (Object.values(match.food.name).some(hasLink) || skipFixedDish(listTokens(words), 0) > 0) return true;
   const isOrdered = match.quality >= MIN_ORDERED_NAME_QUALITY;
   if (words[secondIndex]?.link === 'and') return isOrdered && isDishOfBoth(words, secondIndex);
@@ -112,6 +123,7 @@ export function isNameOf(words: readonly NameWord[], match: FoodMatch, grams: nu
 
   if (!isCombination(words, match, secondIndex)) return false;
   if (links.includes('with')) {
+    if (FILLED_ARTS.includes(match.food.art)) return true;
     return grams === null ? !isServedSeparately(words, secondIndex) : isServingOf(match.food, grams);
   }
   if (isDishOfBoth(words, secondIndex)) return true;

@@ -121,6 +121,8 @@ function interpretBareNumber(food: Food, { value, notation }: Quantity): Amount 
   const pack = findPortion(food, ['pack']);
   if (value < 1 && pack !== undefined && (piece?.grams ?? 0) < MIN_DIVIDED_PIECE_GRAMS)
     return createPortionAmount(pack, value);
+  // "A California roll" is all of its pieces.
+  if (notation === 'implied' && food.art === 'sushi') return getDefaultAmount(food.portions);
   if (value < MIN_BARE_GRAMS) {
     const portion = (value === 1 ? findPortion(food, ['piece']) : piece) ?? food.portions[0];
     return portion === undefined

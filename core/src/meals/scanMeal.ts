@@ -1,12 +1,17 @@
-import { type MealElement, type Meaning, readFunctionWord } from './mealElement';
+import { isWeight, type MealElement, type Meaning, readFunctionWord } from './mealElement';
 import { readExclusion } from './readExclusion';
 import { isInWeighedDish, readDiameter, readEggCount, readMealQuantity } from './readMealQuantity';
-import { ENGLISH_COMPOUND_ADJECTIVES, ENGLISH_MEALS, ENGLISH_VERB_LOOKALIKES } from './vocabulary/english';
+import {
+  ENGLISH_COMPOUND_ADJECTIVES,
+  ENGLISH_MEALS,
+  ENGLISH_OVERLAPPING_NAMES,
+  ENGLISH_VERB_LOOKALIKES,
+} from './vocabulary/english';
 import { RUSSIAN_MEALS } from './vocabulary/russian';
 import { createPhraseSkipper } from '../language/phraseReader';
 import type { Reader, Span } from '../language/reader';
 import { readNumber } from '../language/readNumber';
-import { isCodeNumber, skipPercent } from '../language/readQuantity';
+import { isCodeNumber, readQuantity, skipPercent } from '../language/readQuantity';
 import type { Token } from '../language/tokenize';
 
 export const skipChain = createPhraseSkipper(ENGLISH_MEALS.chains, RUSSIAN_MEALS.chains);
@@ -14,6 +19,7 @@ const skipClockPrefix = createPhraseSkipper(ENGLISH_MEALS.clockPrefixes, RUSSIAN
 const skipClockSuffix = createPhraseSkipper(ENGLISH_MEALS.clockSuffixes, RUSSIAN_MEALS.clockSuffixes);
 const skipOtherUnit = createPhraseSkipper(ENGLISH_MEALS.otherUnits, RUSSIAN_MEALS.otherUnits);
 const skipCompoundAdjective = createPhraseSkipper(ENGLISH_COMPOUND_ADJECTIVES);
+const skipOverlappingName = createPhraseSkipper(ENGLISH_OVERLAPPING_NAMES);
 const skipVerbLookalike = createPhraseSkipper(ENGLISH_VERB_LOOKALIKES);
 
 /** The syntax of `Vocabulary` cannot express these. */
@@ -41,6 +47,12 @@ const readOtherNumber: Reader<Meaning> = (tokens, start) => {
   return end > number.end ? { value: { kind: 'remark' }, start, end } : null;
 };
 
+const readWordOutsideNames: typeof readFunctionWord = (tokens, start) => {
+  const word = readFunctionWord(tokens, start);
+  const overlapsName = word !== null && skipOverlappingName(tokens, word.end - 1) > word.end;
+  return overlapsName ? readFunctionWord(tokens.slice(0, word.end - 1), start) : word;
+};
+
 function readElement(
   tokens: readonly Token[],
   start: number,
@@ -60,7 +72,9 @@ function readElement(
   const chainEnd = skipChain(tokens, start);
   if (chainEnd > start) {
     const precedesCount =
-      readNumber(tokens, chainEnd) !== null && previousElements.at(-1)?.value.kind !== 'word';
+      readNumber(tokens, chainEnd) !== null &&
+      !isWeight(readQuantity(tokens, chainEnd)?.value ?? null) &&
+      previousElements.at(-1)?.value.kind !== 'word';
     return { value: { kind: precedesCount ? 'filler' : 'word' }, start, end: chainEnd };
   }
 
@@ -70,7 +84,7 @@ function readElement(
     readEggCount(tokens, start) ??
     readDiameter(tokens, start) ??
     readMealQuantity(tokens, start, previousElements);
-  const functionWord = readFunctionWord(tokens, start);
+  const functionWord = readWordOutsideNames(tokens, start);
   if (functionWord !== null && functionWord.end > (numeric?.end ?? start)) {
     if (functionWord.value !== 'without') return { ...functionWord, value: { kind: functionWord.value } };
     return {

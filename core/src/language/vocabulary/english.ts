@@ -18,7 +18,7 @@ export const ENGLISH: Grammar = {
   shareLink: 'of',
   outOf: 'out? of the?',
   percent: '%, percent, per cent',
-  amountLookalikes: `thin crust, 7|seven up|days|grain|layer, 3|three musketeers|bean, four angled, 5|five spice|guys, 4|four cheese pizza,
+  amountLookalikes: `thin crust, 7|seven up|days|grain|layer, 3|three musketeers|bean, four angled, after eight, 99 flake, 5|five layer, 5|five spice|guys, 4|four cheese pizza,
     3|three in 1|one, 1000|thousand island, half and|&|n half, quarter pounder, pound cake, cup noodle|cake,
     big mac|tasty, medium rare|fat|grain, bottle gourd, glass noodle, mug cake, 2|two|4|four finger, leg quarter, type 00|405|500|550|650|1050, 00|405|500|550|650 type, whole milk|wheat|grain|meal`,
   units: {
@@ -88,6 +88,7 @@ export const ENGLISH: Grammar = {
     dinner: 'tonight, this|last? evening, in the evening, last night',
   },
   occasionLookalikes: `sundae, super, dinner roll, lunch meat, snack bar|mix|cake|pack|food, morning glory,
-    breakfast burrito|sandwich|cereal|sausage|bar|wrap|tea|biscuit|muffin, english breakfast, sunday roast, roast dinner, =sundal,
+    breakfast burrito|sandwich|cereal|sausage|bar|wrap|tea|biscuit|muffin|roll|bagel|bowl|taco, snack wrap, fish supper,
+    christmas|thanksgiving|kraft|tv dinner, english|cooked|veggie|vegetarian|vegan breakfast, all day breakfast, sunday roast, roast dinner, =sundal,
     fruit|corn|savory|salty|puffed snack`,
 };

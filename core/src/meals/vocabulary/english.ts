@@ -8,7 +8,7 @@ const FILLED_DISHES =
 /** Nouns that take a food before them as their flavour or filling: "salmon sandwich" is one food. */
 export const ENGLISH_COMPOUND_HEADS = `${FILLED_DISHES}, burger, roll, salad, stew, curry, casserole, pilaf, patty, meat,
   juice, shake, drink, soft drink, soda, nectar, compote, yogurt, yoghurt, jam, puree, sauce, dressing, oil, flour,
-  powder, syrup, steak, cutlet, mince, rasher, naan, croissant, cider, curd, cake, tart, donut, bun, cookie, biscuit, bar, pudding, ice cream, croissant, chutney, porridge`;
+  powder, syrup, ramen, bagel, baguette, crumble, gumbo, dip, sausage, crisps, mcmuffin, steak, cutlet, mince, rasher, naan, croissant, cider, curd, cake, tart, donut, bun, cookie, biscuit, bar, pudding, ice cream, croissant, chutney, porridge`;
 
 /** Foods that are named after several ingredients of one kind: "millet and corn bread". */
 export const ENGLISH_BLENDED_DISHES = `bread, flatbread, injera, flour, noodle, porridge, juice, nectar, drink, compote,
@@ -75,6 +75,9 @@ export const ENGLISH_COMPOUND_ADJECTIVES = `sugar|fat|gluten|lactose|dairy|salt 
   sweet and|& salty, non|no fat, semi skim|skimmed, ready to eat|drink|cook|serve, follow on, all purpose,
   sun dried, thin|thick|stuffed crust, free range, stir|deep|pan|air fried`;
 
+/** Names that begin with the last word of a function phrase: "with ice cream" is not "with ice". */
+export const ENGLISH_OVERLAPPING_NAMES = 'ice cream|lolly|pop|tea';
+
 /** Names that begin with a word that elsewhere is a verb. */
 export const ENGLISH_VERB_LOOKALIKES = 'drinking water|yogurt|yoghurt|chocolate';
 
@@ -132,7 +135,7 @@ export const ENGLISH_MEALS: MealGrammar = {
     'no? wait, no sorry, sorry i mean|meant, i mean|meant, actually|no make that|it, scratch that',
   shares: {
     eaterCounts: {
-      2: `shared, split it|between|with, evenly, half each, between two|2|us, left|gave|saved|saving half of? it? away? for? later|tomorrow?,
+      2: `shared, i|we split, split it|between|with, evenly, half each, between two|2|us, left|gave|saved|saving half of? it? away? for? later|tomorrow?,
         split in half`,
       3: 'split? between three|3, split? three|3 ways',
       4: 'split? between four|4, split? four|4 ways',
@@ -164,7 +167,7 @@ export const ENGLISH_MEALS: MealGrammar = {
     salted, frozen, fermented, fresh, ripe, plain, whole, regular, natural, homemade, mixed, assorted, =sweet,
     spicy, hot, cold, soft, hard, light, lean, low, high, full, reduced, semi, free, extra, refined, polished,
     black, brown, red, =green, yellow, purple, pink, dark, based, style, type, like, made, weight, crumbled, sulfured,
-    drained, grated, shredded, instant, herbal, decaf, vegetarian, vegan`,
+    drained, split, grated, shredded, instant, herbal, decaf, vegetarian, vegan`,
   reductions: 'sugar|fat free, low|reduced|no|non fat|sugar, diet, light, lite, zero, unsweetened',
   categories: { fruit: 'fruit', vegetable: 'vegetable', meat: 'meat', fish: 'fish' },
   alternatives: 'or',
@@ -206,7 +209,8 @@ export const ENGLISH_MEALS: MealGrammar = {
   sideDishes: 'rice, buckwheat, chicken, salmon, egg, bacon, yogurt, avocado',
   toppings: 'bread, toast, sour cream, honey, syrup, granola, berry, banana, mayo, mayonnaise',
   filledDishes: FILLED_DISHES,
-  fixedDishes: 'half half, rice bean, chicken dumpling, chicken|tuna|egg|potato salad? mayo|mayonnaise',
+  fixedDishes:
+    'half half, chicken chips|waffle|noodle, pork bean, rice bean, chicken dumpling, chicken|tuna|egg|potato salad? mayo|mayonnaise',
   questionOpeners: `what|=whats|how|why|when|where|which|who|should|could|would|=does|=is|are, can|do|did|am|have|was i|you,
     tell|show|give me, suggest|recommend|help|explain|compare, thanks|cheers, a|any? recipe`,
   nonMealWords: `how much|many, calorie|protein|carb in, dont|never|cant|cannot eat|drink|like|have, do not,

@@ -56,9 +56,21 @@ export const settings = {
         title: 'Open Food Facts',
         text: 'Products sold in Russia, from its contributors. Open Database License.',
       },
+      ciqual: {
+        title: 'Anses Ciqual',
+        text: 'French food composition table, 2020 and 2025. Etalab Open Licence 2.0.',
+      },
+      sgFoodId: {
+        title: 'SG FoodID',
+        text: 'Contains information from Singapore Food Insights Database (SG FoodID) accessed on 23 November 2026 from Health Promotion Board which is made available under the terms found at go.gov.sg/termsofuse-hpbsgfoodid.',
+      },
+      nationalTables: {
+        title: 'National food tables',
+        text: 'Regional foods. Ethiopia (© Ethiopian Public Health Institute), Brazil (TACO by NEPA-UNICAMP, and IBGE), Bangladesh, Central America, Colombia, Indonesia, Italy, Malaysia, Mexico, Peru, the Philippines, Sri Lanka and Tunisia.',
+      },
       nhs: {
-        title: 'NHS',
-        text: 'Recipes. Contains public sector information licensed under the Open Government Licence v3.0.',
+        title: 'NHS and Public Health England',
+        text: 'Recipes and food figures. Contains public sector information licensed under the Open Government Licence v3.0.',
       },
       usRecipes: {
         title: 'US Veterans Affairs and NHLBI',

@@ -61,9 +61,21 @@ export const settings: RussianMessages<typeof english> = {
         title: 'Open Food Facts',
         text: 'Продукты из российских магазинов от участников проекта. Лицензия ODbL.',
       },
+      ciqual: {
+        title: 'Anses Ciqual',
+        text: 'Французская таблица состава продуктов, 2020 и 2025. Лицензия Etalab 2.0.',
+      },
+      sgFoodId: {
+        title: 'SG FoodID',
+        text: 'Содержит сведения из Singapore Food Insights Database (SG FoodID), полученные 23 ноября 2026 года от Health Promotion Board на условиях go.gov.sg/termsofuse-hpbsgfoodid.',
+      },
+      nationalTables: {
+        title: 'Национальные таблицы состава',
+        text: 'Продукты разных кухонь. Эфиопия (© Ethiopian Public Health Institute), Бразилия (TACO от NEPA-UNICAMP и IBGE), Бангладеш, Индонезия, Италия, Колумбия, Малайзия, Мексика, Перу, Тунис, Филиппины, Центральная Америка и Шри-Ланка.',
+      },
       nhs: {
-        title: 'NHS',
-        text: 'Рецепты. Содержит сведения государственного сектора по лицензии Open Government Licence v3.0.',
+        title: 'NHS и Public Health England',
+        text: 'Рецепты и состав продуктов. Содержит сведения государственного сектора по лицензии Open Government Licence v3.0.',
       },
       usRecipes: {
         title: 'US Veterans Affairs и NHLBI',

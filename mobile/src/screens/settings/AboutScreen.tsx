@@ -16,6 +16,9 @@ import { useCatalogFoodCount } from '../../hooks/food/useCatalogFoodCount';
 const SOURCES = [
   { name: 'usda', url: 'https://fdc.nal.usda.gov' },
   { name: 'openFoodFacts', url: 'https://world.openfoodfacts.org' },
+  { name: 'ciqual', url: 'https://ciqual.anses.fr' },
+  { name: 'sgFoodId', url: 'https://go.gov.sg/termsofuse-hpbsgfoodid' },
+  { name: 'nationalTables', url: 'https://www.fao.org/infoods/infoods/tables-and-databases/en/' },
   { name: 'nhs', url: 'https://www.nhs.uk/healthier-families/recipes/' },
   { name: 'usRecipes', url: 'https://www.nutrition.va.gov' },
   { name: 'strength', url: 'https://doi.org/10.1016/j.jsams.2024.07.005' },

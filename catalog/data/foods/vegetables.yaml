@@ -518,7 +518,6 @@
           broccoli,
           steamed broccoli,
           boiled broccoli,
-          tenderstem,
           tenderstem broccoli,
           broccolini,
           purple sprouting broccoli,

@@ -7,8 +7,6 @@ const FACTORS = {
   optionalTermMissing: 0.7,
   wordsReordered: 0.85,
   headWordUnmatched: 0.85,
-  /** "Skim" means skim milk, and not the milk that is also called "semi skim". */
-  partOfAlias: 0.85,
 };
 /** A phrase with words that the query lacks gets the base, plus the slope times the share that is matched. */
 const EXTRA_WORDS_FACTOR = { base: 0.5, slope: 0.3 };
@@ -20,6 +18,8 @@ export interface Comparison {
   isComplete: boolean;
   /** The stem of the word that says what the food is, in its closest phrase. */
   headStem?: string;
+  /** Whether that phrase is an alias with words that the query lacks. */
+  isPartOfAlias?: boolean;
 }
 
 export interface WordMatch {
@@ -89,13 +89,7 @@ function calculatePhraseCoverage(phrase: Phrase, alignment: Alignment): number {
   }
   if (matchedCount === phrase.words.length) return orderFactor;
   const matchedShare = matchedCount / phrase.words.length;
-  const aliasFactor = phrase.isAlias === true ? FACTORS.partOfAlias : 1;
-  return (
-    aliasFactor *
-    orderFactor *
-    headFactor *
-    (EXTRA_WORDS_FACTOR.base + EXTRA_WORDS_FACTOR.slope * matchedShare)
-  );
+  return orderFactor * headFactor * (EXTRA_WORDS_FACTOR.base + EXTRA_WORDS_FACTOR.slope * matchedShare);
 }
 
 /** Compares `terms` with the names and aliases of one food. The closest of `phrases` sets the similarity. */
@@ -118,6 +112,7 @@ export function compareWithQuery(terms: readonly QueryTerm[], phrases: readonly 
   const closestPhrase = matchedPhrases[similarities.indexOf(similarity)]?.phrase;
   return {
     similarity,
+    isPartOfAlias: closestPhrase?.isAlias === true && closestPhrase.words.length > terms.length,
     headStem: closestPhrase?.stems[closestPhrase.headIndex],
     isComplete: terms.every((term, index) => term.isOptional || foodStrengths[index] !== 0),
   };

@@ -28,6 +28,8 @@ export type ImportedTier = 'generic' | 'localBranded' | 'foreignBranded';
 
 const BONUS_PER_POPULARITY_POINT = 0.0015;
 const MAX_POPULARITY_BONUS = 100 * BONUS_PER_POPULARITY_POINT;
+/** "Сушёный" means a dried food, and not the wine that is also called "сухое красное". */
+const PART_OF_ALIAS_PENALTY = 0.1;
 const MAX_USE_BONUS = { typing: 0.3, finished: 0.05 } satisfies Record<QueryMode, number>;
 const USE_COUNT_FOR_HALF_BONUS = 5;
 
@@ -55,7 +57,8 @@ export function calculatePersonalBonus(useCount: number): number {
 export function rankEverydayRow(terms: readonly QueryTerm[], row: EverydayCandidate): Candidate {
   const comparison = compareWithQuery(terms, row.phrases);
   const tierScore = comparison.isComplete ? TIER_SCORES.everyday : TIER_SCORES.partial;
-  const score = tierScore + comparison.similarity + calculatePopularityBonus(row.popularity);
+  const penalty = comparison.isPartOfAlias === true ? PART_OF_ALIAS_PENALTY : 0;
+  const score = tierScore + comparison.similarity + calculatePopularityBonus(row.popularity) - penalty;
   return { id: row.id, comparison, score, getFood: () => decodeEverydayFood(row) };
 }
 

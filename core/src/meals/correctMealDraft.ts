@@ -1,13 +1,19 @@
 import { createMealDraft } from './createMealDraft';
-import { findImpliedLine, findNamedLine, findNamedPart, findTargetLine, listStems } from './findDraftLine';
-import type { MealItem } from './groupItems';
+import {
+  findImpliedLine,
+  findNamedLine,
+  findNamedPart,
+  findTargetLine,
+  listStems,
+} from './drafting/findDraftLine';
+import { type Correction, parseCorrections, readConjunction } from './drafting/parseCorrections';
 import type { MealContext } from './mealContext';
 import type { DraftLine, MealDraft, UnresolvedPart } from './mealDraft';
-import { joinWords } from './nameWord';
-import { type Correction, parseCorrections, readConjunction } from './parseCorrections';
 import { interpretTrailingQuantity } from './parseFoodQuery';
 import { isQuestion, parseMeal, tokenizeMessage } from './parseMeal';
 import { resolveAmount, resolveLineAmount } from './resolveAmount';
+import type { MealItem } from './syntax/groupItems';
+import { joinWords } from './syntax/nameWord';
 import type { MealSlot } from '../diary/mealSlot';
 import { removeSpans } from '../language/reader';
 import { findOccasionSpans } from '../language/readOccasion';

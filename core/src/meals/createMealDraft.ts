@@ -1,15 +1,15 @@
 import { isEqual } from 'es-toolkit';
 
-import { applyShares } from './applyShares';
-import { isMeal } from './isMeal';
-import { isRemark } from './isRemark';
+import { applyShares } from './drafting/applyShares';
+import { isMeal } from './drafting/isMeal';
+import { removeRetracted } from './drafting/removeRetracted';
+import { removeTitles } from './drafting/removeTitles';
+import { isLine } from './matching/resolveItem';
+import { resolveItems } from './matching/resolveItems';
 import type { MealContext } from './mealContext';
 import type { MealDraft } from './mealDraft';
 import { parseMeal } from './parseMeal';
-import { removeRetracted } from './removeRetracted';
-import { removeTitles } from './removeTitles';
-import { isLine } from './resolveItem';
-import { resolveItems } from './resolveItems';
+import { isRemark } from './syntax/isRemark';
 import { getDefaultSlot } from '../diary/mealSlot';
 import type { Occasion } from '../language/readOccasion';
 

@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { correctMealDraft } from './correctMealDraft';
 import { createMealDraft } from './createMealDraft';
-import { MAX_LOOKUP_COUNT } from './foodMatcher';
+import { MAX_LOOKUP_COUNT } from './matching/foodMatcher';
 import { MAX_DRAFT_LINE_COUNT, MAX_MEAL_TEXT_LENGTH, mealDraftSchema } from './mealDraft';
 import { parseFoodQuery } from './parseFoodQuery';
 import { CONTEXT } from './test/plainCloneContext';

@@ -80,7 +80,7 @@ export const RUSSIAN: Grammar = {
     whole: 'буханка',
     shot: 'рюмка, рюмочка, стопка, шот',
   },
-  countedUnits: { glass: '=ст', can: '=б', piece: 'треугольник, палочка' },
+  countedUnits: { glass: '=ст', can: '=б', chunk: '=кус', piece: 'треугольник, палочка' },
   sizes: {
     small: 'маленький, небольшой, мелкий, тонкий',
     medium: 'средний, среднего размера, среднюю',

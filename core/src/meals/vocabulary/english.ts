@@ -122,13 +122,14 @@ export const ENGLISH_MEALS: MealGrammar = {
   uneaten: {
     plan: `might|may|should|could have|get|grab|eat|make|order, was|were going|planning|about|meant|supposed to,
       was|were gonna, wanted, thought about, =were|=was|=ran out of,
-      the? dog|cat|kids|wife|husband|son|daughter got|had|ate|stole|finished, everyone else? had|ate`,
+      dog|cat got|stole, dog|cat|kids|wife|husband|son|daughter had|ate|finished, everyone else? had|ate`,
     refusal:
       'didnt|never|havent|couldnt eat|ate|eaten|drink|drank|touch|touched|have|had, skipped, passed on, left the',
     swap: 'swapped, replaced, subbed, switched',
     offer: 'ordered, bought, there was|were, they had|served',
   },
   contrasts: 'but, so, then, just, though, instead',
+  reportVerbs: 'had, ate, drank, got, grabbed, ordered, added',
   oppositions: 'but',
   restrictions: 'only ate|had|drank, ate|had|drank only, stuck to|with',
   selfCorrections:

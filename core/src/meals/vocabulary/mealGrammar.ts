@@ -54,6 +54,8 @@ export interface MealGrammar {
   uneaten: Vocabulary<UneatenMarker>;
   /** Words that end a clause as a comma does. */
   contrasts: string;
+  /** Past verbs that begin a report of what was eaten. */
+  reportVerbs: string;
   oppositions: string;
   restrictions: string;
   /** What is said between a slip and its correction. */

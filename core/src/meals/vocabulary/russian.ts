@@ -61,6 +61,7 @@ export const RUSSIAN_MEALS: MealGrammar = {
     negation: '=не',
   },
   contrasts: '=а, =но, зато, поэтому, потом',
+  reportVerbs: 'съел*, выпил*, =взял|=взяла, поел*, добавил*',
   oppositions: '=а',
   restrictions: '=ел|=ела|съел*|выпил* только, только =ел|=ела|съел*',
   selfCorrections: 'ой нет?, то есть нет?, хотя =нет, вернее, точнее, =нет =стоп',

@@ -20,6 +20,9 @@ describe('readQuantity', () => {
     ['чайную ложку', 1, 'teaspoon'],
     ['пол-литра', 0.5, 'l'],
     ['грамм двести', 200, 'g'],
+    ['1 кружка', 1, 'cup'],
+    ['три кружки', 3, 'cup'],
+    ['три кружка', 3, 'slice'],
     ['три', 3, null],
   ])('reads "%s"', (text, value, unit) => {
     expect(findQuantity(text)).toMatchObject({ value, unit });

@@ -43,6 +43,7 @@ const RANGE_DASHES = ['-', '–'];
 export const readUnit = createPhraseReader([ENGLISH.units, RUSSIAN.units]);
 const readMistypedUnit = createPhraseReader([ENGLISH.units, RUSSIAN.units], { allowsTypos: true });
 const readCountedUnit = createPhraseReader([ENGLISH.countedUnits, RUSSIAN.countedUnits]);
+const readPluralUnit = createPhraseReader([ENGLISH.pluralUnits, RUSSIAN.pluralUnits]);
 const readSize = createPhraseReader([ENGLISH.sizes, RUSSIAN.sizes]);
 const skipLookalike = createPhraseSkipper(ENGLISH.amountLookalikes, RUSSIAN.amountLookalikes);
 const skipApproximation = createPhraseSkipper(ENGLISH.approximations, RUSSIAN.approximations);
@@ -108,6 +109,7 @@ export const readQuantity: Reader<Quantity> = (tokens, start) => {
 
   const size = readUnit(tokens, end) === null ? readOutsideNames(readSize, tokens, end) : null;
   const unit =
+    (count !== null && count.value >= 2 ? readPluralUnit(tokens, size?.end ?? end) : null) ??
     readOutsideNames(isCounted ? readMistypedUnit : readUnit, tokens, size?.end ?? end) ??
     (count === null ? null : readCountedUnit(tokens, end));
   end = unit?.end ?? size?.end ?? end;

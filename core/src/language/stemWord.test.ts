@@ -23,6 +23,7 @@ describe('stemWord', () => {
     'морковь моркови морковью',
     'оладья оладьи оладий',
     'чай чая чаем',
+    'цикорий цикория цикорием',
     'сок сока соком',
   ])('gives one stem to "%s"', (forms) => {
     expect(new Set(forms.split(' ').map(stemWord)).size).toBe(1);

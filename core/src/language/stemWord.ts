@@ -29,6 +29,7 @@ const RUSSIAN_EXCEPTIONS: Record<string, string> = {
   вишн: 'вишен',
   черешн: 'черешен',
   олад: 'оладий',
+  цикор: 'цикория цикорию цикорием',
 };
 const RUSSIAN_STEMS_BY_WORD = new Map(
   Object.entries(RUSSIAN_EXCEPTIONS).flatMap(([stem, words]) => words.split(' ').map((word) => [word, stem])),

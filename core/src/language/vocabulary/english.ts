@@ -55,6 +55,7 @@ export const ENGLISH: Grammar = {
     shot: 'shot',
   },
   countedUnits: { cup: '=c', piece: 'count, ct, stalk' },
+  pluralUnits: {},
   sizes: {
     small: 'small size|sized?, tiny, thin, wee, lil',
     medium: 'medium|regular|normal|average size|sized, medium, level',

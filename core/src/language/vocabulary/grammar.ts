@@ -32,6 +32,8 @@ export interface Grammar {
   units: Vocabulary<Unit>;
   /** Words that are units only right after a number. */
   countedUnits: Vocabulary<Unit>;
+  /** Forms that are another unit after a number of two or more: "кружка" is a mug, and "три кружка" are slices. */
+  pluralUnits: Vocabulary<Unit>;
   sizes: Vocabulary<Size>;
   /** Words before an amount that do not change it. */
   approximations: string;

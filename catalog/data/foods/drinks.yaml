@@ -350,6 +350,7 @@
     {
       en:
         [
+          cocoa,
           hot cocoa,
           cocoa with milk,
           prepared cocoa powder,

@@ -123,6 +123,14 @@ describe('raw, dry and cooked', () => {
     expect(await listFoodIds('60 г овсянки с молоком')).toBe('oats-dry, milk-2-5');
   });
 
+  it.each([
+    ['a mug of cocoa', 'hot-chocolate'],
+    ['a spoon of cocoa', 'cocoa-powder'],
+    ['какао 10 г', 'cocoa-powder'],
+  ])('tells a hot drink from its powder in "%s"', async (text, expectedId) => {
+    expect(await listFoodIds(text)).toBe(expectedId);
+  });
+
   it('takes a large weight of a dry staple as cooked', async () => {
     expect(await listFoodIds('300 g of oats')).toBe('oatmeal-with-water');
   });

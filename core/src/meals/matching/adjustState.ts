@@ -45,9 +45,26 @@ export const MAX_DRY_SHARES_OF_PORTION = { porridge: 0.33, other: 0.22 };
 const MIN_COOKED_GRAMS = 160;
 const MIN_DRY_KCAL_PER_100 = 300;
 const MIN_DRY_ENERGY_RATIO = 2;
+const MAX_DRINK_POWDER_GRAMS = 30;
+const SPOON_UNITS: readonly Quantity['unit'][] = ['spoon', 'spoonful', 'teaspoon'];
 
 function isPowder({ name }: Food): boolean {
   return /\b(powder|granules)\b/i.test(name.en);
+}
+
+/** Returns the powder that a hot drink is made from, when `quantity` is too little to drink: "a spoon of cocoa". */
+function findDrinkPowder(
+  { food, alternatives }: Identification,
+  quantity: Quantity | null,
+): Food | undefined {
+  if (!food.isLiquid || food.art !== 'coffee' || quantity === null) return undefined;
+  const isSmallWeight = quantity.unit === 'g' && quantity.value <= MAX_DRINK_POWDER_GRAMS;
+  return isSmallWeight || SPOON_UNITS.includes(quantity.unit) ? alternatives.find(isPowder) : undefined;
+}
+
+function swapFood({ food, alternatives }: Identification, otherFood: Food): Identification {
+  const otherAlternatives = alternatives.filter(({ id }) => id !== otherFood.id);
+  return { food: otherFood, alternatives: [food, ...otherAlternatives], isApproximate: true };
 }
 
 /** Returns the states to look for, best first. It is empty when `food` is already what the user means. */
@@ -120,8 +137,10 @@ export async function adjustState(
   clues: StateClues,
   matcher: FoodMatcher,
 ): Promise<Identification> {
-  const { food, alternatives } = identification;
+  const { food } = identification;
   if (food.group !== 'everyday') return identification;
+  const powder = findDrinkPowder(identification, clues.quantity);
+  if (powder !== undefined) return swapFood(identification, powder);
 
   // The link "prepared with" would answer the state word of a name in place of `state`.
   const clauseWords = words.slice(listMainWords(words).length).map((word) => ({ ...word, linkText: 'with' }));
@@ -131,9 +150,7 @@ export async function adjustState(
   for (const name of names) {
     for (const state of states) {
       const otherFood = await findForm(food, state, createNameWords(name), clauseWords, matcher);
-      if (otherFood === undefined) continue;
-      const otherAlternatives = alternatives.filter(({ id }) => id !== otherFood.id);
-      return { food: otherFood, alternatives: [food, ...otherAlternatives], isApproximate: true };
+      if (otherFood !== undefined) return swapFood(identification, otherFood);
     }
   }
   return identification;

@@ -10,6 +10,7 @@ import type { MealContext } from './mealContext';
 import type { MealDraft } from './mealDraft';
 import { parseMeal } from './parseMeal';
 import { isRemark } from './syntax/isRemark';
+import { joinOwnNames } from './syntax/joinOwnNames';
 import { getDefaultSlot } from '../diary/mealSlot';
 import type { Occasion } from '../language/readOccasion';
 
@@ -18,7 +19,7 @@ import type { Occasion } from '../language/readOccasion';
  * becomes a line or an unresolved part. Throws a RangeError when `text` is longer than `MAX_MEAL_TEXT_LENGTH`.
  */
 export async function createMealDraft(text: string, context: MealContext): Promise<MealDraft | null> {
-  const meal = parseMeal(text, context.locale, context.today);
+  const meal = parseMeal(joinOwnNames(text, context), context.locale, context.today);
   const firstItem = meal?.items[0];
   if (meal === null || firstItem === undefined) return null;
   const namedItems = await resolveItems(meal, context);

@@ -74,6 +74,14 @@
   art: poultry
   diet: omni
   popularity: 85
+- id: chicken-whole
+  name: { en: Whole roast chicken, ru: Курица запечённая целиком }
+  aliases: { en: [whole chicken, whole rotisserie chicken], ru: [] }
+  usda: '05009'
+  portions: { serving: 150, piece: 598 }
+  art: poultry
+  diet: omni
+  popularity: 5
 - id: chicken-skinless-roasted
   name: { en: 'Chicken, skinless, roasted', ru: Курица без кожи запечённая }
   aliases: { en: [shredded chicken], ru: [курица без кожи] }
@@ -350,6 +358,14 @@
   art: poultry
   diet: omni
   popularity: 18
+- id: duck-whole
+  name: { en: Whole roast duck, ru: Утка запечённая целиком }
+  aliases: { en: [whole duck], ru: [] }
+  usda: '05140'
+  portions: { serving: 150, piece: 764 }
+  art: poultry
+  diet: omni
+  popularity: 2
 - id: duck-roasted
   name: { en: 'Duck, roasted', ru: Утка запечённая }
   aliases: { en: [duck], ru: [утка] }

@@ -312,6 +312,17 @@ describe('foods', () => {
     expect(await listFoodIds('rough morning, ate an apple')).toBe('apple');
   });
 
+  it.each([
+    ['half a chicken', 'chicken-whole 299'],
+    ['полкурицы', 'chicken-whole 299'],
+    ['целая курица', 'chicken-whole 598'],
+    ['half a duck', 'duck-whole 382'],
+    ['a whole rotisserie chicken', 'chicken-whole 598'],
+    ['half a chicken breast', 'chicken-breast-cooked 86'],
+  ])('tells a whole bird from a cut in "%s"', async (text, expectedLine) => {
+    expect(describeLines(await draftText(text))).toBe(expectedLine);
+  });
+
   it('reads typos', async () => {
     expect(await listFoodIds('chiken brest and a bananna')).toBe('chicken-breast-cooked, banana');
   });
@@ -334,6 +345,14 @@ describe('foods', () => {
     const personalFoods = [{ food: createOwnFood('Borscht'), useCount: 1 }];
 
     expect(await listFoodIds('borscht', { ...CONTEXT, personalFoods })).toBe('own');
+  });
+
+  it('keeps the name of an own food whole at its commas', async () => {
+    const personalFoods = [{ food: createOwnFood('Oats, banana, honey'), useCount: 1 }];
+
+    expect(await listFoodIds('oats, banana, honey 150 g, tea', { ...CONTEXT, personalFoods })).toBe(
+      'own, tea-black',
+    );
   });
 
   it('does not prefer an own food that only contains the name', async () => {

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import { findClosestFoods } from './findClosestFoods';
+import { findWholeBird } from './findWholeBird';
 import type { FoodMatcher } from './foodMatcher';
 import type { Identification } from './identifyFood';
 import type { MealClues } from './mealClues';
@@ -139,8 +140,10 @@ export async function adjustState(
 ): Promise<Identification> {
   const { food } = identification;
   if (food.group !== 'everyday') return identification;
-  const powder = findDrinkPowder(identification, clues.quantity);
-  if (powder !== undefined) return swapFood(identification, powder);
+  const measuredFood =
+    findDrinkPowder(identification, clues.quantity) ??
+    (await findWholeBird(food, [joinWords(words), getPlainName(food)], clues.quantity, matcher));
+  if (measuredFood !== undefined) return swapFood(identification, measuredFood);
 
   // The link "prepared with" would answer the state word of a name in place of `state`.
   const clauseWords = words.slice(listMainWords(words).length).map((word) => ({ ...word, linkText: 'with' }));

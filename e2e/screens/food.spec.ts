@@ -174,7 +174,7 @@ test('copying a meal, editing a quick entry, and a known barcode', async ({ app,
 
   await app.press(app.t('food:barcode.title'));
   await app.press(app.t('continue'));
-  await app.expectText(app.t('food:barcode.typeCode'));
+  await app.expectText(app.t('food:barcode.hint'));
   await app.control(({ services }, code) => services.barcodeScanner.scan(code), barcode);
   await app.getSheet().waitFor();
   await capture('barcode-found');

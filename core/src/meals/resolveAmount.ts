@@ -69,7 +69,7 @@ const MIN_DIVIDED_PIECE_GRAMS = 10;
 const MAX_SERVING_PIECE_COUNT = 2;
 const MAX_COUNTED_GRAMS = 1500;
 
-function findPortion(food: Food, units: readonly PortionUnit[]): Portion | undefined {
+export function findPortion(food: Food, units: readonly PortionUnit[]): Portion | undefined {
   return units.flatMap((unit) => food.portions.filter((portion) => portion.unit === unit))[0];
 }
 

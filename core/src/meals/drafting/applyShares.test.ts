@@ -40,6 +40,32 @@ describe('the eaten share', () => {
     },
   );
 
+  it.each([
+    ['a 400 g pizza, ate 2', 'pizza-cheese 214'],
+    ['500 г сырников, съела 2', 'syrniki 120'],
+    ['a box of dumplings, ate 5', 'pelmeni 65'],
+  ])('is a number of pieces when "%s" counts no pieces before it', async (text, expectedLine) => {
+    expect(describeLines(await draftText(text))).toBe(expectedLine);
+  });
+
+  it('leaves the food before an exclamation mark whole', async () => {
+    expect(describeLines(await draftText('An apple! Then a 400 g pizza, ate half'))).toBe(
+      'apple 182, pizza-cheese 200',
+    );
+  });
+
+  it('leaves the food of a sentence after a recipe whole', async () => {
+    expect(describeLines(await draftText('400 g beef, 200 g onion, serves 4. And an apple'))).toBe(
+      'beef-cooked 100, onion 50, apple 182',
+    );
+  });
+
+  it('scales a recipe that follows its yield', async () => {
+    expect(describeLines(await draftText('Serves 4. 400 g beef, 200 g onion'))).toBe(
+      'beef-cooked 100, onion 50',
+    );
+  });
+
   it('is one serving of a recipe that states its yield', async () => {
     expect(describeLines(await draftText('400 г говядины, 200 г лука, на 4 порции'))).toBe(
       'beef-cooked 100, onion 50',

@@ -24,6 +24,7 @@ const readEaterCount = createPhraseReader(GRAMMARS.map((grammar) => grammar.eate
 const skipVerb = createPhraseSkipper(...GRAMMARS.map((grammar) => grammar.verbs));
 const skipWhole = createPhraseSkipper(...GRAMMARS.map((grammar) => grammar.wholes));
 const skipYieldPrefix = createPhraseSkipper(...GRAMMARS.map((grammar) => grammar.yieldPrefixes));
+const skipBareYieldPrefix = createPhraseSkipper(...GRAMMARS.map((grammar) => grammar.bareYieldPrefixes));
 const skipServing = createPhraseSkipper(...GRAMMARS.map((grammar) => grammar.servings));
 
 function skipEatingVerb(tokens: readonly Token[], start: number): number {
@@ -50,8 +51,7 @@ const readYield: Reader<Share> = (tokens, start) => {
   const count = afterPrefix > start ? readNumber(tokens, afterPrefix) : null;
   if (count === null || count.value < 1 || count.value > MAX_COUNT) return null;
   const end = skipServing(tokens, count.end);
-  // "Serves 4" needs no noun, and "made 4" counts the food itself.
-  const isComplete = end > count.end || tokens[start]?.text === 'serves';
+  const isComplete = end > count.end || skipBareYieldPrefix(tokens, start) > start;
   return isComplete && isClauseBoundary(tokens, end)
     ? { value: { kind: 'servings', value: count.value }, start, end }
     : null;

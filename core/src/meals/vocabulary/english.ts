@@ -144,6 +144,7 @@ export const ENGLISH_MEALS: MealGrammar = {
     verbs: 'had, tried, could? only? manage|managed|finish|finished',
     wholes: 'of it|them|that|this|those, of the pot|pan|batch|lot|tray|bag|pack|tub|bowl|plate|bottle',
     yieldPrefixes: 'serves, makes, made, into, for',
+    bareYieldPrefixes: '=serves',
     servings: 'serving, portion',
   },
   abbreviations: ENGLISH_ABBREVIATIONS,

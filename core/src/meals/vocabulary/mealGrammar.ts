@@ -45,6 +45,8 @@ export interface ShareGrammar {
   wholes: string;
   /** What precedes the number of servings that a recipe makes. */
   yieldPrefixes: string;
+  /** The prefixes after which that number needs no noun: "serves 4", unlike "made 4". */
+  bareYieldPrefixes: string;
   servings: string;
 }
 
